@@ -1,0 +1,28 @@
+/** A failed request. `code` is the server's, or `TIMEOUT` or `NETWORK_ERROR` without a response. */
+export class ApiError extends Error {
+  constructor({ status = null, code, message, ...details }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    /** The other fields of the response, such as `fieldErrors`, `retryAfter` and `retryAt`. */
+    this.details = details;
+  }
+
+  get isUnreachable() {
+    return this.status === null;
+  }
+
+  get isRetryable() {
+    return this.isUnreachable || this.status >= 500;
+  }
+}
+
+export function convertAxiosError({ response, code, message }) {
+  if (!response?.status) {
+    return new ApiError({ code: code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK_ERROR', message });
+  }
+  // A proxy in front of the API answers with its own error page.
+  const body = response.data?.code ? response.data : { code: 'SERVICE_UNAVAILABLE', message };
+  return new ApiError({ ...body, status: response.status });
+}

@@ -1,0 +1,3 @@
+export function createIdempotencyOptions(idempotencyKey) {
+  return { headers: { 'Idempotency-Key': idempotencyKey } };
+}

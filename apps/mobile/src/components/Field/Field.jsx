@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../AppText/AppText';
+import { useStyles } from './Field.styles';
+
+/** Returns the error of a Formik field once the user has left it or has submitted the form. */
+export function getFieldError(form, name) {
+  const { touched, error } = form.getFieldMeta(name);
+  return touched ? error : undefined;
+}
+
+/** The label, hint and error around an input. */
+export function Field({ label, isOptional = false, hint, error, style, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="label">
+        {label}
+        {isOptional && (
+          <AppText
+            color="muted"
+            style={styles.optionalSuffix}
+          >{` (${t('common.optional')})`}</AppText>
+        )}
+      </AppText>
+      {children}
+      {Boolean(error) && (
+        <AppText role="alert" variant="metadata" color="danger">
+          {error}
+        </AppText>
+      )}
+      {Boolean(hint) && !error && (
+        <AppText variant="metadata" color="muted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}

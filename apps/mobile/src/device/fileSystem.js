@@ -1,0 +1,56 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+function getFile(path) {
+  return new File(Paths.document, path);
+}
+
+function prepareFile(path) {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteEntry(entry) {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+/** Paths are relative to the documents directory, whose absolute URI changes with iOS updates. */
+export const fileSystem = {
+  getUri: (path) => getFile(path).uri,
+  getFreeBytes: async () => Paths.availableDiskSpace,
+
+  /** Resolves to null if the file does not exist. */
+  async getFileSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : null;
+  },
+
+  /** Resolves to null if the file does not exist. */
+  async readText(path) {
+    const file = getFile(path);
+    return file.exists ? file.text() : null;
+  },
+
+  async listEntryNames(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  writeText: async (path, text) => prepareFile(path).write(text),
+  copyFromUri: async (uri, path) => new File(uri).copy(prepareFile(path), { overwrite: true }),
+  moveFile: async (sourcePath, path) =>
+    getFile(sourcePath).move(prepareFile(path), { overwrite: true }),
+  deleteFile: async (path) => deleteEntry(getFile(path)),
+  deleteDirectory: async (path) => deleteEntry(new Directory(Paths.document, path)),
+
+  /** A failed download can leave a partial file. `onProgress` receives the bytes written. */
+  async downloadFile(url, path, { onProgress, signal } = {}) {
+    await File.downloadFileAsync(url, prepareFile(path), {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    });
+  },
+};

@@ -1,0 +1,7 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+export const haptics = {
+  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  signalWarning: () => notificationAsync(NotificationFeedbackType.Warning),
+  signalSelection: () => selectionAsync(),
+};

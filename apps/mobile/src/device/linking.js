@@ -1,0 +1,6 @@
+import { openSettings, openURL } from 'expo-linking';
+
+export const linking = {
+  openSystemSettings: () => openSettings(),
+  openUrl: (url) => openURL(url),
+};

@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '../providers/DeviceProvider';
+
+/** Asks for the camera once, and checks again when the user returns from the system settings. */
+export function useCameraPermission() {
+  const { barcodeScanner } = useDevice();
+  const [permission, setPermission] = useState('undetermined');
+
+  useEffect(() => {
+    barcodeScanner.requestPermission().then(setPermission);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        barcodeScanner.getPermission().then(setPermission);
+      }
+    });
+    return () => subscription.remove();
+  }, [barcodeScanner]);
+
+  return permission;
+}

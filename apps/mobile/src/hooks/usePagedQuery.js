@@ -1,0 +1,19 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+function mergePages({ pages }) {
+  return { ...pages[0], items: pages.flatMap((page) => page.items) };
+}
+
+/**
+ * Loads a `{items, nextCursor}` list through `fetchPage({cursor, signal})`.
+ * `data` has the items of all loaded pages, and the other fields of the first.
+ */
+export function usePagedQuery({ fetchPage, ...queryOptions }) {
+  return useInfiniteQuery({
+    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: mergePages,
+    ...queryOptions,
+  });
+}

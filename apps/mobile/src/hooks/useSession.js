@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { persistSessionChanges, restoreSession } from '../auth/sessionPersistence';
+import { endSession, startSession, useSessionStore } from '../auth/sessionStore';
+import { restorePersistentStores } from '../offline/persistentStore';
+import { useDevice } from '../providers/DeviceProvider';
+import * as authService from '../services/auth.service';
+
+export function useSession() {
+  const { token, user } = useSessionStore();
+  return { user, isSignedIn: token !== null, isExpired: token === null && user !== null };
+}
+
+/** Loads the session and the persistent stores from the phone. Returns true once it has. */
+export function useStateRestoration() {
+  const { secureStore } = useDevice();
+  const [{ isRestored, error }, setResult] = useState({ isRestored: false });
+
+  useEffect(() => {
+    Promise.all([restoreSession(secureStore), restorePersistentStores()]).then(
+      () => setResult({ isRestored: true }),
+      (restoreError) => setResult({ error: restoreError }),
+    );
+  }, [secureStore]);
+
+  useEffect(
+    () => (isRestored ? persistSessionChanges(secureStore) : undefined),
+    [isRestored, secureStore],
+  );
+
+  if (error) {
+    throw error;
+  }
+  return isRestored;
+}
+
+export function useSessionActions() {
+  const { language } = useTranslation().i18n;
+
+  return {
+    requestCode: (email) => authService.requestCode({ email, language }),
+
+    /** Signs a known user in. For a new user, resolves to the registration token. */
+    async verifyCode(email, code) {
+      const result = await authService.verifyCode({ email, code });
+      if (!result.needsRegistration) {
+        startSession(result);
+      }
+      return result.registrationToken ?? null;
+    },
+
+    async registerUser(fields) {
+      startSession(await authService.registerUser({ ...fields, language }));
+    },
+
+    signOutUser() {
+      // Signing out must work offline. An unrevoked token is deleted here and expires when idle.
+      authService.revokeSession().catch(() => {});
+      endSession();
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import account from './account.json';
+import auth from './auth.json';
+import common from './common.json';
+import countries from './countries.json';
+import home from './home.json';
+import products from './products.json';
+import scan from './scan.json';
+
+export const germanBundles = [account, auth, common, countries, home, products, scan];

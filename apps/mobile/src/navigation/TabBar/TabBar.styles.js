@@ -1,0 +1,13 @@
+import { createStylesHook, radii } from '../../theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  icon: { width: 56, height: 36, alignItems: 'center', justifyContent: 'center' },
+  emphasizedIcon: { borderRadius: radii.pill, backgroundColor: colors.brand },
+}));

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { AccountScreen } from '../screens/Account/AccountScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { ScanScreen } from '../screens/Scan/ScanScreen';
+import { TabBar } from './TabBar/TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: t('tabs.home'), icon: 'home' }}
+      />
+      <Tab.Screen
+        name="Scan"
+        component={ScanScreen}
+        options={{ title: t('tabs.scan'), icon: 'scan', isEmphasized: true }}
+      />
+      <Tab.Screen
+        name="Account"
+        component={AccountScreen}
+        options={{ title: t('tabs.account'), icon: 'person' }}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,87 @@
+import { getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { CompanyFields } from '../../components/CompanyFields/CompanyFields';
+import { CODE_INPUT_PROPS, TextField } from '../../components/Field/TextField';
+import { Notice } from '../../components/Notice/Notice';
+import { Screen } from '../../components/Screen/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { FormSubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useSessionActions } from '../../hooks/useSession';
+import { i18n } from '../../i18n/i18n';
+import { registrationSchema } from '../../validation/auth.schemas';
+
+function createInitialValues() {
+  const { regionCode } = getLocales()[0];
+  const country = i18n.exists(`countries.${regionCode}`) ? regionCode : '';
+  return {
+    // Joining comes first, so that an employee does not create a duplicate company.
+    mode: 'join',
+    name: '',
+    inviteCode: '',
+    company: { name: '', vatId: '', street: '', postcode: '', city: '', country, phone: '' },
+  };
+}
+
+export function RegistrationScreen({ navigation, route }) {
+  const { email, registrationToken } = route.params;
+  const { t } = useTranslation();
+  const { registerUser } = useSessionActions();
+  const form = useDraftForm({
+    draftKey: `registration:${email.toLowerCase()}`,
+    initialValues: createInitialValues(),
+    schema: registrationSchema,
+    onSubmit: ({ name, inviteCode, company }) =>
+      registerUser({ registrationToken, name, inviteCode, company }),
+  });
+  const isJoining = form.values.mode === 'join';
+  const isTokenExpired = form.submitError?.code === 'UNAUTHENTICATED';
+
+  return (
+    <Screen>
+      <AppText variant="section" role="heading">
+        {t('register.headline')}
+      </AppText>
+      <TextField
+        form={form}
+        name="name"
+        label={t('register.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <SegmentedControl
+        options={[
+          { value: 'join', label: t('register.joinCompany') },
+          { value: 'create', label: t('register.createCompany') },
+        ]}
+        value={form.values.mode}
+        onChange={(mode) => form.setFieldValue('mode', mode, false)}
+      />
+      <AppText color="muted">{t(isJoining ? 'register.joinHint' : 'register.createHint')}</AppText>
+      {isJoining ? (
+        <TextField
+          form={form}
+          name="inviteCode"
+          label={t('register.inviteCode')}
+          {...CODE_INPUT_PROPS}
+          onSubmitEditing={form.submitForm}
+        />
+      ) : (
+        <CompanyFields form={form} namePrefix="company." />
+      )}
+      {isTokenExpired ? (
+        <>
+          <Notice tone="warning" message={t('register.expired')} />
+          <Button label={t('register.restart')} onPress={navigation.popToTop} />
+        </>
+      ) : (
+        <FormSubmitButton
+          form={form}
+          label={t(isJoining ? 'register.submitJoin' : 'register.submitCreate')}
+        />
+      )}
+    </Screen>
+  );
+}

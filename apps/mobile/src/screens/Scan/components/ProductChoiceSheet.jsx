@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ProductRow } from '../../../components/ProductRow/ProductRow';
+
+/** Lets the user choose among the products that share one EAN. */
+export function ProductChoiceSheet({ products, onSelect, onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet isVisible title={t('scan.chooseProduct')} onClose={onClose}>
+      <ListGroup>
+        {products.map((product) => (
+          <ProductRow
+            key={product.materialNumber}
+            product={product}
+            onPress={() => onSelect(product)}
+          />
+        ))}
+      </ListGroup>
+    </BottomSheet>
+  );
+}

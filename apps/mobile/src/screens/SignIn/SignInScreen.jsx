@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
+import { EMAIL_INPUT_PROPS, TextField } from '../../components/Field/TextField';
+import { Hero } from '../../components/Hero/Hero';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { Notice } from '../../components/Notice/Notice';
+import { Screen } from '../../components/Screen/Screen';
+import { FormSubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { Wordmark } from '../../components/Wordmark/Wordmark';
+import { useForm } from '../../hooks/useForm';
+import { useSession, useSessionActions } from '../../hooks/useSession';
+import { signInSchema } from '../../validation/auth.schemas';
+import { useStyles } from './SignInScreen.styles';
+
+export function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { user, isExpired } = useSession();
+  const { requestCode } = useSessionActions();
+  const form = useForm({
+    initialValues: { email: user?.email ?? '' },
+    schema: signInSchema,
+    onSubmit: async ({ email }) => {
+      await requestCode(email);
+      navigation.navigate('SignInCode', { email });
+    },
+  });
+
+  return (
+    <Screen hasHeader={false}>
+      <Wordmark />
+      <Hero style={styles.hero}>
+        <IconTile icon="barcode-outline" tone="onBrand" size={56} />
+        <AppText variant="hero" color="onBrand" role="heading">
+          {t('signIn.headline')}
+        </AppText>
+      </Hero>
+      {isExpired ? (
+        <Notice message={t('signIn.sessionExpired')} />
+      ) : (
+        <AppText color="muted">{t('signIn.introduction')}</AppText>
+      )}
+      <TextField
+        form={form}
+        name="email"
+        label={t('signIn.email')}
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="email"
+        returnKeyType="send"
+        onSubmitEditing={form.submitForm}
+      />
+      <FormSubmitButton form={form} label={t('signIn.sendCode')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { fakeApi } from '../../../test/fake-api/fakeApi';
+import { addUser } from '../../../test/fake-api/routes/auth';
+import { pressButton, pressTab, signInWithCode, typeText } from '../../../test/interactions';
+import { renderApp, restartApp } from '../../../test/renderApp';
+
+describe('signing in', () => {
+  it('keeps the session through a restart', async () => {
+    const user = addUser();
+    await renderApp({ user: null });
+    await signInWithCode(user.email);
+    await screen.findByRole('tab', { name: 'Home' });
+
+    await restartApp();
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('ignores a token that outlived a reinstall', async () => {
+    await renderApp();
+    await AsyncStorage.clear();
+
+    await restartApp();
+
+    expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  });
+
+  it('tells how long to wait after too many wrong codes', async () => {
+    await renderApp({ user: null });
+    fakeApi.refuseNextRequest('POST /auth/verify', 429, { code: 'RATE_LIMITED', retryAfter: 841 });
+
+    await signInWithCode('jana@installer.example');
+
+    expect(
+      await screen.findByText('Too many attempts. Try again in 15 minutes.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to the same screen after an expired session', async () => {
+    const user = await renderApp();
+    await pressTab('Scan');
+    fakeApi.refuseNextRequest('GET /products/lookup', 401, { code: 'UNAUTHENTICATED' });
+    await typeText('Type serial number', 'AB123456');
+    await pressButton('Find product');
+
+    await signInWithCode(user.email);
+
+    expect(await screen.findByLabelText('Type serial number')).toBeOnTheScreen();
+  });
+});
+
+describe('registering', () => {
+  it('sends only the invite code when the user joins a company', async () => {
+    await renderApp({ user: null });
+    await signInWithCode('new@installer.example');
+
+    await typeText('Your name', ' Tim Roth ');
+    await typeText('Invite code', 'acde fghj');
+    await pressButton('Join company');
+
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(fakeApi.listRequests('POST /auth/register')[0].body).toEqual({
+      registrationToken: expect.any(String),
+      name: 'Tim Roth',
+      inviteCode: 'ACDEFGHJ',
+      language: 'en',
+    });
+  });
+
+  it('keeps the input through a restart', async () => {
+    await renderApp({ user: null });
+    await signInWithCode('new@installer.example');
+    await typeText('Your name', 'Tim Roth');
+
+    await restartApp();
+    await signInWithCode('new@installer.example');
+
+    expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Tim Roth');
+  });
+});

@@ -1,0 +1,77 @@
+// Colors that are the same in light and dark mode.
+const fixedColors = {
+  brand: '#2563EB',
+  onBrand: '#FFFFFF',
+  brandOverlay: 'rgba(15, 23, 42, 0.22)',
+  dangerFill: '#B91C1C',
+  // Product pictures and drawings are made for a white page.
+  imageBackground: '#FFFFFF',
+  imagePlaceholder: '#64748B',
+  mediaBackground: '#0B1120',
+  mediaOverlay: 'rgba(11, 17, 32, 0.72)',
+  scrim: 'rgba(2, 6, 23, 0.6)',
+  shadow: 'rgba(15, 23, 42, 0.06)',
+};
+
+export const lightColors = {
+  ...fixedColors,
+  primary: '#2563EB',
+  primarySoft: '#DBEAFE',
+  onPrimarySoft: '#1D4ED8',
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  track: '#E8EDF4',
+  activeSegment: '#FFFFFF',
+  border: '#E2E8F0',
+  inputBorder: '#8492A6',
+  text: '#0F172A',
+  muted: '#475569',
+  placeholder: '#64748B',
+  success: '#047857',
+  successSoft: '#D1FAE5',
+  warning: '#92400E',
+  warningSoft: '#FEF3C7',
+  danger: '#B91C1C',
+  dangerSoft: '#FEE2E2',
+  bronze: '#7C2D12',
+  bronzeSoft: '#FED7AA',
+  silver: '#334155',
+  silverSoft: '#E2E8F0',
+  gold: '#713F12',
+  goldSoft: '#FDE047',
+};
+
+export const darkColors = {
+  ...lightColors,
+  primary: '#7FB0FF',
+  primarySoft: '#1B2F57',
+  onPrimarySoft: '#A9C9FF',
+  page: '#0B1120',
+  card: '#162033',
+  track: '#222E45',
+  activeSegment: '#3A4A66',
+  border: '#2A3750',
+  inputBorder: '#64748B',
+  text: '#F1F5F9',
+  muted: '#A8B5C8',
+  placeholder: '#94A3B8',
+  success: '#6EE7B7',
+  successSoft: '#0B3B2E',
+  warning: '#FCD34D',
+  warningSoft: '#42300B',
+  danger: '#FCA5A5',
+  dangerSoft: '#4C1519',
+};
+
+/** The names of the text and background colors of each tone. */
+export const tones = {
+  neutral: { foreground: 'muted', background: 'track' },
+  primary: { foreground: 'onPrimarySoft', background: 'primarySoft' },
+  success: { foreground: 'success', background: 'successSoft' },
+  warning: { foreground: 'warning', background: 'warningSoft' },
+  danger: { foreground: 'danger', background: 'dangerSoft' },
+  onBrand: { foreground: 'onBrand', background: 'brandOverlay' },
+  Bronze: { foreground: 'bronze', background: 'bronzeSoft' },
+  Silver: { foreground: 'silver', background: 'silverSoft' },
+  Gold: { foreground: 'gold', background: 'goldSoft' },
+};

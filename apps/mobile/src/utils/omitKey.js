@@ -1,0 +1,5 @@
+export function omitKey(object, key) {
+  const copy = { ...object };
+  delete copy[key];
+  return copy;
+}

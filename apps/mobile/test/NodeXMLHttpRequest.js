@@ -1,0 +1,48 @@
+import http from 'node:http';
+
+/** The part of XMLHttpRequest that axios uses, over node:http, since jest-expo provides none. */
+export class NodeXMLHttpRequest {
+  headers = {};
+  status = 0;
+  onloadend = null;
+  upload = { addEventListener() {} };
+
+  open(method, url) {
+    this.method = method;
+    this.url = url;
+  }
+
+  setRequestHeader(name, value) {
+    this.headers[name] = value;
+  }
+
+  getAllResponseHeaders() {
+    return 'content-type: application/json';
+  }
+
+  addEventListener() {}
+
+  abort() {
+    this.request.destroy();
+  }
+
+  /** React Native's FormData is sent as the JSON of its parts, which a phone encodes natively. */
+  send(body) {
+    const { method, headers, timeout } = this;
+    this.request = http.request(
+      this.url,
+      { method, headers, timeout, agent: false },
+      async (response) => {
+        this.responseText = Buffer.concat(await response.toArray()).toString();
+        this.status = response.statusCode;
+        this.onloadend();
+      },
+    );
+    this.request.on('timeout', () => {
+      this.ontimeout();
+      this.abort();
+    });
+    this.request.on('error', (error) => this.onerror(error));
+    this.request.end(body instanceof FormData ? JSON.stringify(body.getParts()) : body);
+  }
+}

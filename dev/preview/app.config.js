@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Fitterly preview',
+  slug: 'fitterly-preview',
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../../apps/mobile/assets/icon.png' },
+};

@@ -1,0 +1,75 @@
+import { seedDatabase } from './seed/seedDatabase.js';
+import { ADMINISTRATOR_LOGIN, TEST_LOGINS } from './seed/testLogins.js';
+import {
+  markDevelopmentDatabaseSeeded,
+  prepareDevelopmentDatabase,
+} from './stack/developmentDatabase.js';
+import {
+  backOfficeUrl,
+  previewUrl,
+  runExpoForPhone,
+  startBackOffice,
+  startPreview,
+  startWatchedBackend,
+} from './stack/developmentServers.js';
+import { checkPrerequisites, lanAddress, ports } from './stack/developmentSettings.js';
+import { extractSignInCode } from './stack/inboxClient.js';
+import { printError } from './stack/SetupError.js';
+
+function printSummary({ apiUrl, inboxUrl }) {
+  const logins = [
+    ...Object.values(TEST_LOGINS),
+    { ...ADMINISTRATOR_LOGIN, description: 'Back office' },
+  ];
+  console.log(`
+Fitterly is running. Ctrl-C stops it.
+
+  App preview   ${previewUrl}
+  On a phone    exp://${lanAddress}:${ports.expo}
+  Back office   ${backOfficeUrl}
+  Mail inbox    ${inboxUrl}
+  API           ${apiUrl}
+
+Test logins; each sign-in code is printed here:
+
+${logins.map(({ email, description }) => `  ${email.padEnd(30)}${description}`).join('\n')}
+`);
+}
+
+function printSignInCode(mail) {
+  const code = extractSignInCode(mail);
+  if (code) {
+    console.log(`Sign-in code for ${mail.to[0].address}: ${code}`);
+  }
+}
+
+async function main() {
+  await checkPrerequisites();
+  const needsSeed = await prepareDevelopmentDatabase();
+
+  console.log('Starting the server…');
+  const backend = await startWatchedBackend();
+  if (needsSeed) {
+    console.log('Loading sample data…');
+    await seedDatabase(backend);
+    await markDevelopmentDatabaseSeeded();
+  }
+  backend.smtpServer.on('new', printSignInCode);
+
+  console.log('Building the preview…');
+  await Promise.all([startPreview(backend), startBackOffice(backend)]);
+  printSummary(backend);
+
+  const { exitCode } = await runExpoForPhone();
+  process.exit(exitCode ?? 0);
+}
+
+// Exiting ends every subprocess. MailDev's own signal handlers would keep this process alive.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => process.exit(0));
+}
+
+main().catch((error) => {
+  printError(error);
+  process.exit(1);
+});

@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((fileName) =>
+      path.join(directory, fileName),
+    ),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}
+
+export default defineConfig({
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 30_000,
+    locale: 'en-DE',
+    timezoneId: 'Europe/Berlin',
+    viewport: { width: 1440, height: 900 },
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-gpu',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '**/*.spec.js' },
+    { name: 'smoke', testDir: 'e2e', testMatch: '**/*.smoke.js', timeout: 900_000 },
+    {
+      name: 'screenshots',
+      testDir: 'dev/screenshots',
+      testMatch: '**/*.tour.js',
+      timeout: 600_000,
+      use: { isSeeded: true },
+    },
+  ],
+});

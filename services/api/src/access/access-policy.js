@@ -1,0 +1,45 @@
+import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
+import { ApiBearerAuth, ApiExtension } from '@nestjs/swagger';
+
+export const ACCESS_POLICY = Symbol('ACCESS_POLICY');
+
+function AccessPolicy(policy) {
+  return applyDecorators(
+    SetMetadata(ACCESS_POLICY, policy),
+    ApiExtension('x-access-policy', policy),
+  );
+}
+
+export function AllowAnonymous() {
+  return AccessPolicy({ audience: 'anonymous' });
+}
+
+export function RequireRole(...roles) {
+  return applyDecorators(AccessPolicy({ audience: 'user', roles }), ApiBearerAuth());
+}
+
+export function RequireAdministrator() {
+  return applyDecorators(AccessPolicy({ audience: 'administrator' }), ApiBearerAuth());
+}
+
+export function RequireWebsiteKey() {
+  return applyDecorators(AccessPolicy({ audience: 'website' }), ApiBearerAuth());
+}
+
+export function readBearerToken(request) {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+/** Binds `{id, companyId, role, name, email, language, active}`. */
+export const CurrentUser = createParamDecorator(
+  (data, context) => context.switchToHttp().getRequest().user,
+);
+
+/** Binds `{id, name, email}`. */
+export const CurrentAdministrator = createParamDecorator(
+  (data, context) => context.switchToHttp().getRequest().administrator,
+);
+
+export const BearerToken = createParamDecorator((data, context) =>
+  readBearerToken(context.switchToHttp().getRequest()),
+);

@@ -1,0 +1,50 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { OwnerOnlyError, UnauthenticatedError } from '../common/errors.js';
+import { areSecretsEqual } from '../common/tokens.js';
+import { CONFIG } from '../config/config.js';
+import { ACCESS_POLICY, readBearerToken } from './access-policy.js';
+import { SessionsService } from './sessions.service.js';
+
+/** Enforces the access policy of each route, and denies a route that declares none. */
+@Injectable()
+@Dependencies(CONFIG, Reflector, SessionsService)
+export class AccessGuard {
+  constructor(config, reflector, sessionsService) {
+    this.config = config;
+    this.reflector = reflector;
+    this.sessionsService = sessionsService;
+  }
+
+  async canActivate(context) {
+    const policy = this.reflector.get(ACCESS_POLICY, context.getHandler());
+    if (policy?.audience === 'anonymous') {
+      return true;
+    }
+
+    const request = context.switchToHttp().getRequest();
+    const token = readBearerToken(request);
+    if (!token) {
+      throw new UnauthenticatedError();
+    }
+
+    switch (policy?.audience) {
+      case 'user':
+        request.user = await this.sessionsService.authenticateUser(token);
+        if (!policy.roles.includes(request.user.role)) {
+          throw new OwnerOnlyError();
+        }
+        return true;
+      case 'administrator':
+        request.administrator = await this.sessionsService.authenticateAdministrator(token);
+        return true;
+      case 'website':
+        if (!this.config.websiteApiKey || !areSecretsEqual(token, this.config.websiteApiKey)) {
+          throw new UnauthenticatedError();
+        }
+        return true;
+      default:
+        throw new UnauthenticatedError('Route declares no access policy');
+    }
+  }
+}

@@ -1,0 +1,29 @@
+import { Module } from '@nestjs/common';
+import { AccessModule } from './access/access.module.js';
+import { AdministratorsModule } from './administrators/administrators.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { CompaniesModule } from './companies/companies.module.js';
+import { InfrastructureModule } from './infrastructure.module.js';
+import { InvitesModule } from './invites/invites.module.js';
+import { ProductsModule } from './products/products.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({
+  imports: [
+    AccessModule,
+    AdministratorsModule,
+    AuthModule,
+    CompaniesModule,
+    InvitesModule,
+    ProductsModule,
+    UsersModule,
+  ],
+})
+export class AppModule {
+  static register({ config, clock, logger }) {
+    return {
+      module: AppModule,
+      imports: [InfrastructureModule.register({ config, clock, logger })],
+    };
+  }
+}

@@ -1,0 +1,20 @@
+import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
+import { NestFactory, Reflector } from '@nestjs/core';
+import { AppModule } from './app.module.js';
+import { ErrorFilter } from './http/error.filter.js';
+import { createHttpAdapter } from './http/http-adapter.js';
+import { ValidationPipe } from './http/validation.pipe.js';
+
+export async function createApplication({ config, clock, logger }) {
+  const application = await NestFactory.create(
+    AppModule.register({ config, clock, logger }),
+    await createHttpAdapter(config, logger),
+    { logger: ['error', 'warn'], abortOnError: false },
+  );
+  application.useGlobalFilters(new ErrorFilter());
+  application.useGlobalPipes(new ValidationPipe());
+  application.useGlobalInterceptors(
+    new StandardSchemaSerializerInterceptor(application.get(Reflector)),
+  );
+  return application;
+}

@@ -1,0 +1,8 @@
+import { loadDatabaseUrl } from '../config/config.js';
+import { migrateDatabase } from '../database/migrations.js';
+import { runCommand } from './run-command.js';
+
+await runCommand(async () => {
+  const migrationNames = await migrateDatabase(loadDatabaseUrl(process.env));
+  console.log(`Applied ${migrationNames.length} migration(s)`);
+});

@@ -1,0 +1,30 @@
+import { Injectable } from '@nestjs/common';
+
+export const DomainEvent = Object.freeze({
+  /** `{companyId, userIds}`: users were removed, deleted their account or lost a closed company. */
+  USERS_DEACTIVATED: 'usersDeactivated',
+  /** `{companyId}`; follows `USERS_DEACTIVATED`. */
+  COMPANY_CLOSED: 'companyClosed',
+  /** `{companyId, previousStatus, status}` */
+  COMPANY_STATUS_CHANGED: 'companyStatusChanged',
+  /** `{userId, email}`; precedes the deletion of the `users` row, whose foreign keys cascade. */
+  USER_ERASING: 'userErasing',
+  /** `{email}` */
+  CONSUMER_ERASING: 'consumerErasing',
+});
+
+/** Lets a feature react to another feature's change, in the transaction of that change. */
+@Injectable()
+export class DomainEvents {
+  handlersByEvent = new Map(Object.values(DomainEvent).map((eventName) => [eventName, []]));
+
+  subscribeToEvent(eventName, handler) {
+    this.handlersByEvent.get(eventName).push(handler);
+  }
+
+  async publishEvent(transaction, eventName, payload) {
+    for (const handler of this.handlersByEvent.get(eventName)) {
+      await handler(transaction, payload);
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import { Injectable } from '@nestjs/common';
+
+const SELECT_COMPANY = `
+  SELECT id, name, vat_id, street, postcode, city, country, phone, points, created_at, closed_at,
+    get_company_status(companies, $2) AS status
+  FROM companies WHERE id = $1`;
+
+@Injectable()
+export class CompaniesRepository {
+  insertCompany(executor, company, createdAt, statusYear) {
+    const { name, vatId, street, postcode, city, country, phone } = company;
+    return executor.queryRow(
+      `INSERT INTO companies
+         (name, vat_id, street, postcode, city, country, phone, created_at, status_year)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING id`,
+      [name, vatId, street, postcode, city, country, phone, createdAt, statusYear],
+    );
+  }
+
+  findCompany(executor, companyId, currentYear) {
+    return executor.queryRow(SELECT_COMPANY, [companyId, currentYear]);
+  }
+
+  findCompanyForUpdate(transaction, companyId, currentYear) {
+    return transaction.queryRow(`${SELECT_COMPANY} FOR NO KEY UPDATE`, [companyId, currentYear]);
+  }
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { addHours, getUnixTime } from 'date-fns';
+import { Clock } from '../common/clock.js';
+import { areSecretsEqual, signText } from '../common/tokens.js';
+import { CONFIG } from '../config/config.js';
+import { JobQueue } from '../jobs/job-queue.js';
+
+const SIGNED_URL_LIFETIME_HOURS = 1;
+
+/** Each value is both the first segment of a URL and a subdirectory of `STORAGE_DIRECTORY`. */
+export const Visibility = Object.freeze({ PUBLIC: 'files', PRIVATE: 'private-files' });
+
+/** Stores immutable files under random names. A file is identified by its URL: `/files/<name>`. */
+@Injectable()
+@Dependencies(CONFIG, Clock, JobQueue)
+export class FileStorage {
+  constructor(config, clock, jobQueue) {
+    this.config = config;
+    this.clock = clock;
+    this.jobQueue = jobQueue;
+  }
+
+  async onModuleInit() {
+    for (const visibility of Object.values(Visibility)) {
+      await mkdir(this.getFilePath(visibility), { recursive: true });
+    }
+    this.jobQueue.registerTask('deleteFiles', ({ urls }) => this.deleteFiles(urls));
+  }
+
+  getFilePath(url) {
+    return path.join(this.config.storageDirectory, url);
+  }
+
+  /** Returns the new file's URL. `extension` is lowercase and includes the dot. */
+  async saveBuffer(visibility, extension, buffer) {
+    const url = `/${visibility}/${randomUUID()}${extension}`;
+    await writeFile(this.getFilePath(url), buffer, { flush: true });
+    return url;
+  }
+
+  /** Moves a file that `FileUpload` received into storage, and returns its URL. */
+  async saveUpload(visibility, extension, upload) {
+    const url = `/${visibility}/${randomUUID()}${extension}`;
+    await rename(upload.path, this.getFilePath(url));
+    return url;
+  }
+
+  async deleteFiles(urls) {
+    await Promise.all(urls.map((url) => rm(this.getFilePath(url), { force: true })));
+  }
+
+  /** Deletes the files only if `transaction` commits. */
+  async enqueueDeletion(transaction, urls) {
+    if (urls.length > 0) {
+      await this.jobQueue.enqueueJob(transaction, 'deleteFiles', { urls });
+    }
+  }
+
+  signUrl(url) {
+    const expires = getUnixTime(addHours(this.clock.getCurrentTime(), SIGNED_URL_LIFETIME_HOURS));
+    return `${url}?expires=${expires}&signature=${this.createSignature(url, expires)}`;
+  }
+
+  isSignatureValid(url, { expires, signature = '' }) {
+    return (
+      Number(expires) > getUnixTime(this.clock.getCurrentTime()) &&
+      areSecretsEqual(signature, this.createSignature(url, expires))
+    );
+  }
+
+  createSignature(url, expires) {
+    return signText(this.config.signingSecret, `url:${url}:${expires}`).toString('hex');
+  }
+}

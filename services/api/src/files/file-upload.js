@@ -1,0 +1,62 @@
+import { rm } from 'node:fs/promises';
+import {
+  applyDecorators,
+  BadRequestException,
+  PayloadTooLargeException,
+  UseInterceptors,
+} from '@nestjs/common';
+import { FilesInterceptor } from '@nestjs/platform-fastify/multipart';
+import { ApiConsumes, ApiExtension } from '@nestjs/swagger';
+import { lastValueFrom, of } from 'rxjs';
+import { PayloadTooLargeError, ValidationError } from '../common/errors.js';
+
+/** Words upload errors with their limit, and deletes the temporary files after the handler. */
+class UploadLifecycleInterceptor {
+  constructor(limits) {
+    this.limits = limits;
+  }
+
+  async intercept(context, next) {
+    try {
+      return of(await lastValueFrom(next.handle()));
+    } catch (error) {
+      throw this.translateError(error);
+    } finally {
+      const uploads = context.switchToHttp().getRequest().files;
+      if (Array.isArray(uploads)) {
+        await Promise.all(uploads.map((upload) => rm(upload.path, { force: true })));
+      }
+    }
+  }
+
+  translateError(error) {
+    const { fieldName, maxCount, maxMegabytes } = this.limits;
+    if (error instanceof PayloadTooLargeException) {
+      return new PayloadTooLargeError(
+        `${fieldName} exceeds the limit of ${maxMegabytes} MB per file`,
+      );
+    }
+    if (error instanceof BadRequestException) {
+      return new ValidationError({
+        [fieldName]: `Expected at most ${maxCount} file(s) in this multipart field (${error.message})`,
+      });
+    }
+    return error;
+  }
+}
+
+/**
+ * Streams the files of one multipart field to temporary files. The handler receives them through
+ * `UploadedFiles()`, and the text fields through `Body({ schema })`.
+ */
+export function FileUpload({ fieldName, maxCount = 1, maxMegabytes }) {
+  const limits = { fieldName, maxCount, maxMegabytes };
+  return applyDecorators(
+    ApiConsumes('multipart/form-data'),
+    ApiExtension('x-file-upload', limits),
+    UseInterceptors(
+      new UploadLifecycleInterceptor(limits),
+      FilesInterceptor(fieldName, maxCount, { limits: { fileSize: maxMegabytes * 1024 * 1024 } }),
+    ),
+  );
+}

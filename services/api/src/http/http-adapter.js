@@ -1,0 +1,63 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { LogController } from 'fastify';
+import { MAX_JSON_BODY_MEGABYTES, sendError } from './error.filter.js';
+
+const COMPRESSION_THRESHOLD_BYTES = 8192;
+
+/** Logs the route's pattern, since a URL can hold a signature, an invite code or search text. */
+function logRequest(request, reply, done) {
+  request.log.info({
+    method: request.method,
+    route: request.routeOptions.url,
+    status: reply.statusCode,
+    durationMs: Math.round(reply.elapsedTime),
+  });
+  done();
+}
+
+export async function createHttpAdapter(config, logger) {
+  const adapter = new FastifyAdapter({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies,
+    bodyLimit: MAX_JSON_BODY_MEGABYTES * 1024 * 1024,
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => sendError(error, reply),
+  });
+  const fastify = adapter.getInstance();
+
+  fastify.addHook('onResponse', logRequest);
+  await fastify.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+    },
+  });
+  if (config.corsOrigins.length > 0) {
+    await fastify.register(cors, {
+      origin: config.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['Content-Disposition'],
+      maxAge: 600,
+    });
+  }
+  await fastify.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
+  await fastify.register(fastifyStatic, { serve: false });
+  if (config.backOfficeDirectory) {
+    await fastify.register(fastifyStatic, {
+      root: config.backOfficeDirectory,
+      prefix: '/back-office',
+      redirect: true,
+      decorateReply: false,
+    });
+  }
+  return adapter;
+}

@@ -1,0 +1,44 @@
+import { applyDecorators, HttpCode, SerializeOptions } from '@nestjs/common';
+import { ApiResponse } from '@nestjs/swagger';
+import { z } from 'zod';
+import { timestampSchema } from '../common/schemas.js';
+
+const errorSchema = z
+  .looseObject({
+    code: z.string(),
+    message: z.string(),
+    fieldErrors: z.record(z.string(), z.string()).optional(),
+    retryAfter: z.int().optional(),
+    retryAt: timestampSchema.optional(),
+  })
+  .meta({ id: 'ApiError' });
+
+function ErrorResponse() {
+  return ApiResponse({ status: 'default', description: 'Error', standardSchema: errorSchema });
+}
+
+/** Sets the status, documents the body, and strips every field that `schema` does not declare. */
+export function ResponseSchema(status, schema) {
+  return applyDecorators(
+    HttpCode(status),
+    SerializeOptions({ schema }),
+    ApiResponse({ status, description: 'Success', standardSchema: schema }),
+    ErrorResponse(),
+  );
+}
+
+export function EmptyResponse() {
+  return applyDecorators(
+    HttpCode(204),
+    ApiResponse({ status: 204, description: 'Success' }),
+    ErrorResponse(),
+  );
+}
+
+export function FileResponse(contentType = 'application/octet-stream') {
+  const content = { [contentType]: { schema: { type: 'string', format: 'binary' } } };
+  return applyDecorators(
+    ApiResponse({ status: 200, description: 'File', content }),
+    ErrorResponse(),
+  );
+}

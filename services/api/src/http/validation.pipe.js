@@ -1,0 +1,50 @@
+import { ValidationError } from '../common/errors.js';
+
+const MAX_FIELD_ERROR_COUNT = 50;
+
+/** Returns the path of the first string that PostgreSQL cannot store, or null. */
+function findUnstorableText(value) {
+  if (typeof value === 'string') {
+    return value.includes('\0') || !value.isWellFormed() ? [] : null;
+  }
+  if (typeof value !== 'object' || value === null) {
+    return null;
+  }
+  for (const key of Object.keys(value)) {
+    const path = findUnstorableText(key) ?? findUnstorableText(value[key]);
+    if (path) {
+      return [key, ...path];
+    }
+  }
+  return null;
+}
+
+function createValidationError(issues, { data: parameterName, type: parameterType }) {
+  const fieldErrors = new Map();
+  for (const { path = [], message } of issues.slice(0, MAX_FIELD_ERROR_COUNT)) {
+    const field = (parameterName ? [parameterName, ...path] : path).join('.') || parameterType;
+    fieldErrors.set(field, fieldErrors.get(field) ?? message);
+  }
+  return new ValidationError(Object.fromEntries(fieldErrors));
+}
+
+/** Validates a parameter against its zod schema, and reports each error under its field path. */
+export class ValidationPipe {
+  transform(value, metadata) {
+    if (!metadata.schema) {
+      return value;
+    }
+    const result = metadata.schema.safeParse(value);
+    if (!result.success) {
+      throw createValidationError(result.error.issues, metadata);
+    }
+    const path = findUnstorableText(result.data);
+    if (path) {
+      throw createValidationError(
+        [{ path, message: 'Must not contain NUL characters or unpaired surrogates' }],
+        metadata,
+      );
+    }
+    return result.data;
+  }
+}

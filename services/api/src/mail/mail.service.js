@@ -1,0 +1,99 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import nodemailer from 'nodemailer';
+import { Clock } from '../common/clock.js';
+import { DomainEvent, DomainEvents } from '../common/domain-events.js';
+import { CONFIG } from '../config/config.js';
+import { Database } from '../database/database.js';
+import { JobQueue } from '../jobs/job-queue.js';
+import { renderMail } from './mail-layout.js';
+import { MailRepository } from './mail.repository.js';
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+/**
+ * @typedef {object} Mail
+ * @property {string} recipient
+ * @property {string} [userId] The recipient's user ID, by which erasure finds a queued mail.
+ * @property {'en' | 'de'} language
+ * @property {string} subject
+ * @property {string[]} paragraphs Plain text.
+ * @property {{filename: string, contentType: string, content: string}[]} [attachments] In base64.
+ */
+
+@Injectable()
+@Dependencies(CONFIG, Clock, Database, DomainEvents, JobQueue, MailRepository)
+export class MailService {
+  constructor(config, clock, database, domainEvents, jobQueue, mailRepository) {
+    this.config = config;
+    this.clock = clock;
+    this.database = database;
+    this.domainEvents = domainEvents;
+    this.jobQueue = jobQueue;
+    this.mailRepository = mailRepository;
+    this.transport = nodemailer.createTransport({
+      url: config.smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: 3 * SMTP_TIMEOUT_MS,
+    });
+  }
+
+  onModuleInit() {
+    this.jobQueue.registerTask('deliverMail', ({ mailId }) => this.deliverQueuedMail(mailId));
+    this.domainEvents.subscribeToEvent(DomainEvent.USER_ERASING, (transaction, { userId }) =>
+      this.mailRepository.deleteUserMails(transaction, userId),
+    );
+    this.domainEvents.subscribeToEvent(DomainEvent.CONSUMER_ERASING, (transaction, { email }) =>
+      this.mailRepository.deleteConsumerMails(transaction, email),
+    );
+  }
+
+  /**
+   * Sends at once and stores nothing. Only for content that must not be stored.
+   * @param {Mail} mail
+   */
+  async sendMail(mail) {
+    await this.transport.sendMail({
+      from: this.config.mailFrom,
+      to: { address: mail.recipient },
+      subject: mail.subject,
+      attachments: mail.attachments?.map((attachment) => ({ ...attachment, encoding: 'base64' })),
+      ...renderMail(mail, this.config.manufacturerName),
+    });
+  }
+
+  /**
+   * Sends after `transaction` commits, and retries while SMTP is down. Returns the mail's ID.
+   * @param {Mail} mail
+   */
+  async enqueueMail(transaction, { recipient, userId = null, ...content }) {
+    const createdAt = this.clock.getCurrentTime();
+    const { id } = await this.mailRepository.insertMail(transaction, {
+      userId,
+      recipient,
+      content,
+      createdAt,
+    });
+    await this.scheduleDelivery(transaction, id);
+    return id;
+  }
+
+  scheduleDelivery(transaction, mailId) {
+    return this.jobQueue.enqueueJob(transaction, 'deliverMail', { mailId }, { jobKey: mailId });
+  }
+
+  async deliverQueuedMail(mailId) {
+    const mail = await this.mailRepository.findMail(this.database, mailId);
+    if (!mail) {
+      return;
+    }
+    try {
+      await this.sendMail({ recipient: mail.recipient, ...mail.content });
+    } catch (error) {
+      await this.mailRepository.recordFailure(this.database, mailId, error.message);
+      // The SMTP message can quote the recipient, so it stays out of the job table and the log.
+      throw new Error(`SMTP delivery failed with ${error.code} for mailId ${mailId}`);
+    }
+    await this.mailRepository.deleteMail(this.database, mailId);
+  }
+}

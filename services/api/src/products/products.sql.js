@@ -1,0 +1,61 @@
+// SQL fragments that describe the row of `products` in scope.
+
+export const PRODUCT_IMAGE_URL = `(
+  SELECT url FROM product_images WHERE product_id = products.id ORDER BY sort_index LIMIT 1
+)`;
+
+/** Matches `productSummarySchema`. */
+export const PRODUCT_SUMMARY_JSON = `json_build_object(
+  'materialNumber', products.material_number, 'name', products.name,
+  'category', products.category, 'imageUrl', ${PRODUCT_IMAGE_URL}
+)`;
+
+/** Matches `productSchema`, and needs `PRODUCT_DETAIL_JOINS`. */
+export const PRODUCT_DETAIL_COLUMNS = `
+  material_number, ean, name, category, specs, updated_at,
+  coalesce(images.urls, '[]') AS image_urls,
+  coalesce(images.size_bytes, 0) + coalesce(parts.size_bytes, 0) AS images_size_bytes,
+  coalesce(media.items, '[]') AS media,
+  coalesce(parts.items, '[]') AS spare_parts`;
+
+export const PRODUCT_DETAIL_JOINS = `
+  CROSS JOIN LATERAL (
+    SELECT json_agg(url ORDER BY sort_index) AS urls, sum(size_bytes) AS size_bytes
+    FROM product_images WHERE product_id = products.id
+  ) AS images
+  CROSS JOIN LATERAL (
+    SELECT json_agg(json_build_object(
+      'id', id, 'kind', kind, 'title', title, 'url', url, 'sizeBytes', size_bytes
+    ) ORDER BY sort_index) AS items
+    FROM media_assets WHERE product_id = products.id
+  ) AS media
+  CROSS JOIN LATERAL (
+    SELECT sum(part.image_size_bytes) AS size_bytes, json_agg(json_build_object(
+      'partNumber', part.part_number, 'name', part.name, 'imageUrl', part.image_url,
+      'position', fit.position, 'successor', get_current_successor(part.successor_id)
+    ) ORDER BY part.part_key) AS items
+    FROM product_spare_parts fit JOIN spare_parts part ON part.id = fit.spare_part_id
+    WHERE fit.product_id = products.id
+  ) AS parts`;
+
+/** The best match by GTIN ($1, narrowed by serial $2), then serial ($3), then material key ($3). */
+export const SELECT_BEST_MATCH = `
+  SELECT * FROM (
+    SELECT 1 AS priority, products.id AS product_id, serial, production_date
+    FROM products LEFT JOIN serials ON serial = $2 AND serials.product_id = products.id
+    WHERE gtin = $1
+    UNION ALL
+    SELECT 2, product_id, serial, production_date FROM serials WHERE serial = $3
+    UNION ALL
+    SELECT 3, id, NULL, NULL FROM products WHERE material_key = $3
+  ) AS matches
+  ORDER BY priority, serial NULLS LAST, product_id LIMIT 1`;
+
+export const SELECT_BEST_MATCH_WITH_DETAILS = `
+  SELECT ${PRODUCT_DETAIL_COLUMNS}, best_match.serial, best_match.production_date, (
+    SELECT coalesce(json_agg(${PRODUCT_SUMMARY_JSON} ORDER BY id), '[]') FROM products
+    WHERE gtin = $1 AND id <> best_match.product_id AND best_match.serial IS NULL
+  ) AS alternative_products
+  FROM (${SELECT_BEST_MATCH}) AS best_match
+  JOIN products ON products.id = best_match.product_id
+  ${PRODUCT_DETAIL_JOINS}`;

@@ -1,0 +1,27 @@
+import { Injectable } from '@nestjs/common';
+
+const USER_COLUMNS = 'id, company_id, role, name, email, language, active';
+
+@Injectable()
+export class UsersRepository {
+  findActiveUserByEmail(executor, email) {
+    return executor.queryRow(
+      `SELECT ${USER_COLUMNS} FROM users
+       WHERE email = $1 AND active AND deletion_requested_at IS NULL`,
+      [email],
+    );
+  }
+
+  /** A removed user keeps their ID, and so their history. Returns null if `email` is active. */
+  insertOrReactivateUser(executor, { companyId, role, name, email, language }, createdAt) {
+    return executor.queryRow(
+      `INSERT INTO users (company_id, role, name, email, language, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6)
+       ON CONFLICT (email) WHERE deletion_requested_at IS NULL
+       DO UPDATE SET company_id = $1, role = $2, name = $3, language = $5, active = true
+       WHERE NOT users.active
+       RETURNING ${USER_COLUMNS}`,
+      [companyId, role, name, email, language, createdAt],
+    );
+  }
+}

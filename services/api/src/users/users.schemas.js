@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, languageSchema, roleSchema } from '../common/schemas.js';
+
+export const userNameSchema = createTextSchema(100);
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    companyId: idSchema,
+    role: roleSchema,
+    name: z.string(),
+    email: z.string(),
+    language: languageSchema,
+    active: z.boolean(),
+  })
+  .meta({ id: 'User' });

@@ -1,0 +1,15 @@
+import { migrateDatabase } from '../../src/database/migrations.js';
+import { createDatabase, dropDatabase, getDatabaseUrl } from './databases.js';
+
+/** Migrates one template database, which each test file clones. */
+export async function setup(project) {
+  const templateName = await createDatabase();
+  try {
+    await migrateDatabase(getDatabaseUrl(templateName));
+  } catch (error) {
+    await dropDatabase(templateName);
+    throw error;
+  }
+  project.provide('templateName', templateName);
+  return () => dropDatabase(templateName);
+}
