@@ -38,3 +38,13 @@ export async function captureScreen({ page }, name, { height = 844 } = {}) {
     .composite(images)
     .toFile(path.join(SCREENSHOT_DIRECTORY, `${name}.png`));
 }
+
+/** Writes `back-office-<name>.png` with the whole page. */
+export async function capturePage({ page }, name) {
+  await page.waitForTimeout(2 * LAYOUT_DELAY_MS);
+  await page.screenshot({
+    path: path.join(SCREENSHOT_DIRECTORY, `back-office-${name}.png`),
+    fullPage: true,
+    animations: 'disabled',
+  });
+}

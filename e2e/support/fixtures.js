@@ -13,6 +13,7 @@ import {
   generateTestDatabaseUrl,
 } from '../../dev/stack/databases.js';
 import { ADMIN_DIRECTORY, PREVIEW_DIRECTORY } from '../../dev/stack/paths.js';
+import { BackOffice } from './BackOffice.js';
 import { Phone } from './Phone.js';
 
 const WORKER_FIXTURE_OPTIONS = { scope: 'worker', timeout: 600_000 };
@@ -81,12 +82,46 @@ async function provideOpenPhone({ browser, backend, previewUrl }, runTest) {
   expect(pageErrors).toEqual([]);
 }
 
+/** `openBackOffice(administrator)` signs in on a new page, unless `administrator` is null. */
+async function provideOpenBackOffice({ browser, backend }, runTest) {
+  const pages = [];
+  const consoleErrors = [];
+
+  function recordConsoleMessage(message) {
+    // Chromium itself logs each 4xx response, which tests of refused input provoke.
+    if (
+      ['error', 'warning'].includes(message.type()) &&
+      !/status of 4(00|09|13)/.test(message.text())
+    ) {
+      consoleErrors.push(message.text());
+    }
+  }
+
+  await runTest(async (administrator = backend.administrator) => {
+    const page = await browser.newPage();
+    pages.push(page);
+    page.on('pageerror', (error) => consoleErrors.push(error.stack));
+    page.on('console', recordConsoleMessage);
+    await page.goto(`${backend.apiUrl}/back-office/`);
+    const backOffice = new BackOffice(page, backend);
+    await backOffice.getButton('Send code').waitFor();
+    if (administrator) {
+      await backOffice.signInAs(administrator);
+    }
+    return backOffice;
+  });
+
+  await Promise.all(pages.map((page) => page.context().close()));
+  expect(consoleErrors).toEqual([]);
+}
+
 // The tests of one worker share its database, so each creates records with names of its own.
 export const test = baseTest.extend({
   isSeeded: [false, { scope: 'worker', option: true }],
   backend: [provideBackend, WORKER_FIXTURE_OPTIONS],
   previewUrl: [providePreviewUrl, WORKER_FIXTURE_OPTIONS],
   openPhone: provideOpenPhone,
+  openBackOffice: provideOpenBackOffice,
 });
 
 export { expect };

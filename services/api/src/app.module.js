@@ -5,6 +5,8 @@ import { AuthModule } from './auth/auth.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
 import { InvitesModule } from './invites/invites.module.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
+import { PointsLedgerModule } from './points-ledger/points-ledger.module.js';
 import { ProductsModule } from './products/products.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -15,6 +17,8 @@ import { UsersModule } from './users/users.module.js';
     AuthModule,
     CompaniesModule,
     InvitesModule,
+    NotificationsModule,
+    PointsLedgerModule,
     ProductsModule,
     UsersModule,
   ],

@@ -1,8 +1,8 @@
-import { productRoutes } from './routes/productRoutes';
+import { FEATURE_ROUTES } from './routes';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 
-const ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...productRoutes];
+const ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...FEATURE_ROUTES];
 
 export function SignedInNavigator({ initialState, onStateChange }) {
   return (

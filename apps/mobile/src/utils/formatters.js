@@ -1,6 +1,8 @@
-import { format, formatDistanceToNowStrict, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
 
 const DATE_LOCALES = { en: enGB, de };
 const SIZE_UNITS = ['KB', 'MB', 'GB'];

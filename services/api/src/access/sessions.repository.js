@@ -56,6 +56,13 @@ export class SessionsRepository {
     ]);
   }
 
+  deleteSessionsOfAdministrator(executor, administratorId) {
+    return executor.executeStatement(
+      'DELETE FROM administrator_sessions WHERE administrator_id = $1',
+      [administratorId],
+    );
+  }
+
   async deleteExpiredSessions(executor, idleCutoffTime, currentTime) {
     await executor.executeStatement('DELETE FROM sessions WHERE last_used_at <= $1', [
       idleCutoffTime,

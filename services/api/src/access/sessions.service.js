@@ -94,6 +94,10 @@ export class SessionsService {
     await this.sessionsRepository.deleteAdministratorSession(this.database, hashText(token));
   }
 
+  async endSessionsOfAdministrator(executor, administratorId) {
+    await this.sessionsRepository.deleteSessionsOfAdministrator(executor, administratorId);
+  }
+
   deleteExpiredSessions() {
     const currentTime = this.clock.getCurrentTime();
     const idleCutoffTime = subMilliseconds(currentTime, USER_IDLE_TIMEOUT_MS);

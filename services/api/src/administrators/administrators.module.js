@@ -1,8 +1,13 @@
 import { Module } from '@nestjs/common';
+import { AccessModule } from '../access/access.module.js';
+import { AdminAdministratorsController } from './admin-administrators.controller.js';
 import { AdministratorsRepository } from './administrators.repository.js';
+import { AdministratorsService } from './administrators.service.js';
 
 @Module({
-  providers: [AdministratorsRepository],
+  imports: [AccessModule],
+  controllers: [AdminAdministratorsController],
+  providers: [AdministratorsService, AdministratorsRepository],
   exports: [AdministratorsRepository],
 })
 export class AdministratorsModule {}

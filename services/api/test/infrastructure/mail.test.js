@@ -6,14 +6,12 @@ import { runQueuedJobs, testServer, useTestServer } from '../support/test-server
 useTestServer();
 
 function enqueueMail(executor, recipient, paragraph = 'Hello') {
-  return testServer.application
-    .get(MailService)
-    .enqueueMail(executor, {
-      recipient,
-      language: 'en',
-      subject: 'Subject',
-      paragraphs: [paragraph],
-    });
+  return testServer.application.get(MailService).enqueueMail(executor, {
+    recipient,
+    language: 'en',
+    subject: 'Subject',
+    paragraphs: [paragraph],
+  });
 }
 
 it('delivers a queued mail once after an SMTP outage', async () => {

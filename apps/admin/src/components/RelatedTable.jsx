@@ -1,0 +1,21 @@
+import { Typography } from '@mui/material';
+import { DataTable, Pagination, ReferenceManyField } from 'react-admin';
+
+/** Pages through the records of `reference` whose filter `target` is the current record's ID. */
+export function RelatedTable({ emptyMessage, rowClick = false, children, ...referenceProps }) {
+  return (
+    <ReferenceManyField
+      perPage={10}
+      pagination={<Pagination rowsPerPageOptions={[]} />}
+      {...referenceProps}
+    >
+      <DataTable
+        bulkActionButtons={false}
+        rowClick={rowClick}
+        empty={<Typography color="text.secondary">{emptyMessage}</Typography>}
+      >
+        {children}
+      </DataTable>
+    </ReferenceManyField>
+  );
+}

@@ -1,0 +1,3 @@
+import { productRoutes } from './productRoutes';
+
+export const FEATURE_ROUTES = [...productRoutes];

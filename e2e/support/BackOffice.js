@@ -1,0 +1,59 @@
+import { fetchLatestCode } from '../../dev/stack/inboxClient.js';
+
+/** The back office's production build, as the API server serves it. */
+export class BackOffice {
+  constructor(page, backend) {
+    this.page = page;
+    this.backend = backend;
+  }
+
+  /** `name` is the exact accessible name, or a regular expression. A dialog's match wins. */
+  getByRole(role, name) {
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  getButton(name) {
+    return this.getByRole('button', name);
+  }
+
+  getLink(name) {
+    return this.getByRole('link', name);
+  }
+
+  /** Matches the start of the label, which ends in an asterisk for a required field. */
+  getField(label) {
+    return this.page.getByLabel(new RegExp(`^${label}`)).last();
+  }
+
+  getText(text) {
+    return this.page.getByText(text).last();
+  }
+
+  getRow(text) {
+    return this.page.getByRole('row').filter({ hasText: text });
+  }
+
+  async signInAs({ email }) {
+    await this.getField('E-mail address').fill(email);
+    await this.getButton('Send code').click();
+    await this.getField('Code').waitFor();
+    await this.getField('Code').fill(await fetchLatestCode(this.backend.inboxUrl, email));
+    await this.getButton('Sign in').click();
+    await this.page.getByRole('menu').waitFor();
+  }
+
+  openMenuItem(name) {
+    return this.getByRole('menuitem', name).click();
+  }
+
+  async selectOption(label, optionName) {
+    await this.getByRole('combobox', new RegExp(`^${label}`)).click();
+    await this.getByRole('option', optionName).click();
+  }
+
+  /** Presses Save, and waits for the confirmation. */
+  async saveForm() {
+    await this.getButton('Save').click();
+    await this.getText(/^Saved$/).waitFor();
+  }
+}
