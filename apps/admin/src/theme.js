@@ -61,6 +61,9 @@ export const theme = createTheme({
       },
     },
     RaLayout: { styleOverrides: { root: { '& .RaLayout-content': { padding: '8px 24px 24px' } } } },
+    RaList: {
+      styleOverrides: { root: { '& .RaList-content': { marginTop: 8, overflowX: 'auto' } } },
+    },
     RaMenuItemLink: {
       styleOverrides: {
         root: {
