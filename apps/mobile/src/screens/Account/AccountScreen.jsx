@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { useSessionActions } from '../../hooks/useSession';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 
-export function AccountScreen() {
+export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { signOutUser } = useSessionActions();
@@ -15,6 +15,23 @@ export function AccountScreen() {
 
   return (
     <Screen title={t('tabs.account')}>
+      <ListGroup>
+        <ListRow
+          icon="create-outline"
+          title={t('account.contactService')}
+          onPress={() => navigation.navigate('ContactService')}
+        />
+        <ListRow
+          icon="chatbubbles-outline"
+          title={t('account.tickets')}
+          onPress={() => navigation.navigate('TicketList')}
+        />
+        <ListRow
+          icon="notifications-outline"
+          title={t('account.notifications')}
+          onPress={() => navigation.navigate('NotificationList')}
+        />
+      </ListGroup>
       <ListGroup>
         <ListRow icon="person-outline" title={user.name} subtitle={user.email} />
         <ListRow
