@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSession, useStateRestoration } from '../hooks/useSession';
+import { BackgroundSynchronization } from '../offline/BackgroundSynchronization';
 import { CurrentUserProvider } from '../providers/CurrentUserProvider';
 import { QueryCacheProvider } from '../providers/QueryCacheProvider';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -15,6 +16,7 @@ function AccountNavigator({ user, isSignedIn }) {
   return (
     <CurrentUserProvider user={user}>
       <QueryCacheProvider userId={user.id}>
+        <BackgroundSynchronization />
         <SignedInNavigator
           initialState={navigationMemory.get(user.id)}
           onStateChange={(state) => navigationMemory.set(user.id, state)}
