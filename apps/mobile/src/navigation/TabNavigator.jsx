@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { ProductsScreen } from '../screens/Products/ProductsScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
 import { TabBar } from './TabBar/TabBar';
 
@@ -16,6 +17,11 @@ export function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={{ title: t('tabs.home'), icon: 'home' }}
+      />
+      <Tab.Screen
+        name="Products"
+        component={ProductsScreen}
+        options={{ title: t('tabs.products'), icon: 'search' }}
       />
       <Tab.Screen
         name="Scan"

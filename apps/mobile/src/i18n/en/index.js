@@ -5,5 +5,6 @@ import countries from './countries.json';
 import home from './home.json';
 import products from './products.json';
 import scan from './scan.json';
+import search from './search.json';
 
-export const englishBundles = [account, auth, common, countries, home, products, scan];
+export const englishBundles = [account, auth, common, countries, home, products, scan, search];

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ListRow/ListRow';
+
+const SHORTCUTS = [
+  { routeName: 'OfflineLibrary', icon: 'download-outline', titleKey: 'search.offlineLibrary' },
+  { routeName: 'ScanHistory', icon: 'time-outline', titleKey: 'search.scanHistory' },
+];
+
+export function ProductShortcuts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListGroup>
+      {SHORTCUTS.map(({ routeName, icon, titleKey }) => (
+        <ListRow
+          key={routeName}
+          icon={icon}
+          title={t(titleKey)}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
