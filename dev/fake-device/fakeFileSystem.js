@@ -44,6 +44,7 @@ export function createFakeFileSystem(
 
   const fileSystem = {
     getUri: getUri ?? ((path) => `${store.getState().documentsUri}/${path}`),
+    hasFile: (path) => files.has(path),
     getFreeBytes: async () => store.getState().freeBytes,
     getFileSize: async (path) =>
       files.get(path)?.reduce((size, chunk) => size + chunk.length, 0) ?? null,

@@ -19,6 +19,7 @@ function deleteEntry(entry) {
 /** Paths are relative to the documents directory, whose absolute URI changes with iOS updates. */
 export const fileSystem = {
   getUri: (path) => getFile(path).uri,
+  hasFile: (path) => getFile(path).exists,
   getFreeBytes: async () => Paths.availableDiskSpace,
 
   /** Resolves to null if the file does not exist. */

@@ -1,0 +1,45 @@
+import { findEntry, getRecentEntries, getSavedEntries } from './libraryStore';
+
+/** Resolves to null if the file is missing. */
+export async function readPayload(fileSystem, entry) {
+  return JSON.parse(await fileSystem.readText(entry.payloadPath));
+}
+
+/**
+ * Returns a summary of each product that is saved, or that `accountId` viewed recently.
+ * A saved copy takes precedence, because its files are on the phone. Reads no payload.
+ */
+export function listOfflineProducts(accountId) {
+  const savedEntries = getSavedEntries();
+  const savedKeys = new Set(savedEntries.map((entry) => entry.materialKey));
+  return [
+    ...savedEntries,
+    ...getRecentEntries(accountId).filter((entry) => !savedKeys.has(entry.materialKey)),
+  ];
+}
+
+/** Returns the summaries with `gtin` or, if there are none, the one with `materialNumber`. */
+export function findOfflineProducts(accountId, { gtin, materialNumber }) {
+  const entries = listOfflineProducts(accountId);
+  const gtinMatches = gtin ? entries.filter((entry) => entry.gtin === gtin.padStart(14, '0')) : [];
+  if (gtinMatches.length > 0 || !materialNumber) {
+    return gtinMatches;
+  }
+  const entry = findEntry(entries, materialNumber);
+  return entry ? [entry] : [];
+}
+
+/** Resolves to the product as the API returned it, or to null if it is not on the phone. */
+export async function loadOfflineProduct(fileSystem, accountId, materialNumber) {
+  const entry = findEntry(listOfflineProducts(accountId), materialNumber);
+  return entry ? readPayload(fileSystem, entry) : null;
+}
+
+/** Reads every payload, so keep the result instead of calling this for each keystroke. */
+export async function loadAllOfflineProducts(fileSystem, accountId) {
+  const products = [];
+  for (const entry of listOfflineProducts(accountId)) {
+    products.push(await readPayload(fileSystem, entry));
+  }
+  return products.filter(Boolean);
+}
