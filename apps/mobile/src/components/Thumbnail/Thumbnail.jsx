@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { resolveFileUrl } from '../../config/apiUrl';
+import { useFileUri } from '../../hooks/useFileUri';
 import { Icon } from '../Icon/Icon';
 import { useStyles } from './Thumbnail.styles';
 
@@ -15,17 +15,18 @@ export function Thumbnail({
   style,
 }) {
   const styles = useStyles();
-  const [failedUrl, setFailedUrl] = useState(null);
+  const uri = useFileUri(url);
+  const [failedUri, setFailedUri] = useState(null);
 
   return (
     <View style={[styles.frame, { width: size, height: size }, style]}>
-      {url && url !== failedUrl ? (
+      {uri && uri !== failedUri ? (
         <Image
-          source={{ uri: resolveFileUrl(url) }}
+          source={{ uri }}
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
           contentFit={contentFit}
-          onError={() => setFailedUrl(url)}
+          onError={() => setFailedUri(uri)}
           style={styles.image}
         />
       ) : (
