@@ -2,7 +2,9 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module.js';
 import { AdministratorsModule } from './administrators/administrators.module.js';
 import { AuthModule } from './auth/auth.module.js';
+import { CatalogFilesModule } from './catalog-files/catalog-files.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
+import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
@@ -15,7 +17,9 @@ import { UsersModule } from './users/users.module.js';
     AccessModule,
     AdministratorsModule,
     AuthModule,
+    CatalogFilesModule,
     CompaniesModule,
+    ImportsModule,
     InvitesModule,
     NotificationsModule,
     PointsLedgerModule,

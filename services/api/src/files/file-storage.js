@@ -4,6 +4,7 @@ import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours, getUnixTime } from 'date-fns';
 import { Clock } from '../common/clock.js';
+import { ServiceUnavailableError } from '../common/errors.js';
 import { areSecretsEqual, signText } from '../common/tokens.js';
 import { CONFIG } from '../config/config.js';
 import { JobQueue } from '../jobs/job-queue.js';
@@ -50,6 +51,19 @@ export class FileStorage {
 
   async deleteFiles(urls) {
     await Promise.all(urls.map((url) => rm(this.getFilePath(url), { force: true })));
+  }
+
+  /** Runs `storeReferences`, and deletes the new files at `urls` if it is refused. */
+  async deleteFilesOnError(urls, storeReferences) {
+    try {
+      return await storeReferences();
+    } catch (error) {
+      // After a lost connection the transaction may have committed, so its files must stay.
+      if (!(error instanceof ServiceUnavailableError)) {
+        await this.deleteFiles(urls);
+      }
+      throw error;
+    }
   }
 
   /** Deletes the files only if `transaction` commits. */

@@ -2,13 +2,14 @@ import { rm } from 'node:fs/promises';
 import {
   applyDecorators,
   BadRequestException,
+  createParamDecorator,
   PayloadTooLargeException,
   UseInterceptors,
 } from '@nestjs/common';
 import { FilesInterceptor } from '@nestjs/platform-fastify/multipart';
 import { ApiConsumes, ApiExtension } from '@nestjs/swagger';
 import { lastValueFrom, of } from 'rxjs';
-import { PayloadTooLargeError, ValidationError } from '../common/errors.js';
+import { BadRequestError, PayloadTooLargeError, ValidationError } from '../common/errors.js';
 
 /** Words upload errors with their limit, and deletes the temporary files after the handler. */
 class UploadLifecycleInterceptor {
@@ -60,3 +61,15 @@ export function FileUpload({ fieldName, maxCount = 1, maxMegabytes }) {
     ),
   );
 }
+
+/** Binds the upload of a `FileUpload` route whose field is named `file`. */
+export const RequiredFile = createParamDecorator((data, context) => {
+  const { files } = context.switchToHttp().getRequest();
+  if (!Array.isArray(files) || files.length === 0) {
+    throw new ValidationError({ file: 'A file is required in this multipart field' });
+  }
+  if (files[0].size === 0) {
+    throw new BadRequestError('INVALID_FILE', `File ${files[0].originalname} is empty`);
+  }
+  return files[0];
+});

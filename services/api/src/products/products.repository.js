@@ -27,4 +27,26 @@ export class ProductsRepository {
   findProductId(executor, materialKey) {
     return executor.queryRow('SELECT id FROM products WHERE material_key = $1', [materialKey]);
   }
+
+  /** A product shows the parts that fit it, and their current successors. */
+  async listProductIdsShowingParts(executor, sparePartIds) {
+    const [{ productIds }] = await executor.queryRowsUnprepared(
+      `WITH RECURSIVE shown_parts AS (
+         SELECT unnest($1::integer[]) AS id
+         UNION
+         SELECT part.id FROM spare_parts part JOIN shown_parts ON part.successor_id = shown_parts.id
+       )
+       SELECT array_agg(DISTINCT product_id) AS product_ids
+       FROM product_spare_parts JOIN shown_parts ON spare_part_id = shown_parts.id`,
+      [sparePartIds],
+    );
+    return productIds ?? [];
+  }
+
+  setUpdatedAt(executor, productIds, updatedAt) {
+    return executor.executeStatement('UPDATE products SET updated_at = $2 WHERE id = ANY($1)', [
+      productIds,
+      updatedAt,
+    ]);
+  }
 }

@@ -10,6 +10,14 @@ import {
 
 const MAX_CODE_LENGTH = 1000;
 
+export const CATALOG_TEXT_LIMITS = {
+  identifier: 60,
+  name: 300,
+  category: 200,
+  specValue: 2000,
+  position: 20,
+};
+
 export const GTIN_PATTERN = /^(\d{8}|\d{12,14})$/;
 
 /** A serial, material number or part number as typed, parsed to its comparison key. */

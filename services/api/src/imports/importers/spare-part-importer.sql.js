@@ -1,0 +1,74 @@
+export const SELECT_CONFLICTING_SUCCESSORS = `
+  SELECT line_number, format('Line %s gives this part another successor', first_line_number) AS message
+  FROM (
+    SELECT line_number, successor_key,
+      first_value(successor_key) OVER part_rows AS first_successor_key,
+      first_value(line_number) OVER part_rows AS first_line_number
+    FROM staged WHERE successor_key IS NOT NULL
+    WINDOW part_rows AS (PARTITION BY part_key ORDER BY line_number)
+  ) AS compared
+  WHERE successor_key <> first_successor_key`;
+
+export const SELECT_UNKNOWN_SUCCESSORS = `
+  SELECT line_number, format(
+    'Successor %s is neither in the catalog nor in a valid row of the file', successor_number
+  ) AS message
+  FROM staged
+  WHERE successor_key IS NOT NULL
+    AND NOT EXISTS (SELECT FROM spare_parts WHERE part_key = staged.successor_key)
+    AND NOT EXISTS (SELECT FROM staged other WHERE other.part_key = staged.successor_key)`;
+
+export const SELECT_CYCLIC_SUCCESSORS = `
+  WITH RECURSIVE staged_links AS (
+    SELECT DISTINCT part_key, successor_key FROM staged WHERE successor_key IS NOT NULL
+  ), links AS (
+    SELECT * FROM staged_links
+    UNION ALL
+    SELECT part.part_key, successor.part_key
+    FROM spare_parts part JOIN spare_parts successor ON successor.id = part.successor_id
+    WHERE NOT EXISTS (SELECT FROM staged_links WHERE part_key = part.part_key)
+  ), chains AS (
+    SELECT * FROM staged_links
+    UNION
+    SELECT chains.part_key, links.successor_key
+    FROM chains JOIN links ON links.part_key = chains.successor_key
+  )
+  SELECT line_number, format(
+    'Successor %s leads back to %s, which makes a cycle', successor_number, part_number
+  ) AS message
+  FROM staged
+  WHERE successor_key IS NOT NULL
+    AND part_key IN (SELECT part_key FROM chains WHERE part_key = successor_key)`;
+
+/** A part has one row per product, and the first one names it. */
+const FIRST_PART_ROWS = `(
+  SELECT DISTINCT ON (part_key) part_key, part_number, name FROM staged ORDER BY part_key, line_number
+) AS first_rows`;
+
+export const UPDATE_CHANGED_NAMES = `
+  UPDATE spare_parts SET name = first_rows.name FROM ${FIRST_PART_ROWS}
+  WHERE spare_parts.part_key = first_rows.part_key AND spare_parts.name <> first_rows.name
+  RETURNING id AS spare_part_id`;
+
+export const INSERT_NEW_PARTS = `
+  INSERT INTO spare_parts (part_key, part_number, name)
+  SELECT part_key, part_number, name FROM ${FIRST_PART_ROWS}
+  WHERE NOT EXISTS (SELECT FROM spare_parts WHERE part_key = first_rows.part_key)
+  RETURNING id AS spare_part_id`;
+
+export const UPDATE_CHANGED_SUCCESSORS = `
+  UPDATE spare_parts SET successor_id = successor.id
+  FROM staged JOIN spare_parts successor ON successor.part_key = staged.successor_key
+  WHERE spare_parts.part_key = staged.part_key
+    AND spare_parts.successor_id IS DISTINCT FROM successor.id
+  RETURNING spare_parts.id AS spare_part_id`;
+
+export const UPSERT_CHANGED_FITS = `
+  INSERT INTO product_spare_parts AS fit (product_id, spare_part_id, position)
+  SELECT products.id, spare_parts.id, position
+  FROM staged JOIN products USING (material_key) JOIN spare_parts USING (part_key)
+  ON CONFLICT (product_id, spare_part_id) DO UPDATE SET position = excluded.position
+  WHERE excluded.position IS NOT NULL AND fit.position IS DISTINCT FROM excluded.position
+  RETURNING spare_part_id`;
+
+export const COUNT_PARTS = 'SELECT count(DISTINCT part_key) AS record_count FROM staged';

@@ -1,0 +1,73 @@
+import { normalizeIdentifier } from '../../common/identifiers.js';
+import { normalizeEan } from '../../products/ean.js';
+import { CATALOG_TEXT_LIMITS } from '../../products/products.schemas.js';
+import { RowError } from '../row-errors.js';
+
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+E[+-]?|E\+)\d+$/i;
+const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NV|[A-Z/0]+[!?]|#+)$/;
+// Exports write ="0711" or '0711, so that a spreadsheet keeps the leading zeros.
+const TEXT_MARKER_PATTERN = /^(?:="(.*)"|'(.*))$/;
+
+/** Replaces each run of white space and control characters with one space. */
+export function cleanCell(cell) {
+  return cell
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
+}
+
+// Each parser takes a record and one of its columns, and returns null for an empty cell.
+
+export function parseText(record, column, maxLength) {
+  const text = record[column];
+  if (text === undefined) {
+    return null;
+  }
+  if (text.length > maxLength) {
+    throw new RowError(column, `${column} exceeds the limit of ${maxLength} characters`);
+  }
+  if (SPREADSHEET_ERROR_PATTERN.test(text)) {
+    throw new RowError(column, `${text} is a spreadsheet's error value`);
+  }
+  return text;
+}
+
+function parseNumberText(record, column) {
+  const text = parseText(record, column, CATALOG_TEXT_LIMITS.identifier)?.replace(
+    TEXT_MARKER_PATTERN,
+    '$1$2',
+  );
+  if (text && SCIENTIFIC_NOTATION_PATTERN.test(text)) {
+    throw new RowError(
+      column,
+      `${text} is in scientific notation, which a spreadsheet uses for long numbers. Format the column as text and export again`,
+    );
+  }
+  return text || null;
+}
+
+/** Returns a serial, material number or part number as `{text, key}`. */
+export function parseIdentifier(record, column) {
+  const text = parseNumberText(record, column);
+  if (record[column] === undefined) {
+    return null;
+  }
+  const key = normalizeIdentifier(text ?? '');
+  if (!key) {
+    throw new RowError(column, `${column} ${record[column]} has no letter or digit`);
+  }
+  return { text, key };
+}
+
+export function parseEan(record, column) {
+  const text = parseNumberText(record, column);
+  if (!text) {
+    return null;
+  }
+  // A number format can add decimal places.
+  const { ean, errorMessage } = normalizeEan(text.replace(/[.,]0{1,2}$/, ''));
+  if (errorMessage) {
+    throw new RowError(column, errorMessage);
+  }
+  return ean;
+}
