@@ -12,3 +12,4 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
 CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (created_at);

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { useSessionStore } from '../auth/sessionStore';
+import { createFormatters } from '../utils/formatters';
 import { germanBundles } from './de';
 import { englishBundles } from './en';
 
@@ -25,6 +26,12 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so escaping would show entities.
   interpolation: { escapeValue: false },
 });
+
+// Lets a text format an ISO string as the screens do: `{{startsAt, dateTime}}`.
+const { formatter } = i18n.services;
+formatter.addCached('date', (language) => createFormatters(language).formatDate);
+formatter.addCached('time', (language) => createFormatters(language).formatTime);
+formatter.addCached('dateTime', (language) => createFormatters(language).formatDateTime);
 
 for (const [language, bundles] of Object.entries(BUNDLES_BY_LANGUAGE)) {
   for (const bundle of bundles) {

@@ -3,8 +3,21 @@ import auth from './auth.json';
 import common from './common.json';
 import countries from './countries.json';
 import home from './home.json';
+import notifications from './notifications.json';
 import products from './products.json';
 import scan from './scan.json';
 import search from './search.json';
+import tickets from './tickets.json';
 
-export const germanBundles = [account, auth, common, countries, home, products, scan, search];
+export const germanBundles = [
+  account,
+  auth,
+  common,
+  countries,
+  home,
+  notifications,
+  products,
+  scan,
+  search,
+  tickets,
+];

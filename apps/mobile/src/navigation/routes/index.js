@@ -1,3 +1,4 @@
+import { notificationRoutes } from './notificationRoutes';
 import { productRoutes } from './productRoutes';
 
-export const FEATURE_ROUTES = [...productRoutes];
+export const FEATURE_ROUTES = [...notificationRoutes, ...productRoutes];

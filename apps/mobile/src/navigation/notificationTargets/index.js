@@ -1,0 +1,3 @@
+import { ticketTargets } from './ticketTargets';
+
+export const NOTIFICATION_TARGETS = { ...ticketTargets };

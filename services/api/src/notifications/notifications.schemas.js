@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { createPageSchema } from '../common/pagination.js';
+import { idSchema, timestampSchema } from '../common/schemas.js';
+
+export const notificationSchema = z
+  .object({
+    id: idSchema,
+    type: z.string().meta({ description: 'An open set: a client must accept unknown types' }),
+    subjectId: z.string().nullable(),
+    params: z.record(z.string(), z.unknown()),
+    createdAt: timestampSchema,
+    readAt: timestampSchema.nullable(),
+  })
+  .meta({ id: 'Notification' });
+
+export const notificationPageSchema = createPageSchema(notificationSchema)
+  .extend({ unreadCount: z.int() })
+  .meta({ id: 'NotificationPage' });
