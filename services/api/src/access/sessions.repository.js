@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { SELECT_SESSION_USER } from './sessions.sql.js';
 
 @Injectable()
 export class SessionsRepository {
@@ -10,12 +11,7 @@ export class SessionsRepository {
   }
 
   findSessionUser(executor, tokenHash) {
-    return executor.queryRow(
-      `SELECT id, company_id, role, name, email, language, active, last_used_at
-       FROM sessions JOIN users ON users.id = sessions.user_id
-       WHERE token_hash = $1 AND active`,
-      [tokenHash],
-    );
+    return executor.queryRow(SELECT_SESSION_USER, [tokenHash]);
   }
 
   updateLastUsedAt(executor, tokenHash, currentTime) {
