@@ -9,7 +9,11 @@ import { InfrastructureModule } from './infrastructure.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PointsLedgerModule } from './points-ledger/points-ledger.module.js';
+import { ProductLinesModule } from './product-lines/product-lines.module.js';
 import { ProductsModule } from './products/products.module.js';
+import { QuestionnairesModule } from './questionnaires/questionnaires.module.js';
+import { QuizzesModule } from './quizzes/quizzes.module.js';
+import { SurveysModule } from './surveys/surveys.module.js';
 import { UsersModule } from './users/users.module.js';
 
 @Module({
@@ -23,7 +27,11 @@ import { UsersModule } from './users/users.module.js';
     InvitesModule,
     NotificationsModule,
     PointsLedgerModule,
+    ProductLinesModule,
     ProductsModule,
+    QuestionnairesModule,
+    QuizzesModule,
+    SurveysModule,
     UsersModule,
   ],
 })
