@@ -3,7 +3,7 @@ import { ValidationError } from '../common/errors.js';
 const MAX_FIELD_ERROR_COUNT = 50;
 
 /** Returns the path of the first string that PostgreSQL cannot store, or null. */
-function findUnstorableText(value) {
+export function findUnstorableText(value) {
   if (typeof value === 'string') {
     return value.includes('\0') || !value.isWellFormed() ? [] : null;
   }

@@ -8,7 +8,7 @@ import {
   timestampSchema,
 } from '../common/schemas.js';
 
-const MAX_CODE_LENGTH = 1000;
+export const MAX_CODE_LENGTH = 1000;
 
 export const CATALOG_TEXT_LIMITS = {
   identifier: 60,
@@ -88,7 +88,7 @@ export const productSchema = z
   })
   .meta({ id: 'Product' });
 
-const serialRecordSchema = z
+export const serialRecordSchema = z
   .object({ serial: z.string(), materialNumber: z.string(), productionDate: dateSchema.nullable() })
   .meta({ id: 'SerialRecord' });
 

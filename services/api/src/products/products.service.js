@@ -52,6 +52,11 @@ export class ProductsService {
     return match?.productId ?? null;
   }
 
+  /** Resolves a batch in one query. Returns `{productId, serial}` per code, null where unmatched. */
+  findMatches(executor, scannedCodes) {
+    return this.productsRepository.findMatches(executor, scannedCodes.map(createMatchKeys));
+  }
+
   async getProduct(materialKey) {
     const product = await this.productsRepository.findProduct(this.database, materialKey);
     return requireProduct(product, `materialNumber ${materialKey}`);

@@ -38,18 +38,29 @@ export const PRODUCT_DETAIL_JOINS = `
     WHERE fit.product_id = products.id
   ) AS parts`;
 
-/** The best match by GTIN ($1, narrowed by serial $2), then serial ($3), then material key ($3). */
-export const SELECT_BEST_MATCH = `
-  SELECT * FROM (
-    SELECT 1 AS priority, products.id AS product_id, serial, production_date
-    FROM products LEFT JOIN serials ON serial = $2 AND serials.product_id = products.id
-    WHERE gtin = $1
-    UNION ALL
-    SELECT 2, product_id, serial, production_date FROM serials WHERE serial = $3
-    UNION ALL
-    SELECT 3, id, NULL, NULL FROM products WHERE material_key = $3
-  ) AS matches
-  ORDER BY priority, serial NULLS LAST, product_id LIMIT 1`;
+/** The best match by GTIN (narrowed by serial), then serial, then material key. Takes SQL terms. */
+function createBestMatchQuery(gtin, serialKey, codeKey) {
+  return `
+    SELECT * FROM (
+      SELECT 1 AS priority, products.id AS product_id, serial, production_date
+      FROM products LEFT JOIN serials ON serial = ${serialKey} AND serials.product_id = products.id
+      WHERE gtin = ${gtin}
+      UNION ALL
+      SELECT 2, product_id, serial, production_date FROM serials WHERE serial = ${codeKey}
+      UNION ALL
+      SELECT 3, id, NULL, NULL FROM products WHERE material_key = ${codeKey}
+    ) AS matches
+    ORDER BY priority, serial NULLS LAST, product_id LIMIT 1`;
+}
+
+export const SELECT_BEST_MATCH = createBestMatchQuery('$1', '$2', '$3');
+
+export const SELECT_BEST_MATCHES = `
+  SELECT best_match.product_id, best_match.serial
+  FROM unnest($1::text[], $2::text[], $3::text[]) WITH ORDINALITY
+    AS keys (gtin_key, serial_key, code_key, key_index)
+  LEFT JOIN LATERAL (${createBestMatchQuery('gtin_key', 'serial_key', 'code_key')}) AS best_match ON true
+  ORDER BY key_index`;
 
 export const SELECT_BEST_MATCH_WITH_DETAILS = `
   SELECT ${PRODUCT_DETAIL_COLUMNS}, best_match.serial, best_match.production_date, (
