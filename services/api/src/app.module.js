@@ -13,6 +13,7 @@ import { ProductLinesModule } from './product-lines/product-lines.module.js';
 import { ProductsModule } from './products/products.module.js';
 import { QuestionnairesModule } from './questionnaires/questionnaires.module.js';
 import { QuizzesModule } from './quizzes/quizzes.module.js';
+import { ScansModule } from './scans/scans.module.js';
 import { SurveysModule } from './surveys/surveys.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -31,6 +32,7 @@ import { UsersModule } from './users/users.module.js';
     ProductsModule,
     QuestionnairesModule,
     QuizzesModule,
+    ScansModule,
     SurveysModule,
     UsersModule,
   ],
