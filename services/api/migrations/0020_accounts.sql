@@ -40,10 +40,10 @@ RETURN (
 -- In a new year the status restarts from the balance, without a scheduled job.
 CREATE FUNCTION get_company_status(company companies, current_year integer) RETURNS company_status
 LANGUAGE sql STABLE PARALLEL SAFE
-RETURN CASE
-  WHEN (company).status_year >= current_year THEN (company).highest_status
-  ELSE get_status_for_points((company).points)
-END;
+RETURN greatest(
+  get_status_for_points((company).points),
+  CASE WHEN (company).status_year >= current_year THEN (company).highest_status END
+);
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

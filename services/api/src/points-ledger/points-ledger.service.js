@@ -16,7 +16,7 @@ export class PointsLedgerService {
   }
 
   /**
-   * Locks the company, appends `{companyId, userId, source, delta, description}` and recomputes
+   * Locks the company, appends `{id?, companyId, userId, source, delta, description}` and recomputes
    * the status. A `delta` of 0 writes nothing. Returns `{companyPoints, status, previousStatus}`.
    */
   async addPointsEntry(transaction, entry) {
@@ -29,7 +29,7 @@ export class PointsLedgerService {
     if (company.points + delta < 0) {
       throw new ConflictError(
         'INSUFFICIENT_POINTS',
-        `Balance of ${company.points} points does not cover delta ${delta}`,
+        `The balance of ${company.points} points does not cover a deduction of ${-delta}`,
       );
     }
 

@@ -1,0 +1,27 @@
+import { isStatusAtLeast, listBenefits, STATUSES } from './status-benefits.js';
+
+export function createLevelSummary({ silverMinPoints, goldMinPoints, ...level }) {
+  const { points, status } = level;
+  const minPointsByStatus = { Bronze: 0, Silver: silverMinPoints, Gold: goldMinPoints };
+  const nextStatus = STATUSES[STATUSES.indexOf(status) + 1] ?? null;
+
+  function countMissingPoints(targetStatus) {
+    return Math.max(minPointsByStatus[targetStatus] - points, 0);
+  }
+
+  return {
+    ...level,
+    thresholds: { silverMinPoints, goldMinPoints },
+    nextStatus,
+    missingPoints: nextStatus ? countMissingPoints(nextStatus) : 0,
+    renewalMissingPoints: countMissingPoints(status),
+    benefits: listBenefits().map((benefit) => {
+      const isUnlocked = isStatusAtLeast(status, benefit.minStatus);
+      return {
+        ...benefit,
+        isUnlocked,
+        missingPoints: isUnlocked ? 0 : countMissingPoints(benefit.minStatus),
+      };
+    }),
+  };
+}

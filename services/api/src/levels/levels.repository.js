@@ -1,0 +1,20 @@
+import { Injectable } from '@nestjs/common';
+
+@Injectable()
+export class LevelsRepository {
+  findLevel(executor, companyId, currentYear) {
+    return executor.queryRow(
+      `SELECT points, get_company_status(companies, $2) AS status, $2 AS status_year,
+         get_status_for_points(points) AS next_year_status, silver_min_points, gold_min_points
+       FROM companies, status_thresholds WHERE id = $1`,
+      [companyId, currentYear],
+    );
+  }
+
+  updateStatus(transaction, companyId, status, currentYear) {
+    return transaction.executeStatement(
+      'UPDATE companies SET highest_status = $2, status_year = $3 WHERE id = $1',
+      [companyId, status, currentYear],
+    );
+  }
+}

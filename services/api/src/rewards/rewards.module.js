@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { AdminRewardsController } from './admin-rewards.controller.js';
+import { RewardsController } from './rewards.controller.js';
+import { RewardsRepository } from './rewards.repository.js';
+import { RewardsService } from './rewards.service.js';
+
+@Module({
+  controllers: [RewardsController, AdminRewardsController],
+  providers: [RewardsService, RewardsRepository],
+  exports: [RewardsRepository],
+})
+export class RewardsModule {}

@@ -1,0 +1,26 @@
+import { LevelsService } from '../../src/levels/levels.service.js';
+import { testServer } from '../support/test-server.js';
+
+export function getLevel(companyId) {
+  return testServer.application.get(LevelsService).getLevel(companyId);
+}
+
+export async function getStatus(companyId) {
+  return (await getLevel(companyId)).status;
+}
+
+export function listNotifications(user) {
+  return testServer.database.queryRows(
+    'SELECT type, params FROM notifications WHERE user_id = $1 ORDER BY created_at',
+    [user.id],
+  );
+}
+
+/** Restores the default thresholds, and closes the companies of earlier tests. */
+export async function resetProgram() {
+  const { clock, database } = testServer;
+  await database.executeStatement(
+    'UPDATE status_thresholds SET silver_min_points = 1000, gold_min_points = 3000',
+  );
+  await database.executeStatement('UPDATE companies SET closed_at = $1', [clock.getCurrentTime()]);
+}
