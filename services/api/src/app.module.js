@@ -7,13 +7,17 @@ import { CompaniesModule } from './companies/companies.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
 import { InvitesModule } from './invites/invites.module.js';
+import { LevelsModule } from './levels/levels.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PointsLedgerModule } from './points-ledger/points-ledger.module.js';
 import { ProductLinesModule } from './product-lines/product-lines.module.js';
 import { ProductsModule } from './products/products.module.js';
 import { QuestionnairesModule } from './questionnaires/questionnaires.module.js';
 import { QuizzesModule } from './quizzes/quizzes.module.js';
+import { RedemptionsModule } from './redemptions/redemptions.module.js';
+import { RewardsModule } from './rewards/rewards.module.js';
 import { ScansModule } from './scans/scans.module.js';
+import { StatusThresholdsModule } from './status-thresholds/status-thresholds.module.js';
 import { SurveysModule } from './surveys/surveys.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -26,13 +30,17 @@ import { UsersModule } from './users/users.module.js';
     CompaniesModule,
     ImportsModule,
     InvitesModule,
+    LevelsModule,
     NotificationsModule,
     PointsLedgerModule,
     ProductLinesModule,
     ProductsModule,
     QuestionnairesModule,
     QuizzesModule,
+    RedemptionsModule,
+    RewardsModule,
     ScansModule,
+    StatusThresholdsModule,
     SurveysModule,
     UsersModule,
   ],

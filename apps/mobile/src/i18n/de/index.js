@@ -3,6 +3,7 @@ import auth from './auth.json';
 import common from './common.json';
 import countries from './countries.json';
 import home from './home.json';
+import level from './level.json';
 import notifications from './notifications.json';
 import products from './products.json';
 import scan from './scan.json';
@@ -15,6 +16,7 @@ export const germanBundles = [
   common,
   countries,
   home,
+  level,
   notifications,
   products,
   scan,

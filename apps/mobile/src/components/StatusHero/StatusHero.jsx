@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../AppText/AppText';
+import { Hero } from '../Hero/Hero';
+import { ProgressBar } from '../ProgressBar/ProgressBar';
+import { StatusBadge } from '../StatusBadge/StatusBadge';
+import { useStyles } from './StatusHero.styles';
+
+/** Status, points and progress of the API's `Level`. `children` follow the progress bar. */
+export function StatusHero({ level, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { status, points, nextStatus, missingPoints } = level;
+  const progressLabel = nextStatus
+    ? t('level.missingPoints', { count: missingPoints, status: nextStatus })
+    : t('level.highestStatus');
+
+  return (
+    <Hero>
+      <View style={styles.group}>
+        <StatusBadge status={status} />
+        <AppText variant="hero" color="onBrand">
+          {t('common.points', { count: points })}
+        </AppText>
+      </View>
+      <View style={styles.group}>
+        <ProgressBar
+          fraction={nextStatus ? points / (points + missingPoints) : 1}
+          label={progressLabel}
+          isOnBrand
+        />
+        <AppText variant="label" color="onBrand">
+          {progressLabel}
+        </AppText>
+      </View>
+      {children}
+    </Hero>
+  );
+}
