@@ -4,14 +4,17 @@ import { AdministratorsModule } from './administrators/administrators.module.js'
 import { AuthModule } from './auth/auth.module.js';
 import { CatalogFilesModule } from './catalog-files/catalog-files.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
+import { ErasureModule } from './erasure/erasure.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { LevelsModule } from './levels/levels.module.js';
+import { MembershipsModule } from './memberships/memberships.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PointsLedgerModule } from './points-ledger/points-ledger.module.js';
 import { ProductLinesModule } from './product-lines/product-lines.module.js';
 import { ProductsModule } from './products/products.module.js';
+import { ProgramSettingsModule } from './program-settings/program-settings.module.js';
 import { QuestionnairesModule } from './questionnaires/questionnaires.module.js';
 import { QuizzesModule } from './quizzes/quizzes.module.js';
 import { RedemptionsModule } from './redemptions/redemptions.module.js';
@@ -28,13 +31,16 @@ import { UsersModule } from './users/users.module.js';
     AuthModule,
     CatalogFilesModule,
     CompaniesModule,
+    ErasureModule,
     ImportsModule,
     InvitesModule,
     LevelsModule,
+    MembershipsModule,
     NotificationsModule,
     PointsLedgerModule,
     ProductLinesModule,
     ProductsModule,
+    ProgramSettingsModule,
     QuestionnairesModule,
     QuizzesModule,
     RedemptionsModule,

@@ -2,11 +2,11 @@ import { Injectable } from '@nestjs/common';
 
 @Injectable()
 export class RegistrationTokensRepository {
-  insertToken(executor, { tokenHash, email, language, expiresAt }) {
+  insertToken(executor, { tokenHash, email, language, createdAt, expiresAt }) {
     return executor.executeStatement(
-      `INSERT INTO registration_tokens (token_hash, email, language, expires_at)
-       VALUES ($1, $2, $3, $4)`,
-      [tokenHash, email, language, expiresAt],
+      `INSERT INTO registration_tokens (token_hash, email, language, created_at, expires_at)
+       VALUES ($1, $2, $3, $4, $5)`,
+      [tokenHash, email, language, createdAt, expiresAt],
     );
   }
 
@@ -18,8 +18,11 @@ export class RegistrationTokensRepository {
     );
   }
 
-  deleteTokensOfEmail(executor, email) {
-    return executor.executeStatement('DELETE FROM registration_tokens WHERE email = $1', [email]);
+  deleteTokensOfEmail(executor, email, cutoffTime) {
+    return executor.executeStatement(
+      'DELETE FROM registration_tokens WHERE email = $1 AND created_at <= $2',
+      [email, cutoffTime],
+    );
   }
 
   deleteExpiredTokens(executor, currentTime) {

@@ -53,19 +53,22 @@ export class RegistrationService {
     this.jobQueue.registerScheduledTask('deleteExpiredRegistrationTokens', '5 * * * *', () =>
       this.tokensRepository.deleteExpiredTokens(this.database, this.clock.getCurrentTime()),
     );
-    this.domainEvents.subscribeToEvent(DomainEvent.USER_ERASING, (transaction, { email }) =>
-      this.tokensRepository.deleteTokensOfEmail(transaction, email),
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.USER_ERASING,
+      (transaction, { email, requestedAt }) =>
+        this.tokensRepository.deleteTokensOfEmail(transaction, email, requestedAt),
     );
   }
 
   async createRegistrationToken(transaction, email, language) {
     const token = generateToken();
-    const expiresAt = addMinutes(this.clock.getCurrentTime(), TOKEN_LIFETIME_MINUTES);
+    const createdAt = this.clock.getCurrentTime();
     await this.tokensRepository.insertToken(transaction, {
       tokenHash: hashText(token),
       email,
       language,
-      expiresAt,
+      createdAt,
+      expiresAt: addMinutes(createdAt, TOKEN_LIFETIME_MINUTES),
     });
     return token;
   }

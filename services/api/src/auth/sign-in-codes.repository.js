@@ -24,10 +24,10 @@ export class SignInCodesRepository {
     return executor.executeStatement('DELETE FROM sign_in_codes WHERE id = $1', [codeId]);
   }
 
-  deleteCodesOfEmail(executor, { audience, email }) {
+  deleteCodesOfEmail(executor, { audience, email }, cutoffTime = 'infinity') {
     return executor.executeStatement(
-      'DELETE FROM sign_in_codes WHERE audience = $1 AND email = $2',
-      [audience, email],
+      'DELETE FROM sign_in_codes WHERE audience = $1 AND email = $2 AND created_at <= $3',
+      [audience, email, cutoffTime],
     );
   }
 

@@ -69,8 +69,14 @@ export class SignInCodesService {
         subHours(this.clock.getCurrentTime(), 1),
       ),
     );
-    this.domainEvents.subscribeToEvent(DomainEvent.USER_ERASING, (transaction, { email }) =>
-      this.codesRepository.deleteCodesOfEmail(transaction, { audience: 'user', email }),
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.USER_ERASING,
+      (transaction, { email, requestedAt }) =>
+        this.codesRepository.deleteCodesOfEmail(
+          transaction,
+          { audience: 'user', email },
+          requestedAt,
+        ),
     );
   }
 

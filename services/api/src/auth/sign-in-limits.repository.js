@@ -51,10 +51,10 @@ export class SignInLimitsRepository {
     );
   }
 
-  deleteEmailFailures(executor, { audience, email }) {
+  deleteEmailFailures(executor, { audience, email }, cutoffTime = 'infinity') {
     return executor.executeStatement(
-      'DELETE FROM sign_in_email_failures WHERE audience = $1 AND email = $2',
-      [audience, email],
+      'DELETE FROM sign_in_email_failures WHERE audience = $1 AND email = $2 AND last_failed_at <= $3',
+      [audience, email, cutoffTime],
     );
   }
 

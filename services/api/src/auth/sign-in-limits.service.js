@@ -32,8 +32,14 @@ export class SignInLimitsService {
         this.clock.getCurrentDate(),
       ),
     );
-    this.domainEvents.subscribeToEvent(DomainEvent.USER_ERASING, (transaction, { email }) =>
-      this.resetFailures(transaction, { audience: 'user', email }),
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.USER_ERASING,
+      (transaction, { email, requestedAt }) =>
+        this.limitsRepository.deleteEmailFailures(
+          transaction,
+          { audience: 'user', email },
+          requestedAt,
+        ),
     );
   }
 

@@ -7,7 +7,9 @@ export const DomainEvent = Object.freeze({
   COMPANY_CLOSED: 'companyClosed',
   /** `{companyId, previousStatus, status}` */
   COMPANY_STATUS_CHANGED: 'companyStatusChanged',
-  /** `{userId, email}`; precedes the deletion of the `users` row, whose foreign keys cascade. */
+  /** `{companyId}`: the postcode or the country has changed. */
+  COMPANY_RELOCATED: 'companyRelocated',
+  /** `{userId, email, requestedAt}`; precedes the deletion of the `users` row, which cascades. */
   USER_ERASING: 'userErasing',
   /** `{email}` */
   CONSUMER_ERASING: 'consumerErasing',

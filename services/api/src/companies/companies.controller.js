@@ -1,7 +1,7 @@
-import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
+import { Bind, Body, Controller, Dependencies, Get, Patch } from '@nestjs/common';
 import { CurrentUser, RequireRole } from '../access/access-policy.js';
 import { ResponseSchema } from '../http/route-decorators.js';
-import { companySchema } from './companies.schemas.js';
+import { companyChangesSchema, companySchema } from './companies.schemas.js';
 import { CompaniesService } from './companies.service.js';
 
 @Controller('company')
@@ -17,5 +17,13 @@ export class CompaniesController {
   @Bind(CurrentUser())
   getCompany(user) {
     return this.companiesService.getCompany(user.companyId);
+  }
+
+  @Patch()
+  @RequireRole('owner')
+  @ResponseSchema(200, companySchema)
+  @Bind(CurrentUser(), Body({ schema: companyChangesSchema }))
+  updateCompany(user, changes) {
+    return this.companiesService.updateCompany(user, changes);
   }
 }

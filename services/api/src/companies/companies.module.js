@@ -1,11 +1,21 @@
 import { Module } from '@nestjs/common';
+import { UsersModule } from '../users/users.module.js';
+import { AdminCompaniesController } from './admin-companies.controller.js';
+import { AdminCompaniesRepository } from './admin-companies.repository.js';
+import { AdminCompaniesService } from './admin-companies.service.js';
 import { CompaniesController } from './companies.controller.js';
 import { CompaniesRepository } from './companies.repository.js';
 import { CompaniesService } from './companies.service.js';
 
 @Module({
-  controllers: [CompaniesController],
-  providers: [CompaniesService, CompaniesRepository],
+  imports: [UsersModule],
+  controllers: [CompaniesController, AdminCompaniesController],
+  providers: [
+    CompaniesService,
+    CompaniesRepository,
+    AdminCompaniesService,
+    AdminCompaniesRepository,
+  ],
   exports: [CompaniesService],
 })
 export class CompaniesModule {}

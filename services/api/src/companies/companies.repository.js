@@ -24,4 +24,13 @@ export class CompaniesRepository {
   findCompanyForUpdate(transaction, companyId, currentYear) {
     return transaction.queryRow(`${SELECT_COMPANY} FOR NO KEY UPDATE`, [companyId, currentYear]);
   }
+
+  updateCompany(transaction, companyId, { name, vatId, street, postcode, city, country, phone }) {
+    return transaction.executeStatement(
+      `UPDATE companies
+       SET name = $2, vat_id = $3, street = $4, postcode = $5, city = $6, country = $7, phone = $8
+       WHERE id = $1`,
+      [companyId, name, vatId, street, postcode, city, country, phone],
+    );
+  }
 }

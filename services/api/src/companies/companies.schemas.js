@@ -20,6 +20,8 @@ export const companyFieldsSchema = z.object({
 
 export const companyInputSchema = companyFieldsSchema.transform(normalizeCountryFields);
 
+export const companyChangesSchema = companyFieldsSchema.partial().meta({ id: 'CompanyChanges' });
+
 export const companySchema = z
   .object({
     id: idSchema,
@@ -30,6 +32,7 @@ export const companySchema = z
     city: z.string(),
     country: z.string(),
     phone: z.string(),
+    formattedPhone: z.string(),
     status: statusSchema,
     points: z.int(),
     createdAt: timestampSchema,

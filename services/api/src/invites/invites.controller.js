@@ -29,7 +29,7 @@ export class InvitesController {
   @ResponseSchema(201, inviteSchema)
   @Bind(CurrentUser())
   createInvite(user) {
-    return this.invitesService.createInvite(user.companyId);
+    return this.invitesService.createInvite(user);
   }
 
   @Delete(':code')
@@ -37,6 +37,6 @@ export class InvitesController {
   @EmptyResponse()
   @Bind(CurrentUser(), Param('code', { schema: inviteCodeSchema }))
   revokeInvite(user, code) {
-    return this.invitesService.revokeInvite(user.companyId, code);
+    return this.invitesService.revokeInvite(user, code);
   }
 }

@@ -34,12 +34,14 @@ export class InvitesService {
     this.invitesRepository = invitesRepository;
   }
 
-  createInvite(companyId) {
-    return this.invitesRepository.insertInvite(this.database, {
-      code: generateInviteCode(),
-      companyId,
-      expiresAt: addHours(this.clock.getCurrentTime(), INVITE_LIFETIME_HOURS),
-    });
+  createInvite(user) {
+    return this.companiesService.runOwnerTransaction(user, (transaction) =>
+      this.invitesRepository.insertInvite(transaction, {
+        code: generateInviteCode(),
+        companyId: user.companyId,
+        expiresAt: addHours(this.clock.getCurrentTime(), INVITE_LIFETIME_HOURS),
+      }),
+    );
   }
 
   async listUsableInvites(companyId, query) {
@@ -52,8 +54,10 @@ export class InvitesService {
     return createPage(invites, query.limit, ({ expiresAt, code }) => ({ expiresAt, code }));
   }
 
-  async revokeInvite(companyId, code) {
-    const invite = await this.invitesRepository.deleteUnusedInvite(this.database, companyId, code);
+  async revokeInvite(user, code) {
+    const invite = await this.companiesService.runOwnerTransaction(user, (transaction) =>
+      this.invitesRepository.deleteUnusedInvite(transaction, user.companyId, code),
+    );
     requireFound(invite, `invite code ${code}`);
   }
 

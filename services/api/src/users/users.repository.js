@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
-const USER_COLUMNS = 'id, company_id, role, name, email, language, active';
+export const USER_COLUMNS = 'id, company_id, role, name, email, language, active';
 
 @Injectable()
 export class UsersRepository {
@@ -22,6 +22,28 @@ export class UsersRepository {
        WHERE NOT users.active
        RETURNING ${USER_COLUMNS}`,
       [companyId, role, name, email, language, createdAt],
+    );
+  }
+
+  findUser(executor, userId) {
+    return executor.queryRow(
+      `SELECT ${USER_COLUMNS}, deletion_requested_at FROM users WHERE id = $1`,
+      [userId],
+    );
+  }
+
+  findActiveCompanyUser(executor, companyId, userId) {
+    return executor.queryRow(
+      `SELECT ${USER_COLUMNS} FROM users WHERE company_id = $1 AND id = $2 AND active`,
+      [companyId, userId],
+    );
+  }
+
+  updateProfile(executor, userId, { name, language }) {
+    return executor.queryRow(
+      `UPDATE users SET name = coalesce($2, name), language = coalesce($3, language)
+       WHERE id = $1 AND active RETURNING ${USER_COLUMNS}`,
+      [userId, name, language],
     );
   }
 }

@@ -3,6 +3,11 @@ import { createTextSchema, idSchema, languageSchema, roleSchema } from '../commo
 
 export const userNameSchema = createTextSchema(100);
 
+export const profileChangesSchema = z
+  .object({ name: userNameSchema, language: languageSchema })
+  .partial()
+  .meta({ id: 'ProfileChanges' });
+
 export const userSchema = z
   .object({
     id: idSchema,

@@ -14,6 +14,7 @@ export function getCompany() {
       city: 'Berlin',
       country: 'DE',
       phone: '+49301234567',
+      formattedPhone: '+49 30 1234567',
       status: 'Bronze',
       points: 0,
       createdAt: '2026-01-15T09:00:00.000Z',

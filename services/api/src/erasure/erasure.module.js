@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { CompaniesModule } from '../companies/companies.module.js';
+import { MembershipsModule } from '../memberships/memberships.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { AdminErasureController } from './admin-erasure.controller.js';
+import { ErasureController } from './erasure.controller.js';
+import { ErasureRepository } from './erasure.repository.js';
+import { ErasureService } from './erasure.service.js';
+
+@Module({
+  imports: [CompaniesModule, MembershipsModule, UsersModule],
+  controllers: [ErasureController, AdminErasureController],
+  providers: [ErasureService, ErasureRepository],
+})
+export class ErasureModule {}

@@ -1,0 +1,33 @@
+import { Injectable } from '@nestjs/common';
+
+@Injectable()
+export class ErasureRepository {
+  /** The lock also keeps a removed user from registering again under this ID. */
+  findCompanyUserForUpdate(transaction, companyId, userId) {
+    return transaction.queryRow(
+      `SELECT company_id, role, active FROM users
+       WHERE company_id = $1 AND id = $2 FOR NO KEY UPDATE`,
+      [companyId, userId],
+    );
+  }
+
+  markDeletionRequested(transaction, userId, requestedAt) {
+    return transaction.executeStatement(
+      'UPDATE users SET deletion_requested_at = $2 WHERE id = $1 AND deletion_requested_at IS NULL',
+      [userId, requestedAt],
+    );
+  }
+
+  listPendingUsers(executor) {
+    return executor.queryRows('SELECT id FROM users WHERE deletion_requested_at IS NOT NULL');
+  }
+
+  /** Waits for transactions that have inserted a row for the user, and blocks further ones. */
+  lockUserReferences(transaction, userId) {
+    return transaction.executeStatement('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+  }
+
+  deleteUser(transaction, userId) {
+    return transaction.executeStatement('DELETE FROM users WHERE id = $1', [userId]);
+  }
+}
