@@ -3,6 +3,7 @@ import { AccessModule } from './access/access.module.js';
 import { AdministratorsModule } from './administrators/administrators.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CatalogFilesModule } from './catalog-files/catalog-files.module.js';
+import { CatalogSearchModule } from './catalog-search/catalog-search.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
 import { ErasureModule } from './erasure/erasure.module.js';
 import { ImportsModule } from './imports/imports.module.js';
@@ -20,6 +21,7 @@ import { QuizzesModule } from './quizzes/quizzes.module.js';
 import { RedemptionsModule } from './redemptions/redemptions.module.js';
 import { RewardsModule } from './rewards/rewards.module.js';
 import { ScansModule } from './scans/scans.module.js';
+import { SparePartsModule } from './spare-parts/spare-parts.module.js';
 import { StatusThresholdsModule } from './status-thresholds/status-thresholds.module.js';
 import { SurveysModule } from './surveys/surveys.module.js';
 import { UsersModule } from './users/users.module.js';
@@ -30,6 +32,7 @@ import { UsersModule } from './users/users.module.js';
     AdministratorsModule,
     AuthModule,
     CatalogFilesModule,
+    CatalogSearchModule,
     CompaniesModule,
     ErasureModule,
     ImportsModule,
@@ -46,6 +49,7 @@ import { UsersModule } from './users/users.module.js';
     RedemptionsModule,
     RewardsModule,
     ScansModule,
+    SparePartsModule,
     StatusThresholdsModule,
     SurveysModule,
     UsersModule,
