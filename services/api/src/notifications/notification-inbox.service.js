@@ -60,10 +60,12 @@ export class NotificationInboxService {
     return requireFound(notification, `notificationId ${notificationId}`);
   }
 
-  async markAllNotificationsRead(userId) {
+  /** With `subjectId`, marks only the notifications about that record. */
+  async markAllNotificationsRead(userId, subjectId) {
     await this.notificationsRepository.markAllNotificationsRead(
       this.database,
       userId,
+      subjectId,
       this.clock.getCurrentTime(),
     );
   }

@@ -51,10 +51,11 @@ export class NotificationsRepository {
     );
   }
 
-  markAllNotificationsRead(executor, userId, readAt) {
+  markAllNotificationsRead(executor, userId, subjectId, readAt) {
     return executor.executeStatement(
-      'UPDATE notifications SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL',
-      [userId, readAt],
+      `UPDATE notifications SET read_at = $3
+       WHERE user_id = $1 AND read_at IS NULL AND ($2::text IS NULL OR subject_id = $2)`,
+      [userId, subjectId, readAt],
     );
   }
 

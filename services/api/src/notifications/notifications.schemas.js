@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { createPageSchema } from '../common/pagination.js';
-import { idSchema, timestampSchema } from '../common/schemas.js';
+import { createOptionalTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
+
+export const readAllQuerySchema = z.object({ subjectId: createOptionalTextSchema(100) });
 
 export const notificationSchema = z
   .object({

@@ -70,6 +70,14 @@ describe('marking as read', () => {
     expect(response.status).toBe(404);
   });
 
+  it('limits read-all to subjectId', async () => {
+    const user = await createNotifiedUser(['first', 'first', 'second']);
+
+    await createClient(user).post('/notifications/read-all?subjectId=first').expect(204);
+
+    expect(await getUnreadCount(user)).toBe(1);
+  });
+
   it('applies read-all to the caller only', async () => {
     const user = await createNotifiedUser(['first', 'second']);
     const colleague = await createNotifiedUser(['first'], { companyId: user.companyId });
