@@ -24,6 +24,7 @@ import { ScansModule } from './scans/scans.module.js';
 import { SparePartsModule } from './spare-parts/spare-parts.module.js';
 import { StatusThresholdsModule } from './status-thresholds/status-thresholds.module.js';
 import { SurveysModule } from './surveys/surveys.module.js';
+import { TicketsModule } from './tickets/tickets.module.js';
 import { UsersModule } from './users/users.module.js';
 
 @Module({
@@ -52,6 +53,7 @@ import { UsersModule } from './users/users.module.js';
     SparePartsModule,
     StatusThresholdsModule,
     SurveysModule,
+    TicketsModule,
     UsersModule,
   ],
 })

@@ -42,6 +42,9 @@ class UploadLifecycleInterceptor {
         [fieldName]: `Expected at most ${maxCount} file(s) in this multipart field (${error.message})`,
       });
     }
+    if (error.code === 'ECONNRESET') {
+      return new ValidationError({ [fieldName]: 'The connection closed during the upload' });
+    }
     return error;
   }
 }

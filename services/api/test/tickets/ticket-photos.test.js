@@ -142,6 +142,7 @@ describe('a retry', () => {
     expect((await createClient(user).get('/tickets')).body.items).toHaveLength(1);
     expect(await countFiles('private-files')).toBe(fileCount + 2);
     await expect.poll(() => countFiles('uploads'), POLL_OPTIONS).toBe(0);
+    expect(testServer.logLines.join()).not.toContain('Internal server error');
   });
 
   it('that is concurrent stores the ticket and its photo once', async () => {
