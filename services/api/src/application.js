@@ -1,5 +1,4 @@
-import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
-import { NestFactory, Reflector } from '@nestjs/core';
+import { NestFactory } from '@nestjs/core';
 import { AppModule } from './app.module.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createHttpAdapter } from './http/http-adapter.js';
@@ -13,8 +12,5 @@ export async function createApplication({ config, clock, logger }) {
   );
   application.useGlobalFilters(new ErrorFilter());
   application.useGlobalPipes(new ValidationPipe());
-  application.useGlobalInterceptors(
-    new StandardSchemaSerializerInterceptor(application.get(Reflector)),
-  );
   return application;
 }

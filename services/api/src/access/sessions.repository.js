@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { SELECT_SESSION_USER } from './sessions.sql.js';
+import { SELECT_SESSION_USERS } from './sessions.sql.js';
 
 @Injectable()
 export class SessionsRepository {
@@ -10,8 +10,13 @@ export class SessionsRepository {
     );
   }
 
-  findSessionUser(executor, tokenHash) {
-    return executor.queryRow(SELECT_SESSION_USER, [tokenHash]);
+  /** Returns the user, or null, for each of the hexadecimal `tokenHashes`. */
+  async findSessionUsers(executor, tokenHashes) {
+    const users = await executor.queryRows(`${SELECT_SESSION_USERS} WHERE token_hash = ANY($1)`, [
+      tokenHashes.map((tokenHash) => Buffer.from(tokenHash, 'hex')),
+    ]);
+    const usersByTokenHash = new Map(users.map((user) => [user.tokenHash, user]));
+    return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash) ?? null);
   }
 
   updateLastUsedAt(executor, tokenHash, currentTime) {

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { addHours, milliseconds, subMilliseconds } from 'date-fns';
 import { Clock } from '../common/clock.js';
 import { DomainEvent, DomainEvents } from '../common/domain-events.js';
@@ -22,6 +23,11 @@ export class SessionsService {
     this.domainEvents = domainEvents;
     this.jobQueue = jobQueue;
     this.sessionsRepository = sessionsRepository;
+    // Requests that arrive in the same event loop iteration share one query. Nothing is cached.
+    this.sessionUserLoader = new DataLoader(
+      (tokenHashes) => sessionsRepository.findSessionUsers(database, tokenHashes),
+      { cache: false, batchScheduleFn: setImmediate },
+    );
   }
 
   onModuleInit() {
@@ -46,7 +52,7 @@ export class SessionsService {
 
   async authenticateUser(token) {
     const tokenHash = hashText(token);
-    const user = await this.sessionsRepository.findSessionUser(this.database, tokenHash);
+    const user = await this.sessionUserLoader.load(tokenHash.toString('hex'));
     if (!user) {
       throw new UnauthenticatedError();
     }

@@ -8,6 +8,6 @@ function serializeError(error) {
   return { type: error.name, code: error.code, stack: error.stack };
 }
 
-export function createLogger(level, destination) {
+export function createLogger(level, destination = pino.destination({ sync: false })) {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -1,12 +1,21 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { LogController } from 'fastify';
+import helmet from 'helmet';
 import { MAX_JSON_BODY_MEGABYTES, sendError } from './error.filter.js';
+import { createResponseSerializer } from './route-decorators.js';
 
 const COMPRESSION_THRESHOLD_BYTES = 8192;
+
+// Built once; @fastify/helmet would build it again for every request.
+const setSecurityHeaders = helmet({
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  contentSecurityPolicy: {
+    directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+  },
+});
 
 /** Logs the route's pattern, since a URL can hold a signature, an invite code or search text. */
 function logRequest(request, reply, done) {
@@ -31,12 +40,10 @@ export async function createHttpAdapter(config, logger) {
   const fastify = adapter.getInstance();
 
   fastify.addHook('onResponse', logRequest);
-  await fastify.register(helmet, {
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
-    },
-  });
+  fastify.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
+  fastify.setSerializerCompiler(createResponseSerializer);
   if (config.corsOrigins.length > 0) {
     await fastify.register(cors, {
       origin: config.corsOrigins,

@@ -1,4 +1,5 @@
-import { applyDecorators, HttpCode, SerializeOptions } from '@nestjs/common';
+import { applyDecorators, HttpCode } from '@nestjs/common';
+import { RouteSchema } from '@nestjs/platform-fastify';
 import { ApiResponse } from '@nestjs/swagger';
 import { z } from 'zod';
 import { timestampSchema } from '../common/schemas.js';
@@ -17,11 +18,20 @@ function ErrorResponse() {
   return ApiResponse({ status: 'default', description: 'Error', standardSchema: errorSchema });
 }
 
+/** Fastify's serializer compiler for `ResponseSchema`. It compiles a schema on first use. */
+export function createResponseSerializer({ schema }) {
+  let compiledSchema;
+  return function serializeResponse(body) {
+    compiledSchema ??= z.compile(schema);
+    return JSON.stringify(compiledSchema.parse(body));
+  };
+}
+
 /** Sets the status, documents the body, and strips every field that `schema` does not declare. */
 export function ResponseSchema(status, schema) {
   return applyDecorators(
     HttpCode(status),
-    SerializeOptions({ schema }),
+    RouteSchema({ response: { [status]: schema } }),
     ApiResponse({ status, description: 'Success', standardSchema: schema }),
     ErrorResponse(),
   );

@@ -83,3 +83,12 @@ describe('an administrator session', () => {
     expect((await client.post('/admin/auth/sign-out')).status).toBe(401);
   });
 });
+
+it('gives each of many concurrent requests its own user', async () => {
+  const users = await Promise.all(Array.from({ length: 20 }, () => createUser()));
+  const accounts = [{ token: 'unknown-token' }, ...users];
+
+  const responses = await Promise.all(accounts.map((account) => createClient(account).get('/me')));
+
+  expect(responses.map(({ body }) => body.id)).toEqual(accounts.map(({ id }) => id));
+});

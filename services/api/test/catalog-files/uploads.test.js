@@ -17,10 +17,8 @@ function createPng(width = 40) {
 }
 
 async function uploadFile(method, path, content, fileName, fields = {}) {
-  return createClient(await createAdministrator())
-    [method](`/admin/${path}`)
-    .field(fields)
-    .attach('file', content, fileName);
+  const client = createClient(await createAdministrator());
+  return client[method](`/admin/${path}`).field(fields).attach('file', content, fileName);
 }
 
 function uploadMedia(materialNumber, kind, fileName) {

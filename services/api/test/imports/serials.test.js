@@ -66,3 +66,9 @@ it('points to the material number with leading zeros', async () => {
     { lineNumber: 2, column: 'materialNumber', message: expect.stringContaining('0815 exists') },
   ]);
 });
+
+it('reports a serial that no scan could match', async () => {
+  const { errors } = await importSerials('**AB123456**;0815;');
+
+  expect(errors).toMatchObject([{ lineNumber: 2, column: 'serial' }]);
+});

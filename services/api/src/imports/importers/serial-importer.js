@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { parseIdentifier } from '../reading/cells.js';
+import { parseIdentifier, parseSerial } from '../reading/cells.js';
 import { parseDate } from '../reading/dates.js';
 
 const MERGED_VALUES = 'products.id, coalesce(staged.production_date, serials.production_date)';
@@ -23,14 +23,9 @@ export class SerialImporter {
     'serial text COLLATE "C", material_number text, material_key text COLLATE "C", production_date date';
 
   parseRecord(record) {
-    const serial = parseIdentifier(record, 'serial');
+    const serial = parseSerial(record, 'serial');
     const materialNumber = parseIdentifier(record, 'materialNumber');
-    return [
-      serial.key,
-      materialNumber.text,
-      materialNumber.key,
-      parseDate(record, 'productionDate'),
-    ];
+    return [serial, materialNumber.text, materialNumber.key, parseDate(record, 'productionDate')];
   }
 
   async mergeRows(staging) {

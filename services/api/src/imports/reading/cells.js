@@ -5,6 +5,7 @@ import { RowError } from '../row-errors.js';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+E[+-]?|E\+)\d+$/i;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NV|[A-Z/0]+[!?]|#+)$/;
+const SERIAL_KEY_PATTERN = /^[\w/+]+$/;
 // Exports write ="0711" or '0711, so that a spreadsheet keeps the leading zeros.
 const TEXT_MARKER_PATTERN = /^(?:="(.*)"|'(.*))$/;
 
@@ -57,6 +58,15 @@ export function parseIdentifier(record, column) {
     throw new RowError(column, `${column} ${record[column]} has no letter or digit`);
   }
   return { text, key };
+}
+
+/** Returns the serial's key. */
+export function parseSerial(record, column) {
+  const { text, key } = parseIdentifier(record, column);
+  if (!SERIAL_KEY_PATTERN.test(key)) {
+    throw new RowError(column, `Serial ${text} has characters other than A-Z, 0-9 and . - / _ +`);
+  }
+  return key;
 }
 
 export function parseEan(record, column) {
