@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { persistSessionChanges, restoreSession } from '../auth/sessionPersistence';
 import { endSession, startSession, useSessionStore } from '../auth/sessionStore';
 import { restorePersistentStores } from '../offline/persistentStore';
+import { clearPersistedQueries } from '../offline/queryCachePersister';
 import { useDevice } from '../providers/DeviceProvider';
 import * as authService from '../services/auth.service';
 
@@ -50,7 +51,10 @@ export function useSessionActions() {
     },
 
     async registerUser(fields) {
-      startSession(await authService.registerUser({ ...fields, language }));
+      const session = await authService.registerUser({ ...fields, language });
+      // A removed user keeps their ID, under which the previous company's data is cached.
+      await clearPersistedQueries();
+      startSession(session);
     },
 
     signOutUser() {

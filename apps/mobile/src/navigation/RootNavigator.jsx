@@ -18,8 +18,8 @@ function AccountNavigator({ user, isSignedIn }) {
       <QueryCacheProvider userId={user.id}>
         <BackgroundSynchronization />
         <SignedInNavigator
-          initialState={navigationMemory.get(user.id)}
-          onStateChange={(state) => navigationMemory.set(user.id, state)}
+          initialState={navigationMemory.get(user.companyId)}
+          onStateChange={(state) => navigationMemory.set(user.companyId, state)}
         />
       </QueryCacheProvider>
     </CurrentUserProvider>

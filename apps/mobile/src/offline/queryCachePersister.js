@@ -42,4 +42,8 @@ export function createQueryCachePersister(userId) {
   });
 }
 
-subscribeToSignOut(() => AsyncStorage.removeItem(STORAGE_KEY));
+export function clearPersistedQueries() {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+subscribeToSignOut(clearPersistedQueries);
