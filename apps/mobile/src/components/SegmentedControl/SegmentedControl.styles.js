@@ -16,5 +16,6 @@ export const useStyles = createStylesHook((colors) => ({
     borderWidth: spacing.xs,
     borderColor: colors.track,
   },
+  iconSegment: { alignItems: 'center', gap: 2, minHeight: 60, paddingHorizontal: spacing.xs },
   selectedSegment: { backgroundColor: colors.activeSegment },
 }));
