@@ -14,6 +14,7 @@ import { MembershipsModule } from './memberships/memberships.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PointsLedgerModule } from './points-ledger/points-ledger.module.js';
 import { ProductLinesModule } from './product-lines/product-lines.module.js';
+import { ProductVersionsModule } from './product-versions/product-versions.module.js';
 import { ProductsModule } from './products/products.module.js';
 import { ProgramSettingsModule } from './program-settings/program-settings.module.js';
 import { QuestionnairesModule } from './questionnaires/questionnaires.module.js';
@@ -43,6 +44,7 @@ import { UsersModule } from './users/users.module.js';
     NotificationsModule,
     PointsLedgerModule,
     ProductLinesModule,
+    ProductVersionsModule,
     ProductsModule,
     ProgramSettingsModule,
     QuestionnairesModule,

@@ -1,4 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { findOutdatedEntry, refreshLibrary } from '../offline/library/libraryRefresh';
+import { loadOfflineProduct } from '../offline/library/offlineProducts';
+import { recordRecentProduct } from '../offline/library/recentProducts';
+import { useCurrentUser } from '../providers/CurrentUserProvider';
+import { useDevice } from '../providers/DeviceProvider';
 import * as productsService from '../services/products.service';
 
 // Lets Product detail use the lookup's response instead of sending a second request.
@@ -7,12 +13,43 @@ const PRODUCT_STALE_TIME_MS = 30_000;
 export const productKeys = {
   all: ['products'],
   getDetail: (materialNumber) => ['products', 'detail', materialNumber],
+  getOfflineCopy: (materialNumber) => ['products', 'offlineCopy', materialNumber],
 };
 
+/** `data` is the phone's copy until the server answers, so a hanging request delays nothing. */
 export function useProduct(materialNumber) {
-  return useQuery({
+  const { fileSystem } = useDevice();
+  const { id: accountId } = useCurrentUser();
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: productKeys.getDetail(materialNumber),
     queryFn: () => productsService.getProduct(materialNumber),
     staleTime: PRODUCT_STALE_TIME_MS,
   });
+  const offlineQuery = useQuery({
+    queryKey: productKeys.getOfflineCopy(materialNumber),
+    queryFn: () => loadOfflineProduct(fileSystem, accountId, materialNumber),
+    enabled: data === undefined,
+    gcTime: 0,
+  });
+
+  return {
+    data: data ?? offlineQuery.data ?? undefined,
+    error,
+    isFetching: isFetching || offlineQuery.isFetching,
+    refetch,
+  };
+}
+
+/** Adds `product` to the recently viewed products, and updates its saved copy if that is older. */
+export function useProductViewRecording(product) {
+  const { fileSystem } = useDevice();
+  const { id: accountId } = useCurrentUser();
+
+  useEffect(() => {
+    // A full phone must not disturb viewing a product, which the user has not asked to save.
+    recordRecentProduct(fileSystem, accountId, product).catch(() => {});
+    if (findOutdatedEntry(product)) {
+      refreshLibrary(fileSystem);
+    }
+  }, [fileSystem, accountId, product]);
 }

@@ -4,6 +4,7 @@ import common from './common.json';
 import countries from './countries.json';
 import home from './home.json';
 import level from './level.json';
+import library from './library.json';
 import notifications from './notifications.json';
 import products from './products.json';
 import scan from './scan.json';
@@ -17,6 +18,7 @@ export const englishBundles = [
   countries,
   home,
   level,
+  library,
   notifications,
   products,
   scan,

@@ -1,7 +1,17 @@
+import { ImageViewerScreen } from '../../screens/ImageViewer/ImageViewerScreen';
+import { OfflineLibraryScreen } from '../../screens/OfflineLibrary/OfflineLibraryScreen';
 import { ProductDetailScreen } from '../../screens/ProductDetail/ProductDetailScreen';
 import { VideoPlayerScreen } from '../../screens/VideoPlayer/VideoPlayerScreen';
 
 export const productRoutes = [
   { name: 'ProductDetail', component: ProductDetailScreen, titleKey: 'product.title' },
   { name: 'VideoPlayer', component: VideoPlayerScreen, titleKey: 'mediaKinds.video' },
+  {
+    name: 'ImageViewer',
+    component: ImageViewerScreen,
+    titleKey: 'mediaKinds.drawing',
+    // On iOS, panning a zoomed drawing to the right would otherwise close the screen.
+    options: { gestureEnabled: false },
+  },
+  { name: 'OfflineLibrary', component: OfflineLibraryScreen, titleKey: 'library.title' },
 ];

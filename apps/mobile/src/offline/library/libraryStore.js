@@ -32,6 +32,11 @@ export function findEntry(entries, materialNumber) {
   return entries.find((entry) => entry.materialKey === materialKey);
 }
 
+export function omitEntry(entries, materialNumber) {
+  const omittedEntry = findEntry(entries, materialNumber);
+  return entries.filter((entry) => entry !== omittedEntry);
+}
+
 export function getSavedEntries() {
   return useLibraryStore.getState().savedEntries;
 }

@@ -1,56 +1,39 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText/AppText';
+import { useRef } from 'react';
 import { QueryScreen } from '../../components/Screen/QueryScreen';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
-import { useProduct } from '../../hooks/useProducts';
+import { useProduct, useProductViewRecording } from '../../hooks/useProducts';
+import { ContactServiceButton } from './components/ContactServiceButton';
 import { ImageGallery } from './components/ImageGallery';
-import { MediaList } from './components/MediaList';
-import { SparePartList } from './components/SparePartList';
+import { ProductHeading } from './components/ProductHeading';
+import { ProductTabs } from './components/ProductTabs';
 import { SpecificationTable } from './components/SpecificationTable';
 
-const TABS = ['spareParts', 'files', 'videos'];
+function ProductContent({ product, serialRecord, scrollViewRef }) {
+  useProductViewRecording(product);
+
+  return (
+    <>
+      <ImageGallery product={product} />
+      <ProductHeading product={product} />
+      <SpecificationTable product={product} serialRecord={serialRecord} />
+      <ProductTabs product={product} scrollViewRef={scrollViewRef} />
+      <ContactServiceButton product={product} />
+    </>
+  );
+}
 
 export function ProductDetailScreen({ route }) {
   const { materialNumber, serialRecord } = route.params;
-  const { t } = useTranslation();
   const productQuery = useProduct(materialNumber);
-  const [selectedTab, setSelectedTab] = useState(TABS[0]);
+  const scrollViewRef = useRef(null);
 
   return (
-    <QueryScreen query={productQuery}>
+    <QueryScreen key={materialNumber} query={productQuery} scrollViewRef={scrollViewRef}>
       {(product) => (
-        <>
-          <ImageGallery imageUrls={product.imageUrls} />
-          <View>
-            <AppText variant="section" role="heading">
-              {product.name}
-            </AppText>
-            <AppText color="muted" selectable>
-              {t('product.materialNumber', { materialNumber: product.materialNumber })}
-            </AppText>
-          </View>
-          <SegmentedControl
-            options={TABS.map((tab) => ({ value: tab, label: t(`product.${tab}`) }))}
-            value={selectedTab}
-            onChange={setSelectedTab}
-          />
-          {selectedTab === 'spareParts' && <SparePartList spareParts={product.spareParts} />}
-          {selectedTab === 'files' && (
-            <MediaList
-              assets={product.media.filter((asset) => asset.kind !== 'video')}
-              emptyMessage={t('product.noFiles')}
-            />
-          )}
-          {selectedTab === 'videos' && (
-            <MediaList
-              assets={product.media.filter((asset) => asset.kind === 'video')}
-              emptyMessage={t('product.noVideos')}
-            />
-          )}
-          <SpecificationTable product={product} serialRecord={serialRecord} />
-        </>
+        <ProductContent
+          product={product}
+          serialRecord={serialRecord}
+          scrollViewRef={scrollViewRef}
+        />
       )}
     </QueryScreen>
   );

@@ -1,34 +1,38 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { FileLoadError } from '../../components/FileLoadError/FileLoadError';
 import { Screen } from '../../components/Screen/Screen';
-import { resolveFileUrl } from '../../config/apiUrl';
+import { useFileUri } from '../../hooks/useFileUri';
 import { useStyles } from './VideoPlayerScreen.styles';
+
+const FULLSCREEN_OPTIONS = { enable: true, orientation: 'landscape' };
 
 export function VideoPlayerScreen({ route }) {
   const { url, title } = route.params;
-  const { t } = useTranslation();
   const styles = useStyles();
-  const source = resolveFileUrl(url);
-  const player = useVideoPlayer(source, (newPlayer) => newPlayer.play());
+  const uri = useFileUri(url);
+  // A save that completes during playback changes `uri`, which must not restart the video.
+  const [initialUri] = useState(uri);
+  const player = useVideoPlayer(initialUri, (newPlayer) => newPlayer.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   return (
     <Screen>
-      <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />
+      <VideoView
+        player={player}
+        aria-label={title}
+        nativeControls
+        fullscreenOptions={FULLSCREEN_OPTIONS}
+        contentFit="contain"
+        style={styles.video}
+      />
       <AppText variant="header" role="heading">
         {title}
       </AppText>
       {status === 'error' && (
-        <EmptyState
-          icon="videocam-off-outline"
-          tone="warning"
-          title={t('common.loadFailed')}
-          message={t('errors.UNKNOWN')}
-          action={{ label: t('common.retry'), onPress: () => player.replaceAsync(source) }}
-        />
+        <FileLoadError icon="videocam-off-outline" onRetry={() => player.replaceAsync(uri)} />
       )}
     </Screen>
   );

@@ -1,19 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { Touchable } from '../../../components/Touchable/Touchable';
 import { spacing } from '../../../theme';
+import { isImageUrl } from '../../../utils/fileNames';
+import { createFileTitle } from '../../../utils/productMedia';
 import { useStyles } from './ImageGallery.styles';
 
 const IMAGE_HEIGHT = 200;
 
-export function ImageGallery({ imageUrls }) {
+/** The product's pictures, followed by its drawings. */
+export function ImageGallery({ product }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const styles = useStyles();
   const width = useWindowDimensions().width - 2 * spacing.gutter;
   const [visibleIndex, setVisibleIndex] = useState(0);
 
-  if (imageUrls.length === 0) {
+  const pictures = product.imageUrls.map((url) => ({ url, title: product.name }));
+  const drawings = product.media
+    .filter((asset) => isImageUrl(asset.url))
+    .map((asset) => ({
+      url: asset.url,
+      title: asset.title,
+      fileTitle: createFileTitle(product, asset),
+    }));
+  const images = [...pictures, ...drawings];
+
+  if (images.length === 0) {
     return null;
   }
   return (
@@ -27,19 +43,19 @@ export function ImageGallery({ imageUrls }) {
           setVisibleIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
       >
-        {imageUrls.map((url, index) => (
-          <Thumbnail
-            key={url}
-            url={url}
-            label={t('product.picture', { number: index + 1, total: imageUrls.length })}
-            size={IMAGE_HEIGHT}
-            style={[styles.image, { width }]}
-          />
+        {images.map((image) => (
+          <Touchable
+            key={image.url}
+            aria-label={t('product.enlarge', { title: image.title })}
+            onPress={() => navigation.navigate('ImageViewer', image)}
+          >
+            <Thumbnail url={image.url} size={IMAGE_HEIGHT} style={[styles.image, { width }]} />
+          </Touchable>
         ))}
       </ScrollView>
-      {imageUrls.length > 1 && (
+      {images.length > 1 && (
         <View style={styles.pageIndicator}>
-          {imageUrls.map((url, index) => (
+          {images.map(({ url }, index) => (
             <View key={url} style={[styles.dot, index === visibleIndex && styles.activeDot]} />
           ))}
         </View>

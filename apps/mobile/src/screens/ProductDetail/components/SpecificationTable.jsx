@@ -1,11 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailTable } from '../../../components/DetailTable/DetailTable';
 import { Section } from '../../../components/Section/Section';
 import { useFormatters } from '../../../hooks/useFormatters';
 
+// Keeps the tabs below the table on the first screen.
+const COLLAPSED_ROW_COUNT = 3;
+
 export function SpecificationTable({ product, serialRecord }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
   const specificationRows = Object.entries(product.specs)
     .map(([label, value]) => ({ label, value }))
     .sort((first, second) => first.label.localeCompare(second.label));
@@ -17,14 +22,21 @@ export function SpecificationTable({ product, serialRecord }) {
     },
     ...specificationRows,
     { label: t('product.ean'), value: product.ean },
-  ];
+  ].filter((row) => row.value);
+  const isCollapsible = rows.length > COLLAPSED_ROW_COUNT + 1;
+  const toggleAction = {
+    label: t(isExpanded ? 'product.showLess' : 'common.showAll'),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
 
-  if (!rows.some((row) => row.value)) {
+  if (rows.length === 0) {
     return null;
   }
   return (
-    <Section title={t('product.specifications')}>
-      <DetailTable rows={rows} />
+    <Section title={t('product.specifications')} action={isCollapsible && toggleAction}>
+      <DetailTable
+        rows={isCollapsible && !isExpanded ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows}
+      />
     </Section>
   );
 }

@@ -1,0 +1,51 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { MAX_SCALE, MIN_SCALE, panTransform, zoomTransform } from './zoomGeometry';
+
+const DOUBLE_TAP_FACTOR = 3;
+const MAX_TAP_DISTANCE = 24;
+const CENTER = { x: 0, y: 0 };
+
+/** `layout` holds the sizes of the `viewport` and of the unzoomed `content`. */
+export function useZoomGesture(layout) {
+  const transform = useSharedValue({ scale: MIN_SCALE, ...CENTER });
+
+  function getFocalPoint(x, y) {
+    'worklet';
+    return { x: x - layout.viewport.width / 2, y: y - layout.viewport.height / 2 };
+  }
+
+  function animateZoom(factor, focalPoint) {
+    'worklet';
+    transform.set(withTiming(zoomTransform(transform.get(), factor, focalPoint, layout)));
+  }
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    transform.set(
+      zoomTransform(transform.get(), scaleChange, getFocalPoint(focalX, focalY), layout),
+    );
+  });
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      transform.set(panTransform(transform.get(), { x: changeX, y: changeY }, layout));
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(({ x, y }) => {
+      const isZoomed = transform.get().scale > MIN_SCALE;
+      animateZoom(isZoomed ? 1 / MAX_SCALE : DOUBLE_TAP_FACTOR, getFocalPoint(x, y));
+    });
+
+  const contentStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return {
+    gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
+    contentStyle,
+    zoomAtCenter: (factor) => animateZoom(factor, CENTER),
+  };
+}

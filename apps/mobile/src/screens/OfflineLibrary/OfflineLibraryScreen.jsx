@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
+import { DeleteSavedProductDialog } from '../../components/DeleteSavedProductDialog/DeleteSavedProductDialog';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { PagedList } from '../../components/PagedList/PagedList';
+import { ProductRow } from '../../components/ProductRow/ProductRow';
+import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import {
+  useLibraryActions,
+  useRecentEntries,
+  useSavedEntries,
+  useSaveJobs,
+} from '../../hooks/useLibrary';
+import { findEntry } from '../../offline/library/libraryStore';
+import { MAX_RECENT_PRODUCT_COUNT } from '../../offline/library/recentProducts';
+import { SavedProductRow } from './components/SavedProductRow';
+import { StorageUsage } from './components/StorageUsage';
+
+const TABS = ['saved', 'recent'];
+
+export function OfflineLibraryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { refreshLibrary } = useLibraryActions();
+  const savedEntries = useSavedEntries();
+  const recentEntries = useRecentEntries();
+  const newJobs = useSaveJobs().filter((job) => !findEntry(savedEntries, job.materialNumber));
+  const [selectedTab, setSelectedTab] = useState(TABS[0]);
+  const [entryToDelete, setEntryToDelete] = useState(null);
+
+  const isSavedTab = selectedTab === 'saved';
+  const products = isSavedTab ? [...newJobs, ...savedEntries] : recentEntries;
+  const recentHint = t('library.recentHint', { limit: MAX_RECENT_PRODUCT_COUNT });
+  const summary = isSavedTab ? (
+    <StorageUsage savedEntries={savedEntries} />
+  ) : (
+    <AppText color="muted">{recentHint}</AppText>
+  );
+  const emptyStateProps = isSavedTab
+    ? {
+        icon: 'download-outline',
+        title: t('library.emptyTitle'),
+        message: t('library.emptyMessage'),
+      }
+    : { icon: 'time-outline', title: t('library.recentEmptyTitle'), message: recentHint };
+
+  function renderProduct(product) {
+    const openProduct = () =>
+      navigation.navigate('ProductDetail', { materialNumber: product.materialNumber });
+
+    return (
+      <ListGroup>
+        {isSavedTab ? (
+          <SavedProductRow product={product} onPress={openProduct} onDelete={setEntryToDelete} />
+        ) : (
+          <ProductRow product={product} onPress={openProduct} />
+        )}
+      </ListGroup>
+    );
+  }
+
+  return (
+    <ScreenFrame>
+      <PagedList
+        query={{ data: { items: products }, refetch: refreshLibrary }}
+        getItemKey={(product) => product.materialKey}
+        renderItem={renderProduct}
+        header={
+          <>
+            <SegmentedControl
+              options={TABS.map((tab) => ({ value: tab, label: t(`library.${tab}`) }))}
+              value={selectedTab}
+              onChange={setSelectedTab}
+            />
+            {products.length > 0 && summary}
+          </>
+        }
+        emptyState={
+          <EmptyState
+            {...emptyStateProps}
+            action={{
+              label: t('library.findProduct'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Products' }),
+            }}
+          />
+        }
+      />
+      <DeleteSavedProductDialog entry={entryToDelete} onClose={() => setEntryToDelete(null)} />
+    </ScreenFrame>
+  );
+}

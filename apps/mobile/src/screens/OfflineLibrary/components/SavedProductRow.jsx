@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { IconButton } from '../../../components/IconButton/IconButton';
+import { Pill } from '../../../components/Pill/Pill';
+import { ProductRow } from '../../../components/ProductRow/ProductRow';
+import { SaveProgress } from '../../../components/SaveProgress/SaveProgress';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useLibraryActions, useSavedEntry, useSaveJob } from '../../../hooks/useLibrary';
+
+/** A product that is saved, is being saved, or whose save has failed. */
+export function SavedProductRow({ product, onPress, onDelete }) {
+  const { materialNumber, name } = product;
+  const { t } = useTranslation();
+  const { formatDate, formatFileSize } = useFormatters();
+  const { cancelSave } = useLibraryActions();
+  const entry = useSavedEntry(materialNumber);
+  const job = useSaveJob(materialNumber);
+
+  const action = entry ? (
+    <IconButton
+      icon="trash-outline"
+      label={t('library.deleteProduct', { name })}
+      onPress={() => onDelete(entry)}
+    />
+  ) : (
+    <IconButton
+      icon="close"
+      label={t('library.cancelSave', { name })}
+      onPress={() => cancelSave(materialNumber)}
+    />
+  );
+
+  return (
+    <ProductRow product={product} action={action} onPress={onPress}>
+      {entry && (
+        <AppText variant="metadata" color="muted">
+          {t('library.sizeAndDate', {
+            size: formatFileSize(entry.sizeBytes),
+            date: formatDate(entry.savedAt),
+          })}
+        </AppText>
+      )}
+      {job && !job.error && <SaveProgress job={job} />}
+      {job?.error && (
+        <Pill
+          tone={entry ? 'warning' : 'danger'}
+          label={t(entry ? 'library.updateFailed' : 'library.saveFailed')}
+        />
+      )}
+    </ProductRow>
+  );
+}

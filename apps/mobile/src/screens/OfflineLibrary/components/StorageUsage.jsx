@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText/AppText';
+import { Card } from '../../../components/Card/Card';
+import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { MAX_LIBRARY_BYTES, sumSizeBytes } from '../../../offline/library/librarySize';
+
+export function StorageUsage({ savedEntries }) {
+  const { t } = useTranslation();
+  const { formatFileSize } = useFormatters();
+  const usedBytes = sumSizeBytes(savedEntries);
+  const usage = t('library.usage', {
+    used: formatFileSize(usedBytes),
+    limit: formatFileSize(MAX_LIBRARY_BYTES),
+  });
+
+  return (
+    <Card>
+      <View>
+        <AppText variant="cardTitle">{usage}</AppText>
+        <AppText variant="metadata" color="muted">
+          {t('library.productCount', { count: savedEntries.length })}
+        </AppText>
+      </View>
+      <ProgressBar fraction={usedBytes / MAX_LIBRARY_BYTES} label={usage} />
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { IconButton } from '../../../components/IconButton/IconButton';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useFileOpening, useFileSharing } from '../../../hooks/useFiles';
+import { isImageUrl } from '../../../utils/fileNames';
+import { createFileTitle, listDocuments } from '../../../utils/productMedia';
+import { MediaRow } from './MediaRow';
+
+function FileRow({ product, asset }) {
+  const { url, title, sizeBytes } = asset;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sharing = useFileSharing();
+  const opening = useFileOpening();
+  const errorMessage = useErrorMessage(sharing.error ?? opening.error);
+  const file = { url, sizeBytes, title: createFileTitle(product, asset) };
+
+  function openAsset() {
+    return isImageUrl(url)
+      ? navigation.navigate('ImageViewer', { url, title, fileTitle: file.title })
+      : opening.openFile(file);
+  }
+
+  const action = sharing.isPending ? (
+    <IconButton icon="close" label={t('common.cancel')} onPress={sharing.cancelSharing} />
+  ) : (
+    <IconButton
+      icon="share-outline"
+      color="primary"
+      label={t('files.share', { title })}
+      onPress={() => sharing.shareFile(file)}
+    />
+  );
+
+  return (
+    <MediaRow asset={asset} action={action} onPress={openAsset}>
+      {sharing.isPending && (
+        <ProgressBar fraction={sharing.downloadedBytes / sizeBytes} label={t('common.loading')} />
+      )}
+      {errorMessage && (
+        <AppText role="alert" variant="metadata" color="danger">
+          {errorMessage}
+        </AppText>
+      )}
+    </MediaRow>
+  );
+}
+
+export function FileList({ product }) {
+  const { t } = useTranslation();
+  const documents = listDocuments(product);
+
+  if (documents.length === 0) {
+    return <EmptyState icon="folder-open-outline" message={t('product.noFiles')} />;
+  }
+  return (
+    <ListGroup>
+      {documents.map((asset) => (
+        <FileRow key={asset.id} product={product} asset={asset} />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { addRecord, getCollection } from '../collections';
+import { FakeApiError } from '../FakeApiError';
+
+/** Returns the URL of a new public file. */
+export function addFile(extension, sizeBytes = 4000) {
+  const fileName = `${randomUUID()}${extension}`;
+  addRecord('files', { fileName, sizeBytes });
+  return `/files/${fileName}`;
+}
+
+export function createMediaAsset(kind, title, extension, sizeBytes = 4000) {
+  return { id: randomUUID(), kind, title, url: addFile(extension, sizeBytes), sizeBytes };
+}
+
+export const handlers = {
+  'GET /files/{fileName}': ({ params }) => {
+    const file = getCollection('files').find(({ fileName }) => fileName === params.fileName);
+    if (!file) {
+      throw new FakeApiError(404, { code: 'NOT_FOUND' });
+    }
+    return Buffer.alloc(file.sizeBytes);
+  },
+  'POST /products/versions': ({ body }) => ({
+    items: getCollection('products')
+      .filter((product) => body.materialNumbers.includes(product.materialNumber))
+      .map(({ materialNumber, updatedAt }) => ({ materialNumber, updatedAt })),
+  }),
+};
