@@ -19,7 +19,7 @@ export const CATEGORIES = {
       'Connect hot water on the left and cold water on the right.',
       LEAK_TEST_STEP,
     ],
-    videoTitle: 'Replacing the cartridge',
+    hasCartridgeVideo: true,
   },
   'Kitchen mixers': {
     ifcType: ['IFCVALVE', 'FAUCET'],
@@ -36,6 +36,7 @@ export const CATEGORIES = {
       'Grease the spout seals and push in the spout.',
       LEAK_TEST_STEP,
     ],
+    hasCartridgeVideo: true,
   },
   Showers: {
     ifcType: ['IFCSANITARYTERMINAL', 'SHOWER'],

@@ -20,8 +20,8 @@ export const DESIGNS = [
     {
       category: 'Basin mixers',
       buildModel: buildBasinMixer,
-      getSpecs: ({ height, reach }) => ({
-        'Spout height': `${height - 39} mm`,
+      getSpecs: ({ spoutHeight, reach }) => ({
+        'Spout height': `${spoutHeight} mm`,
         'Spout reach': `${reach} mm`,
       }),
     },
@@ -30,25 +30,25 @@ export const DESIGNS = [
         41010,
         'Lumera basin mixer 90',
         ['chrome', 'matte black', 'brushed brass'],
-        { height: 129, reach: 115, cornerRadius: 22 },
+        { spoutHeight: 90, reach: 115, cornerRadius: 22 },
       ],
       [
         41020,
         'Lumera tall basin mixer 210',
         ['chrome', 'brushed copper'],
-        { height: 249, reach: 160, cornerRadius: 22 },
+        { spoutHeight: 210, reach: 160, cornerRadius: 22 },
       ],
       [
         41110,
         'Kantis basin mixer 100',
         ['chrome', 'matte black'],
-        { height: 139, reach: 125, cornerRadius: 5 },
+        { spoutHeight: 100, reach: 125, cornerRadius: 5 },
       ],
       [
         41210,
         'Solvea basin mixer 70',
         ['brushed steel'],
-        { height: 109, reach: 100, cornerRadius: 13 },
+        { spoutHeight: 70, reach: 100, cornerRadius: 13 },
       ],
     ],
   ),

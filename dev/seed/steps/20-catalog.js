@@ -1,13 +1,15 @@
 import { createFormData } from '../../stack/apiClient.js';
+import { DESIGNS } from '../catalog/designs.js';
 import { IMPORT_FILES } from '../catalog/importFiles.js';
 import { getVisibleSolids } from '../catalog/models/components.js';
+import { createProductMedia, renderDrawings } from '../catalog/productMedia.js';
 import { PRODUCTS } from '../catalog/products.js';
 import { renderIllustration } from '../catalog/rendering/illustration.js';
 import { SPARE_PARTS } from '../catalog/spareParts.js';
 
 const CONCURRENCY = 6;
-const PRODUCT_IMAGE_SIZE = [800, 640];
-const PART_IMAGE_SIZE = [400, 400];
+const PRODUCT_IMAGE_SIZE = [720, 576];
+const PART_IMAGE_SIZE = [320, 320];
 
 async function runConcurrently(items, processItem) {
   const iterator = items.values();
@@ -40,6 +42,17 @@ async function uploadProductImage(api, { materialNumber, design: { model }, fini
   await api.post(`/admin/products/${materialNumber}/images`, form);
 }
 
+async function uploadDesignFiles(api, design) {
+  const drawings = await renderDrawings(design);
+  for (const product of PRODUCTS.filter((candidate) => candidate.design === design)) {
+    await uploadProductImage(api, product);
+    // In sequence, because the app lists a product's media in the order of upload.
+    for (const fields of await createProductMedia(product, drawings)) {
+      await api.post(`/admin/products/${product.materialNumber}/media`, createFormData(fields));
+    }
+  }
+}
+
 async function uploadPartImage(api, { partNumber, scene }) {
   const form = await createImageForm(scene, PART_IMAGE_SIZE);
   await api.put(`/admin/spare-parts/${partNumber}/image`, form);
@@ -47,6 +60,6 @@ async function uploadPartImage(api, { partNumber, scene }) {
 
 export async function seedStep(backend, { administrator: { api } }) {
   await importCatalog(api);
-  await runConcurrently(PRODUCTS, (product) => uploadProductImage(api, product));
+  await runConcurrently(DESIGNS, (design) => uploadDesignFiles(api, design));
   await runConcurrently(SPARE_PARTS, (part) => uploadPartImage(api, part));
 }

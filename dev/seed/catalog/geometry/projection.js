@@ -1,4 +1,11 @@
-import { getBounds, getConvexHull, getDotProduct, interpolateVectors } from './vectors.js';
+import {
+  addVectors,
+  getBounds,
+  getConvexHull,
+  getDotProduct,
+  interpolateVectors,
+  subtractVectors,
+} from './vectors.js';
 
 export const FRONT_CAMERA = { azimuth: 0, elevation: 0 };
 export const SIDE_CAMERA = { azimuth: 90, elevation: 0 };
@@ -41,7 +48,11 @@ function projectProfile(block, fraction, [widthAxis, heightAxis], view) {
   const taper = block.isConvex ? Math.sqrt(1 - (1 - fraction) ** 2) : fraction;
   const [width, height] = interpolateVectors(block.size, block.endSize, taper);
   const radius = Math.min(block.cornerRadius, width / 2, height / 2);
-  const [x, y] = projectPoint(interpolateVectors(block.start, block.end, fraction), view);
+  // An oblique block shifts sideways with its taper, and advances along its normal with `fraction`.
+  const length = getDotProduct(subtractVectors(block.end, block.start), block.axes[2]);
+  const shiftedCenter = interpolateVectors(block.start, block.end, taper);
+  const center = addVectors(shiftedCenter, block.axes[2], (fraction - taper) * length);
+  const [x, y] = projectPoint(center, view);
   return PROFILE_SAMPLES.map(({ signs, normal }) => {
     const u = (signs[0] * (width / 2 - radius) + normal[0] * radius) * view.scale;
     const v = (signs[1] * (height / 2 - radius) + normal[1] * radius) * view.scale;

@@ -61,16 +61,18 @@ export function createTube(controlPoints, diameter, material = FINISH) {
       ]);
     path = [path[0], ...innerPoints.slice(1, -1), path.at(-1)];
   }
-  return { path, diameter, material };
+  return { start: path[0], path, diameter, material };
 }
 
 export function createSealRing([x, y, z], diameter, thickness = 3) {
   const points = getCirclePoints(diameter / 2, 48).map(([dx, dz]) => [x + dx, y, z + dz]);
-  return { path: [...points, ...points.slice(0, 3)], diameter: thickness, material: 'rubber' };
+  const path = [...points, ...points.slice(0, 3)];
+  return { start: [x, y, z], path, diameter: thickness, material: 'rubber' };
 }
 
 export function translateSolid(solid, offset) {
+  const start = addVectors(solid.start, offset);
   return solid.path
-    ? { ...solid, path: solid.path.map((point) => addVectors(point, offset)) }
-    : { ...solid, start: addVectors(solid.start, offset), end: addVectors(solid.end, offset) };
+    ? { ...solid, start, path: solid.path.map((point) => addVectors(point, offset)) }
+    : { ...solid, start, end: addVectors(solid.end, offset) };
 }

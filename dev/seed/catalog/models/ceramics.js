@@ -50,7 +50,7 @@ export function buildWashbasin({ width, depth, cornerRadius, ledgeDepth = 0 }) {
       ),
       definePart(
         'Waste cover 64 mm',
-        [0, 240, 0],
+        [0, 290, 0],
         createStack(drain, Y_AXIS, [
           [56, 2, 'rubber'],
           [64, 3, 'chrome'],
@@ -83,8 +83,8 @@ export function buildToilet({ series, depth, cornerRadius }) {
       ),
       defineWallFixing(12, 240, [0, 0, -330]),
       defineBody(
-        createBlock([0, 0, 100], [0, 290, 100], [220, 200], 24, 'white', {
-          endSize: [356, 200],
+        createBlock([0, 0, 120], [0, 290, 120], [200, 240], 60, 'white', {
+          endSize: [350, 240],
           isConvex: true,
         }),
         createBlock([0, 0, 150], [0, 290, depth / 2], [220, 300], cornerRadius, 'white', {
@@ -96,24 +96,24 @@ export function buildToilet({ series, depth, cornerRadius }) {
       ),
       definePart(
         'Soft-close hinges, pair',
-        [0, 90, 0],
+        [0, 70, 0],
         [-60, 60].flatMap((x) =>
           createStack([x, 290, 34], Y_AXIS, [
             [38, 6, 'chrome'],
-            [22, 26, 'chrome'],
+            [22, 20, 'chrome'],
           ]),
         ),
       ),
       definePart(
         `${series} seat ring ${depth} mm`,
-        [0, 210, 0],
+        [0, 225, 0],
         createSlab(290, 295, 14, 'gray'),
         createSlab(295, 308, 0, 'white'),
         createSlab(308, 308.1, 120, 'bowl'),
       ),
       definePart(
         `${series} lid ${depth} mm`,
-        [0, 400, 0],
+        [0, 420, 0],
         createSlab(308, 311, 8, 'gray'),
         createSlab(311, 328, 0, 'white'),
       ),

@@ -1,5 +1,6 @@
 // A model is `{ camera, components }`, with its components ordered from back to front. A component
 // with a `name` is a spare part, and `offset` moves it to its location in the exploded view.
+// A model's optional `outlet` is a point whose height and reach the drawing dimensions.
 
 export function defineBody(...solids) {
   return { solids: solids.flat(), offset: [0, 0, 0] };

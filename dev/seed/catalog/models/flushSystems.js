@@ -1,7 +1,6 @@
 import {
   createBlock,
   createBoreSegment,
-  createCylinder,
   createSealRing,
   createStack,
   createThreadSegments,
@@ -63,7 +62,7 @@ export function buildCistern({ height, depth }) {
       ),
       definePart(
         'Outlet bend DN 90',
-        [0, -60, 620],
+        [0, 0, 900],
         createTube(
           [
             [0, 70, 50],
@@ -127,7 +126,7 @@ export function buildFlushPlate({ series, buttons, cornerRadius }) {
     components: [
       defineHiddenPart(
         'Spacer bolts, pair',
-        [0, -60, -620],
+        [0, -50, -720],
         createRods(30, -40, [[10, 80, 'gray'], [20, 10, 'gray'], createBoreSegment(7)]),
       ),
       defineHiddenPart(

@@ -89,7 +89,8 @@ function defineAerator(thread, origin) {
   );
 }
 
-export function buildBasinMixer({ series, height, reach, cornerRadius }) {
+export function buildBasinMixer({ series, spoutHeight, reach, cornerRadius }) {
+  const height = spoutHeight + 39;
   const createSection = (bottom, top, width, material) =>
     createBlock(
       [0, bottom, 0],
@@ -98,15 +99,23 @@ export function buildBasinMixer({ series, height, reach, cornerRadius }) {
       cornerRadius + (width - 44) / 2,
       material,
     );
-  const spoutSize = cornerRadius > 20 ? [29, 27] : [36, 19];
-  const leverWidth = cornerRadius > 20 ? 13 : 34;
-  const front = cornerRadius > 20 ? 18 : 21;
+  const outlet = [0, spoutHeight, reach];
+  const isRound = cornerRadius > 20;
+  const spoutSize = isRound ? [29, 27] : [36, 19];
+  const leverWidth = isRound ? 13 : 34;
+  const front = isRound ? 18 : 21;
   return {
     camera: { azimuth: 54, elevation: 15 },
+    outlet,
     components: [
       ...defineMountingParts(height > 200 ? 600 : 450, 46),
-      definePart(`${series} base ring`, [0, -10, 0], createSection(0, 5, 52)),
-      defineAerator(24, [0, height - 39, reach]),
+      definePart(
+        `${series} base ring`,
+        [0, -10, 0],
+        createSection(0, 5, 52),
+        createSection(5, 5.1, 38, 'bore'),
+      ),
+      defineAerator(24, outlet),
       defineBody(
         createSection(5, height, 44),
         createSection(height, height + 2, 39, 'bore'),
@@ -152,7 +161,7 @@ export function buildKitchenMixer({ series, height, reach, bendRadius, hasSpray 
   ]
     .filter(([, z]) => 2 * z !== reach)
     .map(([y, z]) => [0, y, z]);
-  const outlet = hasSpray
+  const outletPart = hasSpray
     ? definePart(
         `${series} pull-out spray`,
         [0, -50, 0],
@@ -172,6 +181,7 @@ export function buildKitchenMixer({ series, height, reach, bendRadius, hasSpray 
     : defineAerator(28, [0, outletHeight - 12, reach]);
   return {
     camera: { azimuth: 48, elevation: 12 },
+    outlet: [0, outletHeight - (hasSpray ? 84 : 12), reach],
     components: [
       ...defineMountingParts(600, 52),
       defineBody(
@@ -187,7 +197,7 @@ export function buildKitchenMixer({ series, height, reach, bendRadius, hasSpray 
         createSealRing([0, 100, 0], 26),
         createSealRing([0, 112, 0], 26),
       ),
-      outlet,
+      outletPart,
       definePart(`${series} swivel spout ${height} mm`, [0, 65, 0], createTube(spoutPath, 26)),
       defineBody(createCylinder([18, 62, 0], [46, 62, 0], 40)),
       defineCartridge(28, [10, 62, 0], X_AXIS, 70),

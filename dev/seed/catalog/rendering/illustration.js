@@ -79,14 +79,14 @@ function shadeTube({ points, radius }, material) {
 }
 
 function drawShadow(shapes) {
-  const { center, max, size } = getShapeBounds(shapes);
+  const { max, size } = getShapeBounds(shapes);
   const baseShapes = shapes.filter(({ outline }) =>
     outline.some(([, y]) => y > max[1] - 0.2 * size[1]),
   );
   const base = getShapeBounds(baseShapes);
-  const rx = 0.45 * base.size[0] + 0.25 * size[0];
+  const rx = Math.min(0.9 * base.size[0], 0.35 * base.size[0] + 0.22 * Math.max(...size));
   const ry = Math.min(0.2 * rx, 0.1 * size[1] + 8);
-  const cx = 0.85 * base.center[0] + 0.15 * center[0];
+  const [cx] = base.center;
   const stops = [0.26, 0.2, 0.1, 0.03, 0].map((opacity, index) =>
     createStop(index / 4, '#1e293b', opacity),
   );

@@ -14,10 +14,13 @@ const MATTE = {
   sideTones: [0.45, 0.8, 0.95, 0.72, 0.52, 0.36, 0.24, 0.3],
   faceTones: [0.85, 0.68, 0.5],
 };
-const GLAZED = { sideTones: [0.6, 0.9, 1, 0.82, 0.66, 0.48, 0.3, 0.4], faceTones: [1, 0.95, 0.8] };
-const CONCAVE = { sideTones: [0.5, 0.5], faceTones: [0.05, 0.3, 0.6, 0.88, 0.95] };
+const GLAZED = {
+  sideTones: [0.5, 0.8, 0.96, 0.8, 0.66, 0.48, 0.3, 0.4],
+  faceTones: [0.97, 0.86, 0.66],
+};
+const CONCAVE = { sideTones: [0.5, 0.5], faceTones: [0.05, 0.3, 0.55, 0.8, 0.9] };
 
-const CERAMIC_COLORS = ['#aab3bd', '#dfe4e9', '#ffffff'];
+const CERAMIC_COLORS = ['#939eab', '#d5dbe2', '#ffffff'];
 
 /** `colors` are those of the tones 0, 0.5 and 1. */
 export const MATERIALS = {
