@@ -1,3 +1,7 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { renderBarcodePage } from './seed/catalog/barcodePage.js';
+import { BARCODE_PAGE_FILE_NAME } from './seed/catalog/sampleCodes.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import { ADMINISTRATOR_LOGIN, TEST_LOGINS } from './seed/testLogins.js';
 import {
@@ -14,6 +18,7 @@ import {
 } from './stack/developmentServers.js';
 import { checkPrerequisites, lanAddress, ports } from './stack/developmentSettings.js';
 import { extractSignInCode } from './stack/inboxClient.js';
+import { PREVIEW_DIRECTORY } from './stack/paths.js';
 import { printError } from './stack/SetupError.js';
 
 function printSummary({ apiUrl, inboxUrl }) {
@@ -26,6 +31,7 @@ Fitterly is running. Ctrl-C stops it.
 
   App preview   ${previewUrl}
   On a phone    exp://${lanAddress}:${ports.expo}
+  Barcodes      ${previewUrl}/${BARCODE_PAGE_FILE_NAME}
   Back office   ${backOfficeUrl}
   Mail inbox    ${inboxUrl}
   API           ${apiUrl}
@@ -43,6 +49,13 @@ function printSignInCode(mail) {
   }
 }
 
+/** Expo serves `public/`. A static page keeps bwip-js out of the preview's bundle. */
+async function writeBarcodePage() {
+  const publicDirectory = path.join(PREVIEW_DIRECTORY, 'public');
+  await mkdir(publicDirectory, { recursive: true });
+  await writeFile(path.join(publicDirectory, BARCODE_PAGE_FILE_NAME), renderBarcodePage());
+}
+
 async function main() {
   await checkPrerequisites();
   const needsSeed = await prepareDevelopmentDatabase();
@@ -57,6 +70,7 @@ async function main() {
   backend.smtpServer.on('new', printSignInCode);
 
   console.log('Building the preview…');
+  await writeBarcodePage();
   await Promise.all([startPreview(backend), startBackOffice(backend)]);
   printSummary(backend);
 

@@ -1,5 +1,9 @@
 import { useRef, useState } from 'react';
-import { SAMPLE_BARCODES, SAMPLE_SERIALS } from '../../seed/catalog/sampleCodes';
+import {
+  BARCODE_PAGE_FILE_NAME,
+  SAMPLE_BARCODES,
+  SAMPLE_SERIALS,
+} from '../../seed/catalog/sampleCodes';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import { loadDeviceState } from './browserDevice';
 import './ControlPanel.css';
@@ -33,55 +37,66 @@ export function ControlPanel() {
       <aside>
         <h1>Fitterly preview</h1>
         <p role="alert">{message}</p>
-        <h2>Sign in as</h2>
-        {Object.values(TEST_LOGINS).map(({ email, description }) => (
-          <button
-            key={email}
-            title={email}
-            onClick={() => controlPhone((phone) => phone.signInWithMailedCode(email))}
-          >
-            {description}
-          </button>
-        ))}
-        <h2>Point the camera at</h2>
-        {SAMPLE_BARCODES.map(({ code, description }) => (
-          <button key={code} title={code} onClick={() => emitBarcode(code)}>
-            {description}
-          </button>
-        ))}
-        <form action={(formData) => emitBarcode(formData.get('code'))}>
-          <input name="code" aria-label="Other barcode" placeholder="Other barcode" required />
-          <button>Scan</button>
-        </form>
-        <h2>Sample serials</h2>
-        {SAMPLE_SERIALS.map((serial) => (
-          <code key={serial}>{serial}</code>
-        ))}
-        <h2>Device</h2>
-        <label>
-          <input
-            type="checkbox"
-            defaultChecked={initialState.isAirplaneMode}
-            onChange={({ target }) =>
-              controlPhone((phone) => phone.setAirplaneMode(target.checked))
-            }
-          />
-          Airplane mode
-        </label>
-        <label>
-          <input
-            type="checkbox"
-            defaultChecked={initialState.cameraPermission === 'denied'}
-            onChange={({ target }) =>
-              controlPhone((phone) => {
-                phone.setCameraPermission(target.checked ? 'denied' : 'granted');
-                // A phone also restarts the app when a permission changes.
-                frame.current.contentWindow.location.reload();
-              })
-            }
-          />
-          Deny the camera
-        </label>
+        <section>
+          <h2>Sign in as</h2>
+          {Object.values(TEST_LOGINS).map(({ email, description }) => (
+            <button
+              key={email}
+              title={email}
+              onClick={() => controlPhone((phone) => phone.signInWithMailedCode(email))}
+            >
+              {description}
+            </button>
+          ))}
+        </section>
+        <section>
+          <h2>Point the camera at</h2>
+          {SAMPLE_BARCODES.map(({ code, description }) => (
+            <button key={code} title={code} onClick={() => emitBarcode(code)}>
+              {description}
+            </button>
+          ))}
+          <form action={(formData) => emitBarcode(formData.get('code'))}>
+            <input name="code" aria-label="Other barcode" placeholder="Other barcode" required />
+            <button>Scan</button>
+          </form>
+          <a href={BARCODE_PAGE_FILE_NAME} target="_blank" rel="noreferrer">
+            Show these barcodes for a real phone
+          </a>
+        </section>
+        <section className="serials">
+          <h2>Sample serials</h2>
+          {SAMPLE_SERIALS.map((serial) => (
+            <code key={serial}>{serial}</code>
+          ))}
+        </section>
+        <section>
+          <h2>Device</h2>
+          <label>
+            <input
+              type="checkbox"
+              defaultChecked={initialState.isAirplaneMode}
+              onChange={({ target }) =>
+                controlPhone((phone) => phone.setAirplaneMode(target.checked))
+              }
+            />
+            Airplane mode
+          </label>
+          <label>
+            <input
+              type="checkbox"
+              defaultChecked={initialState.cameraPermission === 'denied'}
+              onChange={({ target }) =>
+                controlPhone((phone) => {
+                  phone.setCameraPermission(target.checked ? 'denied' : 'granted');
+                  // A phone also restarts the app when a permission changes.
+                  frame.current.contentWindow.location.reload();
+                })
+              }
+            />
+            Deny the camera
+          </label>
+        </section>
       </aside>
     </main>
   );

@@ -1,6 +1,8 @@
 // The browser preview imports this module, so it must not depend on Node.
 import { createEan, createSerial } from './identifiers.js';
 
+export const BARCODE_PAGE_FILE_NAME = 'barcodes.html';
+
 // These units are over 90 days old, so any installation date of a warranty follows production.
 const UNIT_NUMBER = 9;
 
