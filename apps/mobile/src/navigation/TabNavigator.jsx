@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { ProductsScreen } from '../screens/Products/ProductsScreen';
+import { ProgramScreen } from '../screens/Program/ProgramScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
 import { TabBar } from './TabBar/TabBar';
 
@@ -27,6 +28,11 @@ export function TabNavigator() {
         name="Scan"
         component={ScanScreen}
         options={{ title: t('tabs.scan'), icon: 'scan', isEmphasized: true }}
+      />
+      <Tab.Screen
+        name="Program"
+        component={ProgramScreen}
+        options={{ title: t('tabs.program'), icon: 'ribbon' }}
       />
       <Tab.Screen
         name="Account"

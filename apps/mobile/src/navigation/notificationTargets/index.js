@@ -1,3 +1,4 @@
+import { loyaltyTargets } from './loyaltyTargets';
 import { ticketTargets } from './ticketTargets';
 
-export const NOTIFICATION_TARGETS = { ...ticketTargets };
+export const NOTIFICATION_TARGETS = { ...loyaltyTargets, ...ticketTargets };

@@ -1,4 +1,5 @@
+import { loyaltyRoutes } from './loyaltyRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { productRoutes } from './productRoutes';
 
-export const FEATURE_ROUTES = [...notificationRoutes, ...productRoutes];
+export const FEATURE_ROUTES = [...loyaltyRoutes, ...notificationRoutes, ...productRoutes];

@@ -1,0 +1,101 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
+import * as loyaltyService from '../services/loyalty.service';
+import { companyKeys } from './useCompany';
+import { useDraft } from './useDraft';
+import { usePagedQuery } from './usePagedQuery';
+
+export const loyaltyKeys = {
+  all: ['loyalty'],
+  level: ['loyalty', 'level'],
+  pointsEntries: ['loyalty', 'pointsEntries'],
+  rewards: ['loyalty', 'rewards'],
+  redemptions: ['loyalty', 'redemptions'],
+  getRewardDetail: (rewardId) => ['loyalty', 'rewardDetail', rewardId],
+};
+
+export function useLevel() {
+  return useQuery({
+    queryKey: loyaltyKeys.level,
+    queryFn: loyaltyService.getLevel,
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+}
+
+export function usePointsEntries() {
+  return usePagedQuery({
+    queryKey: loyaltyKeys.pointsEntries,
+    fetchPage: loyaltyService.listPointsEntries,
+  });
+}
+
+export function useRewards() {
+  return usePagedQuery({
+    queryKey: loyaltyKeys.rewards,
+    fetchPage: loyaltyService.listRewards,
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+}
+
+export function useRedemptions() {
+  return usePagedQuery({
+    queryKey: loyaltyKeys.redemptions,
+    fetchPage: loyaltyService.listRedemptions,
+  });
+}
+
+/** Loads `{reward, level}`, and meanwhile shows what the reward list already holds. */
+export function useRewardDetail(rewardId) {
+  const queryClient = useQueryClient();
+
+  async function fetchDetail() {
+    const [reward, level] = await Promise.all([
+      loyaltyService.getReward(rewardId),
+      loyaltyService.getLevel(),
+    ]);
+    return { reward, level };
+  }
+
+  function findCachedDetail() {
+    const level = queryClient.getQueryData(loyaltyKeys.level);
+    const pages = queryClient.getQueryData(loyaltyKeys.rewards)?.pages ?? [];
+    const reward = pages.flatMap((page) => page.items).find(({ id }) => id === rewardId);
+    return reward && level && { reward, level };
+  }
+
+  return useQuery({
+    queryKey: loyaltyKeys.getRewardDetail(rewardId),
+    queryFn: fetchDetail,
+    initialData: findCachedDetail,
+    gcTime: 0,
+  });
+}
+
+/** Returns a function that refetches the level, history, rewards and redemptions. */
+export function useLoyaltyRefetch() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    (options) => queryClient.invalidateQueries({ queryKey: loyaltyKeys.all }, options),
+    [queryClient],
+  );
+}
+
+export function useRewardRedemption(rewardId) {
+  const queryClient = useQueryClient();
+  const refetchLoyalty = useLoyaltyRefetch();
+  const draft = useDraft(`redemption.${rewardId}`);
+
+  return useMutation({
+    mutationFn: (reward) =>
+      draft.submitDraft((idempotencyKey) => loyaltyService.redeemReward(reward, idempotencyKey)),
+    onSettled: (redemption, error) => {
+      // A refusal means that the screen is outdated, but a retry must repeat what was confirmed.
+      if (error?.isRetryable) {
+        return;
+      }
+      refetchLoyalty();
+      queryClient.invalidateQueries({ queryKey: companyKeys.detail });
+    },
+  });
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { QueryFallback } from '../../components/QueryFallback/QueryFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { Section } from '../../components/Section/Section';
+import { StatusHero } from '../../components/StatusHero/StatusHero';
+import { useLevel } from '../../hooks/useLoyalty';
+import { useQueryRefresh } from '../../hooks/useQueryRefresh';
+import { useCurrentUser } from '../../providers/CurrentUserProvider';
+import { ProgramEntry } from './components/ProgramEntry';
+
+export function ProgramScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const levelQuery = useLevel();
+  const refreshControl = useQueryRefresh(levelQuery);
+  const level = levelQuery.data;
+
+  function findLowestBenefit(type) {
+    return level?.benefits.find((benefit) => benefit.type === type);
+  }
+
+  return (
+    <Screen title={t('tabs.program')} refreshControl={refreshControl}>
+      {level ? <StatusHero level={level} /> : <QueryFallback query={levelQuery} />}
+      <ListGroup>
+        <ProgramEntry routeName="Rewards" icon="gift-outline" />
+        <ProgramEntry routeName="QuizList" icon="bulb-outline" />
+        <ProgramEntry routeName="SurveyList" icon="chatbox-ellipses-outline" />
+      </ListGroup>
+      <Section title={t('program.qualification')}>
+        <ListGroup>
+          <ProgramEntry routeName="EventList" icon="school-outline" />
+          <ProgramEntry routeName="BookingList" icon="calendar-outline" />
+          <ProgramEntry routeName="CertificationList" icon="ribbon-outline" />
+        </ListGroup>
+      </Section>
+      {user.role === 'owner' && (
+        <Section title={t('program.business')}>
+          <ListGroup>
+            <ProgramEntry
+              routeName="WarrantyList"
+              icon="shield-checkmark-outline"
+              benefit={findLowestBenefit('warrantyExtensions')}
+            />
+            <ProgramEntry
+              routeName="CustomerRequestList"
+              icon="people-outline"
+              benefit={findLowestBenefit('customerRequests')}
+            />
+          </ListGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}

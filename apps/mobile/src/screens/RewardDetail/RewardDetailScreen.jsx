@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { Screen } from '../../components/Screen/Screen';
+import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { useRewardDetail, useRewardRedemption } from '../../hooks/useLoyalty';
+import { useCurrentUser } from '../../providers/CurrentUserProvider';
+import { useDevice } from '../../providers/DeviceProvider';
+import { getRewardAvailability } from '../../utils/rewardRules';
+import { RedemptionDialog } from './components/RedemptionDialog';
+import { RewardSummary } from './components/RewardSummary';
+
+export function RewardDetailScreen({ route, navigation }) {
+  const { rewardId } = route.params;
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const isOwner = useCurrentUser().role === 'owner';
+  const detailQuery = useRewardDetail(rewardId);
+  const redemption = useRewardRedemption(rewardId);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeDialog() {
+    if (!redemption.isPending) {
+      redemption.reset();
+      setIsConfirming(false);
+    }
+  }
+
+  function renderRedeemButton({ reward, level }) {
+    return (
+      <SubmitButton
+        icon="gift-outline"
+        label={t('rewards.redeem')}
+        isDisabled={getRewardAvailability(reward, level) !== 'redeemable'}
+        onPress={() => setIsConfirming(true)}
+      />
+    );
+  }
+
+  if (redemption.isSuccess) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          tone="success"
+          title={t('rewards.successTitle')}
+          message={t('rewards.successMessage', { title: redemption.data.rewardTitle })}
+          action={{
+            label: t('rewards.showRedemptions'),
+            onPress: () => navigation.replace('RedemptionList'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <QueryScreen query={detailQuery} renderFooter={isOwner ? renderRedeemButton : undefined}>
+      {({ reward, level }) => (
+        <>
+          <RewardSummary reward={reward} level={level} isOwner={isOwner} />
+          <RedemptionDialog
+            reward={reward}
+            level={level}
+            isVisible={isConfirming}
+            isPending={redemption.isPending}
+            error={redemption.error}
+            onConfirm={() =>
+              redemption.mutate(reward, { onSuccess: () => haptics.signalSuccess() })
+            }
+            onCancel={closeDialog}
+          />
+        </>
+      )}
+    </QueryScreen>
+  );
+}

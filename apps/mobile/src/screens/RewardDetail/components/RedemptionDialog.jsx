@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
+import { DetailTable } from '../../../components/DetailTable/DetailTable';
+import { Notice } from '../../../components/Notice/Notice';
+import { getLoweredNextYearStatus } from '../../../utils/rewardRules';
+
+export function RedemptionDialog({ reward, level, ...dialogProps }) {
+  const { t } = useTranslation();
+  const remainingPoints = level.points - reward.costPoints;
+  const loweredStatus = getLoweredNextYearStatus(reward, level);
+  const rows = [
+    { label: t('rewards.cost'), value: t('common.points', { count: reward.costPoints }) },
+    {
+      label: t('rewards.remainingBalance'),
+      value: remainingPoints >= 0 && t('common.points', { count: remainingPoints }),
+    },
+  ];
+
+  return (
+    <ConfirmDialog
+      title={t('rewards.confirmTitle')}
+      message={t('rewards.confirmMessage', { title: reward.title })}
+      confirmLabel={t('rewards.confirm')}
+      {...dialogProps}
+    >
+      <DetailTable rows={rows} />
+      {loweredStatus && (
+        <Notice
+          tone="warning"
+          title={t('rewards.lowersStatusTitle', {
+            year: level.statusYear + 1,
+            status: loweredStatus,
+          })}
+          message={t('rewards.lowersStatusMessage', { status: level.status })}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

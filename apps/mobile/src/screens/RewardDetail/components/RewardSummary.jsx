@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText/AppText';
+import { Card } from '../../../components/Card/Card';
+import { Notice } from '../../../components/Notice/Notice';
+import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
+import { RewardAvailability } from '../../../components/RewardAvailability/RewardAvailability';
+import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { getRewardAvailability } from '../../../utils/rewardRules';
+import { useStyles } from './RewardSummary.styles';
+
+export function RewardSummary({ reward, level, isOwner }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const availability = getRewardAvailability(reward, level);
+
+  return (
+    <>
+      <Thumbnail url={reward.imageUrl} icon="gift-outline" size={220} style={styles.image} />
+      <AppText variant="section" role="heading">
+        {reward.title}
+      </AppText>
+      <View style={styles.row}>
+        <AppText variant="header" color="primary">
+          {t('common.points', { count: reward.costPoints })}
+        </AppText>
+        <RewardAvailability reward={reward} level={level} />
+      </View>
+      {reward.description && <AppText color="muted">{reward.description}</AppText>}
+      <Card>
+        <View accessible style={styles.row}>
+          <AppText color="muted">{t('rewards.balance')}</AppText>
+          <AppText variant="label">{t('common.points', { count: level.points })}</AppText>
+        </View>
+        {availability === 'pointsMissing' && (
+          <ProgressBar fraction={level.points / reward.costPoints} label={t('rewards.balance')} />
+        )}
+      </Card>
+      {availability === 'statusTooLow' && (
+        <Notice
+          tone="neutral"
+          icon="lock-closed-outline"
+          message={t('rewards.statusRequired', { status: reward.minStatus })}
+        />
+      )}
+      {!isOwner && <Notice tone="neutral" message={t('rewards.ownerRedeems')} />}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { PagedList } from '../../components/PagedList/PagedList';
+import { RewardAvailability } from '../../components/RewardAvailability/RewardAvailability';
+import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
+import { useLevel, useRewards } from '../../hooks/useLoyalty';
+import { useStyles } from './RewardListScreen.styles';
+
+export function RewardListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const rewardsQuery = useRewards();
+  const { data: level } = useLevel();
+
+  function renderReward(reward) {
+    return (
+      <ListGroup>
+        <ListRow
+          leading={<Thumbnail url={reward.imageUrl} icon="gift-outline" size={72} />}
+          title={reward.title}
+          subtitle={t('common.points', { count: reward.costPoints })}
+          onPress={() => navigation.navigate('RewardDetail', { rewardId: reward.id })}
+        >
+          {level && (
+            <View style={styles.availability}>
+              <RewardAvailability reward={reward} level={level} />
+            </View>
+          )}
+        </ListRow>
+      </ListGroup>
+    );
+  }
+
+  return (
+    <ScreenFrame>
+      <PagedList
+        query={rewardsQuery}
+        renderItem={renderReward}
+        emptyState={<EmptyState icon="gift-outline" message={t('rewards.emptyMessage')} />}
+      />
+    </ScreenFrame>
+  );
+}

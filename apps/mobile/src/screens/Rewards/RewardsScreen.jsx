@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { QueryFallback } from '../../components/QueryFallback/QueryFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { StatusHero } from '../../components/StatusHero/StatusHero';
+import { useLevel, useLoyaltyRefetch } from '../../hooks/useLoyalty';
+import { useQueryRefresh } from '../../hooks/useQueryRefresh';
+import { BenefitSection } from './components/BenefitSection';
+import { EarningSection } from './components/EarningSection';
+import { RecentPointsSection } from './components/RecentPointsSection';
+import { RewardSection } from './components/RewardSection';
+import { StatusProjection } from './components/StatusProjection';
+
+export function RewardsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const levelQuery = useLevel();
+  const refreshControl = useQueryRefresh({ refetch: useLoyaltyRefetch() });
+  const level = levelQuery.data;
+
+  return (
+    <Screen refreshControl={refreshControl}>
+      {level ? (
+        <>
+          <StatusHero level={level} />
+          <StatusProjection level={level} />
+          <RewardSection level={level} />
+          <ListGroup>
+            <ListRow
+              icon="receipt-outline"
+              title={t('redemptions.title')}
+              onPress={() => navigation.navigate('RedemptionList')}
+            />
+          </ListGroup>
+          <BenefitSection benefits={level.benefits} />
+          <RecentPointsSection />
+          <EarningSection />
+        </>
+      ) : (
+        <QueryFallback query={levelQuery} />
+      )}
+    </Screen>
+  );
+}

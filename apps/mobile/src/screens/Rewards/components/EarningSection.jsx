@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ListRow/ListRow';
+import { ICONS_BY_SOURCE } from '../../../components/PointsEntryRow/PointsEntryRow';
+import { Section } from '../../../components/Section/Section';
+
+export function EarningSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actionsBySource = {
+    scan: () => navigation.popTo('Tabs', { screen: 'Scan' }),
+    quiz: () => navigation.navigate('QuizList'),
+    survey: () => navigation.navigate('SurveyList'),
+    event: () => navigation.navigate('EventList'),
+  };
+
+  return (
+    <Section title={t('level.earningTitle')}>
+      <ListGroup>
+        {Object.entries(actionsBySource).map(([source, openScreen]) => (
+          <ListRow
+            key={source}
+            icon={ICONS_BY_SOURCE[source]}
+            title={t(`level.earning.${source}.title`)}
+            subtitle={t(`level.earning.${source}.subtitle`)}
+            onPress={openScreen}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
