@@ -7,6 +7,8 @@ import level from './level.json';
 import library from './library.json';
 import notifications from './notifications.json';
 import products from './products.json';
+import program from './program.json';
+import rewards from './rewards.json';
 import scan from './scan.json';
 import search from './search.json';
 import tickets from './tickets.json';
@@ -21,6 +23,8 @@ export const germanBundles = [
   library,
   notifications,
   products,
+  program,
+  rewards,
   scan,
   search,
   tickets,

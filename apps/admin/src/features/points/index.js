@@ -1,0 +1,11 @@
+import ThresholdIcon from '@mui/icons-material/MilitaryTechOutlined';
+import { StatusThresholdsPage } from './StatusThresholdsPage';
+
+export const resources = [
+  {
+    name: 'status-thresholds',
+    icon: ThresholdIcon,
+    list: StatusThresholdsPage,
+    options: { label: 'Status thresholds', menuGroup: 'Publishing', menuIndex: 80 },
+  },
+];
