@@ -1,0 +1,140 @@
+import { onlineManager } from '@tanstack/react-query';
+import { ApiError } from '../api/ApiError';
+import { useSessionStore } from '../auth/sessionStore';
+import { createPersistentStore } from './persistentStore';
+
+const MAX_BATCH_SIZE = 100;
+const NO_ITEMS = [];
+
+/** An item that the server rejected has its `errorCode`, and is sent again once that is cleared. */
+export function isPendingItem(item) {
+  return !item.errorCode;
+}
+
+/**
+ * Keeps each account's unsent writes on the phone, also through sign-out. The server must ignore
+ * a repeat of an item's `id`, because an item is sent until a result for it arrives.
+ * Create it at module level, so that it is restored before the first screen.
+ */
+export class OfflineQueue {
+  latestWrite = null;
+  activeRun = null;
+  isRunRequested = false;
+
+  /**
+   * @param {object} options
+   * @param {string} options.name Storage key.
+   * @param {number} [options.batchSize]
+   * @param {(items: object[], accountId: string) => Promise<{id: string, errorCode?: string}[]>}
+   *   options.sendItems Must start its request synchronously, while `accountId` is signed in.
+   * @param {(results: object[], accountId: string) => unknown} [options.onAccepted] Awaited before
+   *   the accepted items leave the queue.
+   * @param {() => void} [options.onSynchronized]
+   */
+  constructor({ name, batchSize = MAX_BATCH_SIZE, sendItems, onAccepted, onSynchronized }) {
+    this.store = createPersistentStore(name, { itemsByAccount: {} });
+    this.batchSize = batchSize;
+    this.sendItems = sendItems;
+    this.onAccepted = onAccepted;
+    this.onSynchronized = onSynchronized;
+  }
+
+  /** Returns the pending and the rejected items, oldest first. */
+  getItems(accountId) {
+    return this.store.getState().itemsByAccount[accountId] ?? NO_ITEMS;
+  }
+
+  setItems(accountId, items) {
+    this.latestWrite = this.store.setState(({ itemsByAccount }) => ({
+      itemsByAccount: { ...itemsByAccount, [accountId]: items },
+    }));
+  }
+
+  addItem(accountId, item) {
+    this.setItems(accountId, [...this.getItems(accountId), item]);
+  }
+
+  updateItem(accountId, itemId, changes) {
+    this.setItems(
+      accountId,
+      this.getItems(accountId).map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
+    );
+  }
+
+  removeItem(accountId, itemId) {
+    this.setItems(
+      accountId,
+      this.getItems(accountId).filter((item) => item.id !== itemId),
+    );
+  }
+
+  /** Sends the signed-in account's pending items. Calls during a run cause one further run. */
+  synchronizeItems() {
+    this.isRunRequested = true;
+    this.activeRun ??= this.runWhileRequested();
+    return this.activeRun;
+  }
+
+  async runWhileRequested() {
+    try {
+      while (this.isRunRequested) {
+        this.isRunRequested = false;
+        await this.sendPendingItems();
+      }
+    } finally {
+      this.activeRun = null;
+    }
+    this.onSynchronized?.();
+  }
+
+  async sendPendingItems() {
+    const attemptedIds = new Set();
+    try {
+      let hasSentBatch = true;
+      while (hasSentBatch) {
+        hasSentBatch = await this.sendNextBatch(attemptedIds);
+      }
+    } catch (error) {
+      // A failed request leaves its items pending for the next run.
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+    }
+  }
+
+  async sendNextBatch(attemptedIds) {
+    // If the phone is too full to store an item, sending it is the only way to keep it.
+    await Promise.allSettled([this.latestWrite]);
+    const { token, user } = useSessionStore.getState();
+    if (!token || !onlineManager.isOnline()) {
+      return false;
+    }
+    const batch = this.getItems(user.id)
+      .filter((item) => isPendingItem(item) && !attemptedIds.has(item.id))
+      .slice(0, this.batchSize);
+    if (batch.length === 0) {
+      return false;
+    }
+    batch.forEach((item) => attemptedIds.add(item.id));
+    await this.applyResults(user.id, await this.sendItems(batch, user.id));
+    return true;
+  }
+
+  async applyResults(accountId, results) {
+    await this.onAccepted?.(
+      results.filter((result) => !result.errorCode),
+      accountId,
+    );
+    const resultsById = new Map(results.map((result) => [result.id, result]));
+    this.setItems(
+      accountId,
+      this.getItems(accountId).flatMap((item) => {
+        const result = resultsById.get(item.id);
+        if (!result) {
+          return [item];
+        }
+        return result.errorCode ? [{ ...item, errorCode: result.errorCode }] : [];
+      }),
+    );
+  }
+}
