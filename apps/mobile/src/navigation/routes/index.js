@@ -1,5 +1,11 @@
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { productRoutes } from './productRoutes';
+import { scanRoutes } from './scanRoutes';
 
-export const FEATURE_ROUTES = [...loyaltyRoutes, ...notificationRoutes, ...productRoutes];
+export const FEATURE_ROUTES = [
+  ...loyaltyRoutes,
+  ...notificationRoutes,
+  ...productRoutes,
+  ...scanRoutes,
+];

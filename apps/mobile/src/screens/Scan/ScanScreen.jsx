@@ -1,26 +1,33 @@
-import { useTranslation } from 'react-i18next';
 import { BarcodeCamera } from '../../components/BarcodeCamera/BarcodeCamera';
 import { Screen } from '../../components/Screen/Screen';
 import { ProductChoiceSheet } from './components/ProductChoiceSheet';
+import { ScanHeader } from './components/ScanHeader';
 import { ScanStatus } from './components/ScanStatus';
 import { SerialEntry } from './components/SerialEntry';
 import { useScanHandler } from './useScanHandler';
 
-export function ScanScreen() {
-  const { t } = useTranslation();
-  const { scan, handleCode, openProduct, dismissScan } = useScanHandler();
-  const isChoosingProduct = scan?.outcome === 'found';
+export function ScanScreen({ navigation }) {
+  const { scan, ambiguousScan, ...actions } = useScanHandler();
 
   return (
-    <Screen title={t('tabs.scan')}>
-      <BarcodeCamera onCodeScanned={(code) => !isChoosingProduct && handleCode(code)} />
-      {scan && <ScanStatus scan={scan} onRetry={() => handleCode(scan.code)} />}
-      <SerialEntry onSubmit={handleCode} />
-      {isChoosingProduct && (
+    <Screen>
+      <ScanHeader onOpenHistory={() => navigation.navigate('ScanHistory')} />
+      <BarcodeCamera onCodeScanned={(code) => !ambiguousScan && actions.handleCode(code)} />
+      {scan && (
+        <ScanStatus
+          scan={scan}
+          onRetry={actions.retryScan}
+          onDismiss={actions.dismissScan}
+          onOpenProduct={() => actions.openProduct(scan.product, scan.serialRecord)}
+          onContactService={() => navigation.navigate('ContactService', { scannedCode: scan.code })}
+        />
+      )}
+      <SerialEntry onSubmit={actions.handleCode} />
+      {ambiguousScan && (
         <ProductChoiceSheet
-          products={[scan.product, ...scan.alternativeProducts]}
-          onSelect={openProduct}
-          onClose={dismissScan}
+          products={[ambiguousScan.product, ...ambiguousScan.alternativeProducts]}
+          onSelect={actions.chooseProduct}
+          onClose={actions.closeChoice}
         />
       )}
     </Screen>

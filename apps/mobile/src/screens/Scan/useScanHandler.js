@@ -1,41 +1,88 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCodeLookup } from '../../hooks/useScans';
+import { useCodeLookup, useScanActions, useStoredScans } from '../../hooks/useScans';
 import { useDevice } from '../../providers/DeviceProvider';
 
-/** Looks codes up concurrently, so that a courier label does not delay the product's own code. */
+/** Replaces `unreachable` once the background synchronization has the server's answer. */
+function applyStoredResult(scan, storedScans) {
+  const storedScan =
+    scan?.outcome === 'unreachable' && storedScans.find(({ id }) => id === scan.id);
+  if (!storedScan || (storedScan.pendingSync && !storedScan.errorCode)) {
+    return scan;
+  }
+  return { ...storedScan, outcome: storedScan.product ? 'resolved' : 'unknown' };
+}
+
+/**
+ * Looks codes up concurrently, so that a courier label does not delay the product's own code.
+ * `scan` is the latest one without an open product, and `ambiguousScan` awaits the user's choice.
+ */
 export function useScanHandler() {
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const lookUpCode = useCodeLookup();
+  const { recordScan, identifyScan, synchronizeScans } = useScanActions();
+  const storedScans = useStoredScans().items;
   const [scan, setScan] = useState(null);
+  const [ambiguousScan, setAmbiguousScan] = useState(null);
 
   function openProduct({ materialNumber }, serialRecord = null) {
     setScan(null);
+    setAmbiguousScan(null);
     navigation.navigate('ProductDetail', { materialNumber, serialRecord });
   }
 
-  async function handleCode(code) {
-    setScan({ outcome: 'loading', code });
-    const result = await lookUpCode(code);
-    if (!navigation.isFocused()) {
-      setScan(null);
-      return;
-    }
-
+  function presentResult(result) {
     if (result.outcome !== 'found') {
       haptics.signalWarning();
-      setScan((latestScan) => (latestScan?.code === code ? result : latestScan));
       return;
     }
-
     haptics.signalSuccess();
     if (result.alternativeProducts.length > 0) {
-      setScan(result);
+      setAmbiguousScan(result);
     } else {
       openProduct(result.product, result.serialRecord);
     }
   }
 
-  return { scan, handleCode, openProduct, dismissScan: () => setScan(null) };
+  async function lookUpScan({ id, code }) {
+    setScan({ id, code, outcome: 'loading' });
+    const result = { id, ...(await lookUpCode(code)) };
+    const isFound = result.outcome === 'found';
+    const isAmbiguous = isFound && result.alternativeProducts.length > 0;
+
+    const nextScan = isFound ? null : result;
+    setScan((latestScan) => (latestScan?.id === id ? nextScan : latestScan));
+    if (isFound && !isAmbiguous) {
+      identifyScan(id, result.product, result.serialRecord);
+    }
+    if (!isAmbiguous) {
+      synchronizeScans();
+    }
+    if (navigation.isFocused()) {
+      presentResult(result);
+    }
+  }
+
+  function closeChoice() {
+    setAmbiguousScan(null);
+    synchronizeScans();
+  }
+
+  function chooseProduct(product) {
+    identifyScan(ambiguousScan.id, product, null);
+    closeChoice();
+    openProduct(product);
+  }
+
+  return {
+    scan: applyStoredResult(scan, storedScans),
+    ambiguousScan,
+    handleCode: (code) => lookUpScan(recordScan(code)),
+    retryScan: () => lookUpScan(scan),
+    dismissScan: () => setScan(null),
+    openProduct,
+    chooseProduct,
+    closeChoice,
+  };
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
 import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
 import { ListGroup } from '../../../components/ListGroup/ListGroup';
 import { ProductRow } from '../../../components/ProductRow/ProductRow';
@@ -9,6 +10,7 @@ export function ProductChoiceSheet({ products, onSelect, onClose }) {
 
   return (
     <BottomSheet isVisible title={t('scan.chooseProduct')} onClose={onClose}>
+      <AppText color="muted">{t('scan.chooseProductMessage')}</AppText>
       <ListGroup>
         {products.map((product) => (
           <ProductRow

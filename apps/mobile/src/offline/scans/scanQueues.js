@@ -1,0 +1,78 @@
+import { randomUUID } from 'expo-crypto';
+import * as scansService from '../../services/scans.service';
+import { parseScanCode } from '../../utils/parseScanCode';
+import { isPendingItem, OfflineQueue } from '../offlineQueue';
+import { addConfirmedScans, removeConfirmedScan } from './scanHistoryStore';
+
+// The server's limit. A QR code can hold 7,000 characters.
+const MAX_CODE_LENGTH = 1000;
+
+async function sendScans(scans) {
+  const { items } = await scansService.recordScans(
+    scans.map(({ id, code, gtin, serial, at, product }) => ({
+      id,
+      code,
+      gtin,
+      serial,
+      at,
+      materialNumber: product?.materialNumber,
+    })),
+  );
+  return items;
+}
+
+/** Waits for a pending scan to be sent first, because a deletion must not cost its point. */
+async function sendDeletion([{ id }], accountId) {
+  if (scanQueue.getItems(accountId).some((scan) => scan.id === id && isPendingItem(scan))) {
+    return [];
+  }
+  try {
+    await scansService.deleteScan(id);
+  } catch (error) {
+    // The server has no record of a scan that it rejected.
+    if (error.code !== 'NOT_FOUND') {
+      throw error;
+    }
+  }
+  return [{ id }];
+}
+
+async function removeDeletedScans(results, accountId) {
+  for (const { id } of results) {
+    scanQueue.removeItem(accountId, id);
+    await removeConfirmedScan(accountId, id);
+  }
+}
+
+/** Each item has the `id` of the scan to delete. */
+export const scanDeletionQueue = new OfflineQueue({
+  name: 'scanDeletionQueue',
+  batchSize: 1,
+  sendItems: sendDeletion,
+  onAccepted: removeDeletedScans,
+});
+
+/** An item gains `product` and `serialRecord` when a lookup identifies it. */
+export const scanQueue = new OfflineQueue({
+  name: 'scanQueue',
+  sendItems: sendScans,
+  onAccepted: (results, accountId) =>
+    addConfirmedScans(
+      accountId,
+      results.flatMap((result) => result.scan ?? []),
+    ),
+  onSynchronized: () => scanDeletionQueue.synchronizeItems(),
+});
+
+export function enqueueScan(accountId, scannedText) {
+  const code = scannedText.slice(0, MAX_CODE_LENGTH);
+  const scan = {
+    id: randomUUID(),
+    code,
+    ...parseScanCode(code),
+    at: new Date().toISOString(),
+    pendingSync: true,
+  };
+  scanQueue.addItem(accountId, scan);
+  return scan;
+}

@@ -1,0 +1,11 @@
+import { formatScanCode } from './formatScanCode';
+
+it.each([
+  ['9521000000018', '9521000000018'],
+  ['952100000018', '952100000018'],
+  [']C1010952100000001821AB1234\x1d11260504', '9521000000018 · AB1234'],
+  ['https://manufacturer.example/01/09521000000018', '9521000000018'],
+  ['PARCEL\r\n4711\x1d', 'PARCEL 4711'],
+])('formats %j as %s', (code, expectedText) => {
+  expect(formatScanCode(code)).toBe(expectedText);
+});

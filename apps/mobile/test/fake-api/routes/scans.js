@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { addRecord, createPage, getCollection } from '../collections';
+import { FakeApiError } from '../FakeApiError';
+import { matchProducts, summarizeProduct } from './products';
+
+export function addScan(user, { id = randomUUID(), at = new Date().toISOString(), ...fields }) {
+  const { products, serialRecord } = matchProducts(fields);
+  const product =
+    products.find(({ materialNumber }) => materialNumber === fields.materialNumber) ?? products[0];
+  return addRecord('scans', {
+    id,
+    userId: user.id,
+    code: fields.code,
+    materialNumber: product?.materialNumber ?? null,
+    at,
+    pendingSync: false,
+    pointsAwarded: product ? 1 : 0,
+    product: product ? summarizeProduct(product) : null,
+    serialRecord,
+  });
+}
+
+export function listScans(user) {
+  return getCollection('scans').filter((scan) => scan.userId === user.id && !scan.isDeleted);
+}
+
+function findScan(scanId) {
+  return getCollection('scans').find((scan) => scan.id === scanId);
+}
+
+function recordScan(user, item) {
+  if (item.code.includes('\0')) {
+    return { id: item.id, materialNumber: null, pointsAwarded: 0, errorCode: 'VALIDATION_FAILED' };
+  }
+  const scan = findScan(item.id) ?? addScan(user, item);
+  const { id, materialNumber, pointsAwarded } = scan;
+  return { id, materialNumber, pointsAwarded, scan: scan.isDeleted ? undefined : scan };
+}
+
+export const handlers = {
+  'POST /scans': ({ user, body }) => ({ items: body.items.map((item) => recordScan(user, item)) }),
+  'GET /scans': ({ user, query }) => createPage(listScans(user).reverse(), query),
+  'DELETE /scans/{id}': ({ params }) => {
+    const scan = findScan(params.id);
+    if (!scan) {
+      throw new FakeApiError(404, { code: 'NOT_FOUND' });
+    }
+    scan.isDeleted = true;
+  },
+};
