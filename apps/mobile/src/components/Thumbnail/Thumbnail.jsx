@@ -8,6 +8,7 @@ import { useStyles } from './Thumbnail.styles';
 /** A picture from an API path or a local URI, with `icon` in its place if it does not load. */
 export function Thumbnail({
   url,
+  cacheKey,
   label,
   icon = 'cube-outline',
   size = 56,
@@ -22,7 +23,7 @@ export function Thumbnail({
     <View style={[styles.frame, { width: size, height: size }, style]}>
       {uri && uri !== failedUri ? (
         <Image
-          source={{ uri }}
+          source={{ uri, cacheKey }}
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
           contentFit={contentFit}
