@@ -1,0 +1,38 @@
+import { FunctionField, TextField } from 'react-admin';
+import { TimestampField } from '../../components/DateFields';
+import { DetailPage } from '../../components/DetailPage';
+import { FieldGrid } from '../../components/FieldGrid';
+import { Panel } from '../../components/Panel';
+import { StateField } from '../../components/StateField';
+import { CompanyPointsPanel } from '../points/CompanyPointsPanel';
+import { MEMBERSHIP_CHOICES } from './choices';
+import { CompanyUsersPanel } from './CompanyUsersPanel';
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
+export function CompanyDetail() {
+  return (
+    <DetailPage>
+      {(company) => (
+        <>
+          <Panel
+            title="Company"
+            actions={<StateField source="isClosed" choices={MEMBERSHIP_CHOICES} />}
+          >
+            <FieldGrid>
+              <TextField source="street" />
+              <FunctionField label="City" render={({ postcode, city }) => `${postcode} ${city}`} />
+              <FunctionField label="Country" render={({ country }) => countryNames.of(country)} />
+              <TextField source="phone" />
+              <TextField source="vatId" label="VAT ID" emptyText="–" />
+              <TimestampField source="createdAt" label="Registered" />
+              {company.isClosed && <TimestampField source="closedAt" label="Closed" />}
+            </FieldGrid>
+          </Panel>
+          <CompanyUsersPanel />
+          <CompanyPointsPanel />
+        </>
+      )}
+    </DetailPage>
+  );
+}

@@ -1,0 +1,15 @@
+export const MEMBERSHIP_CHOICES = [
+  { id: false, name: 'Active', tone: 'success' },
+  { id: true, name: 'Closed', tone: 'neutral' },
+];
+
+export const ROLE_CHOICES = [
+  { id: 'owner', name: 'Owner' },
+  { id: 'employee', name: 'Employee' },
+];
+
+export const USER_STATE_CHOICES = [
+  { id: 'active', name: 'Active', tone: 'success' },
+  { id: 'removed', name: 'Removed', tone: 'neutral' },
+  { id: 'erasing', name: 'Being erased', tone: 'warning' },
+];

@@ -1,0 +1,37 @@
+import { readFile } from 'node:fs/promises';
+import { registerEmployee, registerOwner } from '../../dev/stack/accounts.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('the export holds the companies of the chosen status', async ({ backend, openBackOffice }) => {
+  await registerOwner(backend, { company: { name: 'Kessler Bäder' } });
+  const { companyId } = await registerOwner(backend, { company: { name: 'Thiele Wärme' } });
+  await backend.administrator.api.post(`/admin/companies/${companyId}/points-adjustments`, {
+    delta: 50_000,
+    reason: 'Opening balance',
+  });
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Companies');
+  await backOffice.selectOption('Status', 'Gold');
+  await backOffice.page.waitForURL(/Gold/);
+
+  const download = backOffice.page.waitForEvent('download');
+  await backOffice.getButton('Export CSV').click();
+
+  const csvText = await readFile(await (await download).path(), 'utf8');
+  expect(csvText).toContain('Thiele Wärme');
+  expect(csvText).not.toContain('Kessler Bäder');
+});
+
+test('an administrator makes an employee an owner', async ({ backend, openBackOffice }) => {
+  const owner = await registerOwner(backend, { company: { name: 'Abel Rohrbau' } });
+  const employee = await registerEmployee(backend, owner);
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Companies');
+  await backOffice.getRow('Abel Rohrbau').click();
+
+  await backOffice.getButton('Make owner').click();
+  await backOffice.getButton('Make owner').click();
+
+  await backOffice.getText('Role changed').waitFor();
+  expect(await employee.api.get('/me')).toMatchObject({ role: 'owner' });
+});

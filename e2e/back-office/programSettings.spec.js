@@ -1,0 +1,27 @@
+import { registerOwner } from '../../dev/stack/accounts.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('the service phone number reaches the app', async ({ backend, openBackOffice, openPhone }) => {
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Program settings');
+  await backOffice.getField('Service phone number').fill('0049 30 / 23125-999');
+  await backOffice.saveForm();
+  const phone = await openPhone(await registerOwner(backend));
+
+  await phone.getTab('Account').click();
+  await phone.getButton(/^Call service/).click();
+
+  expect(await phone.listDeviceEvents('openUrl')).toMatchObject([{ url: 'tel:+493023125999' }]);
+});
+
+test('a link without http or https is marked at its field', async ({ openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Program settings');
+
+  await backOffice.getField('Terms link').fill('manufacturer.example/terms');
+  await backOffice.getButton('Save').click();
+
+  await expect(backOffice.getField('Terms link')).toHaveAccessibleDescription(
+    'Must be a link that starts with https:// or http://',
+  );
+});
