@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 import { persistSessionChanges, restoreSession } from '../auth/sessionPersistence';
 import { endSession, startSession, useSessionStore } from '../auth/sessionStore';
 import { restorePersistentStores } from '../offline/persistentStore';
@@ -7,9 +8,25 @@ import { clearPersistedQueries } from '../offline/queryCachePersister';
 import { useDevice } from '../providers/DeviceProvider';
 import * as authService from '../services/auth.service';
 
+const useSignOutReasonStore = create(() => ({ signOutReason: null }));
+
+useSessionStore.subscribe(() => useSignOutReasonStore.setState({ signOutReason: null }));
+
+/** @param {'accountDeleted' | 'companyClosed'} signOutReason Shown on the sign-in screen. */
+export function endSessionWithReason(signOutReason) {
+  endSession();
+  useSignOutReasonStore.setState({ signOutReason });
+}
+
 export function useSession() {
   const { token, user } = useSessionStore();
-  return { user, isSignedIn: token !== null, isExpired: token === null && user !== null };
+  const { signOutReason } = useSignOutReasonStore();
+  return {
+    user,
+    signOutReason,
+    isSignedIn: token !== null,
+    isExpired: token === null && user !== null,
+  };
 }
 
 /** Loads the session and the persistent stores from the phone. Returns true once it has. */

@@ -1,8 +1,10 @@
 import { useLibrarySynchronization } from '../hooks/useLibrary';
+import { useAccountSynchronization } from '../hooks/useProfile';
 import { useScanSynchronization } from '../hooks/useScans';
 
 /** Mounted while a user is signed in. Each hook called here uses `useSynchronizationTriggers`. */
 export function BackgroundSynchronization() {
+  useAccountSynchronization();
   useLibrarySynchronization();
   useScanSynchronization();
   return null;

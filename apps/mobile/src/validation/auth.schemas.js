@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { companySchema } from './company.schemas';
-import { createCodeSchema, createTextSchema, emailSchema } from './fields';
+import { createCodeSchema, emailSchema } from './fields';
+import { userNameSchema } from './profile.schemas';
 
 export const signInSchema = Joi.object({ email: emailSchema });
 
@@ -10,7 +11,7 @@ export const signInCodeSchema = Joi.object({
 
 export const registrationSchema = Joi.object({
   mode: Joi.valid('join', 'create'),
-  name: createTextSchema(100),
+  name: userNameSchema,
   inviteCode: Joi.when('mode', {
     is: 'join',
     then: createCodeSchema(/^[A-Z0-9]{8}$/, 'register.invalidInviteCode'),

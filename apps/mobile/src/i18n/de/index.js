@@ -1,12 +1,14 @@
 import account from './account.json';
 import auth from './auth.json';
 import common from './common.json';
+import company from './company.json';
 import countries from './countries.json';
 import home from './home.json';
 import level from './level.json';
 import library from './library.json';
 import notifications from './notifications.json';
 import products from './products.json';
+import profile from './profile.json';
 import program from './program.json';
 import rewards from './rewards.json';
 import scan from './scan.json';
@@ -17,12 +19,14 @@ export const germanBundles = [
   account,
   auth,
   common,
+  company,
   countries,
   home,
   level,
   library,
   notifications,
   products,
+  profile,
   program,
   rewards,
   scan,

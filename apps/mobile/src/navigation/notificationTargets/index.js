@@ -1,4 +1,5 @@
+import { companyTargets } from './companyTargets';
 import { loyaltyTargets } from './loyaltyTargets';
 import { ticketTargets } from './ticketTargets';
 
-export const NOTIFICATION_TARGETS = { ...loyaltyTargets, ...ticketTargets };
+export const NOTIFICATION_TARGETS = { ...companyTargets, ...loyaltyTargets, ...ticketTargets };

@@ -1,55 +1,45 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
+import { UserCard } from '../../components/IdentityCard/UserCard';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { Screen } from '../../components/Screen/Screen';
-import { useSessionActions } from '../../hooks/useSession';
+import { useCompany } from '../../hooks/useCompany';
+import { useUserRefreshOnFocus } from '../../hooks/useProfile';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
+import { ServiceSection } from './components/ServiceSection';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { signOutUser } = useSessionActions();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { data: company } = useCompany();
+  useUserRefreshOnFocus();
 
   return (
     <Screen title={t('tabs.account')}>
+      <UserCard user={user} subtitle={company?.name} />
+      <ServiceSection />
       <ListGroup>
         <ListRow
-          icon="create-outline"
-          title={t('account.contactService')}
-          onPress={() => navigation.navigate('ContactService')}
-        />
-        <ListRow
-          icon="chatbubbles-outline"
-          title={t('account.tickets')}
-          onPress={() => navigation.navigate('TicketList')}
-        />
-        <ListRow
           icon="notifications-outline"
+          tone="neutral"
           title={t('account.notifications')}
           onPress={() => navigation.navigate('NotificationList')}
         />
-      </ListGroup>
-      <ListGroup>
-        <ListRow icon="person-outline" title={user.name} subtitle={user.email} />
         <ListRow
-          icon="log-out-outline"
+          icon="business-outline"
           tone="neutral"
-          title={t('account.signOut')}
-          onPress={() => setIsConfirming(true)}
+          title={t('company.title')}
+          subtitle={t(`account.${user.role}CompanyHint`)}
+          onPress={() => navigation.navigate('Company')}
+        />
+        <ListRow
+          icon="person-outline"
+          tone="neutral"
+          title={t('profile.title')}
+          subtitle={t('account.profileHint')}
+          onPress={() => navigation.navigate('UserProfile')}
         />
       </ListGroup>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t('account.signOutTitle')}
-        message={t('account.signOutMessage')}
-        confirmLabel={t('account.signOut')}
-        isDestructive
-        onConfirm={signOutUser}
-        onCancel={() => setIsConfirming(false)}
-      />
     </Screen>
   );
 }

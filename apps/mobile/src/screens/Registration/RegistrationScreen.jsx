@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { CompanyFields } from '../../components/CompanyFields/CompanyFields';
 import { CODE_INPUT_PROPS, TextField } from '../../components/Field/TextField';
+import { LegalLinks } from '../../components/LegalLinks/LegalLinks';
 import { Notice } from '../../components/Notice/Notice';
 import { Screen } from '../../components/Screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
@@ -82,6 +83,7 @@ export function RegistrationScreen({ navigation, route }) {
           label={t(isJoining ? 'register.submitJoin' : 'register.submitCreate')}
         />
       )}
+      <LegalLinks />
     </Screen>
   );
 }

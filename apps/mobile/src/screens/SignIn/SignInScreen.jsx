@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
 import { EMAIL_INPUT_PROPS, TextField } from '../../components/Field/TextField';
 import { Hero } from '../../components/Hero/Hero';
 import { IconTile } from '../../components/IconTile/IconTile';
@@ -15,7 +16,7 @@ import { useStyles } from './SignInScreen.styles';
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { user, isExpired } = useSession();
+  const { user, isExpired, signOutReason } = useSession();
   const { requestCode } = useSessionActions();
   const form = useForm({
     initialValues: { email: user?.email ?? '' },
@@ -25,6 +26,7 @@ export function SignInScreen({ navigation }) {
       navigation.navigate('SignInCode', { email });
     },
   });
+  const isResuming = isExpired && form.values.email === user.email;
 
   return (
     <Screen hasHeader={false}>
@@ -35,7 +37,8 @@ export function SignInScreen({ navigation }) {
           {t('signIn.headline')}
         </AppText>
       </Hero>
-      {isExpired ? (
+      {signOutReason && <Notice tone="success" message={t(`signIn.${signOutReason}`)} />}
+      {isResuming ? (
         <Notice message={t('signIn.sessionExpired')} />
       ) : (
         <AppText color="muted">{t('signIn.introduction')}</AppText>
@@ -50,6 +53,13 @@ export function SignInScreen({ navigation }) {
         onSubmitEditing={form.submitForm}
       />
       <FormSubmitButton form={form} label={t('signIn.sendCode')} />
+      {isResuming && (
+        <Button
+          label={t('signIn.useOtherAddress')}
+          variant="text"
+          onPress={() => form.resetForm({ values: { email: '' } })}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,8 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
-import { pressButton, pressTab, signInWithCode, typeText } from '../../../test/interactions';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import { PROGRAM_SETTINGS } from '../../../test/fake-api/routes/programSettings';
+import {
+  pressButton,
+  pressElement,
+  pressTab,
+  signInWithCode,
+  typeText,
+} from '../../../test/interactions';
+import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
 
 describe('signing in', () => {
   it('keeps the session through a restart', async () => {
@@ -48,9 +55,33 @@ describe('signing in', () => {
 
     expect(await screen.findByLabelText('Type serial number')).toBeOnTheScreen();
   });
+
+  it('accepts another address after an expired session', async () => {
+    const otherUser = addUser({ name: 'Tim Roth' });
+    fakeApi.refuseNextRequest('GET /me', 401, { code: 'UNAUTHENTICATED' });
+    await renderApp();
+
+    await pressButton('Use another address');
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
+    await signInWithCode(otherUser.email);
+    await pressTab('Account');
+
+    expect(await screen.findByRole('heading', { name: 'Tim Roth' })).toBeOnTheScreen();
+  });
 });
 
 describe('registering', () => {
+  it('links the privacy notice', async () => {
+    await renderApp({ user: null });
+    await signInWithCode('new@installer.example');
+
+    await pressElement('link', 'Privacy notice');
+
+    expect(testDevice.controls.listEvents('openInBrowser')).toMatchObject([
+      { url: PROGRAM_SETTINGS.privacyNoticeUrl },
+    ]);
+  });
+
   it('sends only the invite code when the user joins a company', async () => {
     await renderApp({ user: null });
     await signInWithCode('new@installer.example');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addRecord, getCollection } from '../collections';
+import { addRecord, createPage, getCollection } from '../collections';
 
 /** Returns the one company of all fake users. Tests change it with `Object.assign`. */
 export function getCompany() {
@@ -22,6 +22,32 @@ export function getCompany() {
   );
 }
 
+export function addInvite(code = 'ACDEFGHJ') {
+  return addRecord('invites', { code, expiresAt: '2030-01-22T09:00:00.000Z' });
+}
+
+function findUser(userId) {
+  return getCollection('users').find(({ id }) => id === userId);
+}
+
 export const handlers = {
   'GET /company': () => getCompany(),
+  'PATCH /company': ({ body }) => Object.assign(getCompany(), body),
+  'DELETE /company': () => undefined,
+  'GET /company/users': ({ query }) =>
+    createPage(
+      getCollection('users').filter(({ active }) => active),
+      query,
+    ),
+  'PATCH /company/users/{id}': ({ params, body }) => Object.assign(findUser(params.id), body),
+  'DELETE /company/users/{id}': ({ params }) => {
+    findUser(params.id).active = false;
+  },
+  'GET /company/invites': ({ query }) => createPage(getCollection('invites'), query),
+  'POST /company/invites': () => addInvite(),
+  'DELETE /company/invites/{code}': ({ params }) => {
+    const invites = getCollection('invites');
+    const index = invites.findIndex(({ code }) => code === params.code);
+    invites.splice(index, 1);
+  },
 };

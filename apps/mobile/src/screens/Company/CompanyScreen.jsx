@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
+import { CloseCompanyButton } from '../../components/CloseCompanyButton/CloseCompanyButton';
+import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { useCompany, useCompanyRefetch } from '../../hooks/useCompany';
+import { useUserRefreshOnFocus } from '../../hooks/useProfile';
+import { useCurrentUser } from '../../providers/CurrentUserProvider';
+import { CompanyDetails } from './components/CompanyDetails';
+import { InviteSection } from './components/InviteSection';
+import { TeamSection } from './components/TeamSection';
+
+export function CompanyScreen() {
+  const { t } = useTranslation();
+  const isOwner = useCurrentUser().role === 'owner';
+  const companyQuery = useCompany();
+  const refetch = useCompanyRefetch();
+  useUserRefreshOnFocus();
+
+  return (
+    <QueryScreen query={{ ...companyQuery, refetch }}>
+      {(company) => (
+        <>
+          <CompanyDetails company={company} isEditable={isOwner} />
+          <TeamSection isEditable={isOwner} />
+          {isOwner ? (
+            <>
+              <InviteSection companyName={company.name} />
+              <CloseCompanyButton />
+            </>
+          ) : (
+            <AppText variant="metadata" color="muted" align="center">
+              {t('company.readOnly')}
+            </AppText>
+          )}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

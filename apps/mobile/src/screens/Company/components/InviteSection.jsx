@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { ErrorNotice } from '../../../components/ErrorNotice/ErrorNotice';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { QueryFallback } from '../../../components/QueryFallback/QueryFallback';
+import { Section } from '../../../components/Section/Section';
+import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { useCreateInvite, useInvites } from '../../../hooks/useCompany';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useProgramSettings } from '../../../hooks/useProgramSettings';
+import { useDevice } from '../../../providers/DeviceProvider';
+import { InviteRow } from './InviteRow';
+
+export function InviteSection({ companyName }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { appDownloadUrl } = useProgramSettings();
+  const invitesQuery = useInvites();
+  const creation = useCreateInvite();
+  const { runAction: shareText, error: shareError } = useDeviceAction(
+    useDevice().sharing.shareText,
+  );
+
+  function shareInvite({ code, expiresAt }) {
+    const lines = [
+      t('invites.shareMessage', { companyName, code, date: formatDateTime(expiresAt) }),
+    ];
+    if (appDownloadUrl) {
+      lines.push(t('invites.downloadLink', { url: appDownloadUrl }));
+    }
+    return shareText(lines.join('\n'));
+  }
+
+  return (
+    <Section title={t('invites.title')}>
+      <AppText color="muted">{t('invites.hint')}</AppText>
+      <SubmitButton
+        label={t('invites.create')}
+        icon="person-add-outline"
+        error={creation.error}
+        isLoading={creation.isPending}
+        onPress={() => creation.mutateAsync().catch(() => {})}
+      />
+      <ErrorNotice error={shareError} />
+      {!invitesQuery.data && <QueryFallback query={invitesQuery} />}
+      {invitesQuery.data?.length > 0 && (
+        <ListGroup>
+          {invitesQuery.data.map((invite) => (
+            <InviteRow key={invite.code} invite={invite} onShare={() => shareInvite(invite)} />
+          ))}
+        </ListGroup>
+      )}
+    </Section>
+  );
+}

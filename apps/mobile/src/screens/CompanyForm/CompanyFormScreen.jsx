@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { CompanyFields } from '../../components/CompanyFields/CompanyFields';
+import { Screen } from '../../components/Screen/Screen';
+import { FormSubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { useUpdateCompany } from '../../hooks/useCompany';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { companySchema } from '../../validation/company.schemas';
+
+function createInitialValues({ name, vatId, street, postcode, city, country, formattedPhone }) {
+  return { name, vatId: vatId ?? '', street, postcode, city, country, phone: formattedPhone };
+}
+
+export function CompanyFormScreen({ navigation, route }) {
+  const { company } = route.params;
+  const { t } = useTranslation();
+  const update = useUpdateCompany();
+  const form = useDraftForm({
+    draftKey: `company:${company.id}`,
+    initialValues: createInitialValues(company),
+    schema: companySchema,
+    onSubmit: (values) => update.mutateAsync(values),
+    onSuccess: closeScreen,
+  });
+
+  function closeScreen() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  function discardChanges() {
+    form.discardDraft();
+    closeScreen();
+  }
+
+  return (
+    <Screen>
+      <CompanyFields form={form} />
+      <FormSubmitButton form={form} label={t('common.save')} />
+      <Button label={t('company.discardChanges')} variant="text" onPress={discardChanges} />
+    </Screen>
+  );
+}

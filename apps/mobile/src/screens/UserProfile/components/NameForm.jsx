@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { TextField } from '../../../components/Field/TextField';
+import { Notice } from '../../../components/Notice/Notice';
+import { FormSubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useUpdateProfile } from '../../../hooks/useProfile';
+import { profileSchema } from '../../../validation/profile.schemas';
+
+export function NameForm({ name }) {
+  const { t } = useTranslation();
+  const update = useUpdateProfile();
+  const form = useDraftForm({
+    draftKey: 'profile',
+    initialValues: { name },
+    schema: profileSchema,
+    onSubmit: (values) => update.mutateAsync(values),
+    onSuccess: () => Keyboard.dismiss(),
+  });
+  const hasChanged = form.values.name.trim() !== name;
+
+  return (
+    <>
+      <TextField
+        form={form}
+        name="name"
+        label={t('profile.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={hasChanged ? form.submitForm : undefined}
+      />
+      {hasChanged && <FormSubmitButton form={form} label={t('profile.saveName')} />}
+      {!hasChanged && update.isSuccess && (
+        <Notice tone="success" message={t('profile.nameSaved')} />
+      )}
+    </>
+  );
+}

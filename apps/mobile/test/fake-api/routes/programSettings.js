@@ -1,0 +1,11 @@
+export const PROGRAM_SETTINGS = {
+  servicePhone: '+49 30 23125000',
+  appDownloadUrl: 'https://manufacturer.example/app',
+  privacyNoticeUrl: 'https://manufacturer.example/privacy',
+  termsUrl: 'https://manufacturer.example/terms',
+  imprintUrl: null,
+};
+
+export const handlers = {
+  'GET /program-settings': () => PROGRAM_SETTINGS,
+};
