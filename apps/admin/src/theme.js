@@ -76,6 +76,7 @@ export const theme = createTheme({
         },
       },
     },
+    RaNumberField: { defaultProps: { locales: 'en-GB' } },
     RaToolbar: { styleOverrides: { root: { backgroundColor: colors.page, borderTop: BORDER } } },
   },
 });
