@@ -76,7 +76,6 @@
   background: #eff6ff;
 }
 .preview code {
-  border-style: dashed;
   text-align: center;
   user-select: all;
 }

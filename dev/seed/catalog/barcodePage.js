@@ -1,7 +1,7 @@
 import { toSVG } from 'bwip-js';
 import { SAMPLE_BARCODES } from './sampleCodes.js';
 
-// The wide gaps keep a second barcode out of the camera's frame.
+// In a narrower column, the bars of the GS1-128 code are too thin to decode.
 const STYLES = `
   body { max-width: 1240px; margin: auto; padding: 32px 24px; background: #f1f5f9; color: #0f172a;
     font: 15px/1.5 system-ui, sans-serif; }
@@ -9,8 +9,8 @@ const STYLES = `
   h2 { margin: 0; font-size: 16px; }
   p, code { color: #475569; }
   p { margin: 4px 0 28px; }
-  main { display: grid; grid-template-columns: repeat(auto-fit, minmax(340px, 1fr)); gap: 48px; }
-  section { display: grid; grid-template-rows: auto 160px 1fr; gap: 28px; padding: 24px;
+  main { display: grid; grid-template-columns: repeat(auto-fit, minmax(480px, 1fr)); gap: 32px; }
+  section { display: grid; grid-template-rows: auto 140px 1fr; gap: 18px; padding: 20px 32px;
     border: 1px solid #e2e8f0; border-radius: 16px; background: white; text-align: center; }
   svg { width: 100%; height: 100%; }
   code { font-size: 12px; overflow-wrap: anywhere; }

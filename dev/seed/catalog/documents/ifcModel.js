@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { MANUFACTURER_NAME } from '../../testLogins.js';
 import { CATEGORIES } from '../categories.js';
-import { getDotProduct, subtractVectors } from '../geometry/vectors.js';
+import { getDotProduct, normalizeVector, subtractVectors } from '../geometry/vectors.js';
 import { getVisibleSolids } from '../models/components.js';
 
 const GUID_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz_$';
@@ -50,7 +50,7 @@ function addBlock(addEntity, { start, end, size, endSize, cornerRadius, axes }) 
   const attributes = [
     addProfile(addEntity, size, cornerRadius),
     addEntity(`IFCAXIS2PLACEMENT3D(${location},${directions})`),
-    addEntity(`IFCDIRECTION((${formatReals(...extrusion)}))`),
+    addEntity(`IFCDIRECTION((${formatReals(...normalizeVector(extrusion))}))`),
     formatReals(Math.hypot(...extrusion)),
   ];
   if (size.every((length, index) => length === endSize[index])) {
@@ -82,7 +82,8 @@ function addProject(addEntity, name) {
   );
   const context = addEntity(`IFCGEOMETRICREPRESENTATIONCONTEXT($,'Model',3,1.E-5,${origin},$)`);
   const lengthUnit = addEntity('IFCSIUNIT(*,.LENGTHUNIT.,.MILLI.,.METRE.)');
-  const units = addEntity(`IFCUNITASSIGNMENT((${lengthUnit}))`);
+  const angleUnit = addEntity('IFCSIUNIT(*,.PLANEANGLEUNIT.,$,.RADIAN.)');
+  const units = addEntity(`IFCUNITASSIGNMENT((${lengthUnit},${angleUnit}))`);
   const project = addEntity(
     `IFCPROJECT(${generateGuid()},$,${name},$,$,$,$,(${context}),${units})`,
   );

@@ -65,14 +65,14 @@ export function buildCistern({ height, depth }) {
         [0, 0, 900],
         createTube(
           [
-            [0, 70, 50],
-            [0, 205, 50],
-            [0, 205, depth + 10],
+            [0, 70, depth - 70],
+            [0, 205, depth - 70],
+            [0, 205, depth - 6],
           ],
           90,
           'rubber',
         ),
-        createStack([0, 205, depth], Z_AXIS, [[112, 34, 'rubber'], createBoreSegment(90)]),
+        createStack([0, 205, depth - 10], Z_AXIS, [[112, 44, 'rubber'], createBoreSegment(90)]),
       ),
       defineHiddenPart(
         'Flush valve seal 63 mm',
