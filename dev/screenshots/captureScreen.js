@@ -15,8 +15,10 @@ const VARIANTS = [
 ];
 
 async function applyVariant(page, { width, language, colorScheme }, height) {
-  await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  // Chromium drops the change event if a render reads the media query before the next frame.
+  await page.evaluate(() => new Promise((resolve) => window.requestAnimationFrame(resolve)));
+  await page.setViewportSize({ width, height });
   await page.evaluate((value) => window.phone.setLanguage(value), language);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
