@@ -2,17 +2,12 @@ import { Injectable } from '@nestjs/common';
 import {
   PRODUCT_DETAIL_COLUMNS,
   PRODUCT_DETAIL_JOINS,
-  SELECT_BEST_MATCH,
   SELECT_BEST_MATCH_WITH_DETAILS,
   SELECT_BEST_MATCHES,
 } from './products.sql.js';
 
 @Injectable()
 export class ProductsRepository {
-  findMatch(executor, { gtin, serialKey, codeKey }) {
-    return executor.queryRow(SELECT_BEST_MATCH, [gtin, serialKey, codeKey]);
-  }
-
   findMatches(executor, matchKeys) {
     return executor.queryRows(SELECT_BEST_MATCHES, [
       matchKeys.map((keys) => keys.gtin),

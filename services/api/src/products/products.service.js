@@ -46,13 +46,7 @@ export class ProductsService {
     };
   }
 
-  /** Returns the ID of the product that `lookUpProduct` would return, or null. */
-  async findProductId(executor, scannedCode) {
-    const match = await this.productsRepository.findMatch(executor, createMatchKeys(scannedCode));
-    return match?.productId ?? null;
-  }
-
-  /** Resolves a batch in one query. Returns `{productId, serial}` per code, null where unmatched. */
+  /** Resolves each code as `lookUpProduct` does, to `{productId, serial}` with nulls if unmatched. */
   findMatches(executor, scannedCodes) {
     return this.productsRepository.findMatches(executor, scannedCodes.map(createMatchKeys));
   }

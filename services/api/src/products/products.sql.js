@@ -53,7 +53,7 @@ function createBestMatchQuery(gtin, serialKey, codeKey) {
     ORDER BY priority, serial NULLS LAST, product_id LIMIT 1`;
 }
 
-export const SELECT_BEST_MATCH = createBestMatchQuery('$1', '$2', '$3');
+const SELECT_BEST_MATCH = createBestMatchQuery('$1', '$2', '$3');
 
 export const SELECT_BEST_MATCHES = `
   SELECT best_match.product_id, best_match.serial
