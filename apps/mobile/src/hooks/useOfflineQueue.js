@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { isPendingItem } from '../offline/offlineQueue';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
@@ -12,17 +12,30 @@ export function useQueueItems(queue) {
   return useStore(queue.store, () => queue.getItems(accountId));
 }
 
-/** Also retries on a timer, because a weak signal recovers without a connection event. */
-export function useQueueSynchronization(queue) {
+/**
+ * Also retries on a timer, because a weak signal recovers without a connection event.
+ * Calls `onItemsAccepted` after a run in which the server accepted items.
+ */
+export function useQueueSynchronization(queue, onItemsAccepted) {
+  const accountId = useCurrentUser().id;
   const hasPendingItems = useQueueItems(queue).some(isPendingItem);
 
-  useSynchronizationTriggers(() => queue.synchronizeItems());
+  async function synchronizeQueue() {
+    const previousItemCount = queue.getItems(accountId).length;
+    await queue.synchronizeItems();
+    if (queue.getItems(accountId).length < previousItemCount) {
+      onItemsAccepted?.();
+    }
+  }
+
+  const handleRetryTimer = useEffectEvent(synchronizeQueue);
+  useSynchronizationTriggers(synchronizeQueue);
 
   useEffect(() => {
     if (!hasPendingItems) {
       return undefined;
     }
-    const timer = setInterval(() => queue.synchronizeItems(), RETRY_INTERVAL_MS);
+    const timer = setInterval(() => handleRetryTimer(), RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [hasPendingItems, queue]);
+  }, [hasPendingItems]);
 }

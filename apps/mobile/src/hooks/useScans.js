@@ -12,6 +12,7 @@ import { enqueueScan, scanDeletionQueue, scanQueue } from '../offline/scans/scan
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import * as productsService from '../services/products.service';
 import { parseScanCode } from '../utils/parseScanCode';
+import { loyaltyKeys } from './useLoyalty';
 import { useQueueItems, useQueueSynchronization } from './useOfflineQueue';
 import { productKeys } from './useProducts';
 
@@ -109,6 +110,10 @@ export function useScanHistory() {
 }
 
 export function useScanSynchronization() {
-  useQueueSynchronization(scanQueue);
+  const queryClient = useQueryClient();
+
+  useQueueSynchronization(scanQueue, () =>
+    queryClient.invalidateQueries({ queryKey: loyaltyKeys.all }),
+  );
   useQueueSynchronization(scanDeletionQueue);
 }
