@@ -6,11 +6,31 @@ import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useDevice } from '../../providers/DeviceProvider';
 import { AppText } from '../AppText/AppText';
 import { EmptyState } from '../EmptyState/EmptyState';
-import { IconButton } from '../IconButton/IconButton';
+import { Icon } from '../Icon/Icon';
+import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './BarcodeCamera.styles';
 import { useRepeatFilter } from './useRepeatFilter';
 
 const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
+
+function TorchButton({ isOn, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isOn ? 'brand' : 'onBrand';
+
+  return (
+    <Touchable
+      aria-label={t(isOn ? 'scan.torchOff' : 'scan.torchOn')}
+      onPress={onPress}
+      style={[styles.torchButton, isOn && styles.activeTorchButton]}
+    >
+      <Icon name={isOn ? 'flashlight' : 'flashlight-outline'} color={color} />
+      <AppText variant="label" color={color}>
+        {t('scan.torch')}
+      </AppText>
+    </Touchable>
+  );
+}
 
 function Viewfinder({ onCodeScanned }) {
   const { t } = useTranslation();
@@ -33,13 +53,7 @@ function Viewfinder({ onCodeScanned }) {
           <View key={corner} style={[styles.corner, styles[corner]]} />
         ))}
       </View>
-      <IconButton
-        icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-        label={t(isTorchOn ? 'scan.torchOff' : 'scan.torchOn')}
-        color={isTorchOn ? 'brand' : 'onBrand'}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-        style={[styles.torchButton, isTorchOn && styles.activeTorchButton]}
-      />
+      <TorchButton isOn={isTorchOn} onPress={() => setIsTorchOn(!isTorchOn)} />
     </>
   );
 }

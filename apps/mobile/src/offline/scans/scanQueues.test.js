@@ -39,7 +39,7 @@ beforeEach(async () => {
 });
 
 describe('sending scans', () => {
-  it('stores a scan before it sends it', async () => {
+  it('stores a scan on the phone without a request', async () => {
     const scan = enqueueScan(user.id, 'CODE01');
 
     expect(await AsyncStorage.getItem('fitterly.scanQueue')).toContain(scan.id);

@@ -70,6 +70,28 @@ it('rejects a typed serial with fewer than 6 letters and digits', async () => {
   expect(await screen.findByText('A serial number has 6–20 letters and digits.')).toBeOnTheScreen();
 });
 
+it('returns an unknown serial to the field for correction', async () => {
+  await openScanScreen();
+
+  await typeText('Type serial number', 'AB123456');
+  await pressButton('Find product');
+
+  await screen.findByText('Product not found');
+  expect(await screen.findByDisplayValue('AB123456')).toBeOnTheScreen();
+});
+
+it('clears the field for the next serial while one is pending', async () => {
+  await openScanScreen();
+  await setAirplaneMode(true);
+
+  await typeText('Type serial number', 'AB123456');
+  await pressButton('Find product');
+
+  await screen.findByText('Will look up when online');
+  expect(screen.getByLabelText('Type serial number')).toHaveDisplayValue('');
+  expect(screen.queryByText('Please fill this in.')).toBeNull();
+});
+
 it('offers Retry after a server error, and records the scan once', async () => {
   addProduct({ ean: EAN, name: 'Basin mixer' });
   const user = await openScanScreen();

@@ -62,6 +62,7 @@ export function useScanHandler() {
     if (navigation.isFocused()) {
       presentResult(result);
     }
+    return result.outcome;
   }
 
   function closeChoice() {

@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton/IconButton';
 import { useForm } from '../../../hooks/useForm';
 import { serialEntrySchema } from '../../../validation/scan.schemas';
 
+/** `onSubmit(serial)` resolves to the lookup's outcome. An unknown serial returns for correction. */
 export function SerialEntry({ onSubmit }) {
   const { t } = useTranslation();
   const form = useForm({
@@ -12,7 +13,14 @@ export function SerialEntry({ onSubmit }) {
     schema: serialEntrySchema,
     onSubmit: ({ serial }) => {
       Keyboard.dismiss();
-      return onSubmit(serial);
+      form.resetForm();
+      onSubmit(serial).then((outcome) => {
+        if (outcome === 'unknown') {
+          form.setFormikState((state) =>
+            state.values.serial ? state : { ...state, values: { serial } },
+          );
+        }
+      });
     },
   });
 
@@ -21,6 +29,7 @@ export function SerialEntry({ onSubmit }) {
       form={form}
       name="serial"
       label={t('scan.serial')}
+      placeholder={t('scan.serialPlaceholder')}
       {...CODE_INPUT_PROPS}
       returnKeyType="search"
       onSubmitEditing={form.submitForm}
