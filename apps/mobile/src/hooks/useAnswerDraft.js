@@ -1,0 +1,33 @@
+import { useDraftStore } from '../offline/draftStore';
+import { answerFormSchema } from '../validation/answers.schemas';
+import { useDraft } from './useDraft';
+import { useDraftForm } from './useDraftForm';
+
+/**
+ * A draft belongs to one revision of the questions and to one attempt. Neither changed questions
+ * nor the attempt after a lost response inherit its answers or its idempotency key.
+ */
+function getDraftKey({ id, revision, lastAttemptAt }) {
+  return `answers:${id}:${revision}:${lastAttemptAt}`;
+}
+
+/** Returns whether the user has begun the quiz or survey and not submitted it. */
+export function useHasAnswerDraft(questionnaire) {
+  const draft = useDraft(getDraftKey(questionnaire));
+  return useDraftStore(() => draft.getValues() !== undefined);
+}
+
+/** `stepIndex` is the current question's index, or the question count during the review. */
+export function useAnswerForm(questionnaire, { onSubmit, onSuccess }) {
+  return useDraftForm({
+    draftKey: getDraftKey(questionnaire),
+    initialValues: {
+      answers: questionnaire.questions.map(({ type }) => (type === 'text' ? '' : null)),
+      stepIndex: 0,
+      hasReachedReview: false,
+    },
+    schema: answerFormSchema,
+    onSubmit: ({ answers }, idempotencyKey) => onSubmit({ answers, idempotencyKey }),
+    onSuccess,
+  });
+}

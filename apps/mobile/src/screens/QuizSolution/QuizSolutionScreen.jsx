@@ -1,0 +1,28 @@
+import { AppText } from '../../components/AppText/AppText';
+import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { useQuizSolution } from '../../hooks/useQuizzes';
+import { SolvedQuestion } from './components/SolvedQuestion';
+
+export function QuizSolutionScreen({ route }) {
+  const query = useQuizSolution(route.params.quizId);
+
+  return (
+    <QueryScreen query={query}>
+      {({ title, questions, lastAnswers }) => (
+        <>
+          <AppText variant="section" role="heading">
+            {title}
+          </AppText>
+          {questions.map((question, index) => (
+            <SolvedQuestion
+              key={index}
+              number={index + 1}
+              question={question}
+              answer={lastAnswers[index]}
+            />
+          ))}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

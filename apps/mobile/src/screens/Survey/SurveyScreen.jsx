@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { Notice } from '../../components/Notice/Notice';
+import { OverviewScreen } from '../../components/Questionnaire/OverviewScreen';
+import { QuestionnaireHero } from '../../components/Questionnaire/QuestionnaireHero';
+import { StartButton } from '../../components/Questionnaire/StartButton';
+import { useSurvey } from '../../hooks/useSurveys';
+
+function SurveyRules({ points }) {
+  const { t } = useTranslation();
+
+  return (
+    <ListGroup>
+      {points > 0 && (
+        <ListRow
+          icon="star-outline"
+          title={t('common.points', { count: points })}
+          subtitle={t('survey.rules.points')}
+        />
+      )}
+      <ListRow
+        icon="person-outline"
+        title={t('survey.rules.privacyTitle')}
+        subtitle={t('survey.rules.privacyMessage')}
+      />
+    </ListGroup>
+  );
+}
+
+export function SurveyScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useSurvey(route.params.surveyId);
+
+  function renderFooter(survey) {
+    return survey.completed ? null : (
+      <StartButton
+        questionnaire={survey}
+        label={t('survey.start')}
+        onPress={() => navigation.navigate('SurveyQuestions', { survey })}
+      />
+    );
+  }
+
+  return (
+    <OverviewScreen query={query} renderFooter={renderFooter}>
+      {(survey) => (
+        <>
+          <QuestionnaireHero questionnaire={survey} />
+          {survey.completed ? (
+            <Notice
+              tone="success"
+              title={t('survey.thanks')}
+              message={t('survey.completedMessage')}
+            />
+          ) : (
+            <SurveyRules points={survey.points} />
+          )}
+        </>
+      )}
+    </OverviewScreen>
+  );
+}

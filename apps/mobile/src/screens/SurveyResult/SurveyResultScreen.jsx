@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { PointsAward } from '../../components/Questionnaire/PointsAward';
+import { ResultHeader } from '../../components/Questionnaire/ResultHeader';
+import { Screen } from '../../components/Screen/Screen';
+
+export function SurveyResultScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { result, previousStatus } = route.params;
+
+  return (
+    <Screen
+      footer={<Button label={t('common.done')} onPress={() => navigation.popTo('SurveyList')} />}
+    >
+      <ResultHeader title={t('survey.thanks')} message={t('survey.resultMessage')}>
+        <IconTile icon="checkmark-done-outline" tone="success" size={88} />
+      </ResultHeader>
+      <PointsAward result={result} previousStatus={previousStatus} />
+    </Screen>
+  );
+}
