@@ -10,6 +10,7 @@ import notifications from './notifications.json';
 import products from './products.json';
 import profile from './profile.json';
 import program from './program.json';
+import questionnaires from './questionnaires.json';
 import rewards from './rewards.json';
 import scan from './scan.json';
 import search from './search.json';
@@ -28,6 +29,7 @@ export const englishBundles = [
   products,
   profile,
   program,
+  questionnaires,
   rewards,
   scan,
   search,
