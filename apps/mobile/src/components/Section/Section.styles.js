@@ -5,6 +5,7 @@ export const useStyles = createStylesHook(() => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   action: {
+    alignItems: 'flex-end',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
