@@ -1,4 +1,6 @@
+import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
+import { FileStorage, Visibility } from '../../src/files/file-storage.js';
 import { IdempotencyService } from '../../src/idempotency/idempotency.service.js';
 import { MailService } from '../../src/mail/mail.service.js';
 import {
@@ -9,9 +11,10 @@ import {
   requestRegistrationToken,
   verifyCode,
 } from '../auth/sign-in-requests.js';
-import { createEmailAddress, createUser } from '../factories/accounts.js';
+import { createAdministrator, createEmailAddress, createUser } from '../factories/accounts.js';
 import { createTeam } from '../factories/memberships.js';
 import { addPoints } from '../factories/points-ledger.js';
+import { createPhoto, createTicket, postStaffReply } from '../factories/tickets.js';
 import { findStoredText } from '../support/stored-text.js';
 import {
   createClient,
@@ -37,15 +40,13 @@ async function registerEmployeeWithHistory(name) {
   });
   const { user, token } = session;
   await verifyCode(email, createWrongCode(await requestCode(email)));
-  await application
-    .get(MailService)
-    .enqueueMail(database, {
-      recipient: email,
-      userId: user.id,
-      language: 'en',
-      subject: name,
-      paragraphs: [],
-    });
+  await application.get(MailService).enqueueMail(database, {
+    recipient: email,
+    userId: user.id,
+    language: 'en',
+    subject: name,
+    paragraphs: [],
+  });
   await application
     .get(IdempotencyService)
     .runIdempotentTransaction({ actorId: user.id, key: 'test' }, {}, () => user);
@@ -116,6 +117,24 @@ describe('the erasure job', () => {
 
     expect(await findStoredText(employee.email)).toEqual([]);
     expect(await findStoredText(employee.name)).toEqual([]);
+  });
+
+  it("removes the user's tickets with their photos, replies and queued mail", async () => {
+    const { colleague } = await createTeam({ name: 'Ferdinand Ulbrich' });
+    const ticket = await createTicket(colleague, {
+      text: `Please write to ${colleague.email}.`,
+      photos: [await createPhoto().toBuffer()],
+    });
+    await postStaffReply(await createAdministrator(), ticket, `Dear ${colleague.name}`).expect(201);
+    testServer.inbox.isAvailable = false;
+
+    await createClient(colleague).delete('/me');
+    await runQueuedJobs();
+
+    const photoDirectory = testServer.application.get(FileStorage).getFilePath(Visibility.PRIVATE);
+    expect(await readdir(photoDirectory)).toEqual([]);
+    expect(await findStoredText(colleague.email)).toEqual([]);
+    expect(await findStoredText(colleague.name)).toEqual([]);
   });
 
   it("keeps the company's balance and points entries", async () => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
 import { PROGRAM_SETTINGS } from '../../../test/fake-api/routes/programSettings';
@@ -97,6 +97,26 @@ describe('registering', () => {
       inviteCode: 'ACDEFGHJ',
       language: 'en',
     });
+  });
+
+  it("starts a removed user on Home, without the previous company's data", async () => {
+    const user = await renderApp();
+    await pressTab('Account');
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('fitterly.queryCache')).toContain('Werkstr. 1'),
+    );
+    fakeApi.refuseNextRequest('GET /company/users', 401, { code: 'UNAUTHENTICATED' });
+    await pressButton(/^Company/);
+    user.active = false;
+    await signInWithCode(user.email);
+    await typeText('Your name', user.name);
+    await typeText('Invite code', 'ACDEFGHJ');
+    const removeItem = jest.spyOn(AsyncStorage, 'removeItem').mockClear();
+
+    await pressButton('Join company');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(removeItem).toHaveBeenCalledWith('fitterly.queryCache');
   });
 
   it('keeps the input through a restart', async () => {

@@ -24,16 +24,24 @@ export function findUserByAuthorization(authorization) {
   return getCollection('users').find((user) => authorization?.endsWith(user.id));
 }
 
+function findUserByEmail(email) {
+  return getCollection('users').find((user) => user.email === email);
+}
+
 export const handlers = {
   'POST /auth/code': () => ({ expiresInSeconds: 600 }),
   'POST /auth/verify': ({ body }) => {
-    const user = getCollection('users').find(({ email }) => email === body.email);
-    return user
+    const user = findUserByEmail(body.email);
+    return user?.active
       ? { token: createToken(user), user }
-      : { needsRegistration: true, registrationToken: randomUUID() };
+      : { needsRegistration: true, registrationToken: body.email };
   },
   'POST /auth/register': ({ body }) => {
-    const user = addUser({ name: body.name, role: body.company ? 'owner' : 'employee' });
+    const fields = { name: body.name, role: body.company ? 'owner' : 'employee', active: true };
+    const removedUser = findUserByEmail(body.registrationToken);
+    const user = removedUser
+      ? Object.assign(removedUser, fields, { companyId: randomUUID() })
+      : addUser(fields);
     return { token: createToken(user), user };
   },
   'POST /auth/sign-out': () => undefined,
