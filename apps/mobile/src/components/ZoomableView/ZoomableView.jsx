@@ -9,9 +9,9 @@ import { useStyles } from './ZoomableView.styles';
 import { fitContent, MAX_SCALE } from './zoomGeometry';
 
 const ZOOM_BUTTONS = [
-  { icon: 'add', labelKey: 'zoom.zoomIn', factor: 2 },
-  { icon: 'remove', labelKey: 'zoom.zoomOut', factor: 1 / 2 },
   { icon: 'contract-outline', labelKey: 'zoom.reset', factor: 1 / MAX_SCALE },
+  { icon: 'remove', labelKey: 'zoom.zoomOut', factor: 1 / 2 },
+  { icon: 'add', labelKey: 'zoom.zoomIn', factor: 2 },
 ];
 
 /**

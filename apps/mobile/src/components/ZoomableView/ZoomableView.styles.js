@@ -7,6 +7,7 @@ export const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.lg,
+    flexDirection: 'row',
     borderRadius: radii.pill,
     backgroundColor: colors.mediaOverlay,
   },

@@ -2,8 +2,7 @@ import { ApiError } from '../../api/ApiError';
 import * as productsService from '../../services/products.service';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { findEntry, getSavedEntries } from './libraryStore';
-import { cleanUpLibrary } from './libraryWriter';
-import { saveProduct } from './savedProducts';
+import { deleteReplacedFiles, saveProduct } from './savedProducts';
 
 const VERSION_BATCH_SIZE = 100;
 
@@ -36,7 +35,7 @@ async function refreshChangedProducts(fileSystem) {
     }
   }
   if (changedVersions.length > 0) {
-    await cleanUpLibrary(fileSystem);
+    await deleteReplacedFiles(fileSystem);
   }
 }
 

@@ -60,12 +60,17 @@ export async function saveProduct(fileSystem, product, includesVideos) {
   }
 }
 
+/** Does nothing while a failed save can still be retried with the files that it completed. */
+export async function deleteReplacedFiles(fileSystem) {
+  if (!useSaveJobStore.getState().jobs.some((job) => job.error?.code === 'DOWNLOAD_FAILED')) {
+    await cleanUpLibrary(fileSystem);
+  }
+}
+
 /** Saves a saved product again, and frees the space of the files that it no longer includes. */
 export async function changeSavedProduct(fileSystem, product, includesVideos) {
   await saveProduct(fileSystem, product, includesVideos);
-  if (!findJob(product.materialNumber)) {
-    await cleanUpLibrary(fileSystem);
-  }
+  await deleteReplacedFiles(fileSystem);
 }
 
 function abortJob(materialNumber) {

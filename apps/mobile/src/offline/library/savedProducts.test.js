@@ -205,6 +205,18 @@ describe('refreshing', () => {
     expect(listDevicePaths('library/files')).toEqual([getSavedFilePath(previousCopy.media[0].url)]);
   });
 
+  it('does not repeat the completed downloads of a failed refresh', async () => {
+    const product = await addSavedProduct({ media: [] });
+    replaceManual(product);
+    product.imageUrls = [addFile('.jpg')];
+    interruptNextDownload();
+    await refreshLibrary(fileSystem);
+
+    await refreshLibrary(fileSystem);
+
+    expect(fakeApi.listRequests(FILE_ROUTE)).toHaveLength(3);
+  });
+
   it('continues after a refresh whose response was lost', async () => {
     const product = await addSavedProduct();
     replaceManual(product);

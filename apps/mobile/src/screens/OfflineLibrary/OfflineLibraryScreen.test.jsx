@@ -38,7 +38,7 @@ it('shows the size, the save date and the total usage', async () => {
 
   await openOfflineLibrary();
 
-  expect(screen.getByText(/^5 KB · saved \d+ \w+ \d{4}$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^5 KB · \d+ \w+ \d{4}$/)).toBeOnTheScreen();
   expect(screen.getByText('5 KB of 2 GB used')).toBeOnTheScreen();
 });
 

@@ -13,8 +13,8 @@ function ProductContent({ product, serialRecord, scrollViewRef }) {
   return (
     <>
       <ImageGallery product={product} />
-      <ProductHeading product={product} />
-      <SpecificationTable product={product} serialRecord={serialRecord} />
+      <ProductHeading product={product} serialRecord={serialRecord} />
+      <SpecificationTable product={product} />
       <ProductTabs product={product} scrollViewRef={scrollViewRef} />
       <ContactServiceButton product={product} />
     </>

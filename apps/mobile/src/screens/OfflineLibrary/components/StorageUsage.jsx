@@ -6,6 +6,9 @@ import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { MAX_LIBRARY_BYTES, sumSizeBytes } from '../../../offline/library/librarySize';
 
+// Small usage would otherwise draw an empty bar.
+const MIN_VISIBLE_FRACTION = 0.03;
+
 export function StorageUsage({ savedEntries }) {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
@@ -23,7 +26,10 @@ export function StorageUsage({ savedEntries }) {
           {t('library.productCount', { count: savedEntries.length })}
         </AppText>
       </View>
-      <ProgressBar fraction={usedBytes / MAX_LIBRARY_BYTES} label={usage} />
+      <ProgressBar
+        fraction={Math.max(usedBytes / MAX_LIBRARY_BYTES, MIN_VISIBLE_FRACTION)}
+        label={usage}
+      />
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { Pill } from '../../../components/Pill/Pill';
+import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
 import { useIsFileSaved } from '../../../hooks/useFileUri';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getExtension } from '../../../utils/fileNames';
+import { getExtension, isImageUrl } from '../../../utils/fileNames';
 
 const ICONS_BY_KIND = {
   video: 'play',
@@ -21,18 +22,18 @@ export function MediaRow({ asset, ...rowProps }) {
   const isSaved = useIsFileSaved(asset.url);
   const format = getExtension(asset.url).slice(1).toUpperCase();
   const details = new Set([t(`mediaKinds.${asset.kind}`), format, formatFileSize(asset.sizeBytes)]);
-  const description = {
-    icon: ICONS_BY_KIND[asset.kind],
-    title: asset.title,
-    subtitle: [...details].join(' · '),
-  };
+  const icon = ICONS_BY_KIND[asset.kind];
+  const description = { title: asset.title, subtitle: [...details].join(' · ') };
 
   if (!isOnline && !isSaved) {
     return (
-      <ListRow {...description} tone="neutral">
+      <ListRow {...description} icon={icon} tone="neutral">
         <Pill icon="cloud-offline-outline" label={t('files.onlineOnly')} />
       </ListRow>
     );
   }
-  return <ListRow {...description} {...rowProps} />;
+  const preview = isImageUrl(asset.url)
+    ? { leading: <Thumbnail url={asset.url} icon={icon} size={40} /> }
+    : { icon };
+  return <ListRow {...description} {...preview} {...rowProps} />;
 }

@@ -1,8 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText/AppText';
+import { Pill, PillRow } from '../../../components/Pill/Pill';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useStyles } from './ProductHeading.styles';
 
-export function ProductHeading({ product: { category, name, materialNumber } }) {
+function SerialRecord({ serialRecord: { serial, productionDate } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate } = useFormatters();
+
+  return (
+    <View style={styles.serialRecord}>
+      <PillRow>
+        <Pill tone="primary" icon="barcode-outline" label={t('product.serial', { serial })} />
+        {productionDate && (
+          <Pill label={t('product.productionDate', { date: formatDate(productionDate) })} />
+        )}
+      </PillRow>
+    </View>
+  );
+}
+
+export function ProductHeading({ product: { category, name, materialNumber }, serialRecord }) {
   const { t } = useTranslation();
 
   return (
@@ -18,6 +38,7 @@ export function ProductHeading({ product: { category, name, materialNumber } }) 
       <AppText color="muted" selectable>
         {t('product.materialNumber', { materialNumber })}
       </AppText>
+      {serialRecord && <SerialRecord serialRecord={serialRecord} />}
     </View>
   );
 }

@@ -50,7 +50,9 @@ export function SaveOfflinePanel({ product }) {
   return (
     <View style={styles.panel}>
       <ListGroup>
-        <ListRow {...summary}>{isSaving && <SaveProgress job={job} />}</ListRow>
+        <ListRow {...summary} subtitle={isSaving ? null : summary.subtitle}>
+          {isSaving && <SaveProgress job={job} />}
+        </ListRow>
         {videos.length > 0 && (
           <ChoiceRow
             role="checkbox"

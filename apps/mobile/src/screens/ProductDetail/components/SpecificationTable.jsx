@@ -2,27 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailTable } from '../../../components/DetailTable/DetailTable';
 import { Section } from '../../../components/Section/Section';
-import { useFormatters } from '../../../hooks/useFormatters';
 
 // Keeps the tabs below the table on the first screen.
 const COLLAPSED_ROW_COUNT = 3;
 
-export function SpecificationTable({ product, serialRecord }) {
+export function SpecificationTable({ product }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const specificationRows = Object.entries(product.specs)
     .map(([label, value]) => ({ label, value }))
     .sort((first, second) => first.label.localeCompare(second.label));
-  const rows = [
-    { label: t('product.serial'), value: serialRecord?.serial },
-    {
-      label: t('product.productionDate'),
-      value: serialRecord?.productionDate && formatDate(serialRecord.productionDate),
-    },
-    ...specificationRows,
-    { label: t('product.ean'), value: product.ean },
-  ].filter((row) => row.value);
+  const rows = [...specificationRows, { label: t('product.ean'), value: product.ean }].filter(
+    (row) => row.value,
+  );
   const isCollapsible = rows.length > COLLAPSED_ROW_COUNT + 1;
   const toggleAction = {
     label: t(isExpanded ? 'product.showLess' : 'common.showAll'),
