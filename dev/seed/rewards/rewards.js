@@ -36,9 +36,9 @@ export const REWARDS = {
     minStatus: 'Bronze',
   },
   drill: {
-    title: 'Cordless drill, 18 V',
+    title: 'Cordless drill',
     description:
-      'Brushless, with two batteries, a charger and a set of diamond bits for porcelain tiles.',
+      '18 V and brushless, with two batteries, a charger and a set of diamond bits for porcelain tiles.',
     costPoints: 2200,
     minStatus: 'Silver',
   },

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as loyaltyService from '../services/loyalty.service';
+import { groupByDay } from '../utils/groupByDay';
 import { companyKeys } from './useCompany';
 import { useDraft } from './useDraft';
 import { usePagedQuery } from './usePagedQuery';
@@ -23,10 +24,16 @@ export function useLevel() {
   });
 }
 
-export function usePointsEntries() {
+function selectDays({ pages }) {
+  return { items: groupByDay(pages.flatMap((page) => page.items)) };
+}
+
+/** Each of `data.items` is the array of one day's points entries. */
+export function usePointsHistory() {
   return usePagedQuery({
     queryKey: loyaltyKeys.pointsEntries,
     fetchPage: loyaltyService.listPointsEntries,
+    select: selectDays,
   });
 }
 

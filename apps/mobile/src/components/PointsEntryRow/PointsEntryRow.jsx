@@ -13,10 +13,10 @@ export const ICONS_BY_SOURCE = {
   adjustment: 'swap-vertical-outline',
 };
 
-export function PointsEntryRow({ entry }) {
+export function PointsEntryRow({ entry, children }) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
-  const { source, delta, description, userName, at } = entry;
+  const { formatNumber } = useFormatters();
+  const { source, delta, description, userName } = entry;
   const isCredit = delta > 0;
   const sourceLabel = t(`pointsHistory.sources.${source}`, {
     context: isCredit ? 'credit' : undefined,
@@ -27,7 +27,7 @@ export function PointsEntryRow({ entry }) {
       icon={ICONS_BY_SOURCE[source]}
       tone={isCredit ? 'success' : 'neutral'}
       title={description ?? sourceLabel}
-      subtitle={[description && sourceLabel, userName, formatDate(at)].filter(Boolean).join(' · ')}
+      subtitle={[description && sourceLabel, userName].filter(Boolean).join(' · ')}
       trailing={
         <AppText
           variant="cardTitle"
@@ -37,6 +37,8 @@ export function PointsEntryRow({ entry }) {
           {`${isCredit ? '+' : '−'}${formatNumber(Math.abs(delta))}`}
         </AppText>
       }
-    />
+    >
+      {children}
+    </ListRow>
   );
 }

@@ -4,21 +4,32 @@ import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { PagedList } from '../../components/PagedList/PagedList';
 import { PointsEntryRow } from '../../components/PointsEntryRow/PointsEntryRow';
 import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { usePointsEntries } from '../../hooks/useLoyalty';
+import { usePointsHistory } from '../../hooks/useLoyalty';
+import { DayHeading } from '../ScanHistory/components/DayHeading';
+
+function renderDay(entries) {
+  return (
+    <>
+      <DayHeading time={entries[0].at} />
+      <ListGroup>
+        {entries.map((entry) => (
+          <PointsEntryRow key={entry.id} entry={entry} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
 
 export function PointsHistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const entriesQuery = usePointsEntries();
+  const historyQuery = usePointsHistory();
 
   return (
     <ScreenFrame>
       <PagedList
-        query={entriesQuery}
-        renderItem={(entry) => (
-          <ListGroup>
-            <PointsEntryRow entry={entry} />
-          </ListGroup>
-        )}
+        query={historyQuery}
+        renderItem={renderDay}
+        getItemKey={(entries) => entries[0].id}
         emptyState={
           <EmptyState
             icon="trending-up-outline"

@@ -1,27 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
 import { ListGroup } from '../../../components/ListGroup/ListGroup';
 import { PointsEntryRow } from '../../../components/PointsEntryRow/PointsEntryRow';
-import { usePointsEntries } from '../../../hooks/useLoyalty';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePointsHistory } from '../../../hooks/useLoyalty';
 import { PreviewSection } from './PreviewSection';
 
 const PREVIEW_COUNT = 3;
 
 export function RecentPointsSection() {
   const { t } = useTranslation();
-  const entriesQuery = usePointsEntries();
+  const { formatDate } = useFormatters();
+  const historyQuery = usePointsHistory();
 
   return (
     <PreviewSection
       title={t('pointsHistory.title')}
-      query={entriesQuery}
+      query={historyQuery}
       routeName="PointsHistory"
       emptyMessage={t('pointsHistory.emptyMessage')}
     >
-      {(entries) => (
+      {(days) => (
         <ListGroup>
-          {entries.slice(0, PREVIEW_COUNT).map((entry) => (
-            <PointsEntryRow key={entry.id} entry={entry} />
-          ))}
+          {days
+            .flat()
+            .slice(0, PREVIEW_COUNT)
+            .map((entry) => (
+              <PointsEntryRow key={entry.id} entry={entry}>
+                <AppText variant="metadata" color="muted">
+                  {formatDate(entry.at)}
+                </AppText>
+              </PointsEntryRow>
+            ))}
         </ListGroup>
       )}
     </PreviewSection>
