@@ -40,6 +40,11 @@ test('redemptions and points history', async ({ backend, openPhone }) => {
   await phone.getButton('Show redemptions').click();
   await phone.getText('Fulfilled').waitFor();
   await captureScreen(phone, 'redemption-list');
+
+  await phone.restartApp();
+  await openRewards(phone);
+  await phone.getText(/to keep Gold/).waitFor();
+  await captureScreen(phone, 'rewards-gold', { height: 1400 });
 });
 
 test('back-office rewards, redemptions and thresholds', async ({ openBackOffice }) => {
@@ -52,6 +57,10 @@ test('back-office rewards, redemptions and thresholds', async ({ openBackOffice 
 
   await backOffice.openMenuItem('Redemptions');
   await capturePage(backOffice, 'redemptions');
+
+  await backOffice.getLink('Vogel Sanitär & Heizung').click();
+  await backOffice.getRow('Showroom display').waitFor();
+  await capturePage(backOffice, 'company-points');
 
   await backOffice.openMenuItem('Status thresholds');
   await backOffice.getField('Points for Gold').fill('2900');

@@ -22,13 +22,11 @@ test('a published reward reaches the app with its picture', async ({
   await backOffice.getField('Cost in points').fill('120');
   await backOffice.getField('Publish in the app').check();
   await backOffice.saveForm();
-  await backOffice
-    .getField('Picture file')
-    .setInputFiles({
-      name: picture.name,
-      mimeType: 'image/png',
-      buffer: Buffer.from(await picture.arrayBuffer()),
-    });
+  await backOffice.getField('Picture file').setInputFiles({
+    name: picture.name,
+    mimeType: 'image/png',
+    buffer: Buffer.from(await picture.arrayBuffer()),
+  });
   await backOffice.getButton('Remove picture').waitFor();
 
   const phone = await openPhone(await registerOwnerWithPoints(backend, 100));
@@ -90,4 +88,25 @@ test('a changed threshold reaches the app, and can be undone', async ({
 
   await openRewards(phone);
   await expect(phone.getText('2 points to Silver')).toBeVisible();
+});
+
+test('mistaken points and the status that they gave can be corrected', async ({
+  backend,
+  openBackOffice,
+}) => {
+  const owner = await registerOwnerWithPoints(backend, 5000);
+  const backOffice = await openBackOffice();
+  await backOffice.page.goto(`${backend.apiUrl}/back-office/#/companies/${owner.companyId}/show`);
+
+  await backOffice.getButton('Adjust points').click();
+  await backOffice.getField('Points to add').fill('-4500');
+  await backOffice.getField('Reason').fill('Typing error');
+  await backOffice.getButton('Adjust points').click();
+  await expect(backOffice.getRow('Typing error')).toContainText('-4,500');
+  await backOffice.getButton('Correct status').click();
+  await backOffice.selectOption('New status', 'Bronze');
+  await backOffice.getButton('Correct status').click();
+  await backOffice.getText('Status corrected').waitFor();
+
+  expect(await owner.api.get('/level')).toMatchObject({ points: 500, status: 'Bronze' });
 });

@@ -1,7 +1,7 @@
 import { registerOwner } from '../../dev/stack/accounts.js';
 
-export async function registerOwnerWithPoints(backend, points, company) {
-  const owner = await registerOwner(backend, { company });
+export async function registerOwnerWithPoints(backend, points) {
+  const owner = await registerOwner(backend);
   await backend.administrator.api.post(`/admin/companies/${owner.companyId}/points-adjustments`, {
     delta: points,
     reason: 'Welcome bonus',

@@ -9,13 +9,6 @@ export async function getStatus(companyId) {
   return (await getLevel(companyId)).status;
 }
 
-export function listNotifications(user) {
-  return testServer.database.queryRows(
-    'SELECT type, params FROM notifications WHERE user_id = $1 ORDER BY created_at',
-    [user.id],
-  );
-}
-
 /** Restores the default thresholds, and closes the companies of earlier tests. */
 export async function resetProgram() {
   const { clock, database } = testServer;
