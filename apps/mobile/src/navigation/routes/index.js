@@ -1,4 +1,5 @@
 import { accountRoutes } from './accountRoutes';
+import { catalogRoutes } from './catalogRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { productRoutes } from './productRoutes';
@@ -8,6 +9,7 @@ import { surveyRoutes } from './surveyRoutes';
 
 export const FEATURE_ROUTES = [
   ...accountRoutes,
+  ...catalogRoutes,
   ...loyaltyRoutes,
   ...notificationRoutes,
   ...productRoutes,

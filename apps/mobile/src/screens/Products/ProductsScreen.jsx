@@ -1,13 +1,41 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen/Screen';
+import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { SearchBar } from '../../components/SearchBar/SearchBar';
+import { SearchResults } from '../../components/SearchResults/SearchResults';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { useSearchInput } from '../../hooks/useSearchInput';
+import { CategoryGrid } from './components/CategoryGrid';
 import { ProductShortcuts } from './components/ProductShortcuts';
+
+const SCOPES = ['spareParts', 'products'];
 
 export function ProductsScreen() {
   const { t } = useTranslation();
+  const { text, setText, query } = useSearchInput();
+  const [scope, setScope] = useState(SCOPES[0]);
 
   return (
-    <Screen title={t('tabs.products')}>
-      <ProductShortcuts />
-    </Screen>
+    <ScreenFrame title={t('tabs.products')}>
+      <SearchBar
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        text={text}
+        onChangeText={setText}
+      >
+        {query !== '' && (
+          <SegmentedControl
+            options={SCOPES.map((value) => ({ value, label: t(`search.${value}.title`) }))}
+            value={scope}
+            onChange={setScope}
+          />
+        )}
+      </SearchBar>
+      {query === '' ? (
+        <CategoryGrid header={<ProductShortcuts />} />
+      ) : (
+        <SearchResults scope={scope} query={query} />
+      )}
+    </ScreenFrame>
   );
 }

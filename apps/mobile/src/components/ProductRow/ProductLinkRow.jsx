@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { ProductRow } from './ProductRow';
+
+/** A `ProductRow` that opens the product's detail. */
+export function ProductLinkRow({ product }) {
+  const navigation = useNavigation();
+  const { materialNumber } = product;
+
+  return (
+    <ProductRow
+      product={product}
+      onPress={() => navigation.navigate('ProductDetail', { materialNumber })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { subscribeToSignOut, useSessionStore } from '../../auth/sessionStore';
+import { createPersistentStore } from '../persistentStore';
+import { mergeProducts, mergeSpareParts } from './offlineCatalog';
+
+const MAX_RESULTS_LENGTH = 150_000;
+const MAX_PRODUCTS_PER_PART = 10;
+const EMPTY_RESULTS = { accountId: null, spareParts: [], products: [] };
+
+/** What the searches of one account have found, newest first. */
+const useEarlierResultsStore = createPersistentStore('earlierResults', EMPTY_RESULTS);
+
+/** Returns the first items whose JSON fits into `MAX_RESULTS_LENGTH` characters. */
+function limitLength(items) {
+  let totalLength = 0;
+  return items.filter((item) => {
+    totalLength += JSON.stringify(item).length;
+    return totalLength <= MAX_RESULTS_LENGTH;
+  });
+}
+
+export function getEarlierResults(accountId) {
+  const results = useEarlierResultsStore.getState();
+  return results.accountId === accountId ? results : EMPTY_RESULTS;
+}
+
+function storeResults(accountId, changes) {
+  // A response can arrive after its account has signed out.
+  if (useSessionStore.getState().user?.id === accountId) {
+    useEarlierResultsStore.setState({ ...getEarlierResults(accountId), ...changes, accountId });
+  }
+}
+
+export function storeFoundSpareParts(accountId, foundParts) {
+  const spareParts = mergeSpareParts([
+    ...foundParts,
+    ...getEarlierResults(accountId).spareParts,
+  ]).map((part) => ({ ...part, fitsProducts: part.fitsProducts.slice(0, MAX_PRODUCTS_PER_PART) }));
+  storeResults(accountId, { spareParts: limitLength(spareParts) });
+}
+
+export function storeFoundProducts(accountId, foundProducts) {
+  const products = mergeProducts([...foundProducts, ...getEarlierResults(accountId).products]);
+  storeResults(accountId, { products: limitLength(products) });
+}
+
+subscribeToSignOut(() => useEarlierResultsStore.setState(EMPTY_RESULTS));

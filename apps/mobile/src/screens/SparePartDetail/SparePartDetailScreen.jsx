@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { DetailTable } from '../../components/DetailTable/DetailTable';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { Notice } from '../../components/Notice/Notice';
+import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { SparePartRow } from '../../components/SparePartRow/SparePartRow';
+import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { useSparePart } from '../../hooks/useCatalog';
+import { FittingProducts } from './components/FittingProducts';
+import { useStyles } from './SparePartDetailScreen.styles';
+
+const IMAGE_HEIGHT = 200;
+
+export function SparePartDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const partQuery = useSparePart(route.params.partNumber);
+
+  function contactService({ fitsProducts, fitsProductCount }) {
+    const product = fitsProductCount === 1 ? fitsProducts[0] : undefined;
+    navigation.navigate('ContactService', { topic: 'sparePart', product });
+  }
+
+  return (
+    <QueryScreen
+      query={partQuery}
+      renderFooter={(part) => (
+        <Button
+          variant="secondary"
+          icon="chatbubbles-outline"
+          label={t('sparePart.contactService')}
+          onPress={() => contactService(part)}
+        />
+      )}
+    >
+      {(part) => (
+        <>
+          {part.imageUrl && (
+            <Touchable
+              aria-label={t('sparePart.enlargePicture')}
+              onPress={() =>
+                navigation.navigate('ImageViewer', { url: part.imageUrl, title: part.name })
+              }
+            >
+              <Thumbnail
+                url={part.imageUrl}
+                icon="construct-outline"
+                size={IMAGE_HEIGHT}
+                style={styles.image}
+              />
+            </Touchable>
+          )}
+          <AppText variant="section" role="heading">
+            {part.name}
+          </AppText>
+          <DetailTable rows={[{ label: t('sparePart.partNumber'), value: part.partNumber }]} />
+          {part.successor && (
+            <View style={styles.successor}>
+              <Notice
+                tone="warning"
+                title={t('product.discontinued')}
+                message={t('sparePart.orderSuccessor')}
+              />
+              <ListGroup>
+                <SparePartRow part={part.successor} />
+              </ListGroup>
+            </View>
+          )}
+          <FittingProducts part={part} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { Button } from '../../../components/Button/Button';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ProductLinkRow } from '../../../components/ProductRow/ProductLinkRow';
+import { Section } from '../../../components/Section/Section';
+
+export function FittingProducts({ part }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { partNumber, fitsProducts, fitsProductCount, isOfflineCopy } = part;
+  const isIncomplete = fitsProducts.length !== fitsProductCount;
+
+  return (
+    <Section title={t('sparePart.fittingProducts')}>
+      {fitsProducts.length > 0 && (
+        <ListGroup>
+          {fitsProducts.map((product) => (
+            <ProductLinkRow key={product.materialNumber} product={product} />
+          ))}
+        </ListGroup>
+      )}
+      {fitsProductCount === 0 && <AppText color="muted">{t('sparePart.noProducts')}</AppText>}
+      {isIncomplete && isOfflineCopy && (
+        <AppText color="muted">{t('sparePart.offlineProducts')}</AppText>
+      )}
+      {isIncomplete && !isOfflineCopy && (
+        <Button
+          variant="text"
+          label={t('sparePart.showAllProducts', { total: fitsProductCount })}
+          onPress={() => navigation.navigate('FittingProductList', { partNumber })}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,66 @@
+import { createPage, getCollection } from '../collections';
+import { FakeApiError } from '../FakeApiError';
+import { summarizeProduct } from './products';
+
+/** Returns an entry for the `spareParts` of `addProduct`. */
+export function createSparePart(fields) {
+  return { imageUrl: null, position: null, successor: null, ...fields };
+}
+
+function listFittingProducts(partNumber) {
+  return getCollection('products')
+    .filter((product) => product.spareParts.some((part) => part.partNumber === partNumber))
+    .map(summarizeProduct);
+}
+
+function listSpareParts() {
+  const parts = getCollection('products').flatMap((product) => product.spareParts);
+  const partsByNumber = new Map(parts.map((part) => [part.partNumber, part]));
+  return [...partsByNumber.values()].map(({ partNumber, name, imageUrl, successor }) => {
+    const products = listFittingProducts(partNumber);
+    const fitsProducts = products
+      .slice(0, 5)
+      .map((product) => ({ materialNumber: product.materialNumber, name: product.name }));
+    return {
+      partNumber,
+      name,
+      imageUrl,
+      successor,
+      fitsProducts,
+      fitsMaterialNumbers: fitsProducts.map((product) => product.materialNumber),
+      fitsProductCount: products.length,
+    };
+  });
+}
+
+function searchByName(records, query) {
+  const matches = records.filter((record) => record.name.includes(query.q ?? ''));
+  return { ...createPage(matches, query), isSpellingCorrected: false };
+}
+
+function listProducts(category) {
+  return getCollection('products')
+    .filter((product) => !category || product.category === category)
+    .map(summarizeProduct);
+}
+
+export const handlers = {
+  'GET /products': ({ query }) => searchByName(listProducts(query.category), query),
+  'GET /product-categories': ({ query }) => {
+    const names = new Set(listProducts().flatMap((product) => product.category ?? []));
+    return createPage(
+      [...names].map((name) => ({ name, productCount: listProducts(name).length, imageUrl: null })),
+      query,
+    );
+  },
+  'GET /spare-parts': ({ query }) => searchByName(listSpareParts(), query),
+  'GET /spare-parts/{partNumber}': ({ params }) => {
+    const part = listSpareParts().find(({ partNumber }) => partNumber === params.partNumber);
+    if (!part) {
+      throw new FakeApiError(404, { code: 'NOT_FOUND' });
+    }
+    return { ...part, fitsProducts: listFittingProducts(part.partNumber).slice(0, 5) };
+  },
+  'GET /spare-parts/{partNumber}/products': ({ params, query }) =>
+    createPage(listFittingProducts(params.partNumber), query),
+};
