@@ -6,6 +6,7 @@ import { CatalogFilesModule } from './catalog-files/catalog-files.module.js';
 import { CatalogSearchModule } from './catalog-search/catalog-search.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
 import { ErasureModule } from './erasure/erasure.module.js';
+import { EventsModule } from './events/events.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
 import { InvitesModule } from './invites/invites.module.js';
@@ -37,6 +38,7 @@ import { UsersModule } from './users/users.module.js';
     CatalogSearchModule,
     CompaniesModule,
     ErasureModule,
+    EventsModule,
     ImportsModule,
     InvitesModule,
     LevelsModule,
