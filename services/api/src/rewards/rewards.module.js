@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CoverImages } from '../files/cover-images.js';
 import { AdminRewardsController } from './admin-rewards.controller.js';
 import { RewardsController } from './rewards.controller.js';
 import { RewardsRepository } from './rewards.repository.js';
@@ -6,7 +7,7 @@ import { RewardsService } from './rewards.service.js';
 
 @Module({
   controllers: [RewardsController, AdminRewardsController],
-  providers: [RewardsService, RewardsRepository],
+  providers: [RewardsService, RewardsRepository, CoverImages],
   exports: [RewardsRepository],
 })
 export class RewardsModule {}

@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { LevelsModule } from '../levels/levels.module.js';
+import { NewsModule } from '../news/news.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
+import { FirstStepsRepository } from './first-steps.repository.js';
+import { FirstStepsService } from './first-steps.service.js';
+import { HomeController } from './home.controller.js';
+import { HomeService } from './home.service.js';
+
+@Module({
+  imports: [LevelsModule, NewsModule, NotificationsModule],
+  controllers: [HomeController],
+  providers: [HomeService, FirstStepsService, FirstStepsRepository],
+})
+export class HomeModule {}

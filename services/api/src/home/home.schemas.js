@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { levelSchema } from '../levels/levels.schemas.js';
+import { newsPreviewSchema } from '../news/news.schemas.js';
+
+const firstStepSchema = z
+  .object({ type: z.enum(['invite', 'scan', 'quiz']), isDone: z.boolean() })
+  .meta({ id: 'FirstStep' });
+
+export const homeSchema = z
+  .object({
+    level: levelSchema,
+    news: z.array(newsPreviewSchema),
+    unreadNotificationCount: z.int(),
+    firstSteps: z
+      .array(firstStepSchema)
+      .describe('Empty once all are done, or the company is no longer new'),
+  })
+  .meta({ id: 'Home' });

@@ -1,0 +1,35 @@
+import sanitizeHtml from 'sanitize-html';
+
+const LINK_SCHEMES = ['https', 'http', 'mailto', 'tel'];
+
+/** Returns a tag that is not allowed, and so leaves only the text, if the app cannot open `href`. */
+function transformLink(tagName, { href = '' }) {
+  const url = URL.parse(href);
+  return LINK_SCHEMES.includes(url?.protocol.slice(0, -1))
+    ? { tagName, attribs: { href: url.href } }
+    : { tagName: 'span', attribs: {} };
+}
+
+// The back office's editor offers exactly these elements, and the app has a style for each.
+const SANITIZER_OPTIONS = {
+  allowedTags: 'p h2 h3 strong em u s a ul ol li blockquote hr br'.split(' '),
+  allowedAttributes: { a: ['href'], ol: ['start'] },
+  allowedSchemes: LINK_SCHEMES,
+  transformTags: {
+    a: transformLink,
+    b: 'strong',
+    i: 'em',
+    h1: 'h2',
+    h4: 'h3',
+    h5: 'h3',
+    h6: 'h3',
+  },
+};
+
+export function sanitizeNewsBody(html) {
+  return sanitizeHtml(html, SANITIZER_OPTIONS);
+}
+
+export function hasText(html) {
+  return sanitizeHtml(html, { allowedTags: [] }).trim() !== '';
+}
