@@ -7,11 +7,13 @@ import { CatalogSearchModule } from './catalog-search/catalog-search.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
 import { ErasureModule } from './erasure/erasure.module.js';
 import { EventsModule } from './events/events.module.js';
+import { HomeModule } from './home/home.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { LevelsModule } from './levels/levels.module.js';
 import { MembershipsModule } from './memberships/memberships.module.js';
+import { NewsModule } from './news/news.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PointsLedgerModule } from './points-ledger/points-ledger.module.js';
 import { ProductLinesModule } from './product-lines/product-lines.module.js';
@@ -39,10 +41,12 @@ import { UsersModule } from './users/users.module.js';
     CompaniesModule,
     ErasureModule,
     EventsModule,
+    HomeModule,
     ImportsModule,
     InvitesModule,
     LevelsModule,
     MembershipsModule,
+    NewsModule,
     NotificationsModule,
     PointsLedgerModule,
     ProductLinesModule,

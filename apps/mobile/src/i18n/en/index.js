@@ -6,6 +6,7 @@ import countries from './countries.json';
 import home from './home.json';
 import level from './level.json';
 import library from './library.json';
+import news from './news.json';
 import notifications from './notifications.json';
 import products from './products.json';
 import profile from './profile.json';
@@ -25,6 +26,7 @@ export const englishBundles = [
   home,
   level,
   library,
+  news,
   notifications,
   products,
   profile,

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accountRoutes';
 import { catalogRoutes } from './catalogRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
+import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { productRoutes } from './productRoutes';
 import { quizRoutes } from './quizRoutes';
@@ -11,6 +12,7 @@ export const FEATURE_ROUTES = [
   ...accountRoutes,
   ...catalogRoutes,
   ...loyaltyRoutes,
+  ...newsRoutes,
   ...notificationRoutes,
   ...productRoutes,
   ...quizRoutes,

@@ -1,40 +1,29 @@
-import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
-import { Button } from '../../components/Button/Button';
-import { Hero } from '../../components/Hero/Hero';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
-import { StatusBadge } from '../../components/StatusBadge/StatusBadge';
-import { Wordmark } from '../../components/Wordmark/Wordmark';
-import { useCompany } from '../../hooks/useCompany';
-import { useCurrentUser } from '../../providers/CurrentUserProvider';
+import { QueryFallback } from '../../components/QueryFallback/QueryFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { useHome } from '../../hooks/useHome';
+import { useQueryRefresh } from '../../hooks/useQueryRefresh';
+import { FirstStepsSection } from './components/FirstStepsSection';
+import { HomeHeader } from './components/HomeHeader';
+import { NewsSection } from './components/NewsSection';
+import { ScanHero } from './components/ScanHero';
 
-export function HomeScreen({ navigation }) {
-  const { t } = useTranslation();
-  const user = useCurrentUser();
-  const companyQuery = useCompany();
+export function HomeScreen() {
+  const homeQuery = useHome();
+  const refreshControl = useQueryRefresh(homeQuery);
+  const home = homeQuery.data;
 
   return (
-    <QueryScreen query={companyQuery}>
-      {(company) => (
+    <Screen refreshControl={refreshControl}>
+      <HomeHeader unreadCount={home?.unreadNotificationCount ?? 0} />
+      <ScanHero level={home?.level} />
+      {home ? (
         <>
-          <Wordmark />
-          <AppText variant="section" role="heading">
-            {t('home.greeting', { name: user.name })}
-          </AppText>
-          <Hero>
-            <StatusBadge status={company.status} />
-            <AppText variant="hero" color="onBrand">
-              {t('common.points', { count: company.points })}
-            </AppText>
-            <Button
-              variant="inverse"
-              icon="scan-outline"
-              label={t('home.scan')}
-              onPress={() => navigation.navigate('Scan')}
-            />
-          </Hero>
+          <FirstStepsSection steps={home.firstSteps} />
+          <NewsSection newsItems={home.news} />
         </>
+      ) : (
+        <QueryFallback query={homeQuery} />
       )}
-    </QueryScreen>
+    </Screen>
   );
 }

@@ -1,0 +1,5 @@
+import { createStylesHook } from '../../theme';
+
+export const useStyles = createStylesHook(() => ({
+  summary: { fontWeight: '400', lineHeight: 26 },
+}));

@@ -1,0 +1,17 @@
+import { addRecord, getCollection } from '../collections';
+import { getLevel } from './level';
+import { listNewsPreviews } from './news';
+import { countUnreadNotifications } from './notifications';
+
+export function addFirstStep(type) {
+  return addRecord('firstSteps', { type, isDone: false });
+}
+
+export const handlers = {
+  'GET /home': () => ({
+    level: getLevel(),
+    news: listNewsPreviews().slice(0, 3),
+    unreadNotificationCount: countUnreadNotifications(),
+    firstSteps: getCollection('firstSteps'),
+  }),
+};
