@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { CatalogChanges } from '../products/catalog-changes.js';
-import { createCsvReaders } from './reading/csv-reader.js';
+import { createRowReaders } from './reading/row-readers.js';
 import { findTable } from './reading/table.js';
 import { RowError, RowErrorList } from './row-errors.js';
 import { StagingTable } from './staging-table.js';
@@ -44,7 +44,7 @@ export class ImportsService {
 
   /** @param {Importer} importer */
   async importFile(importer, upload, { dryRun, encoding }) {
-    const table = await findTable(createCsvReaders(upload.path, encoding), importer);
+    const table = await findTable(await createRowReaders(upload, encoding), importer);
     const rowErrors = new RowErrorList();
 
     return this.catalogChanges.changeCatalog(async (transaction) => {

@@ -11,15 +11,11 @@ export function useEmptyCatalog() {
 }
 
 /** `content` is a Buffer, a string or an array of lines. Returns the response body. */
-export async function importFile(kind, content, query = {}) {
+export async function importFile(kind, content, query = {}, fileName = `${kind}.csv`) {
   const response = await createClient(await createAdministrator())
     .post(`/admin/imports/${kind}`)
     .query(query)
-    .attach(
-      'file',
-      Buffer.from(Array.isArray(content) ? content.join('\n') : content),
-      `${kind}.csv`,
-    );
+    .attach('file', Buffer.from(Array.isArray(content) ? content.join('\n') : content), fileName);
   return response.body;
 }
 

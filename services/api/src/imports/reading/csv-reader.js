@@ -63,7 +63,7 @@ async function* readCsvRows(filePath, encoding, delimiter) {
   // The callback is empty because an error of the pipeline also ends the iteration.
   for await (const cells of pipeline(decodeFile(filePath, encoding), parser, () => {})) {
     const lastLineNumber = lineNumber + countLineBreaks(cells.join());
-    const row = { lineNumber, cells };
+    const row = { lineNumber, cells, isDelimited: true };
     if (lastLineNumber === lineNumber) {
       columnCount = Math.max(columnCount, cells.length);
     } else if (hasSwallowedRows(cells, delimiter, columnCount)) {

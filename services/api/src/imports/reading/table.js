@@ -2,7 +2,10 @@ import { BadRequestError } from '../../common/errors.js';
 import { RowError } from '../row-errors.js';
 import { cleanCell } from './cells.js';
 
-/** @typedef {() => AsyncIterable<{lineNumber: number, cells: string[], errorMessage?: string}>} RowReader */
+/**
+ * @typedef {{lineNumber: number, cells: string[], isDelimited?: boolean, errorMessage?: string}} Row
+ * @typedef {() => AsyncIterable<Row>} RowReader
+ */
 
 const REQUIRED_COLUMN_COUNT = 2;
 const MAX_HEADER_LINE_NUMBER = 100;
@@ -61,11 +64,11 @@ class Table {
   }
 
   /** Returns the non-empty cells of `row` by column name, and its `specs` by label. */
-  createRecord({ cells, errorMessage }) {
+  createRecord({ cells, isDelimited, errorMessage }) {
     if (errorMessage) {
       throw new RowError(null, errorMessage);
     }
-    if (cells.findLastIndex((cell) => cell.trim()) >= this.columns.length) {
+    if (isDelimited && cells.findLastIndex((cell) => cell.trim()) >= this.columns.length) {
       throw new RowError(
         null,
         'The row has more cells than the header. Put quotes around a value that contains the delimiter',
@@ -90,26 +93,46 @@ class Table {
   }
 }
 
+async function findReaderTable(readRows, importer, requiredNames) {
+  for await (const row of readRows()) {
+    if (row.lineNumber > MAX_HEADER_LINE_NUMBER) {
+      break;
+    }
+    const columns = row.cells.map((cell) => describeColumn(cell, importer));
+    if (requiredNames.every((name) => columns.some((column) => column.name === name))) {
+      checkUniqueHeaders(columns);
+      return new Table(readRows, row, columns, requiredNames);
+    }
+  }
+  return null;
+}
+
 /**
- * Returns the table of the first reader that has a row with the importer's required columns.
+ * Returns the table of the one reader that has a row with the importer's required columns.
  * @param {RowReader[]} rowReaders
  */
 export async function findTable(rowReaders, importer) {
   const requiredNames = importer.columnNames.slice(0, REQUIRED_COLUMN_COUNT);
+  const tables = [];
   for (const readRows of rowReaders) {
-    for await (const row of readRows()) {
-      if (row.lineNumber > MAX_HEADER_LINE_NUMBER) {
-        break;
-      }
-      const columns = row.cells.map((cell) => describeColumn(cell, importer));
-      if (requiredNames.every((name) => columns.some((column) => column.name === name))) {
-        checkUniqueHeaders(columns);
-        return new Table(readRows, row, columns, requiredNames);
-      }
+    const table = await findReaderTable(readRows, importer, requiredNames);
+    if (table) {
+      tables.push(table);
     }
   }
-  throw new BadRequestError(
-    'INVALID_FILE',
-    `The file has no header row with the columns ${requiredNames.join(' and ')}, separated by comma, semicolon or tab`,
-  );
+
+  const headerDescription = `header row with the columns ${requiredNames.join(' and ')}`;
+  if (tables.length === 0) {
+    throw new BadRequestError(
+      'INVALID_FILE',
+      `The file has no ${headerDescription}. In CSV, separate them by comma, semicolon or tab`,
+    );
+  }
+  if (tables.length > 1) {
+    throw new BadRequestError(
+      'INVALID_FILE',
+      `${tables.length} sheets have a ${headerDescription}. Hide all but the one to import`,
+    );
+  }
+  return tables[0];
 }
