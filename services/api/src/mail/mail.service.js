@@ -78,6 +78,11 @@ export class MailService {
     return id;
   }
 
+  /** Has no effect on a mail that has been sent. */
+  cancelMail(transaction, mailId) {
+    return this.mailRepository.deleteMail(transaction, mailId);
+  }
+
   scheduleDelivery(transaction, mailId) {
     return this.jobQueue.enqueueJob(transaction, 'deliverMail', { mailId }, { jobKey: mailId });
   }
