@@ -3,6 +3,8 @@ import { ApiHeader } from '@nestjs/swagger';
 import { ValidationError } from '../common/errors.js';
 
 const KEY_PATTERN = /^[!-~]{1,128}$/;
+// The manufacturer's website has no account, so its keys are scoped to the nil UUID.
+const WEBSITE_ACTOR = { id: '00000000-0000-0000-0000-000000000000' };
 
 function readIdempotencyKey(data, context) {
   const request = context.switchToHttp().getRequest();
@@ -13,7 +15,7 @@ function readIdempotencyKey(data, context) {
   if (!KEY_PATTERN.test(key)) {
     throw new ValidationError({ 'Idempotency-Key': 'Must be 1 to 128 visible ASCII characters' });
   }
-  const actor = request.user ?? request.administrator;
+  const actor = request.user ?? request.administrator ?? WEBSITE_ACTOR;
   return { key, actorId: actor.id, route: `${request.method} ${request.url}` };
 }
 
