@@ -3,6 +3,7 @@ import auth from './auth.json';
 import common from './common.json';
 import company from './company.json';
 import countries from './countries.json';
+import events from './events.json';
 import home from './home.json';
 import level from './level.json';
 import library from './library.json';
@@ -23,6 +24,7 @@ export const germanBundles = [
   common,
   company,
   countries,
+  events,
   home,
   level,
   library,
