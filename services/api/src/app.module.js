@@ -30,6 +30,7 @@ import { StatusThresholdsModule } from './status-thresholds/status-thresholds.mo
 import { SurveysModule } from './surveys/surveys.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
 import { UsersModule } from './users/users.module.js';
+import { WarrantiesModule } from './warranties/warranties.module.js';
 
 @Module({
   imports: [
@@ -63,6 +64,7 @@ import { UsersModule } from './users/users.module.js';
     SurveysModule,
     TicketsModule,
     UsersModule,
+    WarrantiesModule,
   ],
 })
 export class AppModule {
