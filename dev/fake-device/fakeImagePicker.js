@@ -7,7 +7,7 @@ export function createFakeImagePicker(store, { createPhotoUri = createPlainPhoto
 
   function createPhoto() {
     photoCount += 1;
-    return { uri: createPhotoUri(photoCount), width: 4032, height: 3024 };
+    return createPhotoUri(photoCount);
   }
 
   return {

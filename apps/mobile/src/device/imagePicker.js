@@ -8,16 +8,16 @@ import {
 
 const JPEG_QUALITY = 0.8;
 
-function listPhotos(result) {
-  return (result?.assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
+function listUris(result) {
+  return (result?.assets ?? []).map((asset) => asset.uri);
 }
 
-/** Photos are `{uri, width, height}`. A cancelled picker resolves to an empty array. */
+/** A picker resolves to the URIs of the photos, and to an empty array if it is cancelled. */
 export const imagePicker = {
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).status,
-  takePhoto: async () => listPhotos(await launchCameraAsync({ mediaTypes: 'images' })),
+  takePhoto: async () => listUris(await launchCameraAsync({ mediaTypes: 'images' })),
   pickPhotos: async (selectionLimit) =>
-    listPhotos(
+    listUris(
       await launchImageLibraryAsync({
         mediaTypes: 'images',
         allowsMultipleSelection: selectionLimit > 1,
@@ -26,12 +26,16 @@ export const imagePicker = {
     ),
 
   /** Returns the photos of a picker that was open when Android ended the app. */
-  getPendingPhotos: async () => listPhotos(await getPendingResultAsync()),
+  getPendingPhotos: async () => listUris(await getPendingResultAsync()),
 
-  /** Returns the URI of a JPEG copy. `size` is `{width}` or `{height}`. */
-  async convertToJpeg(uri, size) {
-    const image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
-    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  /** Returns the URI of a JPEG copy. `getTargetSize` receives the decoded `{width, height}`. */
+  async convertToJpeg(uri, getTargetSize) {
+    const context = ImageManipulator.manipulate(uri);
+    const original = await context.renderAsync();
+    const resized = await context.resize(getTargetSize(original)).renderAsync();
+    const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // The bitmaps are native memory, which the garbage collector would free too late.
+    [resized, original, context].forEach((sharedObject) => sharedObject.release());
     return result.uri;
   },
 };

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useDraftPhotoCleanup } from '../hooks/useDraftPhotos';
 import { useSession, useStateRestoration } from '../hooks/useSession';
 import { BackgroundSynchronization } from '../offline/BackgroundSynchronization';
+import { getPickerOriginState } from '../offline/pickerOriginStore';
 import { CurrentUserProvider } from '../providers/CurrentUserProvider';
 import { QueryCacheProvider } from '../providers/QueryCacheProvider';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -18,7 +20,7 @@ function AccountNavigator({ user, isSignedIn }) {
       <QueryCacheProvider userId={user.id}>
         <BackgroundSynchronization />
         <SignedInNavigator
-          initialState={navigationMemory.get(user.companyId)}
+          initialState={navigationMemory.get(user.companyId) ?? getPickerOriginState(user.id)}
           onStateChange={(state) => navigationMemory.set(user.companyId, state)}
         />
       </QueryCacheProvider>
@@ -29,6 +31,7 @@ function AccountNavigator({ user, isSignedIn }) {
 export function RootNavigator() {
   const isRestored = useStateRestoration();
   const { user, isSignedIn } = useSession();
+  useDraftPhotoCleanup();
 
   return isRestored ? (
     <AccountNavigator key={user?.id} user={user} isSignedIn={isSignedIn} />

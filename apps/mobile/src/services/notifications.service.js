@@ -12,6 +12,7 @@ export function markNotificationRead(notificationId) {
   return apiClient.post(`/notifications/${notificationId}/read`);
 }
 
-export function markAllNotificationsRead() {
-  return apiClient.post('/notifications/read-all');
+/** With `subjectId`, marks only the notifications about that record. */
+export function markAllNotificationsRead({ subjectId } = {}) {
+  return apiClient.post('/notifications/read-all', undefined, { params: { subjectId } });
 }

@@ -34,7 +34,7 @@ export function NotificationListScreen({ navigation }) {
       label={t('notifications.markAllRead')}
       error={markAllRead.error}
       isLoading={markAllRead.isPending}
-      onPress={markAllRead.mutate}
+      onPress={() => markAllRead.mutate()}
     />
   );
 

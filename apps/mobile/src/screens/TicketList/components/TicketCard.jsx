@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { Card } from '../../../components/Card/Card';
+import { Pill } from '../../../components/Pill/Pill';
+import { TicketHeading } from '../../../components/TicketHeading/TicketHeading';
+import { useFormatters } from '../../../hooks/useFormatters';
+
+export function TicketCard({ ticket, onPress }) {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const { number, excerpt, product, updatedAt } = ticket;
+
+  return (
+    <Card onPress={onPress}>
+      <TicketHeading ticket={ticket} />
+      <AppText numberOfLines={2}>{excerpt}</AppText>
+      {product && <Pill icon="cube-outline" label={product.name} />}
+      <AppText variant="metadata" color="muted">
+        {`${t('tickets.number', { number })} · ${formatRelativeTime(updatedAt)}`}
+      </AppText>
+    </Card>
+  );
+}

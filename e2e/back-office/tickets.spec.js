@@ -1,0 +1,60 @@
+import sharp from 'sharp';
+import { registerOwner } from '../../dev/stack/accounts.js';
+import { createFormData } from '../../dev/stack/apiClient.js';
+import { expect, test } from '../support/fixtures.js';
+
+const REPLY_TEXT = 'Use the 1/2" <flat> seal.';
+
+/** Creates a ticket with a photo, opens it from the queue, and returns its author. */
+async function openNewTicket(backend, backOffice, companyName) {
+  const owner = await registerOwner(backend, { company: { name: companyName } });
+  const image = sharp({ create: { width: 80, height: 60, channels: 3, background: 'silver' } });
+  const photos = new File([await image.jpeg().toBuffer()], 'photo.jpg');
+  const fields = { topic: 'sparePart', text: 'Which seal fits here?', photos };
+  await owner.api.post('/tickets', createFormData(fields));
+
+  await backOffice.openMenuItem('Tickets');
+  await backOffice.page.getByPlaceholder('Number, company or person').fill(companyName);
+  await backOffice.getRow(companyName).click();
+  return owner;
+}
+
+test('a ticket reply reaches the app', async ({ backend, openBackOffice, openPhone }) => {
+  const backOffice = await openBackOffice();
+  const owner = await openNewTicket(backend, backOffice, 'Kranich Bäder');
+  await expect(backOffice.getByRole('img', 'Photo 1')).toHaveJSProperty('naturalWidth', 80);
+  await expect(backOffice.getLink(/^\+49/)).toHaveAttribute('href', 'tel:+493023125100');
+
+  await backOffice.getField('Reply').fill(REPLY_TEXT);
+  await backOffice.getButton('Send reply').click();
+  await expect(backOffice.getByRole('article')).toContainText(REPLY_TEXT);
+  await expect(backOffice.getField('Reply')).toHaveValue('');
+
+  const phone = await openPhone(owner);
+  await phone.getTab('Account').click();
+  await phone.getButton(/^Notifications/).click();
+  await phone.getButton(/Service has replied/).click();
+  await expect(phone.getText(REPLY_TEXT)).toBeVisible();
+  await expect(phone.getText(/^Answered$/)).toBeVisible();
+});
+
+test('an administrator assigns a ticket to themselves', async ({ backend, openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await openNewTicket(backend, backOffice, 'Reiher Sanitär');
+
+  await backOffice.getButton('Assign to me').click();
+
+  await expect(backOffice.getByRole('region', 'Details')).toContainText(backend.administrator.name);
+});
+
+test('a closed ticket leaves the queue', async ({ backend, openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await openNewTicket(backend, backOffice, 'Storch Heizung');
+
+  await backOffice.getButton('Close ticket').click();
+  await backOffice.getByRole('dialog').getByRole('button', { name: 'Close ticket' }).click();
+  await backOffice.getButton('Reopen').waitFor();
+  await backOffice.openMenuItem('Tickets');
+
+  await expect(backOffice.getText('Nothing matches these filters.')).toBeVisible();
+});
