@@ -5,7 +5,11 @@ export class NodeXMLHttpRequest {
   headers = {};
   status = 0;
   onloadend = null;
-  upload = { addEventListener() {} };
+  uploadListeners = new Map();
+  upload = {
+    addEventListener: (type, listener) => this.uploadListeners.set(type, listener),
+    removeEventListener: (type) => this.uploadListeners.delete(type),
+  };
 
   open(method, url) {
     this.method = method;
@@ -42,6 +46,9 @@ export class NodeXMLHttpRequest {
       this.ontimeout();
       this.abort();
     });
+    this.request.on('finish', () =>
+      this.uploadListeners.get('progress')?.({ lengthComputable: true, loaded: 1, total: 1 }),
+    );
     this.request.on('error', (error) => this.onerror(error));
     this.request.end(body instanceof FormData ? JSON.stringify(body.getParts()) : body);
   }
