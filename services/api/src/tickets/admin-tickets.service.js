@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { AdministratorsRepository } from '../administrators/administrators.repository.js';
 import { Clock } from '../common/clock.js';
 import { requireFound, ValidationError } from '../common/errors.js';
+import { formatPhoneNumber } from '../contact-details/phone-number.js';
 import { Database } from '../database/database.js';
 import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -50,6 +51,7 @@ export class AdminTicketsService {
     const ticket = await this.adminTicketsRepository.findTicket(this.database, ticketId);
     return {
       ...requireFound(ticket, `ticketId ${ticketId}`),
+      companyPhone: formatPhoneNumber(ticket.companyPhone),
       messages: await this.ticketMessagesService.listMessages(this.database, ticketId),
     };
   }

@@ -108,12 +108,14 @@ const adminTicketSummarySchema = ticketSummarySchema
     isUserActive: z.boolean(),
     companyId: idSchema,
     companyName: z.string(),
-    companyPhone: z.string(),
   })
   .meta({ id: 'AdminTicketSummary' });
 
 export const adminTicketSchema = adminTicketSummarySchema
-  .extend({ messages: z.array(messageSchema.extend({ administratorName: z.string().nullable() })) })
+  .extend({
+    companyPhone: z.string(),
+    messages: z.array(messageSchema.extend({ administratorName: z.string().nullable() })),
+  })
   .meta({ id: 'AdminTicket' });
 
 export const adminTicketListSchema = createAdminListSchema(adminTicketSummarySchema).meta({

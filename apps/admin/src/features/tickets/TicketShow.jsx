@@ -1,5 +1,5 @@
 import { Alert, Box, Link, Stack } from '@mui/material';
-import { EmailField, FunctionField, SelectField, TextField } from 'react-admin';
+import { EmailField, FunctionField, Link as RouteLink, SelectField, TextField } from 'react-admin';
 import { TimestampField } from '../../components/DateFields';
 import { DetailPage } from '../../components/DetailPage';
 import { FieldGrid } from '../../components/FieldGrid';
@@ -46,10 +46,17 @@ function InstallerPanel() {
     <Panel title="Installer">
       <FieldGrid>
         <TextField source="userName" label="Name" />
-        <TextField source="companyName" label="Company" />
+        <FunctionField
+          label="Company"
+          render={({ companyId, companyName }) => (
+            <RouteLink to={`/companies/${companyId}/show`}>{companyName}</RouteLink>
+          )}
+        />
         <FunctionField
           label="Phone"
-          render={({ companyPhone }) => <Link href={`tel:${companyPhone}`}>{companyPhone}</Link>}
+          render={({ companyPhone }) => (
+            <Link href={`tel:${companyPhone.replaceAll(' ', '')}`}>{companyPhone}</Link>
+          )}
         />
         <EmailField source="userEmail" label="E-mail address" />
         <SelectField source="userLanguage" label="Language" choices={LANGUAGE_CHOICES} />
