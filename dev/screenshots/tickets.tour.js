@@ -34,7 +34,7 @@ test('contact service', async ({ backend, openPhone }) => {
 test('tickets and notifications', async ({ backend, openPhone }) => {
   const phone = await openPhone(backend.accounts.goldOwner);
   await openAccountEntry(phone, /^Notifications/);
-  await phone.getText('Ticket closed').waitFor();
+  await phone.getButton('Mark all as read').waitFor();
   await captureScreen(phone, 'notifications');
 
   await phone.restartApp();

@@ -18,6 +18,10 @@ async function openFormFromProduct(backend, phone) {
   await phone.getButton('Remove product').waitFor();
 }
 
+function pressBack(phone) {
+  return phone.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
+}
+
 test('acceptance check 1: an unknown EAN offers Contact service, whose ticket carries the code', async ({
   backend,
   openPhone,
@@ -66,7 +70,7 @@ test('a form that was left empty does not attach its product to the next ticket'
 }) => {
   const phone = await openPhone(await registerOwner(backend));
   await openFormFromProduct(backend, phone);
-  await phone.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
+  await pressBack(phone);
   await phone.getHeading(PRODUCT_NAME).waitFor();
 
   await phone.restartApp();
@@ -74,4 +78,27 @@ test('a form that was left empty does not attach its product to the next ticket'
   await phone.getButton(/^Contact service/).click();
 
   await expect(phone.getButton('Product: Please choose')).toBeVisible();
+});
+
+test('leaving during an upload asks first, and sending the draft again adds no second ticket', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await registerOwner(backend);
+  const phone = await openPhone(owner);
+  await openFormFromProduct(backend, phone);
+  await phone.getField('Message').fill('The spout drips after installation.');
+  // The server receives the first request, but its response never reaches the app.
+  await phone.page.route('**/api/tickets', (route) => route.fetch());
+  await phone.getButton('Send').click();
+  await expect.poll(async () => (await owner.api.get('/tickets')).items).toHaveLength(1);
+
+  await pressBack(phone);
+  await phone.getButton('Stop sending').click();
+  await phone.getButton('Contact service').click();
+  await phone.page.unroute('**/api/tickets');
+  await phone.getButton('Send').click();
+
+  await expect(phone.getText(/^Open$/)).toBeVisible();
+  expect((await owner.api.get('/tickets')).items).toHaveLength(1);
 });

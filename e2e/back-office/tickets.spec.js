@@ -14,7 +14,6 @@ async function openNewTicket(backend, backOffice, companyName) {
   await owner.api.post('/tickets', createFormData(fields));
 
   await backOffice.openMenuItem('Tickets');
-  await backOffice.page.getByPlaceholder('Number, company or person').fill(companyName);
   await backOffice.getRow(companyName).click();
   return owner;
 }
@@ -55,6 +54,7 @@ test('a closed ticket leaves the queue', async ({ backend, openBackOffice }) => 
   await backOffice.getByRole('dialog').getByRole('button', { name: 'Close ticket' }).click();
   await backOffice.getButton('Reopen').waitFor();
   await backOffice.openMenuItem('Tickets');
+  await backOffice.page.getByPlaceholder('Number, company or person').fill('Storch Heizung');
 
   await expect(backOffice.getText('Nothing matches these filters.')).toBeVisible();
 });

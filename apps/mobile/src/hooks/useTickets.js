@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as ticketsService from '../services/tickets.service';
 import { MAX_PHOTO_COUNT, replySchema, ticketSchema } from '../validation/ticket.schemas';
@@ -41,11 +41,19 @@ function useMessageForm({ draftKey, initialValues, schema, sendMessage, onSent }
     onSuccess: handleSuccess,
   });
   const photos = useDraftPhotos(form, MAX_PHOTO_COUNT);
+  const abortController = useRef(null);
+
+  // An upload that outlived its screen would delete the draft and photos of the reopened form.
+  useEffect(() => () => abortController.current?.abort(), []);
 
   function submitMessage(values, idempotencyKey) {
     setUploadFraction(0);
+    abortController.current = new AbortController();
     const photoUris = photos.items.map((photo) => photo.uri);
-    return sendMessage({ ...values, photoUris }, { idempotencyKey, onProgress: setUploadFraction });
+    return sendMessage(
+      { ...values, photoUris },
+      { idempotencyKey, onProgress: setUploadFraction, signal: abortController.current.signal },
+    );
   }
 
   function handleSuccess(ticket) {

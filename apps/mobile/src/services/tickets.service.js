@@ -7,7 +7,7 @@ import { createIdempotencyOptions } from '../api/idempotency';
 const TIMEOUT_PER_PHOTO_MS = 60_000;
 
 /** `onProgress` receives the uploaded fraction, between 0 and 1. */
-function postMessage(path, { photoUris, ...fields }, { idempotencyKey, onProgress }) {
+function postMessage(path, { photoUris, ...fields }, { idempotencyKey, onProgress, signal }) {
   const formData = new FormData();
   Object.entries(fields).forEach(([name, value]) => formData.append(name, value ?? ''));
   photoUris.forEach((uri, index) =>
@@ -16,6 +16,7 @@ function postMessage(path, { photoUris, ...fields }, { idempotencyKey, onProgres
   return apiClient.post(path, formData, {
     ...createIdempotencyOptions(idempotencyKey),
     timeout: apiClient.defaults.timeout + photoUris.length * TIMEOUT_PER_PHOTO_MS,
+    signal,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
 }

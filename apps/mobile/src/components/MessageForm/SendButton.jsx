@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../AppText/AppText';
 import { ProgressBar } from '../ProgressBar/ProgressBar';
 import { FormSubmitButton } from '../SubmitButton/SubmitButton';
+import { UploadGuard } from './UploadGuard';
 
 /** Sends a message `form`, and shows the upload progress of its photos. */
 export function SendButton({ form }) {
@@ -19,6 +20,7 @@ export function SendButton({ form }) {
           <ProgressBar fraction={uploadFraction} label={progressText} />
         </>
       )}
+      {isSubmitting && <UploadGuard />}
       <FormSubmitButton
         form={form}
         icon="send-outline"
