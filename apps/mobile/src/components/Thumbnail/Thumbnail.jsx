@@ -2,13 +2,13 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useFileUri } from '../../hooks/useFileUri';
+import { getImageSource } from '../../utils/getImageSource';
 import { Icon } from '../Icon/Icon';
 import { useStyles } from './Thumbnail.styles';
 
 /** A picture from an API path or a local URI, with `icon` in its place if it does not load. */
 export function Thumbnail({
   url,
-  cacheKey,
   label,
   icon = 'cube-outline',
   size = 56,
@@ -23,7 +23,7 @@ export function Thumbnail({
     <View style={[styles.frame, { width: size, height: size }, style]}>
       {uri && uri !== failedUri ? (
         <Image
-          source={{ uri, cacheKey }}
+          source={getImageSource(uri)}
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
           contentFit={contentFit}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFileUri } from '../../hooks/useFileUri';
 import { useColors } from '../../theme';
+import { getImageSource } from '../../utils/getImageSource';
 import { FileLoadError } from '../FileLoadError/FileLoadError';
 import { ZoomableView } from '../ZoomableView/ZoomableView';
 import { useStyles } from './ZoomableImage.styles';
@@ -25,7 +26,7 @@ export function ZoomableImage({ url, label, children }) {
     <ZoomableView aspectRatio={aspectRatio || 1}>
       <View style={[styles.imageLayer, !isLoaded && styles.hidden]}>
         <Image
-          source={{ uri }}
+          source={getImageSource(uri)}
           accessible
           accessibilityLabel={label}
           // Unlike `contain`, `fill` does not downscale the bitmap, so zoomed text stays sharp.

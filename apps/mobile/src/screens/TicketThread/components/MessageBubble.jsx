@@ -9,21 +9,13 @@ import { PHOTO_SIZE, useStyles } from './MessageBubble.styles';
 
 function MessagePhoto({ url, title }) {
   const navigation = useNavigation();
-  // The signature changes with each response, which must not download the photo again.
-  const [unsignedUrl] = url.split('?');
 
   return (
     <Touchable
       aria-label={title}
       onPress={() => navigation.navigate('ImageViewer', { url, title })}
     >
-      <Thumbnail
-        url={url}
-        cacheKey={unsignedUrl}
-        icon="image-outline"
-        size={PHOTO_SIZE}
-        contentFit="cover"
-      />
+      <Thumbnail url={url} icon="image-outline" size={PHOTO_SIZE} contentFit="cover" />
     </Touchable>
   );
 }
