@@ -31,11 +31,15 @@ export class Phone {
     return this.page.getByText(text).and(outsideHiddenScreens).filter({ visible: true }).last();
   }
 
-  async signInAs({ email }) {
+  async submitMailedCode({ email }) {
     await this.page.evaluate(
       (values) => window.phone.signInWithMailedCode(...values),
       [email, this.inboxUrl],
     );
+  }
+
+  async signInAs(account) {
+    await this.submitMailedCode(account);
     await this.page.getByRole('tablist').last().waitFor();
   }
 

@@ -7,6 +7,7 @@ import { productRoutes } from './productRoutes';
 import { quizRoutes } from './quizRoutes';
 import { scanRoutes } from './scanRoutes';
 import { surveyRoutes } from './surveyRoutes';
+import { ticketRoutes } from './ticketRoutes';
 
 export const FEATURE_ROUTES = [
   ...accountRoutes,
@@ -18,4 +19,5 @@ export const FEATURE_ROUTES = [
   ...quizRoutes,
   ...scanRoutes,
   ...surveyRoutes,
+  ...ticketRoutes,
 ];

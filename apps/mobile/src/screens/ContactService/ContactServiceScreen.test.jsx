@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addProduct } from '../../../test/fake-api/routes/products';
 import { parseFormParts } from '../../../test/fake-api/routes/tickets';
@@ -12,6 +11,7 @@ import {
   typeText,
 } from '../../../test/interactions';
 import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
+import { restartAppDuringCapture } from '../../../test/restartAppDuringCapture';
 import { endSession } from '../../auth/sessionStore';
 
 const CREATE_ROUTE = 'POST /tickets';
@@ -87,7 +87,9 @@ describe('sending', () => {
 
     await pressButton('Send');
 
-    expect(await screen.findByRole('progressbar', { name: 'Sending photos: 100%' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('progressbar', { name: 'Sending photos: 100%' }),
+    ).toBeOnTheScreen();
   });
 
   it('repeats the same request under the same key on Retry', async () => {
@@ -194,17 +196,24 @@ describe('the draft', () => {
 
   it('reopens with the new photo after Android ended the app behind the camera', async () => {
     await writeDraft();
-    jest.spyOn(testDevice.imagePicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
-    await pressButton('Camera');
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem('fitterly.pickerOrigin')).toContain('ContactService'),
-    );
-    testDevice.controls.store.setState({ pendingPhotoCount: 1 });
+    await chooseProduct();
 
-    await restartApp();
+    await restartAppDuringCapture({ pendingPhotoCount: 1 });
 
     expect(await screen.findByLabelText('Photo 2')).toBeOnTheScreen();
     expect(screen.getByDisplayValue(TEXT)).toBeOnTheScreen();
+    expect(screen.getByText('Basin mixer')).toBeOnTheScreen();
+  });
+
+  it('reopens only once after Android ended the app behind a cancelled camera', async () => {
+    await writeDraft();
+    await restartAppDuringCapture({ pendingPhotoCount: 0 });
+    await screen.findByRole('button', { name: 'Camera', disabled: false });
+
+    await restartApp();
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue(TEXT)).toBeNull();
   });
 
   it('is deleted with its photos when it is discarded', async () => {

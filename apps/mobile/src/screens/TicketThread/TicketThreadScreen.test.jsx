@@ -3,6 +3,7 @@ import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addTicket, createMessage } from '../../../test/fake-api/routes/tickets';
 import { pressButton, pressTab, typeText } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { restartAppDuringCapture } from '../../../test/restartAppDuringCapture';
 
 async function openThread() {
   await pressTab('Account');
@@ -41,6 +42,16 @@ it('keeps an unsent reply through a restart', async () => {
   await restartApp();
   await openThread();
 
+  expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('The label says');
+});
+
+it('reopens the reply with the new photo after Android ended the app behind the camera', async () => {
+  await openAnsweredTicket();
+  await typeText('Your reply', 'The label says');
+
+  await restartAppDuringCapture({ pendingPhotoCount: 1 });
+
+  expect(await screen.findByLabelText('Photo 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('The label says');
 });
 
