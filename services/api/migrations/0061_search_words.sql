@@ -42,9 +42,10 @@ BEGIN
   IF cardinality(removed_texts) > 0 THEN
     EXECUTE format($sql$
       DELETE FROM search_words WHERE table_name = $1 AND word = ANY (ARRAY(
-        SELECT removed_word FROM list_search_words($2) AS removed_word
+        SELECT removed_word
+        FROM (SELECT list_search_words($2) EXCEPT SELECT list_search_words($3)) AS words (removed_word)
         WHERE NOT EXISTS (SELECT FROM %I WHERE search_text LIKE '%%' || removed_word || '%%')
-      ))$sql$, TG_TABLE_NAME) USING TG_TABLE_NAME, removed_texts;
+      ))$sql$, TG_TABLE_NAME) USING TG_TABLE_NAME, removed_texts, added_texts;
   END IF;
   RETURN NULL;
 END $$;
@@ -65,14 +66,16 @@ CREATE TRIGGER search_words_after_delete AFTER DELETE ON products
 
 -- Returns the known word, or part of a compound, that is one edit away from typed_word, or
 -- typed_word itself if it is known or has no such neighbor.
-CREATE FUNCTION correct_search_word(searched_table text, typed_word text) RETURNS text
+CREATE FUNCTION correct_search_word(searched_tables text[], typed_word text) RETURNS text
 LANGUAGE plpgsql STABLE STRICT SET search_path FROM CURRENT AS $$
 BEGIN
   IF length(typed_word) NOT BETWEEN 3 AND 40 OR typed_word ~ '[0-9%_]' THEN
     RETURN typed_word;
   END IF;
-  IF EXISTS (
-    SELECT FROM search_words WHERE table_name = searched_table AND word LIKE '%' || typed_word || '%'
+  -- With EXISTS, the planner expects an early match and scans the table instead of the index.
+  IF (
+    SELECT count(*) > 0 FROM search_words
+    WHERE table_name = ANY (searched_tables) AND word LIKE '%' || typed_word || '%'
   ) THEN
     RETURN typed_word;
   END IF;
@@ -81,7 +84,7 @@ BEGIN
     -- One edit leaves either the letters before the middle one or those after it intact.
     WITH candidates AS MATERIALIZED (
       SELECT word FROM search_words
-      WHERE table_name = searched_table AND (
+      WHERE table_name = ANY (searched_tables) AND (
         word LIKE '%' || left(typed_word, length(typed_word) / 2) || '%'
         OR word LIKE '%' || right(typed_word, (length(typed_word) - 1) / 2) || '%'
       )

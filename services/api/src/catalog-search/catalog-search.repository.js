@@ -17,8 +17,8 @@ export class CatalogSearchRepository {
     return executor.queryRows(SEARCH_PRODUCTS, [...createSearchValues(search), category]);
   }
 
-  async findCorrectedQuery(executor, tableName, query) {
-    const row = await executor.queryRow(CORRECT_QUERY, [tableName, query]);
+  async findCorrectedQuery(executor, tableNames, query) {
+    const row = await executor.queryRow(CORRECT_QUERY, [tableNames, query]);
     return row?.correctedQuery;
   }
 

@@ -20,7 +20,7 @@ export class CatalogSearchService {
   }
 
   async searchSpareParts(pageQuery) {
-    const page = await this.searchWithCorrection('spare_parts', pageQuery, (search) =>
+    const page = await this.searchWithCorrection(['spare_parts', 'products'], pageQuery, (search) =>
       this.searchRepository.searchSpareParts(this.database, search),
     );
     for (const part of page.items) {
@@ -34,7 +34,7 @@ export class CatalogSearchService {
       const rows = await this.searchRepository.listProducts(this.database, pageQuery);
       return createSearchPage(rows, pageQuery.limit);
     }
-    return this.searchWithCorrection('products', pageQuery, (search) =>
+    return this.searchWithCorrection(['products'], pageQuery, (search) =>
       this.searchRepository.searchProducts(this.database, search, pageQuery.category),
     );
   }
@@ -45,14 +45,14 @@ export class CatalogSearchService {
   }
 
   /** Corrects the spelling only if `q` matches nothing. The cursor keeps that for later pages. */
-  async searchWithCorrection(tableName, { q, cursor, limit }, findRows) {
+  async searchWithCorrection(tableNames, { q, cursor, limit }, findRows) {
     const search = { key: normalizeIdentifier(q), cursor, limit };
     const rows = await findRows({ ...search, query: cursor?.correctedQuery ?? q });
     if (cursor || rows.length > 0) {
       return createSearchPage(rows, limit, cursor?.correctedQuery);
     }
 
-    const query = await this.searchRepository.findCorrectedQuery(this.database, tableName, q);
+    const query = await this.searchRepository.findCorrectedQuery(this.database, tableNames, q);
     return createSearchPage(query ? await findRows({ ...search, query }) : [], limit, query);
   }
 }

@@ -158,15 +158,40 @@ describe('search by name', () => {
   });
 });
 
+describe('search by product name', () => {
+  it.each(['Lagora', 'lagora spuelkasten', 'kasten', 'Lagira'])(
+    'finds the parts of %j and lists that product first',
+    async (q) => {
+      const products = [await createProduct(), await createProduct({ name: 'Spülkasten Lagora' })];
+      await createSparePart({ name: 'Heberglocke', products });
+      await createSparePart({ name: 'Griff', products: [products[0]] });
+
+      const parts = await listAllItems('/spare-parts', { q });
+
+      expect(parts).toMatchObject([{ name: 'Heberglocke' }]);
+      expect(parts[0].fitsProducts[0].name).toBe('Spülkasten Lagora');
+    },
+  );
+
+  it('ignores a name that more than 200 products share', async () => {
+    await createSparePart({ name: 'Seal', products: await createProducts('A', 201) });
+
+    expect(await searchNames('Basin mixer')).toEqual([]);
+  });
+});
+
 describe('paging', () => {
   it.each([1, 2, 25])(
-    'ranks number, product, name start and word once each with limit %i',
+    'ranks number, product, name start, word and product name once each with limit %i',
     async (limit) => {
       const products = [
         await createProduct({ materialNumber: 'SET-1' }),
         await createProduct({ materialNumber: 'SET-2' }),
       ];
-      await createNamedParts('Dichtungsset', 'Set of screws');
+      const namedProducts = [await createProduct({ name: 'Shower set' })];
+      for (const name of ['Hose', 'Holder', 'Dichtungsset', 'Set of screws']) {
+        await createSparePart({ name, products: namedProducts });
+      }
       await createSparePart({ name: 'Set for the product', products });
       await createSparePart({ name: 'Set with the number', partNumber: 'SET-9', products });
 
@@ -175,6 +200,8 @@ describe('paging', () => {
         'Set for the product',
         'Set of screws',
         'Dichtungsset',
+        'Hose',
+        'Holder',
       ]);
     },
   );

@@ -1,5 +1,6 @@
 import Fuse from 'fuse.js';
 import { normalizeIdentifier } from '../../utils/normalizeIdentifier';
+import { mergeProducts, mergeSpareParts } from './offlineCatalog';
 
 const FUSE_OPTIONS = { useExtendedSearch: true, ignoreLocation: true, threshold: 0.25 };
 const WORD_PATTERN = /[a-z\u0370-\u1fff]+|\d+(?:\/\d+)?|[%_]+/g;
@@ -16,72 +17,82 @@ function listWords(text) {
   return foldedText.match(WORD_PATTERN) ?? [];
 }
 
-function hasNumberPrefix(number, query) {
+function filterByNumberPrefix(items, fieldName, query) {
   const key = normalizeIdentifier(query);
-  return key !== '' && normalizeIdentifier(number).startsWith(key);
+  return key ? items.filter((item) => normalizeIdentifier(item[fieldName]).startsWith(key)) : [];
 }
 
-/** Numbers match exactly, since a similar one is another part. Typos count only without a match. */
-function createSearch(items, { getText, findByNumber }) {
+/** Digits always match exactly, since a similar number is another part. */
+function createWordFinder(items, getText) {
   const fuse = new Fuse(
     items.map((item) => listWords(getText(item)).join(' ')),
     FUSE_OPTIONS,
   );
 
-  function findByWords(words, isFuzzy) {
+  return function findByWords(query, isFuzzy) {
     // In Fuse's extended syntax, a leading apostrophe asks for an exact substring.
-    const terms = words.map((word) =>
+    const terms = listWords(query).map((word) =>
       isFuzzy && CORRECTABLE_WORD_PATTERN.test(word) ? word : `'${word}`,
     );
     const results = terms.length > 0 ? fuse.search(terms.join(' ')) : [];
     return results.map(({ refIndex }) => items[refIndex]);
-  }
-
-  return function searchItems(query) {
-    const words = listWords(query);
-    const matches = [...new Set([...findByNumber(query), ...findByWords(words, false)])];
-    if (matches.length > 0) {
-      return { items: matches, isSpellingCorrected: false };
-    }
-    const similarItems = findByWords(words, true);
-    return { items: similarItems, isSpellingCorrected: similarItems.length > 0 };
   };
 }
 
-function findFittingProduct(part, query) {
-  return part.fitsProducts.find((product) => hasNumberPrefix(product.materialNumber, query));
+/** Calls `findItems(isFuzzy)` with true only if there is no exact match. */
+function searchWithCorrection(findItems) {
+  const exactItems = findItems(false);
+  const items = exactItems.length > 0 ? exactItems : findItems(true);
+  return { items, isSpellingCorrected: items.length > exactItems.length };
 }
 
-function listSearchedProductFirst(part, query) {
-  const product = findFittingProduct(part, query);
-  return product ? { ...part, fitsProducts: [...new Set([product, ...part.fitsProducts])] } : part;
+/** Returns the parts that fit one of `products`, each with those products listed first. */
+function findFittingParts(spareParts, products) {
+  const materialNumbers = new Set(products.map((product) => product.materialNumber));
+  return spareParts.flatMap((part) => {
+    const matches = part.fitsProducts.filter(({ materialNumber }) =>
+      materialNumbers.has(materialNumber),
+    );
+    return matches.length > 0
+      ? { ...part, fitsProducts: mergeProducts([...matches, ...part.fitsProducts]) }
+      : [];
+  });
 }
 
 /** Returns a function that answers a query like the server's search, with all matches at once. */
 export function createSparePartSearch(spareParts) {
-  const searchItems = createSearch(spareParts, {
-    getText: (part) => part.name,
-    findByNumber: (query) => [
-      ...spareParts.filter((part) => hasNumberPrefix(part.partNumber, query)),
-      ...spareParts.filter((part) => findFittingProduct(part, query)),
-    ],
-  });
+  const products = mergeProducts(spareParts.flatMap((part) => part.fitsProducts));
+  const findPartsByName = createWordFinder(spareParts, (part) => part.name);
+  const findProductsByName = createWordFinder(products, (product) => product.name);
 
   return function searchSpareParts(query) {
-    const result = searchItems(query);
-    return { ...result, items: result.items.map((part) => listSearchedProductFirst(part, query)) };
+    return searchWithCorrection((isFuzzy) =>
+      mergeSpareParts([
+        ...filterByNumberPrefix(spareParts, 'partNumber', query),
+        ...findFittingParts(spareParts, filterByNumberPrefix(products, 'materialNumber', query)),
+        ...findPartsByName(query, isFuzzy),
+        ...findFittingParts(spareParts, findProductsByName(query, isFuzzy)),
+      ]),
+    );
   };
 }
 
 /** Like `createSparePartSearch`. An empty query lists all products. */
 export function createProductSearch(products) {
-  const searchItems = createSearch(products, {
-    getText: ({ name, category }) => `${name} ${category ?? ''}`,
-    findByNumber: (query) =>
-      products.filter((product) => hasNumberPrefix(product.materialNumber, query)),
-  });
+  const findByWords = createWordFinder(
+    products,
+    ({ name, category }) => `${name} ${category ?? ''}`,
+  );
 
   return function searchProducts(query) {
-    return query ? searchItems(query) : { items: products, isSpellingCorrected: false };
+    if (!query) {
+      return { items: products, isSpellingCorrected: false };
+    }
+    return searchWithCorrection((isFuzzy) =>
+      mergeProducts([
+        ...filterByNumberPrefix(products, 'materialNumber', query),
+        ...findByWords(query, isFuzzy),
+      ]),
+    );
   };
 }

@@ -27,6 +27,8 @@ describe('offline spare part search', () => {
     '380 ventil',
     'Füllventiel',
     'ventel 380',
+    'cistern',
+    'cistarn',
   ])('finds the fill valve by %j', (query) => {
     expect(searchSpareParts(query).items).toMatchObject([{ partNumber: '241.310.00.1' }]);
   });
@@ -35,8 +37,16 @@ describe('offline spare part search', () => {
     expect(searchSpareParts(query).items).toEqual([]);
   });
 
-  it('lists the searched product first', () => {
-    expect(searchSpareParts('458.103').items[0].fitsProducts).toEqual([CISTERN, MIXER]);
+  it.each(['458.103', 'cistern'])('lists the product that matches %j first', (query) => {
+    expect(searchSpareParts(query).items[0].fitsProducts).toEqual([CISTERN, MIXER]);
+  });
+
+  it('finds each of 700 parts with one name', () => {
+    const parts = Array.from({ length: 700 }, (value, index) =>
+      createPart(`D${index}`, 'Dichtung'),
+    );
+
+    expect(createSparePartSearch(parts)('dichtung').items).toHaveLength(700);
   });
 
   it('knows a successor through the part that it replaces', () => {

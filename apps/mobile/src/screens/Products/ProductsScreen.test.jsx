@@ -3,6 +3,7 @@ import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { createSparePart } from '../../../test/fake-api/routes/catalog';
 import { addProduct } from '../../../test/fake-api/routes/products';
 import { pressButton, pressTab, setAirplaneMode, typeText } from '../../../test/interactions';
+import { openProduct, saveOpenProduct } from '../../../test/productInteractions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { listOfflineProducts } from '../../offline/library/offlineProducts';
 
@@ -120,6 +121,18 @@ it('finds and opens a part of a recently viewed product offline', async () => {
   await pressButton(/Fits Basin mixer/);
 
   expect(await screen.findByRole('heading', { name: 'Cartridge' })).toBeOnTheScreen();
+});
+
+it('finds the parts of a saved product offline by its material number', async () => {
+  const product = addProduct({ name: 'Cistern', spareParts: [FILL_VALVE] });
+  await renderApp();
+  await openProduct(product);
+  await saveOpenProduct();
+  await restartOffline();
+
+  await typeQuery(product.materialNumber);
+
+  expect(await screen.findByText('Fill valve')).toBeOnTheScreen();
 });
 
 it('replaces the offline results when the network returns', async () => {
