@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module.js';
 import { AdministratorsModule } from './administrators/administrators.module.js';
+import { AuditLogModule } from './audit-log/audit-log.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CatalogFilesModule } from './catalog-files/catalog-files.module.js';
 import { CatalogSearchModule } from './catalog-search/catalog-search.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
 import { ErasureModule } from './erasure/erasure.module.js';
 import { EventsModule } from './events/events.module.js';
+import { FailedMailsModule } from './failed-mails/failed-mails.module.js';
 import { HomeModule } from './home/home.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
@@ -36,12 +38,14 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
   imports: [
     AccessModule,
     AdministratorsModule,
+    AuditLogModule,
     AuthModule,
     CatalogFilesModule,
     CatalogSearchModule,
     CompaniesModule,
     ErasureModule,
     EventsModule,
+    FailedMailsModule,
     HomeModule,
     ImportsModule,
     InvitesModule,

@@ -1,5 +1,11 @@
-import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
+import {
+  applyDecorators,
+  createParamDecorator,
+  SetMetadata,
+  UseInterceptors,
+} from '@nestjs/common';
 import { ApiBearerAuth, ApiExtension } from '@nestjs/swagger';
+import { AuditInterceptor } from '../audit-log/audit.interceptor.js';
 
 export const ACCESS_POLICY = Symbol('ACCESS_POLICY');
 
@@ -19,7 +25,11 @@ export function RequireRole(...roles) {
 }
 
 export function RequireAdministrator() {
-  return applyDecorators(AccessPolicy({ audience: 'administrator' }), ApiBearerAuth());
+  return applyDecorators(
+    AccessPolicy({ audience: 'administrator' }),
+    ApiBearerAuth(),
+    UseInterceptors(AuditInterceptor),
+  );
 }
 
 export function RequireWebsiteKey() {

@@ -18,6 +18,7 @@ export const importQuerySchema = z.object({
 
 export const importResultSchema = z
   .object({
+    isDryRun: z.boolean(),
     createdCount: z.int(),
     updatedCount: z.int(),
     unchangedCount: z.int(),

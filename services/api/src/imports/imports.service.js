@@ -56,6 +56,7 @@ export class ImportsService {
         await transaction.sendQuery('ROLLBACK TO SAVEPOINT before_import');
       }
       return {
+        isDryRun: dryRun,
         createdCount,
         updatedCount,
         unchangedCount: recordCount - createdCount - updatedCount,
