@@ -6,6 +6,7 @@ import { AuthModule } from './auth/auth.module.js';
 import { CatalogFilesModule } from './catalog-files/catalog-files.module.js';
 import { CatalogSearchModule } from './catalog-search/catalog-search.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
+import { CustomerRequestsModule } from './customer-requests/customer-requests.module.js';
 import { ErasureModule } from './erasure/erasure.module.js';
 import { EventsModule } from './events/events.module.js';
 import { FailedMailsModule } from './failed-mails/failed-mails.module.js';
@@ -43,6 +44,7 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     CatalogFilesModule,
     CatalogSearchModule,
     CompaniesModule,
+    CustomerRequestsModule,
     ErasureModule,
     EventsModule,
     FailedMailsModule,
