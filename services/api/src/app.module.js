@@ -10,6 +10,7 @@ import { CustomerRequestsModule } from './customer-requests/customer-requests.mo
 import { ErasureModule } from './erasure/erasure.module.js';
 import { EventsModule } from './events/events.module.js';
 import { FailedMailsModule } from './failed-mails/failed-mails.module.js';
+import { FileMatchesModule } from './file-matches/file-matches.module.js';
 import { HomeModule } from './home/home.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
@@ -28,6 +29,8 @@ import { QuizzesModule } from './quizzes/quizzes.module.js';
 import { RedemptionsModule } from './redemptions/redemptions.module.js';
 import { RewardsModule } from './rewards/rewards.module.js';
 import { ScansModule } from './scans/scans.module.js';
+import { SerialsModule } from './serials/serials.module.js';
+import { SparePartFitsModule } from './spare-part-fits/spare-part-fits.module.js';
 import { SparePartsModule } from './spare-parts/spare-parts.module.js';
 import { StatusThresholdsModule } from './status-thresholds/status-thresholds.module.js';
 import { SurveysModule } from './surveys/surveys.module.js';
@@ -48,6 +51,7 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     ErasureModule,
     EventsModule,
     FailedMailsModule,
+    FileMatchesModule,
     HomeModule,
     ImportsModule,
     InvitesModule,
@@ -65,6 +69,8 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     RedemptionsModule,
     RewardsModule,
     ScansModule,
+    SerialsModule,
+    SparePartFitsModule,
     SparePartsModule,
     StatusThresholdsModule,
     SurveysModule,

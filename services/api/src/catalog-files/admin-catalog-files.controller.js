@@ -1,12 +1,27 @@
-import { Bind, Body, Controller, Delete, Dependencies, Param, Post, Put } from '@nestjs/common';
+import {
+  Bind,
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Param,
+  Patch,
+  Post,
+  Put,
+} from '@nestjs/common';
 import { RequireAdministrator } from '../access/access-policy.js';
 import { idSchema } from '../common/schemas.js';
 import { FileUpload, RequiredFile } from '../files/file-upload.js';
 import { MAX_IMAGE_MEGABYTES } from '../files/image-encoder.js';
 import { EmptyResponse, ResponseSchema } from '../http/route-decorators.js';
-import { identifierKeySchema, mediaAssetSchema } from '../products/products.schemas.js';
+import { MaterialKey, PartKey } from '../products/catalog-params.js';
+import { mediaAssetSchema } from '../products/products.schemas.js';
 import {
+  mediaAssetListSchema,
+  mediaChangesSchema,
   mediaInputSchema,
+  orderInputSchema,
+  productImageListSchema,
   productImageSchema,
   sparePartImageSchema,
 } from './catalog-files.schemas.js';
@@ -14,10 +29,6 @@ import { CatalogFilesService } from './catalog-files.service.js';
 
 const MAX_MEDIA_MEGABYTES = 1024;
 const IMAGE_UPLOAD = { fieldName: 'file', maxMegabytes: MAX_IMAGE_MEGABYTES };
-
-function MaterialKey() {
-  return Param('materialNumber', { schema: identifierKeySchema });
-}
 
 @Controller('admin')
 @Dependencies(CatalogFilesService)
@@ -33,6 +44,22 @@ export class AdminCatalogFilesController {
   @Bind(MaterialKey(), Body({ schema: mediaInputSchema }), RequiredFile())
   addMediaAsset(materialKey, fields, upload) {
     return this.catalogFilesService.addMediaAsset(materialKey, fields, upload);
+  }
+
+  @Patch('products/:materialNumber/media/:id')
+  @RequireAdministrator()
+  @ResponseSchema(200, mediaAssetSchema)
+  @Bind(MaterialKey(), Param('id', { schema: idSchema }), Body({ schema: mediaChangesSchema }))
+  updateMediaAsset(materialKey, assetId, changes) {
+    return this.catalogFilesService.updateMediaAsset(materialKey, assetId, changes);
+  }
+
+  @Put('products/:materialNumber/media/order')
+  @RequireAdministrator()
+  @ResponseSchema(200, mediaAssetListSchema)
+  @Bind(MaterialKey(), Body({ schema: orderInputSchema }))
+  reorderMediaAssets(materialKey, { ids }) {
+    return this.catalogFilesService.reorderFiles(materialKey, 'media', ids);
   }
 
   @Delete('products/:materialNumber/media/:id')
@@ -52,6 +79,14 @@ export class AdminCatalogFilesController {
     return this.catalogFilesService.addProductImage(materialKey, upload);
   }
 
+  @Put('products/:materialNumber/images/order')
+  @RequireAdministrator()
+  @ResponseSchema(200, productImageListSchema)
+  @Bind(MaterialKey(), Body({ schema: orderInputSchema }))
+  reorderProductImages(materialKey, { ids }) {
+    return this.catalogFilesService.reorderFiles(materialKey, 'images', ids);
+  }
+
   @Delete('products/:materialNumber/images/:id')
   @RequireAdministrator()
   @EmptyResponse()
@@ -64,8 +99,16 @@ export class AdminCatalogFilesController {
   @RequireAdministrator()
   @FileUpload(IMAGE_UPLOAD)
   @ResponseSchema(200, sparePartImageSchema)
-  @Bind(Param('partNumber', { schema: identifierKeySchema }), RequiredFile())
+  @Bind(PartKey(), RequiredFile())
   setSparePartImage(partKey, upload) {
     return this.catalogFilesService.setSparePartImage(partKey, upload);
+  }
+
+  @Delete('spare-parts/:partNumber/image')
+  @RequireAdministrator()
+  @ResponseSchema(200, sparePartImageSchema)
+  @Bind(PartKey())
+  deleteSparePartImage(partKey) {
+    return this.catalogFilesService.replaceSparePartImage(partKey, null, null);
   }
 }

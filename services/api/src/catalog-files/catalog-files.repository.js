@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
+const TABLE_NAMES = { images: 'product_images', media: 'media_assets' };
+
 @Injectable()
 export class CatalogFilesRepository {
   insertMediaAsset(executor, productId, { kind, title, url, sizeBytes }) {
@@ -7,6 +9,14 @@ export class CatalogFilesRepository {
       `INSERT INTO media_assets (product_id, kind, title, url, size_bytes)
        VALUES ($1, $2, $3, $4, $5) RETURNING id, kind, title, url, size_bytes`,
       [productId, kind, title, url, sizeBytes],
+    );
+  }
+
+  updateMediaAsset(executor, productId, assetId, { kind, title }) {
+    return executor.queryRow(
+      `UPDATE media_assets SET kind = coalesce($3, kind), title = coalesce($4, title)
+       WHERE product_id = $1 AND id = $2 RETURNING id, kind, title, url, size_bytes`,
+      [productId, assetId, kind, title],
     );
   }
 
@@ -29,6 +39,22 @@ export class CatalogFilesRepository {
     return executor.queryRow(
       'DELETE FROM product_images WHERE product_id = $1 AND id = $2 RETURNING url',
       [productId, imageId],
+    );
+  }
+
+  listFiles(executor, collection, productId) {
+    return executor.queryRowsUnprepared(
+      `SELECT * FROM ${TABLE_NAMES[collection]} WHERE product_id = $1 ORDER BY sort_index`,
+      [productId],
+    );
+  }
+
+  /** A later upload still comes last: its generated `sort_index` exceeds the number of rows. */
+  updateFileOrder(executor, collection, productId, ids) {
+    return executor.executeStatement(
+      `UPDATE ${TABLE_NAMES[collection]} SET sort_index = array_position($2::uuid[], id)
+       WHERE product_id = $1`,
+      [productId, ids],
     );
   }
 

@@ -1,13 +1,18 @@
+import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { BadRequestError, requireFound } from '../common/errors.js';
+import { BadRequestError, requireFound, ValidationError } from '../common/errors.js';
 import { FileStorage, Visibility } from '../files/file-storage.js';
 import { encodeImage } from '../files/image-encoder.js';
 import { CatalogChanges } from '../products/catalog-changes.js';
 import { CatalogFilesRepository } from './catalog-files.repository.js';
+import { VIDEO_EXTENSIONS } from './catalog-files.schemas.js';
 
 const PRODUCT_IMAGE_PIXELS = 1600;
 const SPARE_PART_IMAGE_PIXELS = 800;
-const VIDEO_EXTENSIONS = ['.mp4', '.m4v', '.mov', '.webm'];
+
+function isSupportedExtension(kind, extension) {
+  return kind !== 'video' || VIDEO_EXTENSIONS.includes(extension);
+}
 
 /** The app and the phone choose a viewer by a file's extension. */
 function getMediaExtension(kind, fileName) {
@@ -15,7 +20,7 @@ function getMediaExtension(kind, fileName) {
   if (!extension) {
     throw new BadRequestError('INVALID_FILE', `File name ${fileName} has no extension`);
   }
-  if (kind === 'video' && !VIDEO_EXTENSIONS.includes(extension)) {
+  if (!isSupportedExtension(kind, extension)) {
     throw new BadRequestError(
       'INVALID_FILE',
       `Video ${fileName} must be one of ${VIDEO_EXTENSIONS.join(', ')}`,
@@ -44,6 +49,21 @@ export class CatalogFilesService {
     );
   }
 
+  updateMediaAsset(materialKey, assetId, changes) {
+    return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
+      const asset = requireFound(
+        await this.repository.updateMediaAsset(transaction, productId, assetId, changes),
+        `assetId ${assetId}`,
+      );
+      if (!isSupportedExtension(asset.kind, path.extname(asset.url))) {
+        throw new ValidationError({
+          kind: `A video must be one of ${VIDEO_EXTENSIONS.join(', ')}`,
+        });
+      }
+      return asset;
+    });
+  }
+
   deleteMediaAsset(materialKey, assetId) {
     return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
       const asset = await this.repository.deleteMediaAsset(transaction, productId, assetId);
@@ -67,6 +87,20 @@ export class CatalogFilesService {
       const image = await this.repository.deleteProductImage(transaction, productId, imageId);
       const { url } = requireFound(image, `imageId ${imageId}`);
       await this.fileStorage.enqueueDeletion(transaction, [url]);
+    });
+  }
+
+  /** `collection` is `images` or `media`, and `ids` are all of its files in their new order. */
+  reorderFiles(materialKey, collection, ids) {
+    return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
+      const files = await this.repository.listFiles(transaction, collection, productId);
+      if (files.length !== ids.length || !files.every((file) => ids.includes(file.id))) {
+        throw new ValidationError({
+          ids: `Must list each of the product's ${files.length} ${collection} once`,
+        });
+      }
+      await this.repository.updateFileOrder(transaction, collection, productId, ids);
+      return { items: await this.repository.listFiles(transaction, collection, productId) };
     });
   }
 

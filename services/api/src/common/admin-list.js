@@ -19,9 +19,14 @@ export function createAdminListSchema(itemSchema) {
   return z.object({ items: z.array(itemSchema), totalCount: z.int() });
 }
 
-/** Returns an ILIKE pattern in which `%` and `_` of `text` are literal, or null without text. */
+/** Returns a LIKE pattern in which `%` and `_` of `text` are literal, or null without text. */
+export function createPrefixPattern(text) {
+  return text ? `${text.replace(/[\\%_]/g, '\\$&')}%` : null;
+}
+
+/** As `createPrefixPattern`, for `text` at any position. */
 export function createContainsPattern(text) {
-  return text ? `%${text.replace(/[\\%_]/g, '\\$&')}%` : null;
+  return text ? `%${createPrefixPattern(text)}` : null;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ProductsModule } from '../products/products.module.js';
+import { AdminImportTemplatesController } from './admin-import-templates.controller.js';
 import { AdminImportsController } from './admin-imports.controller.js';
 import { ProductImporter } from './importers/product-importer.js';
 import { SerialImporter } from './importers/serial-importer.js';
@@ -8,7 +9,7 @@ import { ImportsService } from './imports.service.js';
 
 @Module({
   imports: [ProductsModule],
-  controllers: [AdminImportsController],
+  controllers: [AdminImportsController, AdminImportTemplatesController],
   providers: [ImportsService, ProductImporter, SerialImporter, SparePartImporter],
 })
 export class ImportsModule {}

@@ -1,12 +1,21 @@
 import { Module } from '@nestjs/common';
+import { AdminProductsController } from './admin-products.controller.js';
+import { AdminProductsRepository } from './admin-products.repository.js';
+import { AdminProductsService } from './admin-products.service.js';
 import { CatalogChanges } from './catalog-changes.js';
 import { ProductsController } from './products.controller.js';
 import { ProductsRepository } from './products.repository.js';
 import { ProductsService } from './products.service.js';
 
 @Module({
-  controllers: [ProductsController],
-  providers: [CatalogChanges, ProductsService, ProductsRepository],
-  exports: [CatalogChanges, ProductsService],
+  controllers: [ProductsController, AdminProductsController],
+  providers: [
+    CatalogChanges,
+    ProductsService,
+    ProductsRepository,
+    AdminProductsService,
+    AdminProductsRepository,
+  ],
+  exports: [CatalogChanges, ProductsService, ProductsRepository],
 })
 export class ProductsModule {}

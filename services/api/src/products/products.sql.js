@@ -10,6 +10,11 @@ export const PRODUCT_SUMMARY_JSON = `json_build_object(
   'category', products.category, 'imageUrl', ${PRODUCT_IMAGE_URL}
 )`;
 
+/** Matches `mediaAssetSchema`, for the row of `media_assets` in scope. */
+export const MEDIA_ASSET_JSON = `json_build_object(
+  'id', id, 'kind', kind, 'title', title, 'url', url, 'sizeBytes', size_bytes
+)`;
+
 /** Matches `productSchema`, and needs `PRODUCT_DETAIL_JOINS`. */
 export const PRODUCT_DETAIL_COLUMNS = `
   material_number, ean, name, category, specs, updated_at,
@@ -24,9 +29,7 @@ export const PRODUCT_DETAIL_JOINS = `
     FROM product_images WHERE product_id = products.id
   ) AS images
   CROSS JOIN LATERAL (
-    SELECT json_agg(json_build_object(
-      'id', id, 'kind', kind, 'title', title, 'url', url, 'sizeBytes', size_bytes
-    ) ORDER BY sort_index) AS items
+    SELECT json_agg(${MEDIA_ASSET_JSON} ORDER BY sort_index) AS items
     FROM media_assets WHERE product_id = products.id
   ) AS media
   CROSS JOIN LATERAL (

@@ -3,27 +3,20 @@ import { Clock } from '../../common/clock.js';
 import { CATALOG_TEXT_LIMITS } from '../../products/products.schemas.js';
 import { parseEan, parseIdentifier, parseText } from '../reading/cells.js';
 
-/** Headers ignore case, spaces and underscores, so `spec:FINISH` must update a stored `Finish`. */
-const ADOPT_STORED_SPEC_LABELS = `
-  UPDATE staged SET specs = (
-    SELECT jsonb_object_agg(coalesce(stored_label, key), value)
-    FROM jsonb_each(staged.specs)
-    LEFT JOIN jsonb_object_keys(products.specs) AS stored_label
-      ON lower(translate(stored_label, ' _', '')) = lower(translate(key, ' _', ''))
-  )
+const MERGE_STORED_SPECS = `
+  UPDATE staged SET specs = merge_specs(products.specs, staged.specs)
   FROM products
-  WHERE products.material_key = staged.material_key AND NOT products.specs @> staged.specs`;
+  WHERE products.material_key = staged.material_key AND products.specs::text <> staged.specs::text`;
 
 const MERGED_VALUES = `
-  staged.name, coalesce(staged.ean, products.ean), coalesce(staged.category, products.category),
-  products.specs || staged.specs`;
+  staged.name, coalesce(staged.ean, products.ean), coalesce(staged.category, products.category)`;
 
 const UPDATE_CHANGED_PRODUCTS = `
-  UPDATE products SET (name, ean, category, specs, updated_at) = (${MERGED_VALUES}, $1)
+  UPDATE products SET (name, ean, category, specs, updated_at) = (${MERGED_VALUES}, staged.specs, $1)
   FROM staged
   WHERE products.material_key = staged.material_key
-    AND (products.name, products.ean, products.category, products.specs)
-      IS DISTINCT FROM (${MERGED_VALUES})`;
+    AND (products.name, products.ean, products.category, json_strip_nulls(products.specs)::text)
+      IS DISTINCT FROM (${MERGED_VALUES}, staged.specs::text)`;
 
 const INSERT_NEW_PRODUCTS = `
   INSERT INTO products (material_number, material_key, name, ean, category, specs, updated_at)
@@ -37,7 +30,7 @@ export class ProductImporter {
   columnNames = ['materialNumber', 'name', 'ean', 'category'];
   hasSpecColumns = true;
   stagingColumns =
-    'material_number text, material_key text COLLATE "C", name text, ean text, category text, specs jsonb';
+    'material_number text, material_key text COLLATE "C", name text, ean text, category text, specs json';
 
   constructor(clock) {
     this.clock = clock;
@@ -68,7 +61,7 @@ export class ProductImporter {
     });
 
     const currentTime = this.clock.getCurrentTime();
-    await staging.executeStatement(ADOPT_STORED_SPEC_LABELS);
+    await staging.executeStatement(MERGE_STORED_SPECS);
     const updatedCount = await staging.executeStatement(UPDATE_CHANGED_PRODUCTS, [currentTime]);
     const createdCount = await staging.executeStatement(INSERT_NEW_PRODUCTS, [currentTime]);
     return { recordCount: staging.rowCount, createdCount, updatedCount };
