@@ -22,9 +22,8 @@ export function createGoldOwner(postcode = generatePostcode(), companyFields) {
 
 /** Signs in anew on each call, so that it also works after a test has moved the clock. */
 export async function sendAdminRequest(method, path, body) {
-  return createClient(await createAdministrator())
-    [method](`/admin${path}`)
-    .send(body);
+  const client = createClient(await createAdministrator());
+  return client[method](`/admin${path}`).send(body);
 }
 
 export function createRequestInput(fields) {
