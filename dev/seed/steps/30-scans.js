@@ -42,4 +42,6 @@ export async function seedStep(backend, accounts) {
       })),
     });
   }
+  // The server dates a scan by its arrival, which no request can put in the past.
+  await backend.queryRows('UPDATE scans SET received_on = at::date');
 }

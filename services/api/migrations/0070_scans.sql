@@ -24,6 +24,6 @@ CREATE TABLE scans (
 );
 CREATE INDEX scans_history_idx ON scans (user_id, at, id) WHERE NOT is_deleted;
 CREATE INDEX scans_daily_points_idx ON scans (user_id, received_on) WHERE points_awarded > 0;
-CREATE INDEX scans_received_on_idx ON scans (received_on);
+CREATE INDEX scans_received_on_idx ON scans (received_on, product_id);
 CREATE INDEX scans_unmatched_idx ON scans (received_on) WHERE unmatched_code IS NOT NULL;
 CREATE INDEX scans_product_id_idx ON scans (product_id);

@@ -32,6 +32,7 @@ import { ScansModule } from './scans/scans.module.js';
 import { SerialsModule } from './serials/serials.module.js';
 import { SparePartFitsModule } from './spare-part-fits/spare-part-fits.module.js';
 import { SparePartsModule } from './spare-parts/spare-parts.module.js';
+import { StatisticsModule } from './statistics/statistics.module.js';
 import { StatusThresholdsModule } from './status-thresholds/status-thresholds.module.js';
 import { SurveysModule } from './surveys/surveys.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
@@ -72,6 +73,7 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     SerialsModule,
     SparePartFitsModule,
     SparePartsModule,
+    StatisticsModule,
     StatusThresholdsModule,
     SurveysModule,
     TicketsModule,

@@ -21,14 +21,14 @@ export class AuditLogService {
   }
 
   /** The entry is written before `runAction`, so that a crash leaves no change without one. */
-  async recordAction({ administratorId, action, routePattern, params }, runAction) {
+  async recordAction({ administratorId, action, resource, routePattern, params }, runAction) {
     const subject = findRouteSubject(routePattern);
     const key = params[subject?.parameterName];
     const previousSnapshot = await this.findSnapshot(subject, key);
     const entry = await this.auditLogRepository.insertEntry(this.database, {
       administratorId,
       action,
-      resource: routePattern.split('/')[2],
+      resource,
       subjectName: previousSnapshot?.name,
       at: this.clock.getCurrentTime(),
     });

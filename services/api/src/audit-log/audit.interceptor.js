@@ -3,6 +3,8 @@ import { lastValueFrom, of } from 'rxjs';
 import { AuditLogService } from './audit-log.service.js';
 
 const READING_METHODS = ['GET', 'HEAD'];
+// Their POST routes change no program data.
+const UNAUDITED_RESOURCES = ['auth', 'file-matches'];
 
 /** Records each change of an administrator. `RequireAdministrator` applies it. */
 @Injectable()
@@ -14,12 +16,14 @@ export class AuditInterceptor {
 
   async intercept(context, next) {
     const { method, routeOptions, params, administrator } = context.switchToHttp().getRequest();
-    if (READING_METHODS.includes(method) || routeOptions.url.startsWith('/admin/auth/')) {
+    const resource = routeOptions.url.split('/')[2];
+    if (READING_METHODS.includes(method) || UNAUDITED_RESOURCES.includes(resource)) {
       return next.handle();
     }
     const request = {
       administratorId: administrator.id,
       action: context.getHandler().name,
+      resource,
       routePattern: routeOptions.url,
       params,
     };

@@ -150,7 +150,7 @@ describe('the subjects', () => {
     const uncoveredPaths = listChangingPaths().filter((path) => !findRouteSubject(path));
 
     expect(new Set(uncoveredPaths.map((path) => path.split('/')[2]))).toEqual(
-      new Set(['auth', 'consumer-erasures', 'failed-mails', 'imports']),
+      new Set(['auth', 'consumer-erasures', 'failed-mails', 'file-matches', 'imports']),
     );
   });
 
