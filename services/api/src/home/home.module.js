@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { EventsModule } from '../events/events.module.js';
 import { LevelsModule } from '../levels/levels.module.js';
 import { NewsModule } from '../news/news.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
@@ -8,7 +9,7 @@ import { HomeController } from './home.controller.js';
 import { HomeService } from './home.service.js';
 
 @Module({
-  imports: [LevelsModule, NewsModule, NotificationsModule],
+  imports: [EventsModule, LevelsModule, NewsModule, NotificationsModule],
   controllers: [HomeController],
   providers: [HomeService, FirstStepsService, FirstStepsRepository],
 })

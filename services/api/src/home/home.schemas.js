@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bookingSchema } from '../events/bookings.schemas.js';
 import { levelSchema } from '../levels/levels.schemas.js';
 import { newsPreviewSchema } from '../news/news.schemas.js';
 
@@ -9,6 +10,7 @@ const firstStepSchema = z
 export const homeSchema = z
   .object({
     level: levelSchema,
+    upcomingBookings: z.array(bookingSchema).describe("The user's own next bookings"),
     news: z.array(newsPreviewSchema),
     unreadNotificationCount: z.int(),
     firstSteps: z

@@ -1,28 +1,45 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { BookingsService } from '../events/bookings.service.js';
 import { LevelsService } from '../levels/levels.service.js';
 import { NewsService } from '../news/news.service.js';
 import { NotificationInboxService } from '../notifications/notification-inbox.service.js';
 import { FirstStepsService } from './first-steps.service.js';
 
+const BOOKING_COUNT = 3;
 const NEWS_COUNT = 3;
 
 @Injectable()
-@Dependencies(LevelsService, NewsService, NotificationInboxService, FirstStepsService)
+@Dependencies(
+  LevelsService,
+  BookingsService,
+  NewsService,
+  NotificationInboxService,
+  FirstStepsService,
+)
 export class HomeService {
-  constructor(levelsService, newsService, notificationInboxService, firstStepsService) {
+  constructor(
+    levelsService,
+    bookingsService,
+    newsService,
+    notificationInboxService,
+    firstStepsService,
+  ) {
     this.levelsService = levelsService;
+    this.bookingsService = bookingsService;
     this.newsService = newsService;
     this.notificationInboxService = notificationInboxService;
     this.firstStepsService = firstStepsService;
   }
 
   async getHome(user) {
-    const [level, newsPage, unreadNotificationCount, firstSteps] = await Promise.all([
-      this.levelsService.getLevel(user.companyId),
-      this.newsService.listPublishedNews({ limit: NEWS_COUNT }),
-      this.notificationInboxService.countUnreadNotifications(user.id),
-      this.firstStepsService.listFirstSteps(user),
-    ]);
-    return { level, news: newsPage.items, unreadNotificationCount, firstSteps };
+    const [level, upcomingBookings, newsPage, unreadNotificationCount, firstSteps] =
+      await Promise.all([
+        this.levelsService.getLevel(user.companyId),
+        this.bookingsService.listUpcomingBookings(user, BOOKING_COUNT),
+        this.newsService.listPublishedNews({ limit: NEWS_COUNT }),
+        this.notificationInboxService.countUnreadNotifications(user.id),
+        this.firstStepsService.listFirstSteps(user),
+      ]);
+    return { level, upcomingBookings, news: newsPage.items, unreadNotificationCount, firstSteps };
   }
 }

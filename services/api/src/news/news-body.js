@@ -1,10 +1,12 @@
 import sanitizeHtml from 'sanitize-html';
 
 const LINK_SCHEMES = ['https', 'http', 'mailto', 'tel'];
+// Matches an address that was typed without its scheme, such as `www.example.com/care`.
+const HOST_NAME_PATTERN = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
 
 /** Returns a tag that is not allowed, and so leaves only the text, if the app cannot open `href`. */
 function transformLink(tagName, { href = '' }) {
-  const url = URL.parse(href);
+  const url = URL.parse(HOST_NAME_PATTERN.test(href) ? `https://${href}` : href);
   return LINK_SCHEMES.includes(url?.protocol.slice(0, -1))
     ? { tagName, attribs: { href: url.href } }
     : { tagName: 'span', attribs: {} };

@@ -1,5 +1,12 @@
+import { addDays } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { createSession, createUser } from '../factories/accounts.js';
+import {
+  cancelBooking,
+  createBooking,
+  createEvent,
+  createOwnerWithEmployee,
+} from '../factories/events.js';
 import { createDailyNewsItems, createNewsItem } from '../factories/news.js';
 import { notifyUser } from '../factories/notifications.js';
 import {
@@ -42,6 +49,34 @@ it("counts only the user's own unread notifications", async () => {
   await notifyUser(await createUser({ companyId: owner.companyId }));
 
   expect((await getHome(owner)).unreadNotificationCount).toBe(1);
+});
+
+describe('upcoming bookings', () => {
+  it('are the next three, earliest first', async () => {
+    const owner = await createUser();
+    for (const days of [9, 3, 7, 5, 1]) {
+      const startsAt = addDays(testServer.clock.getCurrentTime(), days).toISOString();
+      await createBooking(owner, await createEvent({ title: `Day ${days}`, startsAt }));
+    }
+
+    testServer.clock.advanceTime({ days: 2 });
+
+    const { upcomingBookings } = await getHome(owner);
+    expect(upcomingBookings.map(({ eventTitle }) => eventTitle)).toEqual([
+      'Day 3',
+      'Day 5',
+      'Day 7',
+    ]);
+  });
+
+  it("omit a cancelled booking and a colleague's", async () => {
+    const { owner, employee } = await createOwnerWithEmployee();
+    const event = await createEvent();
+    await createBooking(employee, event);
+    await cancelBooking(owner, await createBooking(owner, event));
+
+    expect((await getHome(owner)).upcomingBookings).toEqual([]);
+  });
 });
 
 describe('first steps', () => {

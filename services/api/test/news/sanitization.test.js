@@ -46,6 +46,12 @@ it('keeps every format of the editor', async () => {
   expect(await getPublishedBody(await createNewsItem({ body }))).toBe(body);
 });
 
+it('completes a link that was typed without its scheme', async () => {
+  const newsItem = await createNewsItem({ body: '<a href="www.aquellia.example/care">Care</a>' });
+
+  expect(newsItem.body).toBe('<a href="https://www.aquellia.example/care">Care</a>');
+});
+
 it('converts equivalent elements to those that the app styles', async () => {
   const newsItem = await createNewsItem({ body: '<h1>a</h1><h4>b</h4><b>c</b><i>d</i>' });
 

@@ -10,6 +10,7 @@ export function addFirstStep(type) {
 export const handlers = {
   'GET /home': () => ({
     level: getLevel(),
+    upcomingBookings: [],
     news: listNewsPreviews().slice(0, 3),
     unreadNotificationCount: countUnreadNotifications(),
     firstSteps: getCollection('firstSteps'),
