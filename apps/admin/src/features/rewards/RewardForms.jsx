@@ -2,8 +2,8 @@ import { FormHelperText, Stack } from '@mui/material';
 import { NumberInput, required, SelectInput, TextInput } from 'react-admin';
 import { CreatePage, EditPage } from '../../components/FormPages';
 import { PublicationInput } from '../../components/Publication';
+import { RecordImageEditor } from '../../components/RecordImage';
 import { STATUS_CHOICES } from '../../components/StatusField';
-import { RewardImageEditor } from './RewardImage';
 
 function RewardInputs() {
   return (
@@ -36,7 +36,7 @@ export function RewardCreate() {
 export function RewardEdit() {
   return (
     <EditPage isDeletable>
-      <RewardImageEditor />
+      <RecordImageEditor />
       <RewardInputs />
     </EditPage>
   );

@@ -2,8 +2,8 @@ import { DataTable, SelectInput } from 'react-admin';
 import { TimestampField } from '../../components/DateFields';
 import { ListPage } from '../../components/ListPage';
 import { PublicationField, publicationFilter } from '../../components/Publication';
+import { RecordImage } from '../../components/RecordImage';
 import { STATUS_CHOICES, StatusField } from '../../components/StatusField';
-import { RewardImage } from './RewardImage';
 
 const FILTERS = [
   <SelectInput
@@ -28,7 +28,7 @@ export function RewardList() {
       <DataTable.Col
         label="Picture"
         sx={{ width: 80 }}
-        render={({ imageUrl }) => <RewardImage imageUrl={imageUrl} size={44} />}
+        render={({ imageUrl }) => <RecordImage imageUrl={imageUrl} height={44} />}
       />
       <DataTable.Col source="title" />
       <DataTable.NumberCol source="costPoints" label="Points" />

@@ -1,42 +1,49 @@
-import RewardIcon from '@mui/icons-material/CardGiftcardOutlined';
+import ImageIcon from '@mui/icons-material/ImageOutlined';
 import { Avatar, Button, FormHelperText, Stack } from '@mui/material';
 import { useState } from 'react';
-import { useRecordContext } from 'react-admin';
+import { useRecordContext, useResourceContext } from 'react-admin';
 import { useDropzone } from 'react-dropzone';
-import { httpClient } from '../../api/httpClient';
-import { useApiMutation } from '../../hooks/useApi';
+import { httpClient } from '../api/httpClient';
+import { useApiMutation } from '../hooks/useApi';
 
+const SQUARE_FRAME = { aspectRatio: 1, objectFit: 'contain' };
 const IMAGE_STYLE = {
   border: 1,
   borderColor: 'divider',
   bgcolor: 'background.paper',
   color: 'text.secondary',
-  img: { objectFit: 'contain' },
 };
 
-export function RewardImage({ imageUrl, size }) {
+/** `frame` is the `{aspectRatio, objectFit}` with which the app shows the picture. */
+export function RecordImage({ imageUrl, height, frame = SQUARE_FRAME }) {
   return (
     <Avatar
       variant="rounded"
       src={imageUrl}
-      alt="Reward picture"
-      sx={{ ...IMAGE_STYLE, width: size, height: size }}
+      alt="Picture"
+      sx={{
+        ...IMAGE_STYLE,
+        width: height * frame.aspectRatio,
+        height,
+        img: { objectFit: frame.objectFit },
+      }}
     >
-      <RewardIcon />
+      <ImageIcon />
     </Avatar>
   );
 }
 
 /** Saves the picture at once, without reloading the record, which would reset the form. */
-export function RewardImageEditor() {
-  const reward = useRecordContext();
-  const [changedReward, setChangedReward] = useState(null);
-  const { imageUrl } = changedReward ?? reward;
-  const path = `/rewards/${reward.id}/image`;
+export function RecordImageEditor({ frame }) {
+  const resource = useResourceContext();
+  const record = useRecordContext();
+  const [changedRecord, setChangedRecord] = useState(null);
+  const { imageUrl } = changedRecord ?? record;
+  const path = `/${resource}/${record.id}/image`;
   const mutation = useApiMutation(
     (file) => (file ? httpClient.putForm(path, { file }) : httpClient.delete(path)),
     {
-      onSuccess: (result) => setChangedReward(result),
+      onSuccess: (result) => setChangedRecord(result),
     },
   );
   const { getRootProps, getInputProps, open } = useDropzone({
@@ -48,7 +55,7 @@ export function RewardImageEditor() {
 
   return (
     <Stack direction="row" sx={{ mb: 2, gap: 2, alignItems: 'center' }} {...getRootProps()}>
-      <RewardImage imageUrl={imageUrl} size={120} />
+      <RecordImage imageUrl={imageUrl} height={120} frame={frame} />
       <div>
         <input {...getInputProps({ 'aria-label': 'Picture file' })} />
         <Stack direction="row" spacing={1}>
