@@ -96,15 +96,21 @@ function drawShadow(shapes) {
   ];
 }
 
-/** Resolves to a JPEG of `size` pixels. `solids` are ordered from back to front. */
-export function renderIllustration({ solids, camera, finish }, size) {
-  const center = size.map((length) => length / 2);
-  const maxSize = size.map((length) => length * 0.8);
+/** `solids` are ordered from back to front. Several scenes in one SVG each need an `idPrefix`. */
+export function drawScene({ solids, camera, finish }, center, maxSize, idPrefix = '') {
   const shapes = projectSolids(solids, fitView(solids, camera, center, maxSize));
   const elements = shapes.map((shape, index) => {
     const material = MATERIALS[shape.material === FINISH ? finish : shape.material];
-    return shape.face ? shadeBlock(shape, material, index) : shadeTube(shape, material);
+    return shape.face ? shadeBlock(shape, material, idPrefix + index) : shadeTube(shape, material);
   });
+  return { shapes, elements };
+}
+
+/** Resolves to a JPEG of `size` pixels. */
+export function renderIllustration(scene, size) {
+  const center = size.map((length) => length / 2);
+  const maxSize = size.map((length) => length * 0.8);
+  const { shapes, elements } = drawScene(scene, center, maxSize);
   return rasterizeElements(size, [drawShadow(shapes), elements])
     .jpeg({ quality: 92 })
     .toBuffer();
