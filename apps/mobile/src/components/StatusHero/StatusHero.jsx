@@ -6,8 +6,8 @@ import { ProgressBar } from '../ProgressBar/ProgressBar';
 import { StatusBadge } from '../StatusBadge/StatusBadge';
 import { useStyles } from './StatusHero.styles';
 
-/** Status, points and progress of the API's `Level`. `children` follow the progress bar. */
-export function StatusHero({ level, children }) {
+/** Shows the API's `Level`. `action` is beside the badge, and `children` follow the progress bar. */
+export function StatusHero({ level, action, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { status, points, nextStatus, missingPoints } = level;
@@ -18,7 +18,10 @@ export function StatusHero({ level, children }) {
   return (
     <Hero>
       <View style={styles.group}>
-        <StatusBadge status={status} />
+        <View style={styles.badgeRow}>
+          <StatusBadge status={status} />
+          {action}
+        </View>
         <AppText variant="hero" color="onBrand">
           {t('common.points', { count: points })}
         </AppText>

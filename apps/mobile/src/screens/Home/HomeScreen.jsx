@@ -6,6 +6,7 @@ import { FirstStepsSection } from './components/FirstStepsSection';
 import { HomeHeader } from './components/HomeHeader';
 import { NewsSection } from './components/NewsSection';
 import { ScanHero } from './components/ScanHero';
+import { Shortcuts } from './components/Shortcuts';
 
 export function HomeScreen() {
   const homeQuery = useHome();
@@ -16,6 +17,7 @@ export function HomeScreen() {
     <Screen refreshControl={refreshControl}>
       <HomeHeader unreadCount={home?.unreadNotificationCount ?? 0} />
       <ScanHero level={home?.level} />
+      <Shortcuts />
       {home ? (
         <>
           <FirstStepsSection steps={home.firstSteps} />

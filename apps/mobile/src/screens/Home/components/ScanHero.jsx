@@ -3,7 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText/AppText';
 import { Button } from '../../../components/Button/Button';
 import { Hero } from '../../../components/Hero/Hero';
+import { Icon } from '../../../components/Icon/Icon';
 import { StatusHero } from '../../../components/StatusHero/StatusHero';
+import { Touchable } from '../../../components/Touchable/Touchable';
+import { useStyles } from './ScanHero.styles';
+
+function RewardsLink() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Rewards')} style={styles.link}>
+      <AppText variant="label" color="onBrand">
+        {t('home.rewards')}
+      </AppText>
+      <Icon name="chevron-forward" size={16} color="onBrand" />
+    </Touchable>
+  );
+}
 
 /** Scanning works offline, so the button does not wait for `level`. */
 export function ScanHero({ level }) {
@@ -19,7 +37,9 @@ export function ScanHero({ level }) {
   );
 
   return level ? (
-    <StatusHero level={level}>{scanButton}</StatusHero>
+    <StatusHero level={level} action={<RewardsLink />}>
+      {scanButton}
+    </StatusHero>
   ) : (
     <Hero>
       <AppText variant="header" color="onBrand">
