@@ -15,6 +15,14 @@ test('contact service', async ({ backend, openPhone }) => {
   await phone.getButton('Contact service').click();
   await captureScreen(phone, 'contact-service-empty');
 
+  await phone.getButton('Send').click();
+  await phone.getText('Please choose a topic.').waitFor();
+  await captureScreen(phone, 'contact-service-invalid');
+
+  await phone.getButton(/^Topic:/).click();
+  await captureScreen(phone, 'contact-service-topic');
+  await phone.getByRole('radio', 'Installation').click();
+
   await phone.getButton(/^Product:/).click();
   await phone.getButton(/mixer/).waitFor();
   await captureScreen(phone, 'contact-service-product');
@@ -27,8 +35,24 @@ test('contact service', async ({ backend, openPhone }) => {
   await phone.getButton('Remove photo 2').waitFor();
   await captureScreen(phone, 'contact-service');
 
+  // The request is never answered, so the upload stays in progress.
+  await phone.page.route('**/api/tickets', () => {});
+  await phone.getButton('Send').click();
+  await captureScreen(phone, 'contact-service-sending');
+
+  await phone.pressBack();
+  await captureScreen(phone, 'contact-service-leave');
+  await phone.getButton('Stop sending').click();
+
+  await phone.getButton('Contact service').click();
   await phone.setAirplaneMode(true);
   await captureScreen(phone, 'contact-service-offline', { height: 940 });
+});
+
+test('empty notifications', async ({ backend, openPhone }) => {
+  const phone = await openPhone(backend.accounts.bronzeOwner);
+  await openAccountEntry(phone, /^Notifications/);
+  await captureScreen(phone, 'notifications-empty');
 });
 
 test('tickets and notifications', async ({ backend, openPhone }) => {

@@ -35,10 +35,6 @@ async function expectOneCompleteTicket({ api }) {
   ]);
 }
 
-function pressBack(phone) {
-  return phone.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
-}
-
 test('acceptance check 1: an unknown EAN offers Contact service, whose ticket carries the code', async ({
   backend,
   openPhone,
@@ -123,7 +119,7 @@ test('a form that was left empty does not attach its product to the next ticket'
 }) => {
   const phone = await openPhone(await registerOwner(backend));
   await openFormFromProduct(backend, phone);
-  await pressBack(phone);
+  await phone.pressBack();
   await phone.getHeading(PRODUCT_NAME).waitFor();
 
   await phone.restartApp();
@@ -146,7 +142,7 @@ test('leaving during an upload asks first, and sending the draft again adds no s
   await phone.getButton('Send').click();
   await expect.poll(async () => (await owner.api.get('/tickets')).items).toHaveLength(1);
 
-  await pressBack(phone);
+  await phone.pressBack();
   await phone.getButton('Stop sending').click();
   await phone.getButton('Contact service').click();
   await phone.page.unroute('**/api/tickets');

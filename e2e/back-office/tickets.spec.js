@@ -30,11 +30,15 @@ test('a ticket reply reaches the app', async ({ backend, openBackOffice, openPho
   await expect(backOffice.getField('Reply')).toHaveValue('');
 
   const phone = await openPhone(owner);
-  await phone.getTab('Account').click();
-  await phone.getButton(/^Notifications/).click();
+  await phone.getButton('Notifications, 1 unread').click();
   await phone.getButton(/Service has replied/).click();
   await expect(phone.getText(REPLY_TEXT)).toBeVisible();
   await expect(phone.getText(/^Answered$/)).toBeVisible();
+
+  await phone.pressBack();
+  await phone.getHeading('Notifications').waitFor();
+  await phone.pressBack();
+  await expect(phone.getButton('Notifications')).toBeVisible();
 });
 
 test('an administrator assigns a ticket to themselves', async ({ backend, openBackOffice }) => {

@@ -31,6 +31,10 @@ export class Phone {
     return this.page.getByText(text).and(outsideHiddenScreens).filter({ visible: true }).last();
   }
 
+  pressBack() {
+    return this.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
+  }
+
   async submitMailedCode({ email }) {
     await this.page.evaluate(
       (values) => window.phone.signInWithMailedCode(...values),

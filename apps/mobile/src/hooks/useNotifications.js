@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as notificationsService from '../services/notifications.service';
+import { homeKeys } from './useHome';
 import { usePagedQuery } from './usePagedQuery';
 
 export const notificationKeys = {
@@ -20,7 +21,10 @@ function useNotificationMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
+    onSuccess() {
+      queryClient.invalidateQueries({ queryKey: homeKeys.overview });
+      return queryClient.invalidateQueries({ queryKey: notificationKeys.all });
+    },
   });
 }
 
