@@ -24,6 +24,15 @@ export function useLevel() {
   });
 }
 
+/** Returns the lowest locked benefit of `benefitType`, if any, with the company's `points`. */
+export function useLockedBenefit(benefitType) {
+  const { data: level } = useLevel();
+  const benefit = level?.benefits.find(
+    ({ type, isUnlocked }) => type === benefitType && !isUnlocked,
+  );
+  return benefit && { ...benefit, points: level.points };
+}
+
 function selectDays({ pages }) {
   return { items: groupByDay(pages.flatMap((page) => page.items)) };
 }
