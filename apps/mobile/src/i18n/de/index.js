@@ -3,6 +3,7 @@ import auth from './auth.json';
 import common from './common.json';
 import company from './company.json';
 import countries from './countries.json';
+import customerRequests from './customerRequests.json';
 import events from './events.json';
 import home from './home.json';
 import level from './level.json';
@@ -24,6 +25,7 @@ export const germanBundles = [
   common,
   company,
   countries,
+  customerRequests,
   events,
   home,
   level,

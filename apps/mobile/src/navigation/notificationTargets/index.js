@@ -1,5 +1,11 @@
 import { companyTargets } from './companyTargets';
+import { customerRequestTargets } from './customerRequestTargets';
 import { loyaltyTargets } from './loyaltyTargets';
 import { ticketTargets } from './ticketTargets';
 
-export const NOTIFICATION_TARGETS = { ...companyTargets, ...loyaltyTargets, ...ticketTargets };
+export const NOTIFICATION_TARGETS = {
+  ...companyTargets,
+  ...customerRequestTargets,
+  ...loyaltyTargets,
+  ...ticketTargets,
+};

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accountRoutes';
 import { catalogRoutes } from './catalogRoutes';
+import { customerRequestRoutes } from './customerRequestRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
@@ -12,6 +13,7 @@ import { ticketRoutes } from './ticketRoutes';
 export const FEATURE_ROUTES = [
   ...accountRoutes,
   ...catalogRoutes,
+  ...customerRequestRoutes,
   ...loyaltyRoutes,
   ...newsRoutes,
   ...notificationRoutes,

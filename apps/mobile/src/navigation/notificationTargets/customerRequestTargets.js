@@ -1,0 +1,7 @@
+export const customerRequestTargets = {
+  customerRequestOffered: {
+    icon: 'people-outline',
+    routeName: 'CustomerRequestDetail',
+    subjectParam: 'requestId',
+  },
+};

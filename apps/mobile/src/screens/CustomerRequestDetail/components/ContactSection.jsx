@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ListRow/ListRow';
+import { Notice } from '../../../components/Notice/Notice';
+import { Section } from '../../../components/Section/Section';
+import { useDeviceAction } from '../../../hooks/useDeviceAction';
+import { useDevice } from '../../../providers/DeviceProvider';
+
+/** An address can contain `?` and `&`, which would otherwise start header fields. */
+function createMailUrl(email) {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}
+
+export function ContactSection({ request }) {
+  const { t } = useTranslation();
+  const { runAction: openUrl, error } = useDeviceAction(useDevice().linking.openUrl);
+  const { phone, email } = request.consumerContact;
+
+  return (
+    <Section title={t('customerRequests.contact.title')}>
+      <ListGroup>
+        {phone && (
+          <ListRow
+            icon="call-outline"
+            tone="success"
+            title={t('customerRequests.contact.call')}
+            subtitle={request.formattedPhone}
+            onPress={() => openUrl(`tel:${phone}`)}
+          />
+        )}
+        <ListRow
+          icon="mail-outline"
+          title={t('customerRequests.contact.write')}
+          subtitle={email}
+          onPress={() => openUrl(createMailUrl(email))}
+        />
+      </ListGroup>
+      {error && <Notice tone="warning" message={t('customerRequests.contact.openFailed')} />}
+    </Section>
+  );
+}

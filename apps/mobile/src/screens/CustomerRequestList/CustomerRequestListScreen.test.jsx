@@ -1,0 +1,145 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getCollection } from '../../../test/fake-api/collections';
+import { fakeApi } from '../../../test/fake-api/fakeApi';
+import { getCompany } from '../../../test/fake-api/routes/company';
+import {
+  addCustomerRequest,
+  createAcceptedFields,
+} from '../../../test/fake-api/routes/customerRequests';
+import { pressButton, pressTab, setAirplaneMode } from '../../../test/interactions';
+import { renderApp, testDevice } from '../../../test/renderApp';
+
+async function openList(level = { points: 3000, status: 'Gold' }) {
+  Object.assign(getCompany(), level);
+  await renderApp();
+  await pressTab('Program');
+  await pressButton(/Customer requests/);
+}
+
+async function openOffer() {
+  const request = addCustomerRequest();
+  await openList();
+  await pressButton(/shower mixer/);
+  await waitFor(() => expect(fakeApi.listRequests('GET /customer-requests/{id}')).toHaveLength(1));
+  return request;
+}
+
+async function openAcceptedList(contactFields, level) {
+  addCustomerRequest(createAcceptedFields(contactFields));
+  await openList(level);
+  await pressTab('Accepted');
+  await screen.findByText('Eva Lindqvist');
+}
+
+async function acceptOffer() {
+  await pressButton('Accept');
+  await pressButton('Accept request');
+}
+
+describe('the list', () => {
+  it('shows the time remaining of an offer', async () => {
+    addCustomerRequest();
+
+    await openList();
+
+    expect(await screen.findByText('71 hours left')).toBeOnTheScreen();
+  });
+
+  it('is locked below Gold, with the missing points', async () => {
+    await openList({ points: 1850, status: 'Silver' });
+
+    expect(await screen.findByText('Unlocks with Gold')).toBeOnTheScreen();
+    expect(screen.getByText('1,150 points to Gold')).toBeOnTheScreen();
+  });
+
+  it('keeps accepted requests below Gold', async () => {
+    await openAcceptedList({}, { points: 1850, status: 'Silver' });
+
+    expect(screen.getByText('Kastanienallee 77, 10435')).toBeOnTheScreen();
+  });
+});
+
+describe('an offer', () => {
+  it('shows the contact details once accepted', async () => {
+    await openOffer();
+
+    await acceptOffer();
+
+    expect(await screen.findByText('+49 30 23125777')).toBeOnTheScreen();
+  });
+
+  it('shows the contact details although the response to the accept was lost', async () => {
+    await openOffer();
+    fakeApi.dropNextResponse('POST /customer-requests/{id}/accept');
+
+    await acceptOffer();
+
+    expect(await screen.findByText('+49 30 23125777')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['taken', 'Already taken'],
+    ['expired', 'Expired'],
+    ['withdrawn', 'Withdrawn'],
+  ])('that became %s while on screen says "%s"', async (state, expectedText) => {
+    const request = await openOffer();
+    request.state = state;
+
+    await acceptOffer();
+
+    await screen.findByRole('button', { name: 'Show open requests' });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('leaves the list when declined', async () => {
+    await openOffer();
+
+    await pressButton('Decline');
+    await pressButton('Decline request');
+    await pressButton('Show open requests');
+
+    expect(await screen.findByText('No open requests')).toBeOnTheScreen();
+  });
+
+  it('cannot be answered offline', async () => {
+    await openOffer();
+
+    await setAirplaneMode(true);
+
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Decline' })).toBeDisabled();
+  });
+});
+
+describe('contact details', () => {
+  it.each([
+    [/Call/, 'tel:+493023125777'],
+    [/Write an e-mail/, 'mailto:eva%3Fcc%3Dx@home.example'],
+  ])('open %s as %s', async (buttonName, url) => {
+    await openAcceptedList({ email: 'eva?cc=x@home.example' });
+    await pressButton(/Eva Lindqvist/);
+
+    await pressButton(buttonName);
+
+    expect(testDevice.controls.listEvents('openUrl')).toMatchObject([{ url }]);
+  });
+
+  it('are available offline', async () => {
+    await openAcceptedList();
+    await setAirplaneMode(true);
+
+    await pressButton(/Eva Lindqvist/);
+
+    expect(await screen.findByText('+49 30 23125777')).toBeOnTheScreen();
+  });
+
+  it('disappear after the consumer was erased', async () => {
+    await openAcceptedList();
+    getCollection('customerRequests').pop();
+
+    await pressButton(/Eva Lindqvist/);
+
+    await screen.findByText('This request is no longer available.');
+    expect(screen.queryByText('Eva Lindqvist')).toBeNull();
+  });
+});
