@@ -5,6 +5,7 @@ import { AuditLogModule } from './audit-log/audit-log.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CatalogFilesModule } from './catalog-files/catalog-files.module.js';
 import { CatalogSearchModule } from './catalog-search/catalog-search.module.js';
+import { CertificationsModule } from './certifications/certifications.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
 import { CustomerRequestsModule } from './customer-requests/customer-requests.module.js';
 import { ErasureModule } from './erasure/erasure.module.js';
@@ -47,6 +48,7 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     AuthModule,
     CatalogFilesModule,
     CatalogSearchModule,
+    CertificationsModule,
     CompaniesModule,
     CustomerRequestsModule,
     ErasureModule,

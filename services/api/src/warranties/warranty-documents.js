@@ -1,8 +1,8 @@
+import { formatLongDate } from '../common/format-date.js';
 import { formatPhoneNumber } from '../contact-details/phone-number.js';
 
 const TEXTS = {
   en: {
-    locale: 'en-GB',
     title: 'Warranty certificate',
     fileName: 'warranty-certificate.pdf',
     introduction: 'Issued to',
@@ -26,7 +26,6 @@ const TEXTS = {
       'The warranty extension for the following product has been cancelled, and its certificate is no longer valid. Your standard warranty is not affected.',
   },
   de: {
-    locale: 'de-DE',
     title: 'Garantieurkunde',
     fileName: 'Garantieurkunde.pdf',
     introduction: 'Ausgestellt für',
@@ -52,16 +51,12 @@ const TEXTS = {
   },
 };
 
-function formatDate(date, { locale }) {
-  return new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
-}
-
-function listFacts({ product, serial, installDate }, company, texts) {
+function listFacts({ product, serial, installDate, language }, company, texts) {
   const values = {
     product: product.name,
     materialNumber: product.materialNumber,
     serial,
-    installDate: formatDate(installDate, texts),
+    installDate: formatLongDate(installDate, language),
     installer: `${company.name}, ${company.city}`,
   };
   return Object.entries(values).map(([name, value]) => ({ label: texts.labels[name], value }));
@@ -99,7 +94,7 @@ export function createCertificateContent(warranty, company, issueDate) {
     statement: formatStatement(warranty, texts),
     facts: [
       ...listFacts(warranty, company, texts),
-      { label: texts.labels.issueDate, value: formatDate(issueDate, texts) },
+      { label: texts.labels.issueDate, value: formatLongDate(issueDate, warranty.language) },
     ],
   };
 }
