@@ -1,7 +1,7 @@
 import { registerOwner } from '../../dev/stack/accounts.js';
 
-export async function registerOwnerWithPoints(backend, points) {
-  const owner = await registerOwner(backend);
+export async function registerOwnerWithPoints(backend, points, ownerFields) {
+  const owner = await registerOwner(backend, ownerFields);
   await backend.administrator.api.post(`/admin/companies/${owner.companyId}/points-adjustments`, {
     delta: points,
     reason: 'Welcome bonus',

@@ -20,7 +20,11 @@ export const dataProvider = {
   getMany: async (resource, { ids }) => ({
     data: await Promise.all(ids.map((id) => httpClient.get(getRecordPath(resource, id)))),
   }),
-  create: async (resource, { data }) => ({ data: await httpClient.post(`/${resource}`, data) }),
+  create: async (resource, { data, meta }) => ({
+    data: await httpClient.post(`/${resource}`, data, {
+      headers: { 'Idempotency-Key': meta?.idempotencyKey },
+    }),
+  }),
   update: async (resource, { id, data }) => ({
     data: await httpClient.patch(getRecordPath(resource, id), data),
   }),

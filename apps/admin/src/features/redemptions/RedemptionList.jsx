@@ -1,5 +1,5 @@
-import { Typography } from '@mui/material';
 import { DataTable, Link, SelectInput } from 'react-admin';
+import { CaptionedCell } from '../../components/CaptionedCell';
 import { TimestampField } from '../../components/DateFields';
 import { DownloadButton } from '../../components/DownloadButton';
 import { ListPage } from '../../components/ListPage';
@@ -15,17 +15,6 @@ const STATE_CHOICES = [
 const FILTERS = [
   <SelectInput key="state" source="state" choices={STATE_CHOICES} emptyText="All" alwaysOn />,
 ];
-
-function CaptionedCell({ caption, children }) {
-  return (
-    <>
-      {children}
-      <Typography variant="caption" component="div" color="text.secondary" sx={{ maxWidth: 260 }}>
-        {caption}
-      </Typography>
-    </>
-  );
-}
 
 function renderCompany({
   companyId,
