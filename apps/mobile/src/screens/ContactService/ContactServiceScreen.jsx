@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText';
+import { DiscardDraftButton } from '../../components/DiscardDraftButton/DiscardDraftButton';
 import { SendButton } from '../../components/MessageForm/SendButton';
 import { Screen } from '../../components/Screen/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTicketForm } from '../../hooks/useTickets';
-import { DiscardDraftButton } from './components/DiscardDraftButton';
 import { TicketFields } from './components/TicketFields';
 
 function mergeParams(values, { product, scannedCode, topic }) {
@@ -52,7 +52,9 @@ export function ContactServiceScreen({ navigation, route }) {
           {t('tickets.offlineHint')}
         </AppText>
       )}
-      {form.hasContent && !form.isSubmitting && <DiscardDraftButton form={form} />}
+      {form.hasContent && !form.isSubmitting && (
+        <DiscardDraftButton form={form} message={t('tickets.discardMessage')} />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
+import { Button } from '../Button/Button';
+import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
 
-export function DiscardDraftButton({ form }) {
+/** Asks with `message`, then deletes the draft of `form` and leaves the screen. */
+export function DiscardDraftButton({ form, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -19,14 +20,14 @@ export function DiscardDraftButton({ form }) {
     <>
       <Button
         variant="dangerText"
-        label={t('tickets.discardDraft')}
+        label={t('common.discardDraft')}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        title={t('tickets.discardTitle')}
-        message={t('tickets.discardMessage')}
-        confirmLabel={t('tickets.discard')}
+        title={t('common.discardTitle')}
+        message={message}
+        confirmLabel={t('common.discard')}
         isDestructive
         onConfirm={discardDraft}
         onCancel={() => setIsConfirming(false)}
