@@ -18,6 +18,7 @@ import rewards from './rewards.json';
 import scan from './scan.json';
 import search from './search.json';
 import tickets from './tickets.json';
+import warranties from './warranties.json';
 
 export const englishBundles = [
   account,
@@ -40,4 +41,5 @@ export const englishBundles = [
   scan,
   search,
   tickets,
+  warranties,
 ];

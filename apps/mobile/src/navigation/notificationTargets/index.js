@@ -2,10 +2,12 @@ import { companyTargets } from './companyTargets';
 import { customerRequestTargets } from './customerRequestTargets';
 import { loyaltyTargets } from './loyaltyTargets';
 import { ticketTargets } from './ticketTargets';
+import { warrantyTargets } from './warrantyTargets';
 
 export const NOTIFICATION_TARGETS = {
   ...companyTargets,
   ...customerRequestTargets,
   ...loyaltyTargets,
   ...ticketTargets,
+  ...warrantyTargets,
 };

@@ -9,6 +9,7 @@ import { quizRoutes } from './quizRoutes';
 import { scanRoutes } from './scanRoutes';
 import { surveyRoutes } from './surveyRoutes';
 import { ticketRoutes } from './ticketRoutes';
+import { warrantyRoutes } from './warrantyRoutes';
 
 export const FEATURE_ROUTES = [
   ...accountRoutes,
@@ -22,4 +23,5 @@ export const FEATURE_ROUTES = [
   ...scanRoutes,
   ...surveyRoutes,
   ...ticketRoutes,
+  ...warrantyRoutes,
 ];

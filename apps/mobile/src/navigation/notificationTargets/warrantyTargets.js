@@ -1,0 +1,7 @@
+export const warrantyTargets = {
+  warrantyVoided: {
+    icon: 'shield-outline',
+    routeName: 'WarrantyDetail',
+    subjectParam: 'warrantyId',
+  },
+};

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
+import { EMAIL_INPUT_PROPS, TextField } from '../../../components/Field/TextField';
+import { FormSubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useWarrantyActions } from '../../../hooks/useWarranties';
+import { resendSchema } from '../../../validation/warranty.schemas';
+
+export function ResendSheet({ warranty, onClose }) {
+  const { t } = useTranslation();
+  const { resendConfirmation } = useWarrantyActions();
+  const form = useDraftForm({
+    draftKey: `warrantyResend.${warranty.id}`,
+    initialValues: { consumerEmail: warranty.consumerEmail },
+    schema: resendSchema,
+    onSubmit: (values, idempotencyKey) => resendConfirmation(warranty.id, values, idempotencyKey),
+    onSuccess: onClose,
+  });
+
+  return (
+    <BottomSheet isVisible title={t('warrantyDetail.resend')} onClose={onClose}>
+      <AppText color="muted">{t('warrantyDetail.resendMessage')}</AppText>
+      <TextField
+        form={form}
+        name="consumerEmail"
+        label={t('warrantyForm.consumerEmail')}
+        hint={t('warrantyDetail.remainingResends', { count: warranty.remainingResendCount })}
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <FormSubmitButton form={form} label={t('common.send')} />
+    </BottomSheet>
+  );
+}

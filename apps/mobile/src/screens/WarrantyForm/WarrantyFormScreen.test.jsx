@@ -1,0 +1,211 @@
+import { act, screen } from '@testing-library/react-native';
+import { formatISO } from 'date-fns/formatISO';
+import { subDays } from 'date-fns/subDays';
+import { fakeApi } from '../../../test/fake-api/fakeApi';
+import { addProduct, addSerial } from '../../../test/fake-api/routes/products';
+import { addWarranty } from '../../../test/fake-api/routes/warranties';
+import { pressButton, scanCode, setAirplaneMode, typeText } from '../../../test/interactions';
+import { restartApp } from '../../../test/renderApp';
+import { openWarrantyList, renderWarrantyList } from '../../../test/warrantyInteractions';
+import { WarrantyListScreen } from '../WarrantyList/WarrantyListScreen';
+
+const GRANT_ROUTE = 'POST /warranty-extensions';
+const LOOKUP_ROUTE = 'GET /warranty-extensions/serial-lookup';
+const EAN = '4006381333931';
+
+function formatPastDate(dayCount) {
+  return formatISO(subDays(new Date(), dayCount), { representation: 'date' });
+}
+
+const INPUT = {
+  serial: 'AB123456',
+  installDate: formatPastDate(5),
+  consumerName: 'Eva Lang',
+  consumerEmail: 'eva@home.example',
+};
+
+let product;
+
+beforeEach(async () => {
+  product = addProduct({ name: 'Thermostat', ean: EAN });
+  addSerial(product, INPUT.serial);
+  await renderWarrantyList();
+  await pressButton('New extension');
+});
+
+async function fillForm(fields) {
+  const { serial, installDate, consumerName, consumerEmail } = { ...INPUT, ...fields };
+  await typeText('Serial number', serial);
+  await pressButton(/Installation date/);
+  await typeText('Calendar', installDate);
+  await typeText('Customer’s name', consumerName);
+  await typeText('Customer’s e-mail address', consumerEmail);
+}
+
+async function confirmGrant(buttonName = 'Extend warranty') {
+  await pressButton(buttonName);
+  await pressButton('Extend now');
+}
+
+async function scanSerial(code) {
+  await pressButton('Scan serial number');
+  await scanCode(code);
+}
+
+async function reopenForm(params) {
+  const { navigation } = screen.UNSAFE_getByType(WarrantyListScreen).props;
+  await act(async () => navigation.popTo('WarrantyList'));
+  await act(async () => navigation.navigate('WarrantyForm', params));
+}
+
+it('grants an extension with the normalized serial, and shows it', async () => {
+  await fillForm({ serial: 'ab-123 456' });
+
+  await confirmGrant();
+
+  expect(await screen.findByText('Open certificate')).toBeOnTheScreen();
+  expect(fakeApi.listRequests(GRANT_ROUTE).map(({ body }) => body)).toEqual([INPUT]);
+});
+
+describe('serial', () => {
+  it('shows its product before submitting', async () => {
+    await typeText('Serial number', INPUT.serial);
+
+    expect(await screen.findByText('Thermostat')).toBeOnTheScreen();
+  });
+
+  it('is reported when it is unknown', async () => {
+    await typeText('Serial number', 'ZZ999999');
+
+    expect(await screen.findByText(/don’t know this serial number/)).toBeOnTheScreen();
+  });
+
+  it('is reported when it is already extended', async () => {
+    addWarranty({ serial: INPUT.serial });
+
+    await typeText('Serial number', INPUT.serial);
+
+    expect(await screen.findByText(/has already been extended/)).toBeOnTheScreen();
+  });
+
+  it('is looked up again on Retry after a server error', async () => {
+    fakeApi.refuseNextRequest(LOOKUP_ROUTE, 503, { code: 'SERVICE_UNAVAILABLE' });
+    await typeText('Serial number', INPUT.serial);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Thermostat')).toBeOnTheScreen();
+  });
+
+  it.each([false, true])('is read from a GS1 code with airplane mode %s', async (isOffline) => {
+    await setAirplaneMode(isOffline);
+
+    await scanSerial(`010${EAN}21${INPUT.serial}`);
+
+    expect(await screen.findByDisplayValue(INPUT.serial)).toBeOnTheScreen();
+  });
+
+  it('is exempt from the length rule when it is scanned', async () => {
+    addSerial(product, 'A17');
+
+    await scanSerial('A17');
+
+    expect(await screen.findByText('Thermostat')).toBeOnTheScreen();
+  });
+
+  it('is not taken from an EAN', async () => {
+    await scanSerial(EAN);
+
+    expect(await screen.findByText(/This code has no serial number/)).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  [{ serial: 'A17' }, 'A serial number has 6–20 letters and digits.'],
+  [{ serial: '' }, 'Please fill this in.'],
+  [{ installDate: '' }, 'Choose the installation date.'],
+  [{ installDate: formatPastDate(91) }, 'Choose a date within the last 90 days.'],
+  [{ consumerEmail: 'eva' }, 'Enter an e-mail address such as name@company.com.'],
+])('refuses %j at its field', async (fields, expected) => {
+  await fillForm(fields);
+
+  await pressButton('Extend warranty');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(fakeApi.listRequests(GRANT_ROUTE)).toEqual([]);
+});
+
+it('shows "Yearly limit reached" when another owner has used the last extension', async () => {
+  await fillForm();
+  Array.from({ length: 10 }, () => addWarranty());
+
+  await confirmGrant();
+
+  expect(await screen.findByText('Yearly limit reached')).toBeOnTheScreen();
+});
+
+it('disables the grant offline', async () => {
+  await setAirplaneMode(true);
+
+  expect(screen.getByRole('button', { name: 'Extend warranty' })).toBeDisabled();
+});
+
+it('repeats the request with the same key after a lost response and a restart', async () => {
+  fakeApi.dropNextResponse(GRANT_ROUTE);
+  await fillForm();
+  await confirmGrant();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await restartApp();
+  await openWarrantyList();
+  await pressButton('New extension');
+  await confirmGrant();
+
+  await screen.findByText('Open certificate');
+  const [firstRequest, secondRequest] = fakeApi.listRequests(GRANT_ROUTE);
+  expect(secondRequest.body).toEqual(INPUT);
+  expect(secondRequest.headers['idempotency-key']).toBe(firstRequest.headers['idempotency-key']);
+});
+
+it('sends nothing when the confirmation is cancelled', async () => {
+  await fillForm();
+  await pressButton('Extend warranty');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByDisplayValue(INPUT.consumerName)).toBeOnTheScreen();
+  expect(fakeApi.listRequests(GRANT_ROUTE)).toEqual([]);
+});
+
+it('is empty after its draft is discarded', async () => {
+  await typeText('Customer’s name', INPUT.consumerName);
+
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+  await pressButton('New extension');
+
+  expect(await screen.findByLabelText('Customer’s name')).toHaveDisplayValue('');
+  expect(screen.queryByRole('button', { name: 'Discard draft' })).toBeNull();
+});
+
+describe('initialValues', () => {
+  it('are granted without replacing the draft of the empty form', async () => {
+    await typeText('Customer’s name', 'Unfinished Draft');
+    await reopenForm({ initialValues: INPUT });
+    await confirmGrant();
+    await screen.findByText('Open certificate');
+
+    await reopenForm();
+
+    expect(fakeApi.listRequests(GRANT_ROUTE)[0].body).toEqual(INPUT);
+    expect(await screen.findByDisplayValue('Unfinished Draft')).toBeOnTheScreen();
+  });
+
+  it('can have a null consumerEmail, which the form then requires', async () => {
+    await reopenForm({ initialValues: { ...INPUT, consumerEmail: null } });
+
+    await pressButton('Extend warranty');
+
+    expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { DiscardDraftButton } from '../../../components/DiscardDraftButton/DiscardDraftButton';
+import { DateField } from '../../../components/Field/DateField';
+import { EMAIL_INPUT_PROPS, TextField } from '../../../components/Field/TextField';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useWarranties, useWarrantyActions } from '../../../hooks/useWarranties';
+import { useDevice } from '../../../providers/DeviceProvider';
+import { getGrantableDateRange, GRANT_PERIOD_DAYS } from '../../../utils/installDate';
+import { warrantySchema } from '../../../validation/warranty.schemas';
+import { AllowanceNotice } from './AllowanceNotice';
+import { GrantButton } from './GrantButton';
+import { SerialField } from './SerialField';
+
+export function WarrantyForm({ draftKey, initialValues }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { haptics } = useDevice();
+  const isOnline = useIsOnline();
+  const emailInputRef = useRef(null);
+  const { data: allowance } = useWarranties();
+  const { grantWarranty } = useWarrantyActions();
+  const form = useDraftForm({
+    draftKey,
+    initialValues,
+    schema: warrantySchema,
+    onSubmit: grantWarranty,
+    onSuccess: showWarranty,
+  });
+  const hasDraft = Object.entries(initialValues).some(
+    ([name, value]) => form.values[name] !== value,
+  );
+
+  function showWarranty({ id }) {
+    haptics.signalSuccess();
+    if (navigation.isFocused()) {
+      navigation.replace('WarrantyDetail', { warrantyId: id });
+    }
+  }
+
+  return (
+    <>
+      {allowance && <AllowanceNotice allowance={allowance} />}
+      <SerialField form={form} />
+      <DateField
+        form={form}
+        name="installDate"
+        label={t('warranties.installDate')}
+        hint={t('warrantyForm.installDateHint', { dayCount: GRANT_PERIOD_DAYS })}
+        {...getGrantableDateRange()}
+      />
+      {/* Autofill would offer the installer's own name and address. */}
+      <TextField
+        form={form}
+        name="consumerName"
+        label={t('warrantyForm.consumerName')}
+        hint={t('warrantyForm.consumerNameHint')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => emailInputRef.current.focus()}
+      />
+      <TextField
+        ref={emailInputRef}
+        form={form}
+        name="consumerEmail"
+        label={t('warrantyForm.consumerEmail')}
+        hint={t('warrantyForm.consumerEmailHint')}
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <GrantButton form={form} />
+      {!isOnline && (
+        <AppText variant="metadata" color="muted" align="center">
+          {t('warrantyForm.offlineHint')}
+        </AppText>
+      )}
+      {hasDraft && !form.isSubmitting && (
+        <DiscardDraftButton form={form} message={t('warrantyForm.discardMessage')} />
+      )}
+    </>
+  );
+}
