@@ -23,21 +23,22 @@ function recordLogLine(line) {
   }
 }
 
-async function startTestServer(environment) {
+async function startTestServer(overrides) {
   const inbox = new SmtpInbox();
   await inbox.startServer();
   const databaseName = await createDatabase(inject('templateName'));
-  const config = loadConfig({
+  const environment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     SMTP_URL: inbox.url,
     MAIL_FROM: 'Fitterly <service@manufacturer.example>',
     STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'fitterly-test-')),
     SIGNING_SECRET: 'test-signing-secret-of-32-characters',
     MANUFACTURER_NAME: 'Test Manufacturer',
-    ...environment,
-  });
+    ...overrides,
+  };
+  const config = loadConfig(environment);
   const clock = new TestClock(config.programTimeZone);
-  Object.assign(testServer, { config, clock, databaseName, inbox, logLines: [] });
+  Object.assign(testServer, { environment, config, clock, databaseName, inbox, logLines: [] });
 
   const logger = createLogger(config.logLevel, { write: recordLogLine });
   const application = await createApplication({ config, clock, logger });

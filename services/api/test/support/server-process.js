@@ -1,8 +1,11 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout } from 'node:timers/promises';
 
+export const MAIN_PATH = path.resolve(import.meta.dirname, '../../dist/main.js');
 const POLL_INTERVAL_MS = 100;
 
 export async function findFreePort() {
@@ -14,14 +17,17 @@ export async function findFreePort() {
 }
 
 /** Runs a script that listens on `PORT`, and resolves once it answers. */
-export async function startServerProcess(scriptPath, environment) {
+export async function startServerProcess(scriptPath, environment, { onLogLine } = {}) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [scriptPath], {
     env: { ...process.env, ...environment, PORT: String(port) },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', onLogLine ? 'pipe' : 'ignore', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  const exit = once(child, 'close');
+  if (onLogLine) {
+    createInterface(child.stdout).on('line', onLogLine);
+  }
 
   while (!(await fetch(`${url}/health`).catch(() => null))) {
     if (child.exitCode !== null) {
@@ -34,9 +40,12 @@ export async function startServerProcess(scriptPath, environment) {
     url,
     getMemoryMiB: () =>
       Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) / 1024),
+    sendSignal: (signal) => child.kill(signal),
+    /** Returns the exit code. */
     async stopServer(signal = 'SIGTERM') {
       child.kill(signal);
-      await exit;
+      const [exitCode] = await exit;
+      return exitCode;
     },
   };
 }

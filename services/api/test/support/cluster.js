@@ -1,0 +1,79 @@
+import { afterAll, afterEach, beforeAll } from 'vitest';
+import { MAIN_PATH, startServerProcess } from './server-process.js';
+import { TcpProxy } from './tcp-proxy.js';
+import { testServer, useTestServer } from './test-server.js';
+
+const INSTANCE_COUNT = 2;
+const DEFAULT_DATABASE_PORT = 5432;
+
+/** The current test file's `{instances, databaseProxy, logLines}`. */
+export const cluster = {};
+
+async function startMissingInstances() {
+  const onLogLine = (line) => cluster.logLines.push(line);
+  const instances = await Promise.all(
+    Array.from({ length: INSTANCE_COUNT - cluster.instances.length }, () =>
+      startServerProcess(MAIN_PATH, cluster.environment, { onLogLine }),
+    ),
+  );
+  cluster.instances.push(...instances);
+}
+
+function selectNextInstance() {
+  cluster.connectionCount += 1;
+  const instance = cluster.instances[cluster.connectionCount % cluster.instances.length];
+  return { host: '127.0.0.1', port: new URL(instance.url).port };
+}
+
+async function startCluster(overrides) {
+  const databaseUrl = new URL(testServer.config.databaseUrl);
+  const databaseTarget = {
+    host: databaseUrl.hostname,
+    port: databaseUrl.port || DEFAULT_DATABASE_PORT,
+  };
+  const databaseProxy = new TcpProxy(() => databaseTarget);
+  const loadBalancer = new TcpProxy(selectNextInstance);
+  await Promise.all([databaseProxy.startServer(), loadBalancer.startServer()]);
+  databaseUrl.host = databaseProxy.host;
+
+  Object.assign(cluster, {
+    environment: { ...testServer.environment, DATABASE_URL: databaseUrl.href, ...overrides },
+    databaseProxy,
+    loadBalancer,
+    instances: [],
+    logLines: [],
+    connectionCount: 0,
+  });
+  await startMissingInstances();
+  testServer.url = `http://${loadBalancer.host}`;
+}
+
+async function stopCluster() {
+  await Promise.all(cluster.instances.map((instance) => instance.stopServer('SIGKILL')));
+  await Promise.all([cluster.loadBalancer.stopServer(), cluster.databaseProxy.stopServer()]);
+}
+
+/**
+ * Runs two processes of the production build on the test server's database. `createClient` then
+ * alternates between them, and the test server only serves the factories.
+ */
+export function useCluster(environment = {}) {
+  useTestServer();
+  beforeAll(() => startCluster(environment));
+  afterEach(() => {
+    cluster.databaseProxy.isAvailable = true;
+    return startMissingInstances();
+  });
+  afterAll(stopCluster);
+}
+
+/** Takes an instance out of the load balancer, stops it, and returns its exit code. */
+export function stopInstance(instance, signal) {
+  cluster.instances = cluster.instances.filter((candidate) => candidate !== instance);
+  return instance.stopServer(signal);
+}
+
+export function startDatabaseOutage() {
+  cluster.databaseProxy.isAvailable = false;
+  cluster.databaseProxy.destroyConnections();
+}
