@@ -1,5 +1,6 @@
 import account from './account.json';
 import auth from './auth.json';
+import certifications from './certifications.json';
 import common from './common.json';
 import company from './company.json';
 import countries from './countries.json';
@@ -23,6 +24,7 @@ import warranties from './warranties.json';
 export const germanBundles = [
   account,
   auth,
+  certifications,
   common,
   company,
   countries,

@@ -1,3 +1,4 @@
+import { certificationTargets } from './certificationTargets';
 import { companyTargets } from './companyTargets';
 import { customerRequestTargets } from './customerRequestTargets';
 import { loyaltyTargets } from './loyaltyTargets';
@@ -5,6 +6,7 @@ import { ticketTargets } from './ticketTargets';
 import { warrantyTargets } from './warrantyTargets';
 
 export const NOTIFICATION_TARGETS = {
+  ...certificationTargets,
   ...companyTargets,
   ...customerRequestTargets,
   ...loyaltyTargets,

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accountRoutes';
 import { catalogRoutes } from './catalogRoutes';
+import { certificationRoutes } from './certificationRoutes';
 import { customerRequestRoutes } from './customerRequestRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { newsRoutes } from './newsRoutes';
@@ -14,6 +15,7 @@ import { warrantyRoutes } from './warrantyRoutes';
 export const FEATURE_ROUTES = [
   ...accountRoutes,
   ...catalogRoutes,
+  ...certificationRoutes,
   ...customerRequestRoutes,
   ...loyaltyRoutes,
   ...newsRoutes,

@@ -9,18 +9,26 @@ export function addFile(extension, sizeBytes = 4000) {
   return `/files/${fileName}`;
 }
 
+/** Returns the signed URL of a new private file. */
+export function addPrivateFile(extension) {
+  return `${addFile(extension).replace('/files/', '/private-files/')}?expires=1&signature=a1`;
+}
+
 export function createMediaAsset(kind, title, extension, sizeBytes = 4000) {
   return { id: randomUUID(), kind, title, url: addFile(extension, sizeBytes), sizeBytes };
 }
 
+function getFileContent({ params }) {
+  const file = getCollection('files').find(({ fileName }) => fileName === params.fileName);
+  if (!file) {
+    throw new FakeApiError(404, { code: 'NOT_FOUND' });
+  }
+  return Buffer.alloc(file.sizeBytes);
+}
+
 export const handlers = {
-  'GET /files/{fileName}': ({ params }) => {
-    const file = getCollection('files').find(({ fileName }) => fileName === params.fileName);
-    if (!file) {
-      throw new FakeApiError(404, { code: 'NOT_FOUND' });
-    }
-    return Buffer.alloc(file.sizeBytes);
-  },
+  'GET /files/{fileName}': getFileContent,
+  'GET /private-files/{fileName}': getFileContent,
   'POST /products/versions': ({ body }) => ({
     items: getCollection('products')
       .filter((product) => body.materialNumbers.includes(product.materialNumber))

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { PagedList } from '../../components/PagedList/PagedList';
+import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { useCertifications } from '../../hooks/useCertifications';
+import { CertificationCard } from './components/CertificationCard';
+
+export function CertificationListScreen() {
+  const { t } = useTranslation();
+  const query = useCertifications();
+  const hasItems = query.data?.items.length > 0;
+
+  return (
+    <ScreenFrame>
+      <PagedList
+        query={query}
+        header={hasItems && <AppText color="muted">{t('certifications.introduction')}</AppText>}
+        getItemKey={({ productLineId }) => productLineId}
+        renderItem={(certification) => <CertificationCard certification={certification} />}
+        emptyState={
+          <EmptyState
+            icon="ribbon-outline"
+            title={t('certifications.emptyTitle')}
+            message={t('certifications.emptyMessage')}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,5 @@
+import { createStylesHook, spacing } from '../../../theme';
+
+export const useStyles = createStylesHook(() => ({
+  phase: { paddingVertical: spacing.xs },
+}));
