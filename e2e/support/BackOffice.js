@@ -46,6 +46,10 @@ export class BackOffice {
     return this.getByRole('menuitem', name).click();
   }
 
+  openPath(path) {
+    return this.page.goto(`${this.backend.apiUrl}/back-office/#${path}`);
+  }
+
   async selectOption(label, optionName) {
     await this.getByRole('combobox', new RegExp(`^${label}`)).click();
     await this.getByRole('option', optionName).click();

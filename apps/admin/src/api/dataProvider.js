@@ -1,6 +1,6 @@
 import { httpClient } from './httpClient';
 
-function getRecordPath(resource, id) {
+export function getRecordPath(resource, id) {
   return `/${resource}/${encodeURIComponent(id)}`;
 }
 

@@ -39,7 +39,7 @@ export function RecordImageEditor({ frame }) {
   const record = useRecordContext();
   const [changedRecord, setChangedRecord] = useState(null);
   const { imageUrl } = changedRecord ?? record;
-  const path = `/${resource}/${record.id}/image`;
+  const path = `/${resource}/${encodeURIComponent(record.id)}/image`;
   const mutation = useApiMutation(
     (file) => (file ? httpClient.putForm(path, { file }) : httpClient.delete(path)),
     {

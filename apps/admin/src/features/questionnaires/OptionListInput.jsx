@@ -3,7 +3,7 @@ import RemoveIcon from '@mui/icons-material/Close';
 import { Button, Stack } from '@mui/material';
 import { required, TextInput } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { EditorIconButton } from './EditorIconButton';
+import { EditorIconButton } from '../../components/EditorIconButton';
 
 const MIN_OPTION_COUNT = 2;
 const MAX_OPTION_COUNT = 10;

@@ -1,30 +1,18 @@
 import AddIcon from '@mui/icons-material/Add';
-import DownIcon from '@mui/icons-material/ArrowDownward';
-import UpIcon from '@mui/icons-material/ArrowUpward';
 import DeleteIcon from '@mui/icons-material/DeleteOutlined';
 import { Alert, Button, Stack } from '@mui/material';
 import { required, TextInput, useRecordContext } from 'react-admin';
 import { useFieldArray } from 'react-hook-form';
+import { EditorIconButton } from '../../components/EditorIconButton';
+import { MoveButtons } from '../../components/MoveButtons';
 import { Panel } from '../../components/Panel';
-import { EditorIconButton } from './EditorIconButton';
 
 const MAX_QUESTION_COUNT = 50;
 
 function QuestionActions({ index, questions: { fields, move, remove } }) {
   return (
     <>
-      <EditorIconButton
-        label="Move up"
-        icon={UpIcon}
-        disabled={index === 0}
-        onClick={() => move(index, index - 1)}
-      />
-      <EditorIconButton
-        label="Move down"
-        icon={DownIcon}
-        disabled={index === fields.length - 1}
-        onClick={() => move(index, index + 1)}
-      />
+      <MoveButtons index={index} itemCount={fields.length} onMove={move} />
       <EditorIconButton
         label="Remove question"
         icon={DeleteIcon}

@@ -1,0 +1,132 @@
+import { readFile, utimes, writeFile } from 'node:fs/promises';
+import { registerOwner } from '../../dev/stack/accounts.js';
+import {
+  createInputFile,
+  createPngInputFile,
+  createProduct,
+  fetchProduct,
+  generateCatalogNumber,
+} from '../support/catalog.js';
+import { expect, test } from '../support/fixtures.js';
+
+async function selectCsvFile(backOffice, lines, encoding = 'utf8') {
+  await backOffice.openMenuItem('Import');
+  const file = createInputFile('products.csv', Buffer.from(lines.join('\r\n'), encoding));
+  await backOffice.getField('Choose file').setInputFiles(file);
+}
+
+async function confirmImport(backOffice) {
+  await backOffice.getButton('Import 1 product').click();
+  await backOffice.getByRole('heading', 'Import finished').waitFor();
+}
+
+test('an imported product with an uploaded drawing reaches the app', async ({
+  backend,
+  openBackOffice,
+  openPhone,
+}) => {
+  const materialNumber = generateCatalogNumber();
+  const backOffice = await openBackOffice();
+  await selectCsvFile(backOffice, [
+    'Material number;Name;spec:Flow rate',
+    `${materialNumber};Bidet mixer;5 l/min`,
+  ]);
+  await confirmImport(backOffice);
+  await backOffice.getLink('Show products').click();
+  await backOffice.page.getByPlaceholder('Material number, name or EAN').fill(materialNumber);
+  await backOffice.page.waitForURL(new RegExp(materialNumber));
+  await backOffice.getRow(materialNumber).click();
+  await backOffice.getByRole('tab', 'Files (0)').click();
+  await backOffice
+    .getField('Choose files')
+    .setInputFiles(await createPngInputFile('dimensions.png', 900));
+  await backOffice.getButton('Upload 1 file').click();
+  await backOffice.getLink('Dimensions').waitFor();
+
+  const phone = await openPhone(await registerOwner(backend));
+  await phone.getTab('Scan').click();
+  await phone.scanCode(materialNumber);
+
+  await expect(phone.getHeading('Bidet mixer')).toBeVisible();
+  await expect(phone.getText('5 l/min')).toBeVisible();
+  await phone.getTab('Files').click();
+  await phone.getButton(/^Dimensions/).click();
+  await expect(phone.getByRole('img', 'Dimensions')).toHaveJSProperty('naturalWidth', 900);
+});
+
+test('a dry run shows counts and row errors, and saves nothing', async ({
+  backend,
+  openBackOffice,
+}) => {
+  const changedNumber = await createProduct(backend);
+  const backOffice = await openBackOffice();
+
+  await selectCsvFile(backOffice, [
+    'materialNumber,name,ean,Price',
+    `${generateCatalogNumber()},Hand shower,,19`,
+    `${changedNumber},Renamed valve,,9`,
+    `${await createProduct(backend)},Angle valve,,9`,
+    `${generateCatalogNumber()},Shower hose,4.00518E+12,5`,
+    `${generateCatalogNumber()},,,5`,
+  ]);
+
+  const preview = backOffice.getByRole('region', 'Preview');
+  await expect(preview.getByRole('group')).toHaveText([
+    '1New',
+    '1Changed',
+    '1Unchanged',
+    '2Rows with errors',
+  ]);
+  await expect(preview).toContainText('Unknown columns are ignored: Price');
+  await expect(preview.getByRole('cell')).toHaveText([
+    ...['5', 'ean', /scientific notation/],
+    ...['6', 'name', 'name is required'],
+  ]);
+  expect(await fetchProduct(backend, changedNumber)).toMatchObject({ name: 'Angle valve' });
+});
+
+test('a Windows-1252 file imports once its encoding is chosen', async ({
+  backend,
+  openBackOffice,
+}) => {
+  const materialNumber = generateCatalogNumber();
+  const backOffice = await openBackOffice();
+  await selectCsvFile(backOffice, ['materialNumber;name', `${materialNumber};Spültisch`], 'latin1');
+  await expect(backOffice.getText(/The file is not utf-8 text/)).toBeVisible();
+
+  await backOffice.selectOption('Encoding', 'Western European (Windows-1252)');
+  await confirmImport(backOffice);
+
+  expect(await fetchProduct(backend, materialNumber)).toMatchObject({ name: 'Spültisch' });
+});
+
+test('a file that changed after its dry run is not imported', async ({ openBackOffice }) => {
+  const filePath = test.info().outputPath('products.csv');
+  await writeFile(filePath, `materialNumber,name\n${generateCatalogNumber()},Hand shower`);
+  await utimes(filePath, 1, 1);
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Import');
+  await backOffice.getField('Choose file').setInputFiles(filePath);
+  await backOffice.getButton('Import 1 product').waitFor();
+
+  await writeFile(filePath, 'materialNumber,name');
+  await backOffice.getButton('Import 1 product').click();
+
+  await expect(backOffice.getText(/^The file was changed or moved/)).toBeVisible();
+});
+
+test('a list leads to the template of its own import', async ({ openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Serial numbers');
+  await backOffice.getLink('Import').click();
+
+  const [download] = await Promise.all([
+    backOffice.page.waitForEvent('download'),
+    backOffice.getButton('Template').click(),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('serials-template.csv');
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /serial.materialNumber.productionDate/,
+  );
+});
