@@ -1,6 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { createSearchConditionValues, queryCatalogList } from '../products/catalog-lists.js';
 
+const SORT_COLUMNS = {
+  serial: ['serial'],
+  // A serial without a date counts as the oldest.
+  productionDate: ["coalesce(production_date, '-infinity')", 'serial'],
+};
+
 const SELECT_SERIALS = `
   SELECT serial AS id, serial, production_date, product_id, material_number, name AS product_name
   FROM serials JOIN products ON products.id = product_id`;
@@ -13,7 +19,7 @@ export class SerialsRepository {
             WHERE ($1::text IS NULL OR serial LIKE $2)
               AND ($3::text IS NULL OR product_id = (SELECT id FROM products WHERE material_key = $3))`,
       values: [...createSearchConditionValues(query.q), query.materialNumber],
-      orderColumns: ['serial'],
+      orderColumns: SORT_COLUMNS[query.sort],
       query,
       selectRows: SELECT_SERIALS,
       idColumn: 'serial',

@@ -13,7 +13,10 @@ export const serialInputSchema = z.object({
 
 export const serialChangesSchema = serialInputSchema.omit({ serial: true }).partial();
 
-export const serialListQuerySchema = createAdminListQuerySchema(['serial']).extend({
+export const serialListQuerySchema = createAdminListQuerySchema([
+  'serial',
+  'productionDate',
+]).extend({
   materialNumber: identifierKeySchema.optional(),
 });
 

@@ -53,3 +53,13 @@ it.each([
 
   expect(await listIds('serials', query)).toEqual(expectedIds);
 });
+
+it('sorts a serial without a production date as the oldest', async () => {
+  await createSerial({ serial: 'UNDATED', productionDate: null });
+  await createSerial({ serial: 'NEWEST', productionDate: '2026-05-04' });
+  await createSerial({ serial: 'OLDEST', productionDate: '2025-05-04' });
+
+  const ids = await listIds('serials', { sort: 'productionDate', order: 'DESC' });
+
+  expect(ids).toEqual(['NEWEST', 'OLDEST', 'UNDATED']);
+});
