@@ -129,7 +129,11 @@ const adminOfferSchema = z.object({
 });
 
 export const adminRequestSchema = adminRequestSummarySchema
-  .extend({ redactedDescription: z.string(), offers: z.array(adminOfferSchema) })
+  .extend({
+    redactedDescription: z.string(),
+    formattedPhone: z.string().nullable(),
+    offers: z.array(adminOfferSchema),
+  })
   .meta({ id: 'AdminCustomerRequest' });
 
 export const adminRequestListSchema = createAdminListSchema(adminRequestSummarySchema).meta({

@@ -7,6 +7,7 @@ import { ValidationPipe } from '../http/validation.pipe.js';
 import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { CustomerRequestsRepository } from './customer-requests.repository.js';
 import { requestInputSchema } from './customer-requests.schemas.js';
+import { addFormattedPhone } from './formatted-phone.js';
 import { OfferDistributionService } from './offer-distribution.service.js';
 import { OffersRepository } from './offers.repository.js';
 import { redactDescription } from './redaction.js';
@@ -92,7 +93,7 @@ export class CustomerRequestsService {
       currentTime,
       this.clock.getCurrentYear(),
     );
-    return { ...request, offers };
+    return { ...addFormattedPhone(request), offers };
   }
 
   async createRequest(fields, source, idempotencyKey) {

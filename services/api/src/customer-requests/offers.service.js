@@ -3,16 +3,11 @@ import { Clock } from '../common/clock.js';
 import { ConflictError, requireFound } from '../common/errors.js';
 import { createPage } from '../common/pagination.js';
 import { CompaniesService } from '../companies/companies.service.js';
-import { formatPhoneNumber } from '../contact-details/phone-number.js';
 import { Database } from '../database/database.js';
 import { STATUS_BENEFITS } from '../levels/status-benefits.js';
 import { CustomerRequestsRepository } from './customer-requests.repository.js';
+import { addFormattedPhone } from './formatted-phone.js';
 import { OffersRepository } from './offers.repository.js';
-
-function addFormattedPhone(offer) {
-  const phone = offer.consumerContact?.phone;
-  return { ...offer, formattedPhone: phone ? formatPhoneNumber(phone) : null };
-}
 
 function assertOfferPending({ id, state }) {
   if (state === 'taken' || state === 'accepted') {

@@ -5,6 +5,7 @@ import {
   CONSUMER_CONTACT,
   createCustomerRequest,
   createOfferedRequest,
+  declineOffer,
   getAdminRequest,
   getOffer,
   listOffers,
@@ -28,6 +29,14 @@ describe('contact details', () => {
     ]);
   });
 
+  it('are not returned to a company that declines', async () => {
+    const { request, owner } = await createOfferedRequest({ description: DESCRIPTION });
+
+    const response = await declineOffer(owner, request).expect(200);
+
+    expect(response.text).not.toMatch(CONTACT_PATTERN);
+  });
+
   it('reach only the winner of 10 concurrent accepts', async () => {
     const { request, owners } = await createOfferedRequest({
       companyCount: 10,
@@ -48,17 +57,17 @@ describe('contact details', () => {
   });
 
   it('and the description are in no notification, mail or log line', async () => {
-    const { request, owners, owner } = await createOfferedRequest({
-      companyCount: 2,
+    const { request, owners } = await createOfferedRequest({
+      companyCount: 10,
       description: DESCRIPTION,
     });
-    await acceptOffer(owner, request);
+    await Promise.all(owners.map((owner) => acceptOffer(owner, request)));
     await runQueuedJobs();
 
     const mails = owners.flatMap(({ email }) => testServer.inbox.listMails(email));
     const notifications = (await Promise.all(owners.map(listNotifications))).flat();
     const text = JSON.stringify([mails, notifications, testServer.logLines]);
-    expect([mails.length, notifications.length]).toEqual([2, 2]);
+    expect([mails.length, notifications.length]).toEqual([10, 10]);
     expect(text).not.toMatch(CONTACT_PATTERN);
     expect(text).not.toContain('mixer');
   });
