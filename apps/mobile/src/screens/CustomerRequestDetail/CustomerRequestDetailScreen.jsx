@@ -24,7 +24,7 @@ export function CustomerRequestDetailScreen({ route, navigation }) {
 
   const showOffersAction = {
     label: t('customerRequests.showOffers'),
-    onPress: () => navigation.popTo('CustomerRequestList'),
+    onPress: () => navigation.popTo('CustomerRequestList', { state: 'offered' }),
   };
 
   function getOutcomeTexts(state) {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerRequestCard } from '../../components/CustomerRequestCard/CustomerRequestCard';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -11,9 +10,9 @@ import { useLockedBenefit } from '../../hooks/useLoyalty';
 
 const EMPTY_ICONS = { offered: 'people-outline', accepted: 'briefcase-outline' };
 
-export function CustomerRequestListScreen({ navigation }) {
+export function CustomerRequestListScreen({ route, navigation }) {
+  const { state = 'offered' } = route.params ?? {};
   const { t } = useTranslation();
-  const [state, setState] = useState('offered');
   const queries = {
     offered: useCustomerRequests('offered'),
     accepted: useCustomerRequests('accepted'),
@@ -31,7 +30,15 @@ export function CustomerRequestListScreen({ navigation }) {
     <ScreenFrame>
       <PagedList
         query={queries[state]}
-        header={hasTabs && <SegmentedControl options={tabs} value={state} onChange={setState} />}
+        header={
+          hasTabs && (
+            <SegmentedControl
+              options={tabs}
+              value={state}
+              onChange={(value) => navigation.setParams({ state: value })}
+            />
+          )
+        }
         renderItem={(request) => (
           <CustomerRequestCard
             request={request}

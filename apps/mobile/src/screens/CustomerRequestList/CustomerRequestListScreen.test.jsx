@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getCollection } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
@@ -6,8 +7,14 @@ import {
   addCustomerRequest,
   createAcceptedFields,
 } from '../../../test/fake-api/routes/customerRequests';
+import {
+  addNotification,
+  countUnreadNotifications,
+} from '../../../test/fake-api/routes/notifications';
 import { pressButton, pressTab, setAirplaneMode } from '../../../test/interactions';
-import { renderApp, testDevice } from '../../../test/renderApp';
+import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
+
+const ACCEPT_ROUTE = 'POST /customer-requests/{id}/accept';
 
 async function openList(level = { points: 3000, status: 'Gold' }) {
   Object.assign(getCompany(), level);
@@ -45,6 +52,19 @@ describe('the list', () => {
     expect(await screen.findByText('71 hours left')).toBeOnTheScreen();
   });
 
+  it('loads after a retry', async () => {
+    addCustomerRequest();
+    // One refusal for each tab.
+    fakeApi.refuseNextRequest('GET /customer-requests', 503, { code: 'SERVICE_UNAVAILABLE' });
+    fakeApi.refuseNextRequest('GET /customer-requests', 503, { code: 'SERVICE_UNAVAILABLE' });
+    await openList();
+    await waitFor(() => expect(fakeApi.listRequests('GET /customer-requests')).toHaveLength(2));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Postcode 10435')).toBeOnTheScreen();
+  });
+
   it('is locked below Gold, with the missing points', async () => {
     await openList({ points: 1850, status: 'Silver' });
 
@@ -70,7 +90,7 @@ describe('an offer', () => {
 
   it('shows the contact details although the response to the accept was lost', async () => {
     await openOffer();
-    fakeApi.dropNextResponse('POST /customer-requests/{id}/accept');
+    fakeApi.dropNextResponse(ACCEPT_ROUTE);
 
     await acceptOffer();
 
@@ -81,6 +101,7 @@ describe('an offer', () => {
     ['taken', 'Already taken'],
     ['expired', 'Expired'],
     ['withdrawn', 'Withdrawn'],
+    ['ineligible', 'Not available to your company'],
   ])('that became %s while on screen says "%s"', async (state, expectedText) => {
     const request = await openOffer();
     request.state = state;
@@ -89,6 +110,16 @@ describe('an offer', () => {
 
     await screen.findByRole('button', { name: 'Show open requests' });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('can be accepted again after a server error', async () => {
+    await openOffer();
+    fakeApi.refuseNextRequest(ACCEPT_ROUTE, 503, { code: 'SERVICE_UNAVAILABLE' });
+    await acceptOffer();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('+49 30 23125777')).toBeOnTheScreen();
   });
 
   it('leaves the list when declined', async () => {
@@ -111,6 +142,32 @@ describe('an offer', () => {
   });
 });
 
+describe('the notification of an offer', () => {
+  function addOfferNotification() {
+    const { id, postcode } = addCustomerRequest();
+    addNotification({ type: 'customerRequestOffered', subjectId: id, params: { postcode } });
+  }
+
+  it('opens the offer', async () => {
+    addOfferNotification();
+    await renderApp();
+
+    await pressButton(/^Notifications/);
+    await pressButton(/A customer in postcode 10435/);
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeEnabled();
+  });
+
+  it('is marked as read when the offer is opened from the list', async () => {
+    addOfferNotification();
+    await openList();
+
+    await pressButton(/shower mixer/);
+
+    await waitFor(() => expect(countUnreadNotifications()).toBe(0));
+  });
+});
+
 describe('contact details', () => {
   it.each([
     [/Call/, 'tel:+493023125777'],
@@ -124,9 +181,25 @@ describe('contact details', () => {
     expect(testDevice.controls.listEvents('openUrl')).toMatchObject([{ url }]);
   });
 
-  it('are available offline', async () => {
+  it('offer no call without a phone number', async () => {
+    await openAcceptedList({ phone: null });
+
+    await pressButton(/Eva Lindqvist/);
+
+    await screen.findByText('eva@home.example');
+    expect(screen.queryByText('Call')).toBeNull();
+  });
+
+  it('are available offline after a restart', async () => {
     await openAcceptedList();
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('fitterly.queryCache')).toContain('Eva Lindqvist'),
+    );
     await setAirplaneMode(true);
+    await restartApp();
+    await pressTab('Program');
+    await pressButton(/Customer requests/);
+    await pressTab('Accepted');
 
     await pressButton(/Eva Lindqvist/);
 
