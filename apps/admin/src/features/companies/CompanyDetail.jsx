@@ -1,4 +1,5 @@
 import { FunctionField, TextField } from 'react-admin';
+import { getCountryName } from '../../components/CountryInput';
 import { TimestampField } from '../../components/DateFields';
 import { DetailPage } from '../../components/DetailPage';
 import { FieldGrid } from '../../components/FieldGrid';
@@ -7,8 +8,6 @@ import { StateField } from '../../components/StateField';
 import { CompanyPointsPanel } from '../points/CompanyPointsPanel';
 import { MEMBERSHIP_CHOICES } from './choices';
 import { CompanyUsersPanel } from './CompanyUsersPanel';
-
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 export function CompanyDetail() {
   return (
@@ -22,7 +21,7 @@ export function CompanyDetail() {
             <FieldGrid>
               <TextField source="street" />
               <FunctionField label="City" render={({ postcode, city }) => `${postcode} ${city}`} />
-              <FunctionField label="Country" render={({ country }) => countryNames.of(country)} />
+              <FunctionField label="Country" render={({ country }) => getCountryName(country)} />
               <TextField source="phone" />
               <TextField source="vatId" label="VAT ID" emptyText="–" />
               <TimestampField source="createdAt" label="Registered" />
