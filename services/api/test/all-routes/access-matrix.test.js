@@ -1,0 +1,74 @@
+import { describe, expect, it } from 'vitest';
+import { listDocumentedOperations } from '../support/operations.js';
+import { useTestServer } from '../support/test-server.js';
+import { WEBSITE_API_KEY, createValidRequest, sendRequest } from './support/requests.js';
+
+const ACTOR_NAMES = ['anonymous', 'website', 'employee', 'owner', 'otherOwner', 'administrator'];
+const OK = '2xx';
+
+// The first row whose pattern matches a route gives its status for each of ACTOR_NAMES. The rows
+// do not read the declared policies, so a wrong declaration fails here.
+const ACCESS_MATRIX = [
+  [
+    / (\/admin)?\/auth\/(code|verify|register)| \/(health|files|private-files|program-settings)/,
+    [OK, OK, OK, OK, OK, OK],
+  ],
+  [/ \/admin\//, [401, 401, 401, 401, 401, OK]],
+  [/ \/website\//, [401, OK, 401, 401, 401, 401]],
+  // One record of the company, for owners.
+  [/ \/(company\/\w+|customer-requests|warranty-extensions)\/\{/, [401, 401, 403, OK, 404, 401]],
+  // Other routes for owners.
+  [
+    /(PATCH|DELETE) \/company$| \/(company\/invites|customer-requests|warranty-extensions)/,
+    [401, 401, 403, OK, OK, 401],
+  ],
+  [/POST \/rewards\/\{id\}\/redemptions/, [401, 401, 403, OK, OK, 401]],
+  // One record of the owner as a user.
+  [/ \/(bookings|notifications|scans|tickets)\/\{/, [401, 401, 404, OK, 404, 401]],
+  // The last owner must first hand the company over or close it.
+  [/DELETE \/me$/, [401, 401, OK, 409, 409, 401]],
+  [/./, [401, 401, OK, OK, OK, 401]],
+];
+
+const PRIVATE_LIST_PATHS = [
+  '/bookings',
+  '/company/users',
+  '/customer-requests',
+  '/notifications',
+  '/redemptions',
+  '/tickets',
+  '/warranty-extensions',
+];
+
+const OPERATIONS = listDocumentedOperations();
+
+useTestServer({ WEBSITE_API_KEY, LOG_LEVEL: 'error' });
+
+it.each(OPERATIONS.map((operation) => [operation.name, operation]))(
+  '%s answers each actor as the matrix says',
+  async (name, operation) => {
+    const [, expectedStatuses] = ACCESS_MATRIX.find(([pattern]) => pattern.test(name));
+
+    for (const [index, actorName] of ACTOR_NAMES.entries()) {
+      const response = await sendRequest(operation, await createValidRequest(operation, actorName));
+
+      const status = response.ok ? OK : response.status;
+      expect(status, `${actorName}: ${response.text}`).toBe(expectedStatuses[index]);
+    }
+  },
+);
+
+describe.each(PRIVATE_LIST_PATHS)('GET %s', (path) => {
+  const operation = OPERATIONS.find(({ name }) => name === `GET ${path}`);
+
+  it.each([
+    ['owner', true],
+    ['otherOwner', false],
+  ])("lists the owner's record for %s: %s", async (actorName, isListed) => {
+    const request = await createValidRequest(operation, actorName);
+
+    const response = await sendRequest(operation, { ...request, query: {} }).expect(200);
+
+    expect(response.text.includes(request.recordId)).toBe(isListed);
+  });
+});

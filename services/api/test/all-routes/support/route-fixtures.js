@@ -1,0 +1,174 @@
+import { randomUUID } from 'node:crypto';
+import { FileStorage, Visibility } from '../../../src/files/file-storage.js';
+import { createAdministrator, createEmailAddress, createUser } from '../../factories/accounts.js';
+import { createProduct, createSerial, createSparePart } from '../../factories/catalog.js';
+import { submitApplication } from '../../factories/certifications.js';
+import { createCustomerRequest } from '../../factories/customer-requests.js';
+import { createBooking, createEvent } from '../../factories/events.js';
+import { createFailedMail } from '../../factories/mails.js';
+import { createNewsItem } from '../../factories/news.js';
+import { listNotifications, notifyUser } from '../../factories/notifications.js';
+import * as questionnaires from '../../factories/questionnaires.js';
+import { createReward, redeemReward } from '../../factories/rewards.js';
+import { buildScan, sendScans } from '../../factories/scans.js';
+import { createPhoto, createTicket } from '../../factories/tickets.js';
+import { createWarranty } from '../../factories/warranties.js';
+import { createClient, testServer } from '../../support/test-server.js';
+
+async function selectId(recordPromise) {
+  return { id: (await recordPromise).id };
+}
+
+async function requestSignInCode(path, email) {
+  await createClient().post(path).send({ email });
+  return { email, code: testServer.inbox.getLatestCode(email) };
+}
+
+async function createRegistration() {
+  const credentials = await requestSignInCode('/auth/code', createEmailAddress());
+  const { body } = await createClient().post('/auth/verify').send(credentials);
+  return { registrationToken: body.registrationToken, inviteCode: undefined };
+}
+
+async function storeFile(visibility) {
+  const storage = testServer.application.get(FileStorage);
+  const url = await storage.saveBuffer(visibility, '.pdf', Buffer.from('%PDF-1.7'));
+  const { searchParams } = new URL(storage.signUrl(url), testServer.url);
+  return { fileName: url.split('/').at(-1), ...Object.fromEntries(searchParams) };
+}
+
+async function uploadProductFile({ administrator, materialNumber }, collection) {
+  const { body } = await createClient(administrator)
+    .post(`/admin/products/${materialNumber}/${collection}`)
+    .field({ kind: 'drawing', title: 'Dimensions' })
+    .attach('file', await createPhoto().toBuffer(), 'front.jpg');
+  const { id } = body[collection]?.[0] ?? body;
+  return { id, ids: [id], kind: 'drawing' };
+}
+
+async function createStartedEvent({ owner }) {
+  const event = await createEvent();
+  const booking = await createBooking(owner, event);
+  await testServer.database.executeStatement(
+    "UPDATE events SET starts_at = '2020-01-01T09:00Z', ends_at = '2020-01-01T11:00Z' WHERE id = $1",
+    [event.id],
+  );
+  return { eventId: event.id, id: booking.id };
+}
+
+async function changeThresholds({ administrator }) {
+  const client = createClient(administrator);
+  const { body: thresholds } = await client.get('/admin/status-thresholds');
+  const silverMinPoints = thresholds.silverMinPoints === 900 ? 1000 : 900;
+  await client.put('/admin/status-thresholds').send({ silverMinPoints, goldMinPoints: 3000 });
+  return selectId((await client.get('/admin/status-thresholds/changes')).body.items[0]);
+}
+
+function createCsvFile(text) {
+  return { file: { fileName: 'import.csv', content: Buffer.from(text) } };
+}
+
+/**
+ * Creates the records of the routes whose path, without `/admin`, starts with the key. A function
+ * receives the accounts and the values of earlier matches, and returns request values by name.
+ */
+const ROUTE_FIXTURES = {
+  '/administrators/{id}': () => selectId(createAdministrator()),
+  '/auth/register': createRegistration,
+  '/auth/verify': ({ path, administrator }) =>
+    requestSignInCode(path.replace('verify', 'code'), administrator.email),
+  '/bookings': async ({ path, owner }) =>
+    path.startsWith('/admin')
+      ? createStartedEvent({ owner })
+      : selectId(createBooking(owner, await createEvent())),
+  '/certifications': async ({ owner }) => {
+    const line = await questionnaires.createProductLine();
+    const { body } = await submitApplication({ user: owner, line });
+    return { id: body.id, productLine: (await questionnaires.createProductLine()).name };
+  },
+  '/companies': ({ owner, employee }) => ({ id: owner.companyId, userId: employee.id }),
+  '/companies/{id}/status-corrections': () => ({ status: 'Gold' }),
+  '/company/invites': async ({ owner }) =>
+    (await createClient(owner).post('/company/invites')).body,
+  '/company/users': ({ employee }) => ({ id: employee.id }),
+  '/customer-requests': ({ postcode }) => selectId(createCustomerRequest({ postcode })),
+  '/events/{id}': () => selectId(createEvent()),
+  '/events/{id}/bookings': ({ actor }) => ({ userIds: [actor?.id ?? randomUUID()] }),
+  '/events/{id}/mark-all-attended': async (values) => ({
+    id: (await createStartedEvent(values)).eventId,
+  }),
+  '/failed-mails/{id}': async () => ({ id: await createFailedMail(createEmailAddress()) }),
+  '/files': () => storeFile(Visibility.PUBLIC),
+  '/imports/products': () => createCsvFile('materialNumber,name\n100,Mixer'),
+  '/imports/serials': () => createCsvFile('serial,materialNumber\nAB123456,100'),
+  '/imports/spare-parts': () => createCsvFile('partNumber,name\n200,Cartridge'),
+  '/news/{id}': () => selectId(createNewsItem()),
+  '/notifications': async ({ owner }) => {
+    await notifyUser(owner);
+    return selectId((await listNotifications(owner))[0]);
+  },
+  '/private-files': () => storeFile(Visibility.PRIVATE),
+  '/product-lines/{id}': () => selectId(questionnaires.createProductLine()),
+  '/products/': async () => {
+    const { materialNumber } = await createProduct();
+    return { materialNumber, code: materialNumber };
+  },
+  '/products/{materialNumber}/images': (values) => uploadProductFile(values, 'images'),
+  '/products/{materialNumber}/media': (values) => uploadProductFile(values, 'media'),
+  '/quizzes': () => ({ ...questionnaires.QUIZ_FIELDS, productLine: null }),
+  '/quizzes/{id}': async () => {
+    const { id, revision } = await questionnaires.createQuiz();
+    return { id, revision, answers: questionnaires.PASSING_ANSWERS };
+  },
+  '/quizzes/{id}/solution': async ({ actor, id }) => {
+    await questionnaires.submitQuiz(actor, { id });
+  },
+  '/redemptions': async ({ owner }) =>
+    selectId((await redeemReward(owner, await createReward())).body),
+  '/rewards/{id}': async () => {
+    const { id, costPoints } = await createReward();
+    return { id, expectedCostPoints: costPoints };
+  },
+  '/scans/{id}': async ({ owner }) =>
+    selectId((await sendScans(owner, [buildScan('AB123456')]))[0]),
+  '/serials': async () => ({ materialNumber: (await createProduct()).materialNumber }),
+  '/serials/{serial}': async () => ({ serial: (await createSerial()).serial }),
+  '/spare-part-fits': async () => ({ partNumber: (await createSparePart()).partNumber }),
+  '/spare-parts/{partNumber}': async () => {
+    const product = await createProduct();
+    const { partNumber } = await createSparePart({ products: [product] });
+    return { partNumber, materialNumber: product.materialNumber };
+  },
+  '/status-thresholds/changes/{id}': changeThresholds,
+  '/survey-text-answers': async () => ({
+    surveyId: (await questionnaires.createSurvey()).id,
+    questionIndex: 2,
+  }),
+  '/surveys': () => questionnaires.SURVEY_FIELDS,
+  '/surveys/{id}': async () => {
+    const { id, revision } = await questionnaires.createSurvey();
+    return { id, revision, answers: [0, 4, 'More videos'] };
+  },
+  '/tickets': async ({ owner, administrator }) => ({
+    ...(await selectId(createTicket(owner))),
+    materialNumber: (await createProduct()).materialNumber,
+    assigneeId: administrator.id,
+  }),
+  '/users/{id}': async ({ owner }) =>
+    selectId(createUser({ role: 'employee', companyId: owner.companyId })),
+  '/warranty-extensions': async ({ owner }) => ({
+    ...(await selectId(createWarranty(owner))),
+    serial: (await createSerial()).serial,
+  }),
+};
+
+/** Returns `context` with the request values of `context.path`, whose records belong to `owner`. */
+export async function createRouteValues(context) {
+  const values = { ...context };
+  for (const [prefix, createValues] of Object.entries(ROUTE_FIXTURES)) {
+    if (context.path.replace(/^\/admin\//, '/').startsWith(prefix)) {
+      Object.assign(values, await createValues(values));
+    }
+  }
+  return values;
+}
