@@ -93,9 +93,8 @@ export function sendRequest(operation, { actor, path, query, header, body, rawBo
       [values ?? []].flat().map((value) => [name, formatText(value)]),
     ),
   );
-  const httpRequest = createClient(actor)
-    [operation.method](`${pathname}?${searchParams}`)
-    .set(header);
+  const client = createClient(actor);
+  const httpRequest = client[operation.method](`${pathname}?${searchParams}`).set(header);
   if (!operation.bodySchema) {
     return httpRequest;
   }
