@@ -4,9 +4,6 @@ const PACKAGES_TO_TRANSFORM = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@native-html',
-  'stringify-entities',
-  'character-entities',
 ];
 
 function createProject(platform) {

@@ -1,28 +1,25 @@
-import { createStylesHook, radii, spacing, typography } from '../../../theme';
+import { createStylesHook, radii, spacing } from '../../../theme';
 
-export const useTagStyles = createStylesHook((colors) => {
-  const heading = { marginTop: spacing.md, marginBottom: spacing.sm };
-  const list = { marginTop: 0, marginBottom: spacing.sm, paddingLeft: spacing.xl };
-
-  return {
-    body: { ...typography.body, color: colors.text },
-    p: { marginTop: 0, marginBottom: spacing.md },
-    h2: { ...typography.header, ...heading },
-    h3: { ...typography.cardTitle, ...heading },
-    a: { color: colors.primary, textDecorationColor: colors.primary },
-    ul: list,
-    ol: list,
-    li: { paddingLeft: spacing.xs },
-    blockquote: {
-      marginTop: spacing.xs,
-      marginBottom: spacing.lg,
-      marginLeft: 0,
-      marginRight: 0,
-      paddingTop: spacing.md,
-      paddingHorizontal: spacing.lg,
-      borderRadius: radii.button,
-      backgroundColor: colors.track,
-    },
-    hr: { marginTop: spacing.sm, marginBottom: spacing.xl, backgroundColor: colors.border },
-  };
-});
+// Apart from the first two, each style is named after its HTML element.
+export const useStyles = createStylesHook((colors) => ({
+  listRow: { flexDirection: 'row', gap: spacing.sm },
+  listMarker: { minWidth: spacing.lg, textAlign: 'right' },
+  body: { gap: spacing.md },
+  h2: { marginTop: spacing.sm },
+  h3: { marginTop: spacing.xs },
+  ul: { gap: spacing.sm },
+  ol: { gap: spacing.sm },
+  li: { flex: 1, gap: spacing.sm },
+  blockquote: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.track,
+  },
+  hr: { height: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
+  strong: { fontWeight: '700' },
+  em: { fontStyle: 'italic' },
+  u: { textDecorationLine: 'underline' },
+  s: { textDecorationLine: 'line-through' },
+  a: { color: colors.primary, textDecorationLine: 'underline' },
+}));
