@@ -6,6 +6,7 @@ import { FieldGrid } from '../../components/FieldGrid';
 import { Panel } from '../../components/Panel';
 import { StateField } from '../../components/StateField';
 import { CompanyPointsPanel } from '../points/CompanyPointsPanel';
+import { CompanyWarrantiesPanel } from '../warranties/CompanyWarrantiesPanel';
 import { MEMBERSHIP_CHOICES } from './choices';
 import { CompanyUsersPanel } from './CompanyUsersPanel';
 
@@ -30,6 +31,7 @@ export function CompanyDetail() {
           </Panel>
           <CompanyUsersPanel />
           <CompanyPointsPanel />
+          <CompanyWarrantiesPanel />
         </>
       )}
     </DetailPage>

@@ -1,4 +1,5 @@
-import { DataTable, Link, SelectInput } from 'react-admin';
+import { DataTable, SelectInput } from 'react-admin';
+import { CompanyLinkField } from '../../components/CompanyLinkField';
 import { ListPage } from '../../components/ListPage';
 import { Panel } from '../../components/Panel';
 import { StateField } from '../../components/StateField';
@@ -9,10 +10,6 @@ import { EraseUserButton } from './EraseUserButton';
 const FILTERS = [
   <SelectInput key="state" source="state" label="Account" choices={USER_STATE_CHOICES} alwaysOn />,
 ];
-
-function renderCompanyLink({ companyId, companyName }) {
-  return <Link to={`/companies/${companyId}/show`}>{companyName}</Link>;
-}
 
 export function ErasurePage() {
   return (
@@ -32,7 +29,7 @@ export function ErasurePage() {
         >
           <DataTable.Col source="name" />
           <DataTable.Col source="email" label="E-mail address" />
-          <DataTable.Col source="companyName" label="Company" render={renderCompanyLink} />
+          <DataTable.Col source="companyName" label="Company" field={CompanyLinkField} />
           <DataTable.Col source="state" label="Account">
             <StateField source="state" choices={USER_STATE_CHOICES} />
           </DataTable.Col>

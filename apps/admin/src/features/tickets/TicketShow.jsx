@@ -1,5 +1,6 @@
 import { Alert, Box, Link, Stack } from '@mui/material';
-import { EmailField, FunctionField, Link as RouteLink, SelectField, TextField } from 'react-admin';
+import { EmailField, FunctionField, SelectField, TextField } from 'react-admin';
+import { CompanyLinkField } from '../../components/CompanyLinkField';
 import { TimestampField } from '../../components/DateFields';
 import { DetailPage } from '../../components/DetailPage';
 import { FieldGrid } from '../../components/FieldGrid';
@@ -46,12 +47,7 @@ function InstallerPanel() {
     <Panel title="Installer">
       <FieldGrid>
         <TextField source="userName" label="Name" />
-        <FunctionField
-          label="Company"
-          render={({ companyId, companyName }) => (
-            <RouteLink to={`/companies/${companyId}/show`}>{companyName}</RouteLink>
-          )}
-        />
+        <CompanyLinkField label="Company" />
         <FunctionField
           label="Phone"
           render={({ companyPhone }) => (

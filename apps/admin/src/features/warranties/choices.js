@@ -1,0 +1,10 @@
+export const WARRANTY_STATE_CHOICES = [
+  { id: 'granted', name: 'Granted', tone: 'success' },
+  { id: 'voided', name: 'Voided', tone: 'neutral' },
+];
+
+export const CONFIRMATION_STATE_CHOICES = [
+  { id: 'queued', name: 'Being sent', tone: 'neutral' },
+  { id: 'delayed', name: 'Not sent yet', tone: 'warning' },
+  { id: 'sent', name: 'Sent', tone: 'success' },
+];
