@@ -64,6 +64,16 @@ describe('lookup', () => {
   });
 });
 
+it('refuses to delete the serial of an extension', async () => {
+  const { serial } = await createWarranty(await createSilverOwner());
+
+  const response = await createClient(await createAdministrator()).delete(
+    `/admin/serials/${serial}`,
+  );
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'RECORD_IN_USE' } });
+});
+
 describe('voiding', () => {
   let owner;
   let warranty;

@@ -68,6 +68,18 @@ describe('yearly limit', () => {
     expect((await listWarranties(owner)).items).toHaveLength(10);
   });
 
+  it('is shared by two owners who grant concurrently', async () => {
+    const owner = await createSilverOwner();
+    const owners = [owner, await createUser({ companyId: owner.companyId })];
+    const inputs = await Promise.all(Array.from({ length: 12 }, () => createWarrantyInput()));
+
+    const responses = await Promise.all(
+      inputs.map((input, index) => postWarranty(owners[index % 2], input)),
+    );
+
+    expect(countStatuses(responses)).toEqual({ 201: 10, 409: 2 });
+  });
+
   it('restarts at midnight on 1 January in the time zone of the program', async () => {
     testServer.clock.setTime('2027-12-31T23:59:59+01:00');
     const owner = await createSilverOwner();
@@ -77,6 +89,17 @@ describe('yearly limit', () => {
     testServer.clock.advanceTime({ seconds: 1 });
 
     expect(await listWarranties(owner)).toMatchObject({ year: 2028, remainingCount: 10 });
+  });
+
+  it('refuses the 11th grant until the last second of the year, and accepts it after', async () => {
+    testServer.clock.setTime('2027-12-31T23:59:59+01:00');
+    const owner = await createSilverOwner();
+    await Promise.all(Array.from({ length: 10 }, () => createWarranty(owner)));
+    expect((await requestGrant(owner)).body.code).toBe('YEARLY_LIMIT_REACHED');
+
+    testServer.clock.advanceTime({ seconds: 1 });
+
+    expect((await requestGrant(owner)).status).toBe(201);
   });
 
   it('counts a grant in the year of its grant date, not of its install date', async () => {
