@@ -50,9 +50,11 @@ function InstallerPanel() {
         <CompanyLinkField label="Company" />
         <FunctionField
           label="Phone"
-          render={({ companyPhone }) => (
-            <Link href={`tel:${companyPhone.replaceAll(' ', '')}`}>{companyPhone}</Link>
-          )}
+          render={({ companyPhone }) =>
+            companyPhone && (
+              <Link href={`tel:${companyPhone.replaceAll(' ', '')}`}>{companyPhone}</Link>
+            )
+          }
         />
         <EmailField source="userEmail" label="E-mail address" />
         <SelectField source="userLanguage" label="Language" choices={LANGUAGE_CHOICES} />
