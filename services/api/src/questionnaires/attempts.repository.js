@@ -23,17 +23,6 @@ export class AttemptsRepository {
     );
   }
 
-  listPassingAttempts(executor, userId, productLineIds) {
-    return executor.queryRows(
-      `SELECT DISTINCT ON (product_line_id)
-         attempts.id, product_line_id, questionnaire_id AS quiz_id, title AS quiz_title, score_pct, at
-       FROM attempts JOIN questionnaires ON questionnaires.id = questionnaire_id
-       WHERE user_id = $1 AND passed AND NOT is_practice AND product_line_id = ANY($2)
-       ORDER BY product_line_id, at DESC`,
-      [userId, productLineIds],
-    );
-  }
-
   /** Practice attempts are left out of all statistics, because their users know the solution. */
   getTotals(executor, questionnaireId) {
     return executor.queryRow(

@@ -8,18 +8,12 @@ import { ParticipationService } from './participation.service.js';
 import { QuestionnairesRepository } from './questionnaires.repository.js';
 import { ResultsService } from './results.service.js';
 
-const PROVIDERS = [
-  AuthoringService,
-  ParticipationService,
-  ResultsService,
-  QuestionnairesRepository,
-  AttemptsRepository,
-];
+const SERVICES = [AuthoringService, ParticipationService, ResultsService];
 
 /** What quizzes and surveys have in common. Their own modules hold their routes and rules. */
 @Module({
   imports: [CompaniesModule, PointsLedgerModule, ProductLinesModule],
-  providers: PROVIDERS,
-  exports: PROVIDERS,
+  providers: [...SERVICES, QuestionnairesRepository, AttemptsRepository],
+  exports: SERVICES,
 })
 export class QuestionnairesModule {}

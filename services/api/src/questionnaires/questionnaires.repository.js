@@ -72,14 +72,6 @@ export class QuestionnairesRepository {
     ]);
   }
 
-  listForProductLines(executor, productLineIds, currentTime) {
-    return executor.queryRows(
-      `SELECT id, title, product_line_id FROM questionnaires
-       WHERE product_line_id = ANY($1) AND published_at <= $2 ORDER BY published_at DESC, id`,
-      [productLineIds, currentTime],
-    );
-  }
-
   listForAdministrator(executor, kind, currentTime, query) {
     return queryAdminList(executor, {
       sql: `${SELECT_FOR_ADMINISTRATOR}

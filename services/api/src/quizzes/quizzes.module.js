@@ -8,6 +8,5 @@ import { QuizzesService } from './quizzes.service.js';
   imports: [QuestionnairesModule],
   controllers: [QuizzesController, AdminQuizzesController],
   providers: [QuizzesService],
-  exports: [QuizzesService],
 })
 export class QuizzesModule {}

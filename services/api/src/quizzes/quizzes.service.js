@@ -2,9 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours, isBefore } from 'date-fns';
 import { Clock } from '../common/clock.js';
 import { ApiError, ConflictError } from '../common/errors.js';
-import { AttemptsRepository } from '../questionnaires/attempts.repository.js';
 import { ParticipationService } from '../questionnaires/participation.service.js';
-import { QuestionnairesRepository } from '../questionnaires/questionnaires.repository.js';
 
 const RETRY_DELAY_HOURS = 24;
 
@@ -17,13 +15,11 @@ function gradeAnswers({ questions, passMark }, answers) {
 }
 
 @Injectable()
-@Dependencies(Clock, ParticipationService, QuestionnairesRepository, AttemptsRepository)
+@Dependencies(Clock, ParticipationService)
 export class QuizzesService {
-  constructor(clock, participationService, questionnairesRepository, attemptsRepository) {
+  constructor(clock, participationService) {
     this.clock = clock;
     this.participationService = participationService;
-    this.questionnairesRepository = questionnairesRepository;
-    this.attemptsRepository = attemptsRepository;
   }
 
   async listQuizzes(user, query) {
@@ -68,23 +64,6 @@ export class QuizzesService {
       }
       return gradeAnswers(quiz, submission.answers);
     });
-  }
-
-  /** Returns `{id, title, productLineId}` of the lines' published quizzes, newest first. */
-  listPublishedQuizzes(executor, productLineIds) {
-    return this.questionnairesRepository.listForProductLines(
-      executor,
-      productLineIds,
-      this.clock.getCurrentTime(),
-    );
-  }
-
-  /**
-   * Returns `{id, productLineId, quizId, quizTitle, scorePct, at}` of the user's latest pass in each
-   * line. A pass of a quiz that was unpublished since counts, and a practice attempt does not.
-   */
-  listPassingAttempts(executor, userId, productLineIds) {
-    return this.attemptsRepository.listPassingAttempts(executor, userId, productLineIds);
   }
 
   /** Returns the end of the wait as an ISO timestamp, or null while an attempt is allowed. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { createAdministrator, createUser } from '../factories/accounts.js';
 import {
@@ -119,6 +120,32 @@ describe('POST /certifications', () => {
     const { body } = await submitApplication({ user, line });
 
     expect(body.quizResult).toMatchObject({ quizId: quiz.id, title: quiz.title, scorePct: 80 });
+  });
+
+  it('attaches the first pass, not a later practice attempt', async () => {
+    const { user, line, quiz } = await createApplicantWithQuiz();
+    const passedAt = testServer.clock.getCurrentTime();
+    testServer.clock.setTime(passedAt);
+    await submitQuiz(user, quiz);
+    testServer.clock.setTime(addHours(passedAt, 24));
+    expect((await submitQuiz(user, quiz)).body.passed).toBe(true);
+
+    const { body } = await submitApplication({ user, line });
+
+    expect(body.quizResult.at).toBe(passedAt.toISOString());
+  });
+
+  it('attaches a pass of a quiz that has been unpublished since', async () => {
+    const { user, line, quiz } = await createApplicantWithQuiz();
+    await submitQuiz(user, quiz);
+    await createClient(await createAdministrator())
+      .patch(`/admin/quizzes/${quiz.id}`)
+      .send({ publishedAt: null })
+      .expect(200);
+
+    const { body } = await submitApplication({ user, line });
+
+    expect(body.quizResult.quizId).toBe(quiz.id);
   });
 
   it.each([null, '2999-01-01T00:00:00Z'])(
