@@ -84,8 +84,9 @@ export class CertificationsRepository {
             WHERE ${STATE_CONDITIONS[query.state] ?? 'true'}
               AND ($2::uuid IS NULL OR product_line_id = $2)
               AND ($3::text IS NULL OR users.name ILIKE $3 OR users.email ILIKE $3
-                OR companies.name ILIKE $3 OR number::text LIKE $3)`,
-      values: [currentDate, query.productLineId, createContainsPattern(query.q)],
+                OR companies.name ILIKE $3 OR number::text LIKE $3)
+              AND ($4::uuid IS NULL OR user_id = $4)`,
+      values: [currentDate, query.productLineId, createContainsPattern(query.q), query.userId],
       orderColumns: [SORT_COLUMNS[query.sort], 'certifications.id'],
       query,
     });

@@ -36,7 +36,11 @@ export const adminCertificationListQuerySchema = createAdminListQuerySchema([
   'productLine',
   'state',
   'validUntil',
-]).extend({ state: stateSchema.optional(), productLineId: idSchema.optional() });
+]).extend({
+  state: stateSchema.optional(),
+  productLineId: idSchema.optional(),
+  userId: idSchema.optional(),
+});
 
 export const certificationSchema = z
   .object({

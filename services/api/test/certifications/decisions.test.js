@@ -3,13 +3,16 @@ import { describe, expect, it } from 'vitest';
 import { createAdministrator } from '../factories/accounts.js';
 import {
   APPROVAL,
+  createApplicant,
   createApplication,
   createCertification,
   decideApplication,
   getUserCertification,
   REJECTION,
+  submitApplication,
 } from '../factories/certifications.js';
 import { listNotifications } from '../factories/notifications.js';
+import { createQuiz, submitQuiz } from '../factories/questionnaires.js';
 import { extractPdfText } from '../support/pdf-text.js';
 import {
   countStatuses,
@@ -143,6 +146,23 @@ describe('GET /admin/certifications', () => {
         state === expectedState ? [{ state }] : [],
       );
     }
+  });
+
+  it('lists a pending application under the state applied, with its quiz result', async () => {
+    const { user, line } = await createApplicant();
+    const quiz = await createQuiz({ productLine: line.name });
+    await submitQuiz(user, quiz);
+    await submitApplication({ user, line });
+
+    const items = await listCertifications({ productLineId: line.id, state: 'applied' });
+
+    expect(items).toMatchObject([{ quizResult: { title: quiz.title, scorePct: 80 } }]);
+  });
+
+  it('filters by userId', async () => {
+    const [{ id, userId }] = await Promise.all([createApplication(), createApplication()]);
+
+    expect(await listCertifications({ userId })).toMatchObject([{ id }]);
   });
 
   it.each(['userName', 'userEmail', 'companyName', 'number'])('searches by %s', async (field) => {

@@ -1,20 +1,10 @@
-import { AutocompleteInput, DataTable, ReferenceInput } from 'react-admin';
+import { DataTable } from 'react-admin';
 import { TimestampField } from '../../components/DateFields';
 import { ListPage } from '../../components/ListPage';
 import { PublicationField, publicationFilter } from '../../components/Publication';
+import { productLineFilter } from '../product-lines/productLineFilter';
 
-const QUIZ_FILTERS = [
-  publicationFilter,
-  <ReferenceInput
-    key="productLineId"
-    source="productLineId"
-    reference="product-lines"
-    sort={{ field: 'name', order: 'ASC' }}
-    alwaysOn
-  >
-    <AutocompleteInput label="Product line" sx={{ minWidth: 220 }} />
-  </ReferenceInput>,
-];
+const QUIZ_FILTERS = [publicationFilter, productLineFilter];
 
 function getRowPage(id, resource, { attemptCount }) {
   return attemptCount > 0 ? 'show' : 'edit';

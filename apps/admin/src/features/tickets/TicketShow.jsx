@@ -4,17 +4,13 @@ import { CompanyLinkField } from '../../components/CompanyLinkField';
 import { TimestampField } from '../../components/DateFields';
 import { DetailPage } from '../../components/DetailPage';
 import { FieldGrid } from '../../components/FieldGrid';
+import { LanguageField } from '../../components/LanguageField';
 import { Panel } from '../../components/Panel';
 import { StateField } from '../../components/StateField';
 import { ReplyForm } from './ReplyForm';
 import { AssignButton, StatusButton } from './TicketActions';
 import { TICKET_STATUS_CHOICES, TOPIC_CHOICES } from './ticketChoices';
 import { TicketThread } from './TicketThread';
-
-const LANGUAGE_CHOICES = [
-  { id: 'en', name: 'English' },
-  { id: 'de', name: 'German' },
-];
 
 const LAYOUT_STYLE = {
   display: 'grid',
@@ -57,7 +53,7 @@ function InstallerPanel() {
           }
         />
         <EmailField source="userEmail" label="E-mail address" />
-        <SelectField source="userLanguage" label="Language" choices={LANGUAGE_CHOICES} />
+        <LanguageField source="userLanguage" label="Language" />
       </FieldGrid>
     </Panel>
   );
