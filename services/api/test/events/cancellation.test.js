@@ -1,33 +1,22 @@
 import { subHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { DomainEvent } from '../../src/common/domain-events.js';
 import { createUser } from '../factories/accounts.js';
 import {
   bookEvent,
   cancelBooking,
   createBooking,
-  createEvent,
-  createOwnerWithEmployee,
+  createEmployeeBooking,
   getSeatsTaken,
 } from '../factories/events.js';
 import { listNotifications } from '../factories/notifications.js';
 import {
   countStatuses,
-  createClient,
-  publishDomainEvent,
-  runQueuedJobs,
   sendConcurrentRequests,
   testServer,
   useTestServer,
 } from '../support/test-server.js';
 
 useTestServer();
-
-async function createEmployeeBooking(eventFields) {
-  const { owner, employee } = await createOwnerWithEmployee();
-  const event = await createEvent(eventFields);
-  return { owner, employee, event, booking: await createBooking(employee, event) };
-}
 
 describe('the deadline', () => {
   it('allows a cancellation exactly 24 hours before the start', async () => {
@@ -113,48 +102,5 @@ describe('a cancellation', () => {
     await cancelBooking(await createUser(), booking).expect(404);
 
     expect(await getSeatsTaken(event)).toBe(1);
-  });
-});
-
-describe('a deactivation', () => {
-  it("frees only that user's future seats", async () => {
-    const { owner, employee, event: pastEvent } = await createEmployeeBooking();
-    testServer.clock.setTime(pastEvent.endsAt);
-    const futureEvent = await createEvent();
-    await bookEvent(owner, futureEvent, [owner, employee]).expect(201);
-
-    await publishDomainEvent(DomainEvent.USERS_DEACTIVATED, {
-      companyId: employee.companyId,
-      userIds: [employee.id],
-    });
-
-    expect(await getSeatsTaken(futureEvent)).toBe(1);
-    expect(await getSeatsTaken(pastEvent)).toBe(1);
-  });
-
-  it('frees every seat when companies with the same events close at once', async () => {
-    const events = [await createEvent(), await createEvent(), await createEvent()];
-    const owners = await Promise.all(Array.from({ length: 6 }, () => createUser()));
-    await Promise.all(
-      owners.flatMap((owner) => events.map((event) => createBooking(owner, event))),
-    );
-
-    const responses = await sendConcurrentRequests(6, (index) =>
-      createClient(owners[index]).delete('/company'),
-    );
-
-    expect(countStatuses(responses)).toEqual({ 204: 6 });
-    expect(await Promise.all(events.map(getSeatsTaken))).toEqual([0, 0, 0]);
-  });
-
-  it('with erasure keeps a past booking without its user', async () => {
-    const { owner, employee, event } = await createEmployeeBooking();
-    testServer.clock.setTime(event.endsAt);
-
-    await createClient(employee).delete('/me');
-    await runQueuedJobs();
-
-    const response = await createClient(owner).get('/bookings');
-    expect(response.body.items).toMatchObject([{ userId: null, userName: null, bookedBy: null }]);
   });
 });

@@ -46,6 +46,12 @@ export async function createBooking(user, event) {
   return response.body.items[0];
 }
 
+export async function createEmployeeBooking(eventFields) {
+  const { owner, employee } = await createOwnerWithEmployee();
+  const event = await createEvent(eventFields);
+  return { owner, employee, event, booking: await createBooking(employee, event) };
+}
+
 /** Returns the unsent request. */
 export function cancelBooking(user, booking) {
   return createClient(user).post(`/bookings/${booking.id}/cancel`);
