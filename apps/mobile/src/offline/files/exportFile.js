@@ -24,6 +24,13 @@ export async function exportFile(fileSystem, { url, title, sizeBytes }, download
   return fileSystem.getUri(path);
 }
 
+/** Writes `text` for another app to receive, and resolves to the file's URI. */
+export async function exportText(fileSystem, relativePath, text) {
+  const path = `${EXPORTS_DIRECTORY}/${relativePath}`;
+  await fileSystem.writeText(path, text);
+  return fileSystem.getUri(path);
+}
+
 /** Not for use right after sharing: the receiving app may read its file much later. */
 export function deleteExportedFiles(fileSystem) {
   return fileSystem.deleteDirectory(EXPORTS_DIRECTORY);

@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
+import { omitKey } from '../../../src/utils/omitKey';
 import { addRecord, createPage, getCollection } from '../collections';
 import { FakeApiError } from '../FakeApiError';
+
+const DETAIL_FIELDS = [
+  'description',
+  'joiningUrl',
+  'cancelledAt',
+  'cancellationReason',
+  'bookings',
+];
 
 /** A two-hour event, which starts in three days unless `startsInHours` is given. */
 export function addEvent({ startsInHours = 72, ...fields } = {}) {
@@ -71,13 +80,16 @@ function listEvents({ user, query }) {
       (!query.startsBefore || startsAt < query.startsBefore),
   );
   return createPage(
-    events.map((event) => getEventDetail(user, event)),
+    events.map((event) => DETAIL_FIELDS.reduce(omitKey, getEventDetail(user, event))),
     query,
   );
 }
 
 function bookEvent({ user, params, body }) {
   const event = getEventDetail(user, findRecord('events', params.id));
+  if (event.bookings.some(({ userId }) => body.userIds.includes(userId))) {
+    throw new FakeApiError(409, { code: 'ALREADY_BOOKED' });
+  }
   if (body.userIds.length > event.seatsLeft) {
     throw new FakeApiError(409, { code: 'FULLY_BOOKED', seatsLeft: event.seatsLeft });
   }

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText/AppText';
+import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
+import { Button } from '../../../components/Button/Button';
+import { EventRow } from '../../../components/EventRow/EventRow';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { Notice } from '../../../components/Notice/Notice';
+import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { useBookEvent } from '../../../hooks/useEvents';
+import { useCurrentUser } from '../../../providers/CurrentUserProvider';
+import {
+  getEventAvailability,
+  hasCancellationDeadlinePassed,
+  hasSeat,
+} from '../../../utils/eventRules';
+import { ParticipantPicker } from './ParticipantPicker';
+
+/** Visible while it is mounted. A refusal refetches `event`, which then explains it. */
+export function BookingSheet({ event, onBooked, onClose }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const isOwner = user.role === 'owner';
+  const { mutateAsync, isPending, isBooked, error, variables } = useBookEvent(event, onBooked);
+  const [selectedIds, setSelectedIds] = useState([user.id]);
+  const userIds = selectedIds.filter((userId) => !hasSeat(event, userId));
+  const hasTooFewSeats = userIds.length > event.seatsLeft;
+  const availability = getEventAvailability(event);
+
+  if (availability !== 'bookable' && !isPending && !isBooked) {
+    return (
+      <BottomSheet isVisible title={t(`events.availability.${availability}`)} onClose={onClose}>
+        <AppText color="muted">{t(`events.availabilityMessages.${availability}`)}</AppText>
+        <Button variant="secondary" label={t('common.back')} onPress={onClose} />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      isVisible
+      title={t(isOwner ? 'bookings.chooseParticipants' : 'bookings.bookTitle')}
+      onClose={onClose}
+    >
+      {isOwner ? (
+        <ParticipantPicker event={event} selectedIds={userIds} onChange={setSelectedIds} />
+      ) : (
+        <ListGroup>
+          <EventRow title={event.title} schedule={event} />
+        </ListGroup>
+      )}
+      {hasCancellationDeadlinePassed(event) ? (
+        <Notice tone="warning" message={t('bookings.bindingBooking')} />
+      ) : (
+        <AppText color="muted">{t('bookings.cancellationRule')}</AppText>
+      )}
+      {hasTooFewSeats && (
+        <Notice tone="warning" message={t('bookings.tooFewSeats', { count: event.seatsLeft })} />
+      )}
+      <SubmitButton
+        label={t('bookings.confirmBooking', { count: (isPending ? variables : userIds).length })}
+        error={error?.details?.seatsLeft > 0 ? null : error}
+        isDisabled={userIds.length === 0 || hasTooFewSeats}
+        isLoading={isPending}
+        onPress={() => Promise.allSettled([mutateAsync(userIds)])}
+      />
+    </BottomSheet>
+  );
+}

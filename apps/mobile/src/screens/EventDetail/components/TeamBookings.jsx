@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { CancellationRow } from '../../../components/BookingCancellation/CancellationRow';
+import { BookingStatePill } from '../../../components/BookingCard/BookingStatePill';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ListRow/ListRow';
+
+export function TeamBookings({ bookings, hasStarted }) {
+  const { t } = useTranslation();
+
+  function renderBooking(booking) {
+    const name = booking.userName ?? t('bookings.formerMember');
+    return booking.state === 'booked' && !hasStarted ? (
+      <CancellationRow key={booking.id} booking={booking} title={name} />
+    ) : (
+      <ListRow
+        key={booking.id}
+        title={name}
+        trailing={<BookingStatePill state={booking.state} />}
+      />
+    );
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="people-outline"
+        tone="success"
+        title={t('bookings.teamSeats', { count: bookings.length })}
+      />
+      {bookings.map(renderBooking)}
+    </ListGroup>
+  );
+}
