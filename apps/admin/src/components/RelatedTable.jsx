@@ -1,14 +1,21 @@
 import { Typography } from '@mui/material';
-import { DataTable, Pagination, ReferenceManyField } from 'react-admin';
+import { DataTable, FilterLiveSearch, Pagination, ReferenceManyField } from 'react-admin';
 
 /** Pages through the records of `reference` whose filter `target` is the current record's ID. */
-export function RelatedTable({ emptyMessage, rowClick = false, children, ...referenceProps }) {
+export function RelatedTable({
+  searchLabel,
+  emptyMessage,
+  rowClick = false,
+  children,
+  ...referenceProps
+}) {
   return (
     <ReferenceManyField
       perPage={10}
       pagination={<Pagination rowsPerPageOptions={[]} />}
       {...referenceProps}
     >
+      {searchLabel && <FilterLiveSearch label={searchLabel} sx={{ width: 300, mb: 1 }} />}
       <DataTable
         bulkActionButtons={false}
         rowClick={rowClick}
