@@ -1,6 +1,6 @@
-import { FormControlLabel, Switch } from '@mui/material';
+import { FormControlLabel, FormHelperText, Switch } from '@mui/material';
 import { useState } from 'react';
-import { required, SelectInput, useInput } from 'react-admin';
+import { required, SelectInput, useInput, ValidationError } from 'react-admin';
 import { StateField } from './StateField';
 import { TimestampInput } from './TimestampInput';
 
@@ -27,7 +27,7 @@ export function PublicationField() {
 /** Edits `publishedAt`: null for a draft, or the time from which the app shows the record. */
 export function PublicationInput() {
   const [hasTimeInput, setHasTimeInput] = useState(null);
-  const { field } = useInput({ source: 'publishedAt' });
+  const { field, fieldState } = useInput({ source: 'publishedAt' });
   const isPublished = hasTimeInput ?? Boolean(field.value);
 
   function togglePublication(event, isChecked) {
@@ -42,6 +42,11 @@ export function PublicationInput() {
         label="Publish in the app"
         sx={{ mb: 1 }}
       />
+      {!isPublished && fieldState.error && (
+        <FormHelperText error>
+          <ValidationError error={fieldState.error.message} />
+        </FormHelperText>
+      )}
       <TimestampInput
         source="publishedAt"
         label="Visible from"
