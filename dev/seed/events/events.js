@@ -1,6 +1,6 @@
-const BERLIN = 'Aquellia Academy, Spreeufer 14, 10178 Berlin';
-const MUNICH = 'Aquellia Showroom, Isarring 30, 80805 München';
-const HAMBURG = 'Aquellia Forum, Speicherkai 6, 20457 Hamburg';
+const BERLIN = 'Aquellia Academy Berlin, Spreeufer 14, 10178 Berlin';
+const MUNICH = 'Aquellia Showroom München, Isarring 30, 80805 München';
+const HAMBURG = 'Aquellia Forum Hamburg, Speicherkai 6, 20457 Hamburg';
 
 // An event starts `dayOffset` days from today at `hour`, or `hourOffset` hours from now.
 // `bookings` holds the state of each test login's booking.

@@ -1,5 +1,5 @@
 import DuplicateIcon from '@mui/icons-material/ContentCopyOutlined';
-import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
+import { addMilliseconds, differenceInMilliseconds, isFuture } from 'date-fns';
 import { CreateButton, EditButton, required, TextInput } from 'react-admin';
 import { httpClient } from '../../api/httpClient';
 import { ActionButton } from '../../components/ActionButton';
@@ -14,6 +14,10 @@ function DuplicateButton({ event }) {
       state={{ record: { title, description, mode, location, capacity, points } }}
     />
   );
+}
+
+function validateFutureTime(time) {
+  return isFuture(time) ? undefined : 'Must be in the future';
 }
 
 function MoveButton({ event }) {
@@ -39,7 +43,7 @@ function MoveButton({ event }) {
         source="startsAt"
         label="New start"
         helperText="The duration stays the same."
-        validate={required()}
+        validate={[required(), validateFutureTime]}
       />
     </ActionButton>
   );

@@ -28,7 +28,11 @@ function VenueInput() {
       helperText="Only those who have booked see it. You can add it later."
     />
   ) : (
-    <TextInput key="location" source="location" helperText="The venue with its address." />
+    <TextInput
+      key="location"
+      source="location"
+      helperText="The venue with its city, then its address. Lists in the app show only the beginning."
+    />
   );
 }
 
