@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { endOfDay } from 'date-fns/endOfDay';
+import { isAfter } from 'date-fns/isAfter';
 import { parseISO } from 'date-fns/parseISO';
 
 const CANCELLATION_DEADLINE_HOURS = 24;
@@ -36,6 +37,11 @@ export function getEventAvailability({ cancelledAt, hasStarted, seatsLeft }) {
 
 export function hasSeat({ bookings }, userId) {
   return bookings.some((booking) => booking.userId === userId);
+}
+
+/** Returns `state`, or `attendancePending` if the event has ended without a recorded attendance. */
+export function getDisplayState({ state, endsAt }, currentTime = new Date()) {
+  return state === 'booked' && !isAfter(endsAt, currentTime) ? 'attendancePending' : state;
 }
 
 /** Takes an event or a booking. The server enforces the deadline; the app only explains it. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { getDisplayState } from '../../utils/eventRules';
 import { EventRow } from '../EventRow/EventRow';
 import { ListGroup } from '../ListGroup/ListGroup';
 import { Pill } from '../Pill/Pill';
@@ -9,7 +10,8 @@ import { BookingStatePill } from './BookingStatePill';
 export function BookingCard({ booking, isParticipantVisible = false, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { eventId, eventTitle, userName, state, pointsAwarded } = booking;
+  const { eventId, eventTitle, userName, pointsAwarded } = booking;
+  const state = getDisplayState(booking);
   const isResolved = state !== 'booked';
   const pills = isResolved && (
     <>

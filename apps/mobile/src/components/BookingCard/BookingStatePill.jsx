@@ -3,6 +3,7 @@ import { Pill } from '../Pill/Pill';
 
 const PILL_PROPS_BY_STATE = {
   booked: { tone: 'success', icon: 'checkmark' },
+  attendancePending: { tone: 'neutral' },
   attended: { tone: 'success', icon: 'checkmark-done' },
   noShow: { tone: 'warning' },
   cancelled: { tone: 'neutral' },

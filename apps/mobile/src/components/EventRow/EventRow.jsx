@@ -33,8 +33,10 @@ function MetadataLine({ icon, text }) {
 
   return (
     <View style={styles.metadataLine}>
-      <Icon name={icon} size={15} color="muted" />
-      <AppText variant="metadata" color="muted" numberOfLines={1} style={styles.metadataText}>
+      <View style={styles.metadataIcon}>
+        <Icon name={icon} size={15} color="muted" />
+      </View>
+      <AppText variant="metadata" color="muted" numberOfLines={2} style={styles.metadataText}>
         {text}
       </AppText>
     </View>

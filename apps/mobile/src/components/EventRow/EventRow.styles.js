@@ -12,7 +12,8 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.primarySoft,
   },
   mutedDateTile: { backgroundColor: colors.track },
-  metadataLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  metadataLine: { flexDirection: 'row', gap: spacing.xs },
+  metadataIcon: { marginTop: 1 },
   metadataText: { flex: 1 },
   pills: { marginTop: spacing.xs },
 }));

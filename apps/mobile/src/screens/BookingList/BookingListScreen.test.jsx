@@ -30,6 +30,15 @@ it('moves a cancelled booking to the history', async () => {
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
 
+it('labels a past booking without a recorded attendance', async () => {
+  addBooking(addEvent({ startsInHours: -5 }), employee);
+  await showBookings(employee);
+
+  await pressTab('History');
+
+  expect(await screen.findByText('Awaiting confirmation')).toBeOnTheScreen();
+});
+
 it('refuses a cancellation 12 hours before the start', async () => {
   addBooking(addEvent({ startsInHours: 12 }), employee);
   await showBookings(employee);

@@ -6,22 +6,32 @@ import { ListGroup } from '../../../components/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useAddToCalendar } from '../../../hooks/useEvents';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useDevice } from '../../../providers/DeviceProvider';
+import { getDisplayState } from '../../../utils/eventRules';
+
+const ROW_PROPS_BY_STATE = {
+  booked: { icon: 'checkmark-circle-outline', tone: 'success' },
+  attendancePending: { icon: 'hourglass-outline' },
+  attended: { icon: 'checkmark-circle-outline', tone: 'success' },
+  noShow: { icon: 'close-circle-outline', tone: 'warning' },
+};
 
 export function OwnBooking({ booking, joiningUrl }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
   const joining = useDeviceAction(useDevice().linking.openUrl);
   const calendarExport = useAddToCalendar(booking.id);
-  const isNoShow = booking.state === 'noShow';
-  const isUpcoming = booking.state === 'booked' && isFuture(booking.startsAt);
+  const state = getDisplayState(booking);
+  const isUpcoming = state === 'booked' && isFuture(booking.startsAt);
 
   return (
     <>
       <ListGroup>
         <ListRow
-          icon={isNoShow ? 'close-circle-outline' : 'checkmark-circle-outline'}
-          tone={isNoShow ? 'warning' : 'success'}
-          title={t(`bookings.ownSeat.${booking.state}`)}
+          title={t(`bookings.ownSeat.${state}`)}
+          subtitle={isUpcoming && formatDateTime(booking.startsAt)}
+          {...ROW_PROPS_BY_STATE[state]}
         />
         {Boolean(joiningUrl) && isFuture(booking.endsAt) && (
           <ListRow

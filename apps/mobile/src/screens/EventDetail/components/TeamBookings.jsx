@@ -3,6 +3,7 @@ import { CancellationRow } from '../../../components/BookingCancellation/Cancell
 import { BookingStatePill } from '../../../components/BookingCard/BookingStatePill';
 import { ListGroup } from '../../../components/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ListRow/ListRow';
+import { getDisplayState } from '../../../utils/eventRules';
 
 export function TeamBookings({ bookings, hasStarted }) {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function TeamBookings({ bookings, hasStarted }) {
       <ListRow
         key={booking.id}
         title={name}
-        trailing={<BookingStatePill state={booking.state} />}
+        trailing={<BookingStatePill state={getDisplayState(booking)} />}
       />
     );
   }
