@@ -2,6 +2,7 @@ import { accountRoutes } from './accountRoutes';
 import { catalogRoutes } from './catalogRoutes';
 import { certificationRoutes } from './certificationRoutes';
 import { customerRequestRoutes } from './customerRequestRoutes';
+import { eventRoutes } from './eventRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
@@ -17,6 +18,7 @@ export const FEATURE_ROUTES = [
   ...catalogRoutes,
   ...certificationRoutes,
   ...customerRequestRoutes,
+  ...eventRoutes,
   ...loyaltyRoutes,
   ...newsRoutes,
   ...notificationRoutes,

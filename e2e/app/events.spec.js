@@ -1,0 +1,76 @@
+import { registerEmployee, registerOwner } from '../../dev/stack/accounts.js';
+import { fetchMails } from '../../dev/stack/inboxClient.js';
+import { bookSeat, createEvent, openBookingList, openEvent } from '../support/events.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('acceptance check 6: the second user who books the last seat sees "Fully booked"', async ({
+  backend,
+  openPhone,
+}) => {
+  const event = await createEvent(backend, { title: 'Cistern workshop', capacity: 2 });
+  await bookSeat(await registerOwner(backend), event);
+  const owner = await registerOwner(backend);
+  const firstPhone = await openPhone(await registerOwner(backend));
+  const secondPhone = await openPhone(await registerEmployee(backend, owner));
+  for (const phone of [firstPhone, secondPhone]) {
+    await openEvent(phone, event.title);
+    await expect(phone.getText('1 seat left')).toBeVisible();
+    await phone.getButton('Book').click();
+  }
+
+  await firstPhone.getButton('Book 1 seat').click();
+  await expect(firstPhone.getText('Your seat is booked')).toBeVisible();
+  await secondPhone.getButton('Book 1 seat').click();
+
+  await expect(secondPhone.getHeading('Fully booked')).toBeVisible();
+  expect(await owner.api.get(`/events/${event.id}`)).toMatchObject({ seatsTaken: 2, bookings: [] });
+});
+
+test('acceptance check 7: a cancellation 12 hours before the start is refused', async ({
+  backend,
+  openPhone,
+}) => {
+  const event = await createEvent(backend, { title: 'Service hour', startsInHours: 12 });
+  const owner = await registerOwner(backend);
+  const { items: bookings } = await bookSeat(owner, event);
+  const phone = await openPhone(owner);
+  await openBookingList(phone);
+
+  await phone.getButton('Cancel booking').click();
+
+  await expect(phone.getHeading('Too late to cancel')).toBeVisible();
+  await expect(owner.api.post(`/bookings/${bookings[0].id}/cancel`)).rejects.toMatchObject({
+    body: { code: 'CANCELLATION_DEADLINE_PASSED' },
+  });
+  await phone.getButton('Keep booking').click();
+  await phone.getButton(/Service hour/).click();
+  await expect(phone.getText('Your seat is booked')).toBeVisible();
+  await expect(phone.getText('1 of 10 taken')).toBeVisible();
+});
+
+test('an employee whom the owner books gets a calendar entry, and can free the seat', async ({
+  backend,
+  openPhone,
+}) => {
+  const event = await createEvent(backend, { title: 'Hygiene basics' });
+  const owner = await registerOwner(backend);
+  const employee = await registerEmployee(backend, owner);
+  const ownerPhone = await openPhone(owner);
+  await openEvent(ownerPhone, event.title);
+  await ownerPhone.getButton('Book').click();
+  await ownerPhone.getByRole('checkbox', employee.name).click();
+
+  await ownerPhone.getButton('Book 2 seats').click();
+
+  await expect(ownerPhone.getText('8 seats left')).toBeVisible();
+  await expect
+    .poll(async () => (await fetchMails(backend.inboxUrl, employee.email)).at(-1))
+    .toMatchObject({ attachments: [{ contentType: 'text/calendar' }] });
+
+  const employeePhone = await openPhone(employee);
+  await openEvent(employeePhone, event.title);
+  await employeePhone.getButton('Cancel booking').click();
+  await employeePhone.getButton('Yes, cancel').click();
+
+  await expect(employeePhone.getText('9 seats left')).toBeVisible();
+});
