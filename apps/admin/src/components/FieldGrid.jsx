@@ -8,6 +8,7 @@ const GRID_STYLE = {
   gap: 2,
   justifyItems: 'start',
   overflowWrap: 'anywhere',
+  '& .MuiChip-root': { alignSelf: 'start' },
 };
 
 /** Lays react-admin fields out in a grid, each under its label. */
