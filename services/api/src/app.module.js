@@ -15,6 +15,7 @@ import { FileMatchesModule } from './file-matches/file-matches.module.js';
 import { HomeModule } from './home/home.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InfrastructureModule } from './infrastructure.module.js';
+import { InstallationRecordsModule } from './installation-records/installation-records.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { LevelsModule } from './levels/levels.module.js';
 import { MembershipsModule } from './memberships/memberships.module.js';
@@ -57,6 +58,7 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     FileMatchesModule,
     HomeModule,
     ImportsModule,
+    InstallationRecordsModule,
     InvitesModule,
     LevelsModule,
     MembershipsModule,

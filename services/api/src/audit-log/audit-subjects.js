@@ -35,6 +35,7 @@ const SUBJECTS = new Map(
     companies: defineSubject('companies', 'name'),
     'customer-requests': definePersonalSubject('customer_requests', "country || ' ' || postcode"),
     events: defineSubject('events', 'title'),
+    'installation-records': definePersonalSubject('installation_records', 'serial'),
     news: defineSubject('news_items', 'title'),
     'product-lines': defineSubject('product_lines', 'name'),
     products: defineCatalogSubject('products', "material_number || ' ' || name", 'material_key'),

@@ -13,6 +13,8 @@ export const DomainEvent = Object.freeze({
   USER_ERASING: 'userErasing',
   /** `{email}` */
   CONSUMER_ERASING: 'consumerErasing',
+  /** `{companyId, serial}` of each warranty extension that `CONSUMER_ERASING` has matched. */
+  WARRANTY_CONSUMER_ERASED: 'warrantyConsumerErased',
 });
 
 /** Lets a feature react to another feature's change, in the transaction of that change. */

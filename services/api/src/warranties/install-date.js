@@ -8,10 +8,14 @@ export function countRemainingGrantDays(installDate, currentDate) {
   return GRANT_PERIOD_DAYS - differenceInCalendarDays(parseISO(currentDate), parseISO(installDate));
 }
 
-export function assertGrantableInstallDate(installDate, currentDate) {
+export function assertPastInstallDate(installDate, currentDate) {
   if (installDate > currentDate) {
     throw new ValidationError({ installDate: `Must not be after the current date ${currentDate}` });
   }
+}
+
+export function assertGrantableInstallDate(installDate, currentDate) {
+  assertPastInstallDate(installDate, currentDate);
   if (countRemainingGrantDays(installDate, currentDate) < 0) {
     throw new ValidationError({
       installDate: `Must be at most ${GRANT_PERIOD_DAYS} days before the current date ${currentDate}`,

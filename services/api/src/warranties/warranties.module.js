@@ -17,5 +17,6 @@ import { WarrantyCertificatesService } from './warranty-certificates.service.js'
     WarrantyCertificatesService,
     WarrantiesRepository,
   ],
+  exports: [WarrantiesService],
 })
 export class WarrantiesModule {}

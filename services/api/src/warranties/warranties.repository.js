@@ -41,7 +41,6 @@ export class WarrantiesRepository {
     );
   }
 
-  /** Keeps the back office from deleting the serial during a grant. */
   findSerialForKeyShare(transaction, serial) {
     return transaction.queryRow('SELECT serial FROM serials WHERE serial = $1 FOR KEY SHARE', [
       serial,
@@ -151,7 +150,7 @@ export class WarrantiesRepository {
 
   listConsumerWarrantiesForUpdate(transaction, consumerEmail) {
     return transaction.queryRows(
-      `SELECT id, certificate_url, latest_mail_id FROM warranty_extensions
+      `SELECT id, company_id, serial, certificate_url, latest_mail_id FROM warranty_extensions
        WHERE consumer_email = $1 ORDER BY id FOR NO KEY UPDATE`,
       [consumerEmail],
     );

@@ -119,10 +119,7 @@ export class WarrantiesService {
 
   async createWarranty(transaction, user, input, { extraYears, year }) {
     const { serial } = input;
-    requireSerial(
-      await this.warrantiesRepository.findSerialForKeyShare(transaction, serial),
-      serial,
-    );
+    await this.lockSerial(transaction, serial);
     const insertedRow = await this.warrantiesRepository.insertWarranty(transaction, user, input, {
       extraYears,
       year,
@@ -135,6 +132,14 @@ export class WarrantiesService {
       );
     }
     return this.warrantiesRepository.findWarranty(transaction, insertedRow.id);
+  }
+
+  /** Requires `serial` to exist, and keeps the back office from deleting it meanwhile. */
+  async lockSerial(transaction, serial) {
+    requireSerial(
+      await this.warrantiesRepository.findSerialForKeyShare(transaction, serial),
+      serial,
+    );
   }
 
   async getAllowance(executor, company) {

@@ -115,6 +115,10 @@ export class WarrantyCertificatesService {
     for (const warranty of warranties) {
       await this.deleteCertificate(transaction, warranty);
       await this.warrantiesRepository.clearConsumer(transaction, warranty.id);
+      await this.domainEvents.publishEvent(transaction, DomainEvent.WARRANTY_CONSUMER_ERASED, {
+        companyId: warranty.companyId,
+        serial: warranty.serial,
+      });
     }
   }
 }

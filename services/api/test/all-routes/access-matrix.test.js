@@ -25,6 +25,8 @@ const ACCESS_MATRIX = [
   [/POST \/rewards\/\{id\}\/redemptions/, [401, 401, 403, OK, OK, 401]],
   // One record of the owner as a user.
   [/ \/(bookings|notifications|scans|tickets)\/\{/, [401, 401, 404, OK, 404, 401]],
+  // The body of the POST repeats the ID of the owner's record.
+  [/POST \/installation-records| \/installation-records\/\{/, [401, 401, 404, OK, 404, 401]],
   // The last owner must first hand the company over or close it.
   [/DELETE \/me$/, [401, 401, OK, 409, 409, 401]],
   [/./, [401, 401, OK, OK, OK, 401]],
@@ -34,6 +36,7 @@ const PRIVATE_LIST_PATHS = [
   '/bookings',
   '/company/users',
   '/customer-requests',
+  '/installation-records',
   '/notifications',
   '/redemptions',
   '/tickets',

@@ -5,6 +5,7 @@ import { createProduct, createSerial, createSparePart } from '../../factories/ca
 import { submitApplication } from '../../factories/certifications.js';
 import { createCustomerRequest } from '../../factories/customer-requests.js';
 import { createBooking, createEvent } from '../../factories/events.js';
+import { createInstallationRecord } from '../../factories/installation-records.js';
 import { createFailedMail } from '../../factories/mails.js';
 import { createNewsItem } from '../../factories/news.js';
 import { listNotifications, notifyUser } from '../../factories/notifications.js';
@@ -102,6 +103,10 @@ const ROUTE_FIXTURES = {
   '/imports/products': () => createCsvFile('materialNumber,name\n100,Mixer'),
   '/imports/serials': () => createCsvFile('serial,materialNumber\nAB123456,100'),
   '/imports/spare-parts': () => createCsvFile('partNumber,name\n200,Cartridge'),
+  '/installation-records': async ({ owner }) => {
+    const { id, serial } = await createInstallationRecord(owner);
+    return { id, serial };
+  },
   '/news/{id}': () => selectId(createNewsItem()),
   '/notifications': async ({ owner }) => {
     await notifyUser(owner);
