@@ -62,6 +62,18 @@ export const mediaAssetSchema = z
   })
   .meta({ id: 'MediaAsset' });
 
+export const safetyNoticeSchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    description: z.string(),
+    instructions: z.string(),
+    producedFrom: dateSchema.nullable().meta({ description: 'Inclusive; null is unbounded' }),
+    producedUntil: dateSchema.nullable().meta({ description: 'Inclusive; null is unbounded' }),
+    issuedAt: timestampSchema.meta({ description: 'Time of publication or latest correction' }),
+  })
+  .meta({ id: 'SafetyNotice' });
+
 export const productSummarySchema = z
   .object({
     materialNumber: z.string(),
@@ -78,6 +90,9 @@ export const productSchema = z
     name: z.string(),
     category: z.string().nullable(),
     specs: z.record(z.string(), z.string()),
+    safetyNotices: z
+      .array(safetyNoticeSchema)
+      .meta({ description: 'Every published notice, whichever serial was looked up' }),
     imageUrls: z.array(z.string()),
     imagesSizeBytes: z
       .int()

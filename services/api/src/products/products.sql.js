@@ -1,3 +1,5 @@
+import { PRODUCT_SAFETY_NOTICES } from '../safety-notices/safety-notices.sql.js';
+
 // SQL fragments that describe the row of `products` in scope.
 
 export const PRODUCT_IMAGE_URL = `(
@@ -18,6 +20,7 @@ export const MEDIA_ASSET_JSON = `json_build_object(
 /** Matches `productSchema`, and needs `PRODUCT_DETAIL_JOINS`. */
 export const PRODUCT_DETAIL_COLUMNS = `
   material_number, ean, name, category, specs, updated_at,
+  ${PRODUCT_SAFETY_NOTICES} AS safety_notices,
   coalesce(images.urls, '[]') AS image_urls,
   coalesce(images.size_bytes, 0) + coalesce(parts.size_bytes, 0) AS images_size_bytes,
   coalesce(media.items, '[]') AS media,

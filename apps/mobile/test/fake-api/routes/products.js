@@ -8,6 +8,7 @@ export function addProduct(fields) {
     name: 'Basin mixer',
     category: null,
     specs: {},
+    safetyNotices: [],
     imageUrls: [],
     imagesSizeBytes: 0,
     updatedAt: '2026-01-15T09:00:00.000Z',
