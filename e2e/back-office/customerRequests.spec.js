@@ -20,6 +20,8 @@ async function openWebsiteRequest(backOffice, postcode) {
   await submitWebsiteRequest(backOffice.backend, { postcode });
   await backOffice.openMenuItem('Customer requests');
   await backOffice.getRow(postcode).click();
+  // The grouped number appears once the full record has replaced the list's row.
+  await backOffice.getLink('+49 30 23125333').waitFor();
 }
 
 test('a new customer request reaches the app', async ({ backend, openBackOffice, openPhone }) => {

@@ -23,7 +23,7 @@ function renderLocation({ country, postcode }) {
 
 function formatCompany({ state, assignedCompanyName, offerCount }) {
   if (state === 'offered') {
-    return `${offerCount} ${offerCount === 1 ? 'company' : 'companies'} asked`;
+    return `Offered to ${offerCount} ${offerCount === 1 ? 'company' : 'companies'}`;
   }
   return assignedCompanyName ?? '–';
 }

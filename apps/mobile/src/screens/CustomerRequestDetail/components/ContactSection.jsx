@@ -6,6 +6,9 @@ import { Section } from '../../../components/Section/Section';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useDevice } from '../../../providers/DeviceProvider';
 
+// Lets a long e-mail address wrap before its domain.
+const ZERO_WIDTH_SPACE = '\u200B';
+
 /** An address can contain `?` and `&`, which would otherwise start header fields. */
 function createMailUrl(email) {
   return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
@@ -31,7 +34,7 @@ export function ContactSection({ request }) {
         <ListRow
           icon="mail-outline"
           title={t('customerRequests.contact.write')}
-          subtitle={email}
+          subtitle={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
           onPress={() => openUrl(createMailUrl(email))}
         />
       </ListGroup>
