@@ -74,6 +74,14 @@ it('creates one request for concurrent repeats of an Idempotency-Key', async () 
   expect(await listOffers(owner)).toHaveLength(1);
 });
 
+it('returns 409 for an Idempotency-Key that is repeated with other fields', async () => {
+  await submitRequest(createRequestInput()).set('Idempotency-Key', 'submission-2').expect(201);
+
+  const response = await submitRequest(createRequestInput()).set('Idempotency-Key', 'submission-2');
+
+  expect([response.status, response.body.code]).toEqual([409, 'IDEMPOTENCY_KEY_REUSED']);
+});
+
 it('returns 401 for a wrong key', async () => {
   expect((await submitRequest(createRequestInput(), 'another-website-key')).status).toBe(401);
 });
