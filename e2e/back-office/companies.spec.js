@@ -11,8 +11,9 @@ test('the export holds the companies of the chosen status', async ({ backend, op
   });
   const backOffice = await openBackOffice();
   await backOffice.openMenuItem('Companies');
+  const filteredResponse = backOffice.page.waitForResponse(/status=Gold/);
   await backOffice.selectOption('Status', 'Gold');
-  await backOffice.page.waitForURL(/Gold/);
+  await filteredResponse;
 
   const download = backOffice.page.waitForEvent('download');
   await backOffice.getButton('Export CSV').click();
