@@ -5,6 +5,8 @@ import { renderInstructions } from './documents/instructions.js';
 import { renderDimensionedDrawing } from './rendering/dimensionedDrawing.js';
 import { renderExplodedView } from './rendering/explodedView.js';
 
+export const EXPLODED_VIEW_TITLE = 'Exploded view';
+
 const CARTRIDGE_VIDEO_URL = new URL('cartridge-replacement.mp4', import.meta.url);
 
 /** The drawings show no finish, so the products of one design share them. */
@@ -21,7 +23,7 @@ export async function createProductMedia(product, drawings) {
   const assets = [
     ['pdf', 'Installation instructions', '-instructions.pdf', instructions],
     ['drawing', 'Dimensioned drawing', '-dimensions.png', drawings.dimensionedDrawing],
-    ['drawing', 'Exploded view', '-exploded.png', drawings.explodedView],
+    ['drawing', EXPLODED_VIEW_TITLE, '-exploded.png', drawings.explodedView],
     ['bim', 'BIM model (IFC4)', '.ifc', createIfcModel(product)],
   ];
   if (CATEGORIES[product.category].hasCartridgeVideo) {

@@ -2,8 +2,13 @@ import { createFormData } from '../../stack/apiClient.js';
 import { DESIGNS } from '../catalog/designs.js';
 import { IMPORT_FILES } from '../catalog/importFiles.js';
 import { getVisibleSolids } from '../catalog/models/components.js';
-import { createProductMedia, renderDrawings } from '../catalog/productMedia.js';
+import {
+  createProductMedia,
+  EXPLODED_VIEW_TITLE,
+  renderDrawings,
+} from '../catalog/productMedia.js';
 import { PRODUCTS } from '../catalog/products.js';
+import { getExplodedViewMarkers } from '../catalog/rendering/explodedView.js';
 import { renderIllustration } from '../catalog/rendering/illustration.js';
 import { SPARE_PARTS } from '../catalog/spareParts.js';
 
@@ -44,11 +49,16 @@ async function uploadProductImage(api, { materialNumber, design: { model }, fini
 
 async function uploadDesignFiles(api, design) {
   const drawings = await renderDrawings(design);
+  const markers = getExplodedViewMarkers(design);
   for (const product of PRODUCTS.filter((candidate) => candidate.design === design)) {
+    const productPath = `/admin/products/${product.materialNumber}`;
     await uploadProductImage(api, product);
     // In sequence, because the app lists a product's media in the order of upload.
     for (const fields of await createProductMedia(product, drawings)) {
-      await api.post(`/admin/products/${product.materialNumber}/media`, createFormData(fields));
+      const asset = await api.post(`${productPath}/media`, createFormData(fields));
+      if (asset.title === EXPLODED_VIEW_TITLE) {
+        await api.put(`${productPath}/exploded-drawing`, { mediaAssetId: asset.id, markers });
+      }
     }
   }
 }

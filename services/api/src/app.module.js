@@ -10,6 +10,7 @@ import { CompaniesModule } from './companies/companies.module.js';
 import { CustomerRequestsModule } from './customer-requests/customer-requests.module.js';
 import { ErasureModule } from './erasure/erasure.module.js';
 import { EventsModule } from './events/events.module.js';
+import { ExplodedDrawingsModule } from './exploded-drawings/exploded-drawings.module.js';
 import { FailedMailsModule } from './failed-mails/failed-mails.module.js';
 import { FileMatchesModule } from './file-matches/file-matches.module.js';
 import { HomeModule } from './home/home.module.js';
@@ -54,6 +55,7 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     CustomerRequestsModule,
     ErasureModule,
     EventsModule,
+    ExplodedDrawingsModule,
     FailedMailsModule,
     FileMatchesModule,
     HomeModule,

@@ -74,6 +74,14 @@ export const safetyNoticeSchema = z
   })
   .meta({ id: 'SafetyNotice' });
 
+export const drawingMarkerSchema = z
+  .object({ position: z.string(), x: z.number(), y: z.number() })
+  .meta({ id: 'DrawingMarker', description: "x and y are fractions of the drawing's size" });
+
+const explodedDrawingSchema = z
+  .object({ url: z.string(), markers: z.array(drawingMarkerSchema) })
+  .meta({ id: 'ExplodedDrawing', description: "url is that of one of the product's media" });
+
 export const productSummarySchema = z
   .object({
     materialNumber: z.string(),
@@ -99,6 +107,7 @@ export const productSchema = z
       .meta({ description: 'Size of all images of the product and its parts' }),
     updatedAt: timestampSchema,
     media: z.array(mediaAssetSchema),
+    explodedDrawing: explodedDrawingSchema.nullable(),
     spareParts: z.array(productSparePartSchema),
   })
   .meta({ id: 'Product' });

@@ -23,7 +23,7 @@ export const PRODUCT_DETAIL_COLUMNS = `
   ${PRODUCT_SAFETY_NOTICES} AS safety_notices,
   coalesce(images.urls, '[]') AS image_urls,
   coalesce(images.size_bytes, 0) + coalesce(parts.size_bytes, 0) AS images_size_bytes,
-  coalesce(media.items, '[]') AS media,
+  coalesce(media.items, '[]') AS media, media.exploded_drawing,
   coalesce(parts.items, '[]') AS spare_parts`;
 
 export const PRODUCT_DETAIL_JOINS = `
@@ -32,7 +32,9 @@ export const PRODUCT_DETAIL_JOINS = `
     FROM product_images WHERE product_id = products.id
   ) AS images
   CROSS JOIN LATERAL (
-    SELECT json_agg(${MEDIA_ASSET_JSON} ORDER BY sort_index) AS items
+    SELECT json_agg(${MEDIA_ASSET_JSON} ORDER BY sort_index) AS items,
+      json_agg(json_build_object('url', url, 'markers', markers))
+        FILTER (WHERE markers IS NOT NULL) -> 0 AS exploded_drawing
     FROM media_assets WHERE product_id = products.id
   ) AS media
   CROSS JOIN LATERAL (

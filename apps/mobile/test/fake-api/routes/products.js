@@ -13,6 +13,7 @@ export function addProduct(fields) {
     imagesSizeBytes: 0,
     updatedAt: '2026-01-15T09:00:00.000Z',
     media: [],
+    explodedDrawing: null,
     spareParts: [],
     ...fields,
   });

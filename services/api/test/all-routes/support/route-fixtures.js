@@ -118,6 +118,12 @@ const ROUTE_FIXTURES = {
     const { materialNumber } = await createProduct();
     return { materialNumber, code: materialNumber };
   },
+  '/products/{materialNumber}/exploded-drawing': async ({ administrator }) => {
+    const product = await createProduct();
+    await createSparePart({ products: [product], position: '1' });
+    const { id } = await uploadProductFile({ administrator, ...product }, 'media');
+    return { materialNumber: product.materialNumber, mediaAssetId: id, position: '1' };
+  },
   '/products/{materialNumber}/images': (values) => uploadProductFile(values, 'images'),
   '/products/{materialNumber}/media': (values) => uploadProductFile(values, 'media'),
   '/quizzes': () => ({ ...questionnaires.QUIZ_FIELDS, productLine: null }),
