@@ -1,6 +1,7 @@
 import PdfIcon from '@mui/icons-material/PictureAsPdfOutlined';
 import { Alert, Button, Typography } from '@mui/material';
 import { DataTable, EmailField, FunctionField, Link, TextField } from 'react-admin';
+import { CompanyLinkField } from '../../components/CompanyLinkField';
 import { CalendarDateField, TimestampField } from '../../components/DateFields';
 import { DetailPage } from '../../components/DetailPage';
 import { FieldGrid } from '../../components/FieldGrid';
@@ -64,15 +65,12 @@ function QuizResultPanel({ quizResult }) {
   );
 }
 
-function InstallerPanel({ certification: { companyId, companyName } }) {
+function InstallerPanel() {
   return (
     <Panel title="Installer">
       <FieldGrid>
         <TextField source="userName" label="Name" />
-        <FunctionField
-          label="Company"
-          render={() => <Link to={`/companies/${companyId}/show`}>{companyName}</Link>}
-        />
+        <CompanyLinkField label="Company" />
         <EmailField source="userEmail" label="E-mail address" />
         <LanguageField source="userLanguage" label="Language" />
       </FieldGrid>
@@ -115,7 +113,7 @@ export function CertificationShow() {
           )}
           <ApplicationPanel certification={certification} />
           <QuizResultPanel quizResult={certification.quizResult} />
-          <InstallerPanel certification={certification} />
+          <InstallerPanel />
           <HistoryPanel userName={certification.userName} />
         </>
       )}
