@@ -1,3 +1,4 @@
+import { ExplodedDrawingTab } from '../exploded-drawing/ExplodedDrawingTab';
 import { FilesTab } from './FilesTab';
 import { PicturesTab } from './PicturesTab';
 import { SerialsTab } from './SerialsTab';
@@ -28,6 +29,7 @@ export const PRODUCT_TABS = [
     getCount: ({ sparePartCount }) => sparePartCount,
     Content: SparePartsTab,
   },
+  { path: 'exploded-drawing', label: 'Exploded drawing', Content: ExplodedDrawingTab },
   {
     path: 'serials',
     label: 'Serial numbers',
