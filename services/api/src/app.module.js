@@ -31,6 +31,7 @@ import { QuestionnairesModule } from './questionnaires/questionnaires.module.js'
 import { QuizzesModule } from './quizzes/quizzes.module.js';
 import { RedemptionsModule } from './redemptions/redemptions.module.js';
 import { RewardsModule } from './rewards/rewards.module.js';
+import { SafetyNoticesModule } from './safety-notices/safety-notices.module.js';
 import { ScansModule } from './scans/scans.module.js';
 import { SerialsModule } from './serials/serials.module.js';
 import { SparePartFitsModule } from './spare-part-fits/spare-part-fits.module.js';
@@ -75,6 +76,7 @@ import { WarrantiesModule } from './warranties/warranties.module.js';
     QuizzesModule,
     RedemptionsModule,
     RewardsModule,
+    SafetyNoticesModule,
     ScansModule,
     SerialsModule,
     SparePartFitsModule,

@@ -46,6 +46,7 @@ const SUBJECTS = new Map(
       "reward_title || ' for ' || (SELECT name FROM companies WHERE id = company_id)",
     ),
     rewards: defineSubject('rewards', 'title'),
+    'safety-notices': defineSubject('safety_notices', 'title'),
     serials: defineCatalogSubject('serials', 'serial', 'serial'),
     'spare-parts': defineCatalogSubject('spare_parts', "part_number || ' ' || name", 'part_key'),
     'status-thresholds': defineSingletonSubject('status_thresholds'),

@@ -9,6 +9,10 @@ export const DomainEvent = Object.freeze({
   COMPANY_STATUS_CHANGED: 'companyStatusChanged',
   /** `{companyId}`: the postcode or the country has changed. */
   COMPANY_RELOCATED: 'companyRelocated',
+  /** `{companyId}`: the company has extended a warranty or saved an installation record. */
+  SERIAL_INSTALLED: 'serialInstalled',
+  /** The product or the production date of existing serials has changed. */
+  SERIALS_UPDATED: 'serialsUpdated',
   /** `{userId, email, requestedAt}`; precedes the deletion of the `users` row, which cascades. */
   USER_ERASING: 'userErasing',
   /** `{email}` */

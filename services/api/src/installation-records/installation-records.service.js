@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
+import { DomainEvent, DomainEvents } from '../common/domain-events.js';
 import { ConflictError, requireFound } from '../common/errors.js';
 import { createPage } from '../common/pagination.js';
 import { CompaniesService } from '../companies/companies.service.js';
@@ -9,16 +10,31 @@ import { WarrantiesService } from '../warranties/warranties.service.js';
 import { InstallationRecordsRepository } from './installation-records.repository.js';
 
 /** An owner has access to all of the company's records, and an employee to their own. */
-function getScope({ id, companyId, role }) {
+export function getScope({ id, companyId, role }) {
   return { companyId, authorId: role === 'owner' ? null : id };
 }
 
 @Injectable()
-@Dependencies(Clock, Database, CompaniesService, WarrantiesService, InstallationRecordsRepository)
+@Dependencies(
+  Clock,
+  Database,
+  DomainEvents,
+  CompaniesService,
+  WarrantiesService,
+  InstallationRecordsRepository,
+)
 export class InstallationRecordsService {
-  constructor(clock, database, companiesService, warrantiesService, recordsRepository) {
+  constructor(
+    clock,
+    database,
+    domainEvents,
+    companiesService,
+    warrantiesService,
+    recordsRepository,
+  ) {
     this.clock = clock;
     this.database = database;
+    this.domainEvents = domainEvents;
     this.companiesService = companiesService;
     this.warrantiesService = warrantiesService;
     this.recordsRepository = recordsRepository;
@@ -66,6 +82,9 @@ export class InstallationRecordsService {
       } else if (replacesStoredRecord) {
         await this.updateRecord(transaction, input);
       }
+      await this.domainEvents.publishEvent(transaction, DomainEvent.SERIAL_INSTALLED, {
+        companyId: user.companyId,
+      });
       // Answers 404 if the ID belongs to a record outside the member's scope.
       return this.getRecord(member, input.id, transaction);
     });

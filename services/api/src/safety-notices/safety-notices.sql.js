@@ -14,3 +14,21 @@ export const PRODUCT_SAFETY_NOTICES = `(
   SELECT coalesce(json_agg(${SAFETY_NOTICE_JSON} ORDER BY notice.published_at DESC, notice.id), '[]')
   FROM safety_notices notice WHERE notice.product_id = products.id AND notice.state = 'published'
 )`;
+
+/** Whether `notice` covers the row of `serials`. It does if the production date is unknown. */
+export const IS_SERIAL_AFFECTED = `serials.product_id = notice.product_id AND (
+  serials.production_date <@ daterange(notice.produced_from, notice.produced_until, '[]')
+) IS NOT FALSE`;
+
+/** Each valid warranty extension and each installation record of an open company. */
+export const INSTALLATIONS = `(
+  SELECT sources.* FROM (
+    SELECT company_id, serial, consumer_name, install_date,
+      id AS warranty_id, NULL::uuid AS installation_record_id, NULL::uuid AS author_id
+    FROM warranty_extensions WHERE voided_at IS NULL
+    UNION ALL
+    SELECT company_id, serial, consumer_name, install_date, NULL::uuid, id, user_id
+    FROM installation_records
+  ) AS sources
+  JOIN companies ON companies.id = company_id AND closed_at IS NULL
+) AS installations`;

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { DomainEvent, DomainEvents } from '../common/domain-events.js';
 import { requireFound, ValidationError } from '../common/errors.js';
 import { requireUnreferenced } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
@@ -8,10 +9,11 @@ import { SerialsRepository } from './serials.repository.js';
 
 /** A product's details hold no serials, so these changes leave its `updatedAt` alone. */
 @Injectable()
-@Dependencies(Database, CatalogChanges, ProductsRepository, SerialsRepository)
+@Dependencies(Database, DomainEvents, CatalogChanges, ProductsRepository, SerialsRepository)
 export class SerialsService {
-  constructor(database, catalogChanges, productsRepository, serialsRepository) {
+  constructor(database, domainEvents, catalogChanges, productsRepository, serialsRepository) {
     this.database = database;
+    this.domainEvents = domainEvents;
     this.catalogChanges = catalogChanges;
     this.productsRepository = productsRepository;
     this.serialsRepository = serialsRepository;
@@ -43,6 +45,7 @@ export class SerialsService {
         ? await this.resolveProductId(transaction, materialNumber)
         : record.productId;
       await this.serialsRepository.updateSerial(transaction, { ...record, ...changes, productId });
+      await this.domainEvents.publishEvent(transaction, DomainEvent.SERIALS_UPDATED);
       return this.getSerial(serial, transaction);
     });
   }

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
+import { DomainEvent, DomainEvents } from '../common/domain-events.js';
 import { ConflictError, NotFoundError, requireFound } from '../common/errors.js';
 import { createPage } from '../common/pagination.js';
 import { CompaniesService } from '../companies/companies.service.js';
@@ -33,6 +34,7 @@ function assertRemainingAllowance({ yearlyLimit, remainingCount }, { status }) {
 @Dependencies(
   Clock,
   Database,
+  DomainEvents,
   IdempotencyService,
   CompaniesService,
   WarrantyCertificatesService,
@@ -42,6 +44,7 @@ export class WarrantiesService {
   constructor(
     clock,
     database,
+    domainEvents,
     idempotencyService,
     companiesService,
     certificatesService,
@@ -49,6 +52,7 @@ export class WarrantiesService {
   ) {
     this.clock = clock;
     this.database = database;
+    this.domainEvents = domainEvents;
     this.idempotencyService = idempotencyService;
     this.companiesService = companiesService;
     this.certificatesService = certificatesService;
@@ -87,6 +91,9 @@ export class WarrantiesService {
 
       const warranty = await this.createWarranty(transaction, user, input, allowance);
       await this.certificatesService.issueCertificate(transaction, warranty, company);
+      await this.domainEvents.publishEvent(transaction, DomainEvent.SERIAL_INSTALLED, {
+        companyId: company.id,
+      });
       return warranty.id;
     });
   }

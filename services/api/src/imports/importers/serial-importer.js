@@ -1,4 +1,5 @@
-import { Injectable } from '@nestjs/common';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DomainEvent, DomainEvents } from '../../common/domain-events.js';
 import { parseIdentifier, parseSerial } from '../reading/cells.js';
 import { parseDate } from '../reading/dates.js';
 
@@ -17,10 +18,15 @@ const INSERT_NEW_SERIALS = `
   ORDER BY serial`;
 
 @Injectable()
+@Dependencies(DomainEvents)
 export class SerialImporter {
   columnNames = ['serial', 'materialNumber', 'productionDate'];
   stagingColumns =
     'serial text COLLATE "C", material_number text, material_key text COLLATE "C", production_date date';
+
+  constructor(domainEvents) {
+    this.domainEvents = domainEvents;
+  }
 
   parseRecord(record) {
     const serial = parseSerial(record, 'serial');
@@ -34,6 +40,9 @@ export class SerialImporter {
 
     const updatedCount = await staging.executeStatement(UPDATE_CHANGED_SERIALS);
     const createdCount = await staging.executeStatement(INSERT_NEW_SERIALS);
+    if (updatedCount > 0) {
+      await this.domainEvents.publishEvent(staging.transaction, DomainEvent.SERIALS_UPDATED);
+    }
     return { recordCount: staging.rowCount, createdCount, updatedCount };
   }
 }

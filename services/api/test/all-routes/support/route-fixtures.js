@@ -11,6 +11,7 @@ import { createNewsItem } from '../../factories/news.js';
 import { listNotifications, notifyUser } from '../../factories/notifications.js';
 import * as questionnaires from '../../factories/questionnaires.js';
 import { createReward, redeemReward } from '../../factories/rewards.js';
+import { createDraftNotice, publishNotice } from '../../factories/safety-notices.js';
 import { buildScan, sendScans } from '../../factories/scans.js';
 import { createPhoto, createTicket } from '../../factories/tickets.js';
 import { createWarranty } from '../../factories/warranties.js';
@@ -139,6 +140,13 @@ const ROUTE_FIXTURES = {
   '/rewards/{id}': async () => {
     const { id, costPoints } = await createReward();
     return { id, expectedCostPoints: costPoints };
+  },
+  '/safety-notice': async () => {
+    const { id, materialNumber } = await createDraftNotice();
+    return { id, noticeId: id, materialNumber };
+  },
+  '/safety-notices/{id}/': async (values) => {
+    await publishNotice(values);
   },
   '/scans/{id}': async ({ owner }) =>
     selectId((await sendScans(owner, [buildScan('AB123456')]))[0]),
