@@ -86,7 +86,9 @@ test("the server's validation errors appear at their fields", async ({
   await backOffice.getButton('Save').click();
 
   await expect(backOffice.getField('End')).toHaveAccessibleDescription('Must be after the start');
-  await expect(backOffice.getText(/^A training with bookings must stay published/)).toBeVisible();
+  await expect(
+    backOffice.page.getByText(/^A training with bookings/).filter({ visible: true }),
+  ).toBeVisible();
 });
 
 test('a moved training reaches its participants', async ({
