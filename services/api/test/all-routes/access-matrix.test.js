@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listDocumentedOperations } from '../support/operations.js';
+import { listOperations } from '../support/operations.js';
 import { useTestServer } from '../support/test-server.js';
 import { WEBSITE_API_KEY, createValidRequest, sendRequest } from './support/requests.js';
 
@@ -43,7 +43,7 @@ const PRIVATE_LIST_PATHS = [
   '/warranty-extensions',
 ];
 
-const OPERATIONS = listDocumentedOperations();
+const OPERATIONS = listOperations();
 
 useTestServer({ WEBSITE_API_KEY, LOG_LEVEL: 'error' });
 

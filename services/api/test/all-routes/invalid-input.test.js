@@ -1,12 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { listDocumentedOperations } from '../support/operations.js';
+import { listOperations } from '../support/operations.js';
 import { useTestServer } from '../support/test-server.js';
 import { applyMutation, listMutations } from './support/mutations.js';
 import { WEBSITE_API_KEY, createValidRequest, sendRequest } from './support/requests.js';
 
-const OPERATIONS = listDocumentedOperations().filter(
-  (operation) => listMutations(operation).length > 0,
-);
+const OPERATIONS = listOperations().filter((operation) => listMutations(operation).length > 0);
 
 useTestServer({ WEBSITE_API_KEY, LOG_LEVEL: 'error' });
 

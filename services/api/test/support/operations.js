@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { createOpenApiDocument } from '../../src/http/openapi.js';
-import { testServer } from './test-server.js';
 
-function extractOperations({ paths, components }) {
+/** Lists every route of `openapi.json` with its access policy and input schemas. */
+export function listOperations() {
+  const json = readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8');
+  const { paths, components } = JSON.parse(json);
+
   function resolveReference(key, value) {
     return value?.$ref ? components.schemas[value.$ref.split('/').at(-1)] : value;
   }
@@ -22,15 +24,4 @@ function extractOperations({ paths, components }) {
       };
     }),
   );
-}
-
-/** Lists every route of the running server with its access policy and input schemas. */
-export function listOperations() {
-  return extractOperations(createOpenApiDocument(testServer.application));
-}
-
-/** Lists the routes of `openapi.json`, for tests that are generated before a server runs. */
-export function listDocumentedOperations() {
-  const json = readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8');
-  return extractOperations(JSON.parse(json));
 }

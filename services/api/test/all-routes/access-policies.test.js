@@ -1,8 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { listOperations } from '../support/operations.js';
-import { useTestServer } from '../support/test-server.js';
-
-useTestServer();
 
 describe('declared policies', () => {
   it('exist for every route', () => {
