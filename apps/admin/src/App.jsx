@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { Admin, memoryStore, Resource } from 'react-admin';
 import { authProvider } from './api/authProvider';
 import { dataProvider } from './api/dataProvider';
+import { Dashboard } from './dashboard/Dashboard';
 import { i18nProvider } from './i18nProvider';
 import { AppLayout } from './layout/AppLayout';
 import { SignInPage } from './layout/SignInPage';
@@ -23,6 +24,7 @@ export function App() {
       i18nProvider={i18nProvider}
       queryClient={queryClient}
       store={store}
+      dashboard={Dashboard}
       layout={AppLayout}
       loginPage={SignInPage}
       theme={theme}

@@ -18,5 +18,10 @@ function renderGroup(menuGroup) {
 }
 
 export function AppMenu() {
-  return <Menu>{MENU_GROUPS.flatMap(renderGroup)}</Menu>;
+  return (
+    <Menu>
+      <Menu.DashboardItem />
+      {MENU_GROUPS.flatMap(renderGroup)}
+    </Menu>
+  );
 }
