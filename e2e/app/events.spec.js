@@ -74,3 +74,30 @@ test('an employee whom the owner books gets a calendar entry, and can free the s
 
   await expect(employeePhone.getText('9 seats left')).toBeVisible();
 });
+
+test('an upcoming booking opens from Home', async ({ backend, openPhone }) => {
+  const owner = await registerOwner(backend);
+  await bookSeat(owner, await createEvent(backend, { title: 'Pressure testing' }));
+  const phone = await openPhone(owner);
+
+  await phone.getButton(/Pressure testing/).click();
+
+  await expect(phone.getText('Your seat is booked')).toBeVisible();
+});
+
+test('Home lists a booking that was made from its empty state', async ({ backend, openPhone }) => {
+  await createEvent(backend, { title: 'Sound insulation' });
+  const phone = await openPhone(await registerOwner(backend));
+  await phone.getButton(/^Find a training/).click();
+  await phone.getButton(/Sound insulation/).click();
+  await phone.getButton('Book').click();
+  await phone.getButton('Book 1 seat').click();
+  await phone.getText('Your seat is booked').waitFor();
+
+  await phone.pressBack();
+  await phone.getButton(/Sound insulation/).waitFor();
+  await phone.pressBack();
+
+  await phone.getHeading('Upcoming bookings').waitFor();
+  await expect(phone.getButton(/Sound insulation/)).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { QueryFallback } from '../../components/QueryFallback/QueryFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { useHome } from '../../hooks/useHome';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
+import { BookingsSection } from './components/BookingsSection';
 import { FirstStepsSection } from './components/FirstStepsSection';
 import { HomeHeader } from './components/HomeHeader';
 import { NewsSection } from './components/NewsSection';
@@ -21,6 +22,7 @@ export function HomeScreen() {
       {home ? (
         <>
           <FirstStepsSection steps={home.firstSteps} />
+          <BookingsSection bookings={home.upcomingBookings} />
           <NewsSection newsItems={home.news} />
         </>
       ) : (

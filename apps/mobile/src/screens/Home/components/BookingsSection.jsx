@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BookingCard } from '../../../components/BookingCard/BookingCard';
+import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ListRow/ListRow';
+import { Section } from '../../../components/Section/Section';
+
+export function BookingsSection({ bookings }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (bookings.length === 0) {
+    return (
+      <Section title={t('home.bookings.title')}>
+        <ListGroup>
+          <ListRow
+            icon="calendar-outline"
+            title={t('home.bookings.find')}
+            subtitle={t('home.bookings.empty')}
+            onPress={() => navigation.navigate('EventList')}
+          />
+        </ListGroup>
+      </Section>
+    );
+  }
+  return (
+    <Section
+      title={t('home.bookings.title')}
+      action={{ label: t('home.bookings.all'), onPress: () => navigation.navigate('BookingList') }}
+    >
+      {bookings.map((booking) => (
+        <BookingCard key={booking.id} booking={booking} />
+      ))}
+    </Section>
+  );
+}
