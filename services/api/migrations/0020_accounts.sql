@@ -25,6 +25,7 @@ CREATE TABLE companies (
   created_at timestamptz(3) NOT NULL,
   closed_at timestamptz(3)
 );
+CREATE INDEX ON companies (name, id);
 
 CREATE FUNCTION get_status_for_points(points integer) RETURNS company_status
 LANGUAGE sql STABLE PARALLEL SAFE
@@ -59,6 +60,7 @@ CREATE TABLE users (
 );
 CREATE UNIQUE INDEX ON users (email) WHERE deletion_requested_at IS NULL;
 CREATE INDEX ON users (company_id);
+CREATE INDEX ON users (name, id);
 
 CREATE TABLE sessions (
   token_hash bytea PRIMARY KEY,

@@ -28,5 +28,6 @@ CREATE TABLE redemptions (
 );
 CREATE INDEX ON redemptions (company_id, requested_at, id);
 CREATE INDEX ON redemptions (state, requested_at, id);
+CREATE INDEX ON redemptions (requested_at, id);
 CREATE INDEX ON redemptions (user_id);
 CREATE INDEX ON redemptions (reward_id);

@@ -19,6 +19,7 @@ CREATE TABLE tickets (
 );
 CREATE INDEX ON tickets (user_id, updated_at, id);
 CREATE INDEX ON tickets (status, waiting_since, number);
+CREATE INDEX ON tickets (waiting_since, number);
 CREATE INDEX ON tickets (product_id);
 CREATE INDEX ON tickets (assignee_id);
 

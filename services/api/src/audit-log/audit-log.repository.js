@@ -37,7 +37,7 @@ export class AuditLogRepository {
     return queryAdminList(executor, {
       sql: `SELECT entry.*, administrator.name AS administrator_name
             FROM audit_entries entry
-            JOIN administrators administrator ON administrator.id = administrator_id
+            LEFT JOIN administrators administrator ON administrator.id = administrator_id
             WHERE ($1::text IS NULL OR subject_name ILIKE $1)
               AND ($2::uuid IS NULL OR administrator_id = $2)
               AND ($3::text IS NULL OR resource = $3)`,

@@ -13,9 +13,9 @@ const SELECT_CERTIFICATIONS = `
      FROM attempts JOIN questionnaires ON questionnaires.id = questionnaire_id
      WHERE attempts.id = attempt_id) AS quiz_result
   FROM certifications
-  JOIN product_lines ON product_lines.id = product_line_id
-  JOIN users ON users.id = user_id
-  JOIN companies ON companies.id = company_id`;
+  LEFT JOIN product_lines ON product_lines.id = product_line_id
+  LEFT JOIN users ON users.id = user_id
+  LEFT JOIN companies ON companies.id = company_id`;
 
 // $1 is the user's ID and $2 the current time. A pass still counts after its quiz is unpublished.
 const SELECT_PRODUCT_LINES = `

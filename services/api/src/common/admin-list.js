@@ -32,6 +32,7 @@ export function createContainsPattern(text) {
 /**
  * Selects one page of `sql` and counts all of its rows.
  * `orderColumns` are SQL expressions from the repository, never input; the last must be unique.
+ * Use LEFT JOIN for looked-up names: PostgreSQL then omits the join from the count.
  */
 export async function queryAdminList(executor, { sql, values, orderColumns, query }) {
   const orderBy = orderColumns.map((column) => `${column} ${query.order}`).join(', ');

@@ -11,7 +11,7 @@ const SELECT_BOOKINGS = `
     bookings.company_id, companies.name AS company_name, booked_by, booked_at, state, points_awarded
   FROM bookings
     JOIN events ON events.id = event_id
-    JOIN companies ON companies.id = bookings.company_id
+    LEFT JOIN companies ON companies.id = bookings.company_id
     LEFT JOIN users ON users.id = user_id`;
 
 const SORT_COLUMNS = {

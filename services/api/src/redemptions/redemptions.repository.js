@@ -8,7 +8,7 @@ const SELECT_REDEMPTIONS = `
     redemptions.company_id, companies.name AS company_name,
     companies.closed_at IS NOT NULL AS is_company_closed, street, postcode, city, country, phone
   FROM redemptions
-  JOIN companies ON companies.id = redemptions.company_id
+  LEFT JOIN companies ON companies.id = redemptions.company_id
   LEFT JOIN users ON users.id = user_id
   LEFT JOIN rewards ON rewards.id = reward_id`;
 const SORT_COLUMNS = {

@@ -8,8 +8,8 @@ const SELECT_TICKETS = `
     users.language AS user_language, users.active AS is_user_active,
     users.company_id, companies.name AS company_name, companies.phone AS company_phone
   FROM tickets
-  JOIN users ON users.id = tickets.user_id
-  JOIN companies ON companies.id = users.company_id
+  LEFT JOIN users ON users.id = tickets.user_id
+  LEFT JOIN companies ON companies.id = users.company_id
   LEFT JOIN administrators ON administrators.id = assignee_id`;
 
 const SORT_COLUMNS = {

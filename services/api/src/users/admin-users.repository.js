@@ -27,7 +27,7 @@ export class AdminUsersRepository {
                 WHERE owners.company_id = users.company_id AND owners.id <> users.id
                   AND owners.active AND owners.role = 'owner'
               ) AS is_last_owner
-            FROM users JOIN companies ON companies.id = company_id
+            FROM users LEFT JOIN companies ON companies.id = company_id
             WHERE ($1::text IS NULL OR users.name ILIKE $1 OR email ILIKE $1)
               AND ($2::uuid IS NULL OR company_id = $2)
               AND ($3::text IS NULL OR ${USER_STATE} = $3)`,

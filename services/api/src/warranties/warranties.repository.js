@@ -17,9 +17,9 @@ const SELECT_WARRANTIES = `
       ELSE 'queued'
     END AS confirmation_state
   FROM warranty_extensions warranty
-  JOIN companies ON companies.id = company_id
-  JOIN serials ON serials.serial = warranty.serial
-  JOIN products ON products.id = product_id
+  LEFT JOIN companies ON companies.id = company_id
+  LEFT JOIN serials ON serials.serial = warranty.serial
+  LEFT JOIN products ON products.id = product_id
   LEFT JOIN outgoing_mails mail ON mail.id = latest_mail_id`;
 const SORT_COLUMNS = {
   grantedAt: 'granted_at',
