@@ -32,7 +32,7 @@ const TEXTS = {
     newSerials: 'Ihre betroffenen Seriennummern',
     earlierSerials: 'Zu diesen Seriennummern hatten wir Sie informiert',
     closing:
-      'Die aktuelle Liste mit Ihren Kunden finden Sie in Fitterly über die Glocke auf der Startseite.',
+      'Die aktuelle Liste mit Ihren Kunden finden Sie in Fitterly unter „Start“ über die Glocke.',
   },
 };
 

@@ -56,6 +56,7 @@ export function writeProduct(fileSystem, product, options) {
       savedAt: previousEntry?.savedAt ?? new Date().toISOString(),
       sizeBytes: calculateProductSize(product, includesVideos),
       includesVideos,
+      hasSafetyNotice: product.safetyNotices.length > 0,
     };
     useLibraryStore.setState({
       savedEntries: previousEntry

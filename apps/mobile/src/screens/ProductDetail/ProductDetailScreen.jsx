@@ -5,6 +5,7 @@ import { ContactServiceButton } from './components/ContactServiceButton';
 import { ImageGallery } from './components/ImageGallery';
 import { ProductHeading } from './components/ProductHeading';
 import { ProductTabs } from './components/ProductTabs';
+import { SafetyNotices } from './components/SafetyNotices';
 import { SpecificationTable } from './components/SpecificationTable';
 
 function ProductContent({ product, serialRecord, scrollViewRef }) {
@@ -12,6 +13,7 @@ function ProductContent({ product, serialRecord, scrollViewRef }) {
 
   return (
     <>
+      <SafetyNotices product={product} serialRecord={serialRecord} />
       <ImageGallery product={product} />
       <ProductHeading product={product} serialRecord={serialRecord} />
       <SpecificationTable product={product} />

@@ -19,7 +19,7 @@ export function NotificationRow({ notification, target, onPress }) {
     <ListGroup>
       <ListRow
         icon={target?.icon ?? 'notifications-outline'}
-        tone={isUnread ? 'primary' : 'neutral'}
+        tone={isUnread ? (target?.tone ?? 'primary') : 'neutral'}
         title={t(`${textKey}.title`, params)}
         trailing={
           isUnread && (

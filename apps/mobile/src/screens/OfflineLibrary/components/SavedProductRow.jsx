@@ -40,6 +40,7 @@ export function SavedProductRow({ product, onPress, onDelete }) {
           })}
         </AppText>
       )}
+      {entry?.hasSafetyNotice && <Pill tone="danger" label={t('safetyNotice.title')} />}
       {job && !job.error && <SaveProgress job={job} />}
       {job?.error && (
         <Pill
