@@ -5,9 +5,9 @@ export function formatNumber(number) {
   return numberFormat.format(number);
 }
 
-/** Returns "1 file" or "1,200 files". `noun` must have a regular plural. */
-export function formatCount(count, noun) {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+/** Returns "1 file" or "1,200 files". */
+export function formatCount(count, noun, pluralNoun = `${noun}s`) {
+  return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
 export function formatFileSize(sizeBytes) {
