@@ -50,7 +50,7 @@ it('opens the warranty extension of an affected serial', async () => {
 it('says when no recorded installation is affected', async () => {
   await openNotice();
 
-  expect(await screen.findByText(/^None of them is affected/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^No recorded installation of yours/)).toBeOnTheScreen();
 });
 
 it('shows a withdrawn notice with the reason instead of the affected count', async () => {

@@ -12,7 +12,6 @@ export function NoticeHeader({ page }) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const isWithdrawn = Boolean(withdrawnAt);
-  const isAffected = !isWithdrawn && totalCount > 0;
 
   return (
     <>
@@ -25,7 +24,7 @@ export function NoticeHeader({ page }) {
       <SafetyNoticeCard
         notice={notice}
         isWithdrawn={isWithdrawn}
-        summary={isAffected && t('safetyNotice.affectedCount', { count: totalCount })}
+        summary={!isWithdrawn && t('safetyNotice.affectedCount', { count: totalCount })}
       />
       <Section title={t('safetyNotice.installations')}>
         <AppText color="muted">{t(`safetyNotice.sources.${role}`)}</AppText>
