@@ -99,6 +99,16 @@ test('a withdrawal removes the notice and mails the reason', async ({ backend })
   expect(await fetchProductNotices()).toEqual([]);
 });
 
+test('a copy keeps the text and range, and asks for a product', async ({ backend }) => {
+  await openNotice(await createDraftNotice(backend, materialNumber));
+
+  await backOffice.getLink('Copy for another product').click();
+
+  await expect(backOffice.getField('What to do')).toHaveValue(NOTICE_FIELDS.instructions);
+  await expect(backOffice.getField('Made on or after')).toHaveValue(NOTICE_FIELDS.producedFrom);
+  await expect(backOffice.getByRole('combobox', /^Product/)).toBeEmpty();
+});
+
 test('a draft can be deleted', async ({ backend }) => {
   await openNotice(await createDraftNotice(backend, materialNumber));
 

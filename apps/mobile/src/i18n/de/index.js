@@ -16,6 +16,7 @@ import profile from './profile.json';
 import program from './program.json';
 import questionnaires from './questionnaires.json';
 import rewards from './rewards.json';
+import safetyNotices from './safetyNotices.json';
 import scan from './scan.json';
 import search from './search.json';
 import tickets from './tickets.json';
@@ -40,6 +41,7 @@ export const germanBundles = [
   program,
   questionnaires,
   rewards,
+  safetyNotices,
   scan,
   search,
   tickets,

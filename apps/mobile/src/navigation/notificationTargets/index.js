@@ -3,6 +3,7 @@ import { companyTargets } from './companyTargets';
 import { customerRequestTargets } from './customerRequestTargets';
 import { eventTargets } from './eventTargets';
 import { loyaltyTargets } from './loyaltyTargets';
+import { safetyNoticeTargets } from './safetyNoticeTargets';
 import { ticketTargets } from './ticketTargets';
 import { warrantyTargets } from './warrantyTargets';
 
@@ -12,6 +13,7 @@ export const NOTIFICATION_TARGETS = {
   ...customerRequestTargets,
   ...eventTargets,
   ...loyaltyTargets,
+  ...safetyNoticeTargets,
   ...ticketTargets,
   ...warrantyTargets,
 };

@@ -8,6 +8,7 @@ import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { productRoutes } from './productRoutes';
 import { quizRoutes } from './quizRoutes';
+import { safetyNoticeRoutes } from './safetyNoticeRoutes';
 import { scanRoutes } from './scanRoutes';
 import { surveyRoutes } from './surveyRoutes';
 import { ticketRoutes } from './ticketRoutes';
@@ -24,6 +25,7 @@ export const FEATURE_ROUTES = [
   ...notificationRoutes,
   ...productRoutes,
   ...quizRoutes,
+  ...safetyNoticeRoutes,
   ...scanRoutes,
   ...surveyRoutes,
   ...ticketRoutes,
