@@ -39,7 +39,8 @@ export const fileSystem = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
 
-  writeText: async (path, text) => prepareFile(path).write(text),
+  // Writes bytes, because the conversion to a native string can drop a byte order mark.
+  writeText: async (path, text) => prepareFile(path).write(new TextEncoder().encode(text)),
   copyFromUri: async (uri, path) => new File(uri).copy(prepareFile(path), { overwrite: true }),
   moveFile: async (sourcePath, path) =>
     getFile(sourcePath).move(prepareFile(path), { overwrite: true }),

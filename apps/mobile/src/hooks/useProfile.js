@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 import { updateSessionUser, useSessionStore } from '../auth/sessionStore';
+import { deletePartsList } from '../offline/partsListStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import * as profileService from '../services/profile.service';
 import { refreshProgramSettings } from './useProgramSettings';
@@ -52,8 +53,12 @@ export function useChangeLanguage() {
 }
 
 export function useDeleteAccount({ closeCompany }) {
+  const { id: accountId } = useCurrentUser();
   return useMutation({
     mutationFn: () => profileService.deleteAccount({ closeCompany }),
-    onSuccess: () => endSessionWithReason('accountDeleted'),
+    onSuccess() {
+      endSessionWithReason('accountDeleted');
+      deletePartsList(accountId);
+    },
   });
 }

@@ -3,6 +3,7 @@ const fixedColors = {
   brand: '#2563EB',
   onBrand: '#FFFFFF',
   brandOverlay: 'rgba(15, 23, 42, 0.22)',
+  brandHighlight: 'rgba(37, 99, 235, 0.28)',
   dangerFill: '#B91C1C',
   // Product pictures and drawings are made for a white page.
   imageBackground: '#FFFFFF',

@@ -17,6 +17,7 @@ export function ListRow({
   leading,
   trailing,
   action,
+  isSelected,
   onPress,
   children,
 }) {
@@ -42,9 +43,9 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isSelected && styles.selectedRow]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={contentStyle}>
+        <Touchable aria-selected={isSelected} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (

@@ -1,7 +1,8 @@
 import { createStylesHook, spacing } from '../../theme';
 
-export const useStyles = createStylesHook(() => ({
+export const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  selectedRow: { backgroundColor: colors.primarySoft },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import { ZoomableView } from '../ZoomableView/ZoomableView';
 import { useStyles } from './ZoomableImage.styles';
 
 /** A picture or drawing in a `ZoomableView`. `children` lie over it once it has loaded. */
-export function ZoomableImage({ url, label, children }) {
+export function ZoomableImage({ url, label, children, ...viewProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -23,7 +23,7 @@ export function ZoomableImage({ url, label, children }) {
     return <FileLoadError icon="image-outline" onRetry={() => setHasFailed(false)} />;
   }
   return (
-    <ZoomableView aspectRatio={aspectRatio || 1}>
+    <ZoomableView aspectRatio={aspectRatio || 1} {...viewProps}>
       <View style={[styles.imageLayer, !isLoaded && styles.hidden]}>
         <Image
           source={getImageSource(uri)}

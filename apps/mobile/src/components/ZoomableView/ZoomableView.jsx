@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { createContext, useContext, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { useZoomGesture } from './useZoomGesture';
 import { useStyles } from './ZoomableView.styles';
@@ -14,39 +15,62 @@ const ZOOM_BUTTONS = [
   { icon: 'add', labelKey: 'zoom.zoomIn', factor: 2 },
 ];
 
+const TransformContext = createContext(null);
+
 /**
  * Fills its parent, and zooms by pinch, double tap and buttons. `children` are laid out in a box
  * with `aspectRatio`, so they can be positioned in percent, and they still receive taps.
+ * With a `caption`, the buttons stand beside it above the content, and cover none of it.
+ * `ref.centerPoint({x, y})` pans to a point in fractions of the box.
  */
-export function ZoomableView({ aspectRatio, children }) {
+export function ZoomableView({ aspectRatio, caption, ref, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const content = fitContent(viewport, aspectRatio);
-  const { gesture, contentStyle, zoomAtCenter } = useZoomGesture({ viewport, content });
+  const zoom = useZoomGesture({ viewport, content });
+
+  useImperativeHandle(ref, () => ({ centerPoint: zoom.centerPoint }));
 
   function handleLayout({ nativeEvent: { layout } }) {
     setViewport({ width: layout.width, height: layout.height });
   }
 
   return (
-    <View style={styles.container} onLayout={handleLayout}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.viewport}>
-          <Animated.View style={[content, contentStyle]}>{children}</Animated.View>
+    <View style={[styles.container, Boolean(caption) && styles.containerWithToolbar]}>
+      <GestureDetector gesture={zoom.gesture}>
+        <View collapsable={false} style={styles.viewport} onLayout={handleLayout}>
+          <Animated.View style={[content, zoom.contentStyle]}>
+            <TransformContext value={zoom.transform}>{children}</TransformContext>
+          </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
+      <View style={caption ? styles.toolbar : styles.buttons}>
+        {Boolean(caption) && (
+          <AppText variant="metadata" color="muted" style={styles.caption}>
+            {caption}
+          </AppText>
+        )}
         {ZOOM_BUTTONS.map(({ icon, labelKey, factor }) => (
           <IconButton
             key={icon}
             icon={icon}
             label={t(labelKey)}
-            color="onBrand"
-            onPress={() => zoomAtCenter(factor)}
+            color={caption ? 'muted' : 'onBrand'}
+            onPress={() => zoom.zoomAtCenter(factor)}
           />
         ))}
       </View>
     </View>
   );
+}
+
+/** A child of `ZoomableView` that moves with the content, but keeps its size on the screen. */
+export function UnscaledView({ style, ...viewProps }) {
+  const transform = useContext(TransformContext);
+  const inverseScaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 / transform.get().scale }],
+  }));
+
+  return <Animated.View style={[style, inverseScaleStyle]} {...viewProps} />;
 }

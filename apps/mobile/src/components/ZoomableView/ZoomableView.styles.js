@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { createStylesHook, radii, spacing } from '../../theme';
 
 export const useStyles = createStylesHook((colors) => ({
   container: { flex: 1, backgroundColor: colors.imageBackground },
+  containerWithToolbar: { flexDirection: 'column-reverse' },
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   buttons: {
     position: 'absolute',
@@ -11,4 +13,12 @@ export const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.mediaOverlay,
   },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  caption: { flex: 1, paddingLeft: spacing.lg },
 }));

@@ -1,6 +1,13 @@
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { MAX_SCALE, MIN_SCALE, panTransform, zoomTransform } from './zoomGeometry';
+import {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { centerTransform, MAX_SCALE, MIN_SCALE, panTransform, zoomTransform } from './zoomGeometry';
 
 const DOUBLE_TAP_FACTOR = 3;
 const MAX_TAP_DISTANCE = 24;
@@ -9,6 +16,17 @@ const CENTER = { x: 0, y: 0 };
 /** `layout` holds the sizes of the `viewport` and of the unzoomed `content`. */
 export function useZoomGesture(layout) {
   const transform = useSharedValue({ scale: MIN_SCALE, ...CENTER });
+  const [minPanPointerCount, setMinPanPointerCount] = useState(2);
+
+  // Until the content is zoomed, one finger scrolls the surrounding screen.
+  useAnimatedReaction(
+    () => (transform.get().scale > MIN_SCALE ? 1 : 2),
+    (pointerCount, previousPointerCount) => {
+      if (pointerCount !== previousPointerCount) {
+        scheduleOnRN(setMinPanPointerCount, pointerCount);
+      }
+    },
+  );
 
   function getFocalPoint(x, y) {
     'worklet';
@@ -27,6 +45,13 @@ export function useZoomGesture(layout) {
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
+    .minPointers(minPanPointerCount)
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      // A surrounding scroll view would otherwise take a vertical pinch before it is recognized.
+      if (numberOfTouches > 1) {
+        stateManager.activate();
+      }
+    })
     .onChange(({ changeX, changeY }) => {
       transform.set(panTransform(transform.get(), { x: changeX, y: changeY }, layout));
     });
@@ -45,7 +70,10 @@ export function useZoomGesture(layout) {
 
   return {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
+    transform,
     contentStyle,
+    centerPoint: (point) =>
+      transform.set(withTiming(centerTransform(transform.get(), point, layout))),
     zoomAtCenter: (factor) => animateZoom(factor, CENTER),
   };
 }

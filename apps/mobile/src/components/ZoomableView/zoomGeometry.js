@@ -34,3 +34,10 @@ export function zoomTransform({ scale, x, y }, factor, focalPoint, layout) {
   const change = { x: (x - focalPoint.x) * growth, y: (y - focalPoint.y) * growth };
   return panTransform({ scale: nextScale, x, y }, change, layout);
 }
+
+/** Moves `point`, in fractions of the content's size, as close to the center as the edges allow. */
+export function centerTransform({ scale }, point, layout) {
+  const { width, height } = layout.content;
+  const change = { x: (0.5 - point.x) * width * scale, y: (0.5 - point.y) * height * scale };
+  return panTransform({ scale, x: 0, y: 0 }, change, layout);
+}

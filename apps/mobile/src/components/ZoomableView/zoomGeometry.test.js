@@ -1,4 +1,10 @@
-import { fitContent, MAX_SCALE, panTransform, zoomTransform } from './zoomGeometry';
+import {
+  centerTransform,
+  fitContent,
+  MAX_SCALE,
+  panTransform,
+  zoomTransform,
+} from './zoomGeometry';
 
 const VIEWPORT = { width: 400, height: 800 };
 const LAYOUT = { viewport: VIEWPORT, content: { width: 400, height: 600 } };
@@ -31,4 +37,10 @@ it('stops panning at the edges of the content', () => {
   const transform = panTransform({ scale: 2, ...CENTER }, { x: 900, y: -900 }, LAYOUT);
 
   expect(transform).toEqual({ scale: 2, x: 200, y: -200 });
+});
+
+it('centers a point as far as the edges allow', () => {
+  const transform = centerTransform({ scale: 4, x: 50, y: 50 }, { x: 0.25, y: 1 }, LAYOUT);
+
+  expect(transform).toEqual({ scale: 4, x: 400, y: -800 });
 });

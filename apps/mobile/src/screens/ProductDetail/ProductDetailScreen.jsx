@@ -1,5 +1,7 @@
 import { useRef } from 'react';
+import { PartsListConfirmation } from '../../components/PartsListConfirmation/PartsListConfirmation';
 import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { usePartAddition } from '../../hooks/usePartsList';
 import { useProduct, useProductViewRecording } from '../../hooks/useProducts';
 import { ContactServiceButton } from './components/ContactServiceButton';
 import { ImageGallery } from './components/ImageGallery';
@@ -8,7 +10,7 @@ import { ProductTabs } from './components/ProductTabs';
 import { SafetyNotices } from './components/SafetyNotices';
 import { SpecificationTable } from './components/SpecificationTable';
 
-function ProductContent({ product, serialRecord, scrollViewRef }) {
+function ProductContent({ product, serialRecord, scrollViewRef, onAddPart }) {
   useProductViewRecording(product);
 
   return (
@@ -17,7 +19,7 @@ function ProductContent({ product, serialRecord, scrollViewRef }) {
       <ImageGallery product={product} />
       <ProductHeading product={product} serialRecord={serialRecord} />
       <SpecificationTable product={product} />
-      <ProductTabs product={product} scrollViewRef={scrollViewRef} />
+      <ProductTabs product={product} scrollViewRef={scrollViewRef} onAddPart={onAddPart} />
       <ContactServiceButton product={product} />
     </>
   );
@@ -27,14 +29,21 @@ export function ProductDetailScreen({ route }) {
   const { materialNumber, serialRecord } = route.params;
   const productQuery = useProduct(materialNumber);
   const scrollViewRef = useRef(null);
+  const { addPart, confirmation } = usePartAddition();
 
   return (
-    <QueryScreen key={materialNumber} query={productQuery} scrollViewRef={scrollViewRef}>
+    <QueryScreen
+      key={materialNumber}
+      query={productQuery}
+      scrollViewRef={scrollViewRef}
+      renderFooter={() => confirmation && <PartsListConfirmation {...confirmation} />}
+    >
       {(product) => (
         <ProductContent
           product={product}
           serialRecord={serialRecord}
           scrollViewRef={scrollViewRef}
+          onAddPart={addPart}
         />
       )}
     </QueryScreen>

@@ -5,11 +5,13 @@ import { Button } from '../../components/Button/Button';
 import { DetailTable } from '../../components/DetailTable/DetailTable';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { Notice } from '../../components/Notice/Notice';
+import { PartsListConfirmation } from '../../components/PartsListConfirmation/PartsListConfirmation';
 import { QueryScreen } from '../../components/Screen/QueryScreen';
 import { SparePartRow } from '../../components/SparePartRow/SparePartRow';
 import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { useSparePart } from '../../hooks/useCatalog';
+import { usePartAddition } from '../../hooks/usePartsList';
 import { FittingProducts } from './components/FittingProducts';
 import { useStyles } from './SparePartDetailScreen.styles';
 
@@ -19,6 +21,7 @@ export function SparePartDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const partQuery = useSparePart(route.params.partNumber);
+  const { addPart, confirmation } = usePartAddition();
 
   function contactService({ fitsProducts, fitsProductCount }) {
     const product = fitsProductCount === 1 ? fitsProducts[0] : undefined;
@@ -29,12 +32,10 @@ export function SparePartDetailScreen({ navigation, route }) {
     <QueryScreen
       query={partQuery}
       renderFooter={(part) => (
-        <Button
-          variant="secondary"
-          icon="chatbubbles-outline"
-          label={t('sparePart.contactService')}
-          onPress={() => contactService(part)}
-        />
+        <>
+          {confirmation && <PartsListConfirmation {...confirmation} />}
+          <Button icon="add" label={t('partsList.add')} onPress={() => addPart(part)} />
+        </>
       )}
     >
       {(part) => (
@@ -71,6 +72,12 @@ export function SparePartDetailScreen({ navigation, route }) {
             </View>
           )}
           <FittingProducts part={part} />
+          <Button
+            variant="secondary"
+            icon="chatbubbles-outline"
+            label={t('sparePart.contactService')}
+            onPress={() => contactService(part)}
+          />
         </>
       )}
     </QueryScreen>

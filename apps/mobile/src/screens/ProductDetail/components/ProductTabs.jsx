@@ -37,7 +37,7 @@ function TabSelector({ materialNumber, selectedTab, onChange }) {
 }
 
 /** Scrolls to the tabs when the user selects one, because their content starts low on the screen. */
-export function ProductTabs({ product, scrollViewRef }) {
+export function ProductTabs({ product, scrollViewRef, onAddPart }) {
   const [selectedTab, setSelectedTab] = useState('spareParts');
   const selectorHeightRef = useRef(0);
   const isScrollPendingRef = useRef(false);
@@ -70,7 +70,9 @@ export function ProductTabs({ product, scrollViewRef }) {
         />
       </View>
       <View key={selectedTab} onLayout={handlePanelLayout}>
-        {selectedTab === 'spareParts' && <SparePartList spareParts={product.spareParts} />}
+        {selectedTab === 'spareParts' && (
+          <SparePartList product={product} scrollViewRef={scrollViewRef} onAddPart={onAddPart} />
+        )}
         {selectedTab === 'files' && <FileList product={product} />}
         {selectedTab === 'videos' && <VideoList product={product} />}
         {selectedTab === 'saveOffline' && <SaveOfflinePanel product={product} />}

@@ -1,23 +1,93 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText/AppText';
 import { EmptyState } from '../../../components/EmptyState/EmptyState';
 import { ListGroup } from '../../../components/ListGroup/ListGroup';
 import { SparePartRow } from '../../../components/SparePartRow/SparePartRow';
+import { useDevice } from '../../../providers/DeviceProvider';
+import { spacing } from '../../../theme';
 import { comparePositions } from '../../../utils/comparePositions';
+import { getSelectableDrawing, listCurrentParts } from '../../../utils/explodedDrawing';
+import { AddPartButton } from './AddPartButton';
+import { ExplodedDrawing } from './ExplodedDrawing';
+import { SelectedPart } from './SelectedPart';
+import { useStyles } from './SparePartList.styles';
 
-export function SparePartList({ spareParts }) {
+/** A row selects its marker in the drawing. If it is selected or has none, it opens its part. */
+export function SparePartList({ product, scrollViewRef, onAddPart }) {
   const { t } = useTranslation();
-  const sortedParts = [...spareParts].sort((first, second) =>
+  const styles = useStyles();
+  const { haptics } = useDevice();
+  const containerRef = useRef(null);
+  const zoomRef = useRef(null);
+  const [selectedPosition, setSelectedPosition] = useState();
+  const drawing = getSelectableDrawing(product);
+  const sortedParts = [...product.spareParts].sort((first, second) =>
     comparePositions(first.position, second.position),
   );
 
-  if (spareParts.length === 0) {
+  function selectPosition(position) {
+    const scrollView = scrollViewRef.current;
+    setSelectedPosition(position);
+    haptics.signalSelection();
+    containerRef.current.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
+      scrollView.scrollTo({ y: y - spacing.md }),
+    );
+  }
+
+  function getSelectionProps({ position }) {
+    const marker = drawing?.markers.find((candidate) => candidate.position === position);
+
+    function showMarker() {
+      selectPosition(position);
+      zoomRef.current?.centerPoint(marker);
+    }
+
+    return position === selectedPosition ? { isSelected: true } : marker && { onPress: showMarker };
+  }
+
+  if (sortedParts.length === 0) {
     return <EmptyState icon="construct-outline" message={t('product.noSpareParts')} />;
   }
   return (
-    <ListGroup>
-      {sortedParts.map((part) => (
-        <SparePartRow key={part.partNumber} part={part} />
-      ))}
-    </ListGroup>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
+      {drawing && (
+        <ExplodedDrawing
+          key={drawing.url}
+          drawing={drawing}
+          zoomRef={zoomRef}
+          selectedPosition={selectedPosition}
+          onSelect={selectPosition}
+        >
+          {listCurrentParts(sortedParts, selectedPosition).map(
+            ({ part, replacedParts, listedPart }) => (
+              <SelectedPart
+                key={part.partNumber}
+                part={{ ...part, position: selectedPosition }}
+                replacedParts={replacedParts}
+                onAdd={() => onAddPart(listedPart)}
+              />
+            ),
+          )}
+        </ExplodedDrawing>
+      )}
+      <ListGroup>
+        {sortedParts.map((part) => (
+          <SparePartRow
+            key={part.partNumber}
+            part={part}
+            action={<AddPartButton part={part} onAdd={onAddPart} />}
+            {...getSelectionProps(part)}
+          >
+            {part.successor && (
+              <AppText variant="metadata" color="muted">
+                {t('drawing.successor', { partNumber: part.successor.partNumber })}
+              </AppText>
+            )}
+          </SparePartRow>
+        ))}
+      </ListGroup>
+    </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ListRow/ListRow';
+import { PartsListShortcut } from './PartsListShortcut';
 
 const SHORTCUTS = [
   { routeName: 'OfflineLibrary', icon: 'download-outline', titleKey: 'search.offlineLibrary' },
@@ -14,6 +15,7 @@ export function ProductShortcuts() {
 
   return (
     <ListGroup>
+      <PartsListShortcut />
       {SHORTCUTS.map(({ routeName, icon, titleKey }) => (
         <ListRow
           key={routeName}

@@ -1,0 +1,13 @@
+import { createStylesHook, spacing } from '../../../theme';
+
+// Aligns the controls with the text beside the row's thumbnail.
+const TEXT_INSET = 76;
+
+export const useStyles = createStylesHook(() => ({
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: TEXT_INSET,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText/AppText';
+import { Button } from '../../../components/Button/Button';
+import { SparePartRow } from '../../../components/SparePartRow/SparePartRow';
+import { useStyles } from './SelectedPart.styles';
+
+export function SelectedPart({ part, replacedParts, onAdd }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const partNumbers = replacedParts.map(({ partNumber }) => partNumber).join(', ');
+
+  return (
+    <View style={styles.container}>
+      <SparePartRow part={part}>
+        {replacedParts.length > 0 && (
+          <AppText variant="metadata" color="warning">
+            {t('drawing.replaces', { count: replacedParts.length, partNumbers })}
+          </AppText>
+        )}
+      </SparePartRow>
+      <Button icon="add" label={t('partsList.add')} onPress={onAdd} style={styles.button} />
+    </View>
+  );
+}
