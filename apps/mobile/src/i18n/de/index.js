@@ -11,6 +11,7 @@ import level from './level.json';
 import library from './library.json';
 import news from './news.json';
 import notifications from './notifications.json';
+import partsList from './partsList.json';
 import products from './products.json';
 import profile from './profile.json';
 import program from './program.json';
@@ -36,6 +37,7 @@ export const germanBundles = [
   library,
   news,
   notifications,
+  partsList,
   products,
   profile,
   program,

@@ -6,6 +6,7 @@ import { eventRoutes } from './eventRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
+import { partsListRoutes } from './partsListRoutes';
 import { productRoutes } from './productRoutes';
 import { quizRoutes } from './quizRoutes';
 import { safetyNoticeRoutes } from './safetyNoticeRoutes';
@@ -23,6 +24,7 @@ export const FEATURE_ROUTES = [
   ...loyaltyRoutes,
   ...newsRoutes,
   ...notificationRoutes,
+  ...partsListRoutes,
   ...productRoutes,
   ...quizRoutes,
   ...safetyNoticeRoutes,

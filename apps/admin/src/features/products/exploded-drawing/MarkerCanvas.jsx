@@ -100,7 +100,7 @@ export function MarkerCanvas({
     <Stack spacing={1}>
       <Box
         sx={{
-          maxHeight: '85vh',
+          maxHeight: zoomFactor > 1 ? '85vh' : 'none',
           overflow: 'auto',
           p: 2.25,
           border: 1,
