@@ -39,13 +39,11 @@ export function useWarranty(warrantyId) {
   });
 }
 
-export function useWarrantySerialLookup(serial) {
-  return useQuery({
+export function getWarrantySerialLookupOptions(serial) {
+  return {
     queryKey: warrantyKeys.getSerialLookup(serial),
     queryFn: ({ signal }) => warrantiesService.lookUpSerial(serial, signal),
-    enabled: Boolean(serial),
-    gcTime: 0,
-  });
+  };
 }
 
 export function useWarrantyActions() {

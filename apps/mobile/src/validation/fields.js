@@ -21,3 +21,8 @@ export const emailSchema = createTextSchema(254)
   .message('validation.email');
 
 export const serialSchema = createCodeSchema(/^[A-Z0-9]{6,20}$/, 'validation.serial');
+
+/** The length rule applies to typing only, so a `serial` that equals `scannedSerial` is exempt. */
+export const serialFieldSchema = Joi.object({
+  serial: Joi.string().when('.', { not: Joi.ref('scannedSerial'), then: serialSchema }),
+});

@@ -5,15 +5,19 @@ import { AppText } from '../../../components/AppText/AppText';
 import { DiscardDraftButton } from '../../../components/DiscardDraftButton/DiscardDraftButton';
 import { DateField } from '../../../components/Field/DateField';
 import { EMAIL_INPUT_PROPS, TextField } from '../../../components/Field/TextField';
+import { SerialField } from '../../../components/SerialField/SerialField';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useWarranties, useWarrantyActions } from '../../../hooks/useWarranties';
+import {
+  getWarrantySerialLookupOptions,
+  useWarranties,
+  useWarrantyActions,
+} from '../../../hooks/useWarranties';
 import { useDevice } from '../../../providers/DeviceProvider';
 import { getGrantableDateRange, GRANT_PERIOD_DAYS } from '../../../utils/installDate';
 import { warrantySchema } from '../../../validation/warranty.schemas';
 import { AllowanceNotice } from './AllowanceNotice';
 import { GrantButton } from './GrantButton';
-import { SerialField } from './SerialField';
 
 export function WarrantyForm({ draftKey, initialValues }) {
   const { t } = useTranslation();
@@ -44,7 +48,7 @@ export function WarrantyForm({ draftKey, initialValues }) {
   return (
     <>
       {allowance && <AllowanceNotice allowance={allowance} />}
-      <SerialField form={form} />
+      <SerialField form={form} getLookupOptions={getWarrantySerialLookupOptions} />
       <DateField
         form={form}
         name="installDate"

@@ -1,4 +1,4 @@
-import { createStylesHook } from '../../../theme';
+import { createStylesHook } from '../../theme';
 
 export const useStyles = createStylesHook(() => ({
   camera: { minHeight: 320 },

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { CODE_INPUT_PROPS, TextField } from '../../../components/Field/TextField';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { validateValues } from '../../../validation/validateValues';
-import { warrantySerialSchema } from '../../../validation/warranty.schemas';
+import { serialFieldSchema } from '../../validation/fields';
+import { validateValues } from '../../validation/validateValues';
+import { CODE_INPUT_PROPS, TextField } from '../Field/TextField';
+import { IconButton } from '../IconButton/IconButton';
 import { SerialProduct } from './SerialProduct';
 import { SerialScanSheet } from './SerialScanSheet';
 
-export function SerialField({ form }) {
+/**
+ * The `serial` of `form`, typed or scanned, above its product. `getLookupOptions(serial)` returns
+ * the options of a query for `{product, isExtended?}`. `expectedProduct` shows until that answers.
+ */
+export function SerialField({ form, getLookupOptions, expectedProduct }) {
   const { t } = useTranslation();
   const [isScanning, setIsScanning] = useState(false);
-  const { parsedValues, errors } = validateValues(warrantySerialSchema, form.values);
+  const { parsedValues, errors } = validateValues(serialFieldSchema, form.values);
 
   function openScanner() {
     Keyboard.dismiss();
@@ -29,19 +33,23 @@ export function SerialField({ form }) {
         form={form}
         name="serial"
         label={t('warranties.serial')}
-        placeholder={t('warrantyForm.serialPlaceholder')}
+        placeholder={t('serialField.serialPlaceholder')}
         {...CODE_INPUT_PROPS}
         returnKeyType="done"
         accessory={
           <IconButton
             icon="scan-outline"
             color="primary"
-            label={t('warrantyForm.scanSerial')}
+            label={t('serialField.scanSerial')}
             onPress={openScanner}
           />
         }
       />
-      <SerialProduct serial={errors.serial ? null : parsedValues.serial} />
+      <SerialProduct
+        serial={errors.serial ? null : parsedValues.serial}
+        getLookupOptions={getLookupOptions}
+        expectedProduct={expectedProduct}
+      />
       {isScanning && (
         <SerialScanSheet
           onSerialScanned={applyScannedSerial}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BarcodeCamera } from '../../../components/BarcodeCamera/BarcodeCamera';
-import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
-import { Button } from '../../../components/Button/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice/ErrorNotice';
-import { Notice } from '../../../components/Notice/Notice';
-import { useSerialScan } from '../useSerialScan';
+import { BarcodeCamera } from '../BarcodeCamera/BarcodeCamera';
+import { BottomSheet } from '../BottomSheet/BottomSheet';
+import { Button } from '../Button/Button';
+import { ErrorNotice } from '../ErrorNotice/ErrorNotice';
+import { Notice } from '../Notice/Notice';
+import { useSerialScan } from './useSerialScan';
 import { useStyles } from './SerialScanSheet.styles';
 
 export function SerialScanSheet({ onSerialScanned, onClose }) {
@@ -14,11 +14,11 @@ export function SerialScanSheet({ onSerialScanned, onClose }) {
   const { handleCode, isSerialMissing, error } = useSerialScan(onSerialScanned);
 
   return (
-    <BottomSheet isVisible title={t('warrantyForm.scanSerial')} onClose={onClose}>
+    <BottomSheet isVisible title={t('serialField.scanSerial')} onClose={onClose}>
       <View style={styles.camera}>
         <BarcodeCamera onCodeScanned={handleCode} />
       </View>
-      {isSerialMissing && <Notice tone="warning" message={t('warrantyForm.codeWithoutSerial')} />}
+      {isSerialMissing && <Notice tone="warning" message={t('serialField.codeWithoutSerial')} />}
       <ErrorNotice error={error} />
       <Button label={t('scan.serial')} variant="text" onPress={onClose} />
     </BottomSheet>
