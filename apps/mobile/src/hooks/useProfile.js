@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 import { updateSessionUser, useSessionStore } from '../auth/sessionStore';
+import { recordQueue } from '../offline/installationRecords/recordQueue';
 import { deletePartsList } from '../offline/partsListStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import * as profileService from '../services/profile.service';
@@ -59,6 +60,8 @@ export function useDeleteAccount({ closeCompany }) {
     onSuccess() {
       endSessionWithReason('accountDeleted');
       deletePartsList(accountId);
+      // Unsent records name consumers, and no session can send them any more.
+      recordQueue.setItems(accountId, []);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { useRecordSynchronization } from '../hooks/useInstallationRecords';
 import { useLibrarySynchronization } from '../hooks/useLibrary';
 import { useAccountSynchronization } from '../hooks/useProfile';
 import { useScanSynchronization } from '../hooks/useScans';
@@ -6,6 +7,7 @@ import { useScanSynchronization } from '../hooks/useScans';
 export function BackgroundSynchronization() {
   useAccountSynchronization();
   useLibrarySynchronization();
+  useRecordSynchronization();
   useScanSynchronization();
   return null;
 }

@@ -6,6 +6,7 @@ import { BookingsSection } from './components/BookingsSection';
 import { FirstStepsSection } from './components/FirstStepsSection';
 import { HomeHeader } from './components/HomeHeader';
 import { NewsSection } from './components/NewsSection';
+import { RejectedRecordsCard } from './components/RejectedRecordsCard';
 import { ScanHero } from './components/ScanHero';
 import { Shortcuts } from './components/Shortcuts';
 
@@ -19,6 +20,7 @@ export function HomeScreen() {
       <HomeHeader unreadCount={home?.unreadNotificationCount ?? 0} />
       <ScanHero level={home?.level} />
       <Shortcuts />
+      <RejectedRecordsCard />
       {home ? (
         <>
           <FirstStepsSection steps={home.firstSteps} />

@@ -21,9 +21,9 @@ export function NotificationListScreen({ navigation }) {
     if (!readAt) {
       markRead.mutate(id);
     }
-    const { routeName, subjectParam } = NOTIFICATION_TARGETS[type] ?? {};
+    const { routeName, subjectParam, params } = NOTIFICATION_TARGETS[type] ?? {};
     if (routeName) {
-      navigation.navigate(routeName, subjectParam && { [subjectParam]: subjectId });
+      navigation.navigate(routeName, subjectParam ? { [subjectParam]: subjectId } : params);
     }
   }
 

@@ -7,6 +7,7 @@ import { ContactServiceButton } from './components/ContactServiceButton';
 import { ImageGallery } from './components/ImageGallery';
 import { ProductHeading } from './components/ProductHeading';
 import { ProductTabs } from './components/ProductTabs';
+import { RecordInstallationButton } from './components/RecordInstallationButton';
 import { SafetyNotices } from './components/SafetyNotices';
 import { SpecificationTable } from './components/SpecificationTable';
 
@@ -18,6 +19,7 @@ function ProductContent({ product, serialRecord, scrollViewRef, onAddPart }) {
       <SafetyNotices product={product} serialRecord={serialRecord} />
       <ImageGallery product={product} />
       <ProductHeading product={product} serialRecord={serialRecord} />
+      <RecordInstallationButton product={product} />
       <SpecificationTable product={product} />
       <ProductTabs product={product} scrollViewRef={scrollViewRef} onAddPart={onAddPart} />
       <ContactServiceButton product={product} />

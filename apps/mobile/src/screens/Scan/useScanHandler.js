@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCodeLookup, useScanActions, useStoredScans } from '../../hooks/useScans';
 import { useDevice } from '../../providers/DeviceProvider';
+import { parseScanCode } from '../../utils/parseScanCode';
 
 /** Replaces `unreachable` once the background synchronization has the server's answer. */
 function applyStoredResult(scan, storedScans) {
@@ -26,10 +27,14 @@ export function useScanHandler() {
   const [scan, setScan] = useState(null);
   const [ambiguousScan, setAmbiguousScan] = useState(null);
 
-  function openProduct({ materialNumber }, serialRecord = null) {
+  function openProduct({ materialNumber }, serialRecord = null, code = '') {
     setScan(null);
     setAmbiguousScan(null);
-    navigation.navigate('ProductDetail', { materialNumber, serialRecord });
+    navigation.navigate('ProductDetail', {
+      materialNumber,
+      serialRecord,
+      scannedSerial: parseScanCode(code).serial,
+    });
   }
 
   function presentResult(result) {
@@ -41,7 +46,7 @@ export function useScanHandler() {
     if (result.alternativeProducts.length > 0) {
       setAmbiguousScan(result);
     } else {
-      openProduct(result.product, result.serialRecord);
+      openProduct(result.product, result.serialRecord, result.code);
     }
   }
 
@@ -73,7 +78,7 @@ export function useScanHandler() {
   function chooseProduct(product) {
     identifyScan(ambiguousScan.id, product, null);
     closeChoice();
-    openProduct(product);
+    openProduct(product, null, ambiguousScan.code);
   }
 
   return {

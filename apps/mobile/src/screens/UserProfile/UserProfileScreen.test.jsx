@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
 import { PROGRAM_SETTINGS } from '../../../test/fake-api/routes/programSettings';
 import { pressButton, pressElement, pressTab, typeText } from '../../../test/interactions';
 import { renderApp, testDevice } from '../../../test/renderApp';
+import { recordQueue } from '../../offline/installationRecords/recordQueue';
 
 async function openProfile(user = addUser()) {
   await renderApp({ user });
@@ -72,6 +73,20 @@ describe('deleting the account', () => {
     expect(fakeApi.listRequests('DELETE /me')).toMatchObject([
       { query: { closeCompany: 'false' } },
     ]);
+  });
+
+  it('removes unsent installation records from the phone', async () => {
+    const user = addUser({ role: 'employee' });
+    await openProfile(user);
+    const change = { id: 'change', record: { id: 'record' }, errorCode: 'SERIAL_NOT_FOUND' };
+    await act(async () => recordQueue.addItem(user.id, change));
+
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+    await pressButton('Delete permanently');
+
+    await screen.findByText(/^Your account has been deleted/);
+    expect(recordQueue.getItems(user.id)).toEqual([]);
   });
 
   it('asks the last owner to choose another owner first', async () => {

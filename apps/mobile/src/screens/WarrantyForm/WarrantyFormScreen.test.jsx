@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { formatISO } from 'date-fns/formatISO';
-import { subDays } from 'date-fns/subDays';
+import { formatPastDate } from '../../../test/dates';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addProduct, addSerial } from '../../../test/fake-api/routes/products';
 import { addWarranty } from '../../../test/fake-api/routes/warranties';
@@ -12,10 +11,6 @@ import { WarrantyListScreen } from '../WarrantyList/WarrantyListScreen';
 const GRANT_ROUTE = 'POST /warranty-extensions';
 const LOOKUP_ROUTE = 'GET /warranty-extensions/serial-lookup';
 const EAN = '4006381333931';
-
-function formatPastDate(dayCount) {
-  return formatISO(subDays(new Date(), dayCount), { representation: 'date' });
-}
 
 const INPUT = {
   serial: 'AB123456',

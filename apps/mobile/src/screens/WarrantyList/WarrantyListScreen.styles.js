@@ -2,12 +2,4 @@ import { createStylesHook, spacing } from '../../theme';
 
 export const useStyles = createStylesHook(() => ({
   group: { gap: spacing.sm },
-  cardState: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
-  },
 }));

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { InstallationRecordsShortcut } from '../../../components/InstallationRecordsShortcut/InstallationRecordsShortcut';
 import { ListGroup } from '../../../components/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { PartsListShortcut } from './PartsListShortcut';
@@ -24,6 +25,7 @@ export function ProductShortcuts() {
           onPress={() => navigation.navigate(routeName)}
         />
       ))}
+      <InstallationRecordsShortcut />
     </ListGroup>
   );
 }

@@ -15,7 +15,7 @@ export function getScanName(scan) {
   return scan.product?.name ?? formatScanCode(scan.code);
 }
 
-function IdentifiedScanRow({ scan: { product, serialRecord }, time, action }) {
+function IdentifiedScanRow({ scan: { product, serialRecord, serial }, time, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { materialNumber } = product;
@@ -25,7 +25,13 @@ function IdentifiedScanRow({ scan: { product, serialRecord }, time, action }) {
       product={product}
       subtitle={`${time} · ${materialNumber}`}
       action={action}
-      onPress={() => navigation.navigate('ProductDetail', { materialNumber, serialRecord })}
+      onPress={() =>
+        navigation.navigate('ProductDetail', {
+          materialNumber,
+          serialRecord,
+          scannedSerial: serial,
+        })
+      }
     >
       {serialRecord && (
         <AppText variant="metadata" color="muted">

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText/AppText';
+import { ConsumerFields } from '../../../components/ConsumerFields/ConsumerFields';
 import { DiscardDraftButton } from '../../../components/DiscardDraftButton/DiscardDraftButton';
 import { DateField } from '../../../components/Field/DateField';
-import { EMAIL_INPUT_PROPS, TextField } from '../../../components/Field/TextField';
 import { SerialField } from '../../../components/SerialField/SerialField';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -24,7 +23,6 @@ export function WarrantyForm({ draftKey, initialValues }) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const isOnline = useIsOnline();
-  const emailInputRef = useRef(null);
   const { data: allowance } = useWarranties();
   const { grantWarranty } = useWarrantyActions();
   const form = useDraftForm({
@@ -56,28 +54,10 @@ export function WarrantyForm({ draftKey, initialValues }) {
         hint={t('warrantyForm.installDateHint', { dayCount: GRANT_PERIOD_DAYS })}
         {...getGrantableDateRange()}
       />
-      {/* Autofill would offer the installer's own name and address. */}
-      <TextField
+      <ConsumerFields
         form={form}
-        name="consumerName"
-        label={t('warrantyForm.consumerName')}
-        hint={t('warrantyForm.consumerNameHint')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => emailInputRef.current.focus()}
-      />
-      <TextField
-        ref={emailInputRef}
-        form={form}
-        name="consumerEmail"
-        label={t('warrantyForm.consumerEmail')}
-        hint={t('warrantyForm.consumerEmailHint')}
-        {...EMAIL_INPUT_PROPS}
-        autoComplete="off"
-        returnKeyType="done"
+        nameHint={t('warrantyForm.consumerNameHint')}
+        emailHint={t('warrantyForm.consumerEmailHint')}
       />
       <GrantButton form={form} />
       {!isOnline && (

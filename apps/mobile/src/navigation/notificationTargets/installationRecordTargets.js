@@ -1,0 +1,12 @@
+export const installationRecordTargets = {
+  warrantyDeadline: {
+    icon: 'hourglass-outline',
+    routeName: 'InstallationRecordDetail',
+    subjectParam: 'recordId',
+  },
+  warrantyDeadlines: {
+    icon: 'hourglass-outline',
+    routeName: 'InstallationRecordList',
+    params: { filter: 'extendable' },
+  },
+};
