@@ -5,6 +5,7 @@ import { DetailPage } from '../../components/DetailPage';
 import { FieldGrid } from '../../components/FieldGrid';
 import { Panel } from '../../components/Panel';
 import { StateField } from '../../components/StateField';
+import { CompanyRecordsPanel } from '../installation-records/CompanyRecordsPanel';
 import { CompanyPointsPanel } from '../points/CompanyPointsPanel';
 import { CompanyWarrantiesPanel } from '../warranties/CompanyWarrantiesPanel';
 import { MEMBERSHIP_CHOICES } from './choices';
@@ -32,6 +33,7 @@ export function CompanyDetail() {
           <CompanyUsersPanel />
           <CompanyPointsPanel />
           <CompanyWarrantiesPanel />
+          <CompanyRecordsPanel />
         </>
       )}
     </DetailPage>
