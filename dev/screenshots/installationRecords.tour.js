@@ -114,4 +114,7 @@ test('offline and rejected installation record', async ({ backend, openPhone }) 
   await phone.restartApp();
   await phone.getText('1 record needs correcting').waitFor();
   await captureScreen(phone, 'records-home');
+
+  await phone.getTab('Products').click();
+  await captureScreen(phone, 'records-shortcut');
 });

@@ -7,6 +7,7 @@ import countries from './countries.json';
 import customerRequests from './customerRequests.json';
 import events from './events.json';
 import home from './home.json';
+import installationRecords from './installationRecords.json';
 import level from './level.json';
 import library from './library.json';
 import news from './news.json';
@@ -20,6 +21,7 @@ import rewards from './rewards.json';
 import safetyNotices from './safetyNotices.json';
 import scan from './scan.json';
 import search from './search.json';
+import serialField from './serialField.json';
 import tickets from './tickets.json';
 import warranties from './warranties.json';
 
@@ -33,6 +35,7 @@ export const englishBundles = [
   customerRequests,
   events,
   home,
+  installationRecords,
   level,
   library,
   news,
@@ -46,6 +49,7 @@ export const englishBundles = [
   safetyNotices,
   scan,
   search,
+  serialField,
   tickets,
   warranties,
 ];

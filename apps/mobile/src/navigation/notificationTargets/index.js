@@ -2,6 +2,7 @@ import { certificationTargets } from './certificationTargets';
 import { companyTargets } from './companyTargets';
 import { customerRequestTargets } from './customerRequestTargets';
 import { eventTargets } from './eventTargets';
+import { installationRecordTargets } from './installationRecordTargets';
 import { loyaltyTargets } from './loyaltyTargets';
 import { safetyNoticeTargets } from './safetyNoticeTargets';
 import { ticketTargets } from './ticketTargets';
@@ -12,6 +13,7 @@ export const NOTIFICATION_TARGETS = {
   ...companyTargets,
   ...customerRequestTargets,
   ...eventTargets,
+  ...installationRecordTargets,
   ...loyaltyTargets,
   ...safetyNoticeTargets,
   ...ticketTargets,

@@ -3,6 +3,7 @@ import { catalogRoutes } from './catalogRoutes';
 import { certificationRoutes } from './certificationRoutes';
 import { customerRequestRoutes } from './customerRequestRoutes';
 import { eventRoutes } from './eventRoutes';
+import { installationRecordRoutes } from './installationRecordRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
@@ -21,6 +22,7 @@ export const FEATURE_ROUTES = [
   ...certificationRoutes,
   ...customerRequestRoutes,
   ...eventRoutes,
+  ...installationRecordRoutes,
   ...loyaltyRoutes,
   ...newsRoutes,
   ...notificationRoutes,

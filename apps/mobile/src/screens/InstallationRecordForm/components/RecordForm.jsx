@@ -16,10 +16,11 @@ export function RecordForm({ record, serial, product = record?.product }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const form = useRecordForm({ record, serial, product });
+  const isReasonAtField = isOnline && record?.errorCode === 'SERIAL_NOT_FOUND';
 
   return (
     <>
-      {record?.errorCode && <RecordSyncNotice record={record} />}
+      {record?.errorCode && !isReasonAtField && <RecordSyncNotice record={record} />}
       <SerialField
         form={form}
         getLookupOptions={getRecordSerialLookupOptions}
