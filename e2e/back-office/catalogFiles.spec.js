@@ -80,12 +80,29 @@ test('an unmatched file can be given products, a type and a title', async ({
   }
 });
 
+test('an ambiguous file name offers only the products that it matches', async ({
+  backend,
+  openBackOffice,
+}) => {
+  const materialNumbers = [await createProduct(backend), await createProduct(backend)];
+  await createProduct(backend);
+  const backOffice = await openBackOffice();
+  await selectFiles(backOffice, [createInputFile(`${materialNumbers.join('_')}.pdf`)]);
+  await expect(backOffice.getButton('Upload 0 files')).toBeDisabled();
+
+  await backOffice.getByRole('combobox', 'Products').click();
+
+  await expect(backOffice.page.getByRole('option')).toHaveText(
+    materialNumbers.map((materialNumber) => `${materialNumber} Angle valve`),
+  );
+});
+
 test('more files than one request can match are uploaded in name order', async ({
   backend,
   openBackOffice,
 }) => {
   const materialNumber = await createProduct(backend);
-  const titles = Array.from({ length: 101 }, (value, index) => `Sheet ${index + 1}`);
+  const titles = ['Sheet', ...Array.from({ length: 100 }, (value, index) => `Sheet ${index + 2}`)];
   const backOffice = await openBackOffice();
   await selectFiles(
     backOffice,

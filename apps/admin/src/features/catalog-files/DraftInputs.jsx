@@ -10,9 +10,10 @@ import { FILE_KIND_CHOICES } from './fileKinds';
 const MAX_TITLE_LENGTH = 200;
 
 function describeMissingProduct({ length }) {
-  return length > 1
-    ? `The name matches ${length} products. Choose one or more.`
-    : 'The name has no known material number.';
+  if (length === 0) {
+    return 'The name has no known material number.';
+  }
+  return length === 1 ? 'Required' : `The name matches ${length} products. Choose one or more.`;
 }
 
 export function DraftProductsInput({ onChange }) {
@@ -51,7 +52,7 @@ export function DraftProductsInput({ onChange }) {
           slotProps={{ htmlInput: { ...inputProps, 'aria-label': 'Products' } }}
         />
       )}
-      sx={{ width: 380, '& .MuiAutocomplete-tag': { maxWidth: 'calc(100% - 56px)' } }}
+      sx={{ '& .MuiAutocomplete-tag': { maxWidth: 'calc(100% - 56px)' } }}
     />
   );
 }
@@ -69,7 +70,6 @@ export function DraftKindInput({ onChange }) {
       slotProps={{
         select: { SelectDisplayProps: { 'aria-label': 'Type', 'aria-labelledby': undefined } },
       }}
-      sx={{ width: 130 }}
     >
       {FILE_KIND_CHOICES.map((choice) => (
         <MenuItem key={choice.id} value={choice.id}>
@@ -95,7 +95,6 @@ export function DraftTitleInput({ onChange }) {
       helperText={isMissing && 'Required'}
       onChange={({ target }) => onChange(id, { title: target.value })}
       slotProps={{ htmlInput: { 'aria-label': 'Title', maxLength: MAX_TITLE_LENGTH } }}
-      sx={{ minWidth: 200 }}
     />
   );
 }

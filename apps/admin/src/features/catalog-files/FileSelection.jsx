@@ -10,6 +10,8 @@ import { FileNameField } from './FileNameField';
 import { isDraftComplete, useFileDrafts } from './useFileDrafts';
 
 const TABLE_STYLE = {
+  '& table': { tableLayout: 'fixed' },
+  contain: 'inline-size',
   '& .MuiTableCell-root': { px: 1, py: 1, verticalAlign: 'top' },
   '& .MuiInputBase-root': { fontSize: 14, minHeight: 40 },
 };
@@ -57,7 +59,7 @@ export function FileSelection({ product, hint }) {
                 <FileNameField />
               </DataTable.Col>
               {!product && (
-                <DataTable.Col label="Products">
+                <DataTable.Col label="Products" sx={{ width: '37%' }}>
                   <DraftProductsInput onChange={updateDraft} />
                 </DataTable.Col>
               )}

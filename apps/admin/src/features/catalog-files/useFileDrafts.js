@@ -20,8 +20,13 @@ function createDraft(file, { products: candidates, kind, title }, product) {
   return { id, file, candidates, products: product ? [product] : matchedProducts, kind, title };
 }
 
+function getBaseName({ file }) {
+  return file.name.replace(/\.[^.]*$/, '');
+}
+
+/** Ignores the extension, so that 4101.jpg precedes 4101_2.jpg and becomes the main picture. */
 function compareFileNames(first, second) {
-  return fileNameCollator.compare(first.file.name, second.file.name);
+  return fileNameCollator.compare(getBaseName(first), getBaseName(second));
 }
 
 async function createDrafts(files, product) {
