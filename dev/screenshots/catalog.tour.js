@@ -44,7 +44,8 @@ test('back-office products', async ({ openBackOffice }) => {
   await backOffice.getLink('Edit').click();
   await capturePage(backOffice, 'product-edit');
 
-  await backOffice.openPath('/products/create');
+  await backOffice.openMenuItem('Products');
+  await backOffice.getLink('New product').click();
   await capturePage(backOffice, 'product-create');
 });
 
@@ -61,7 +62,8 @@ test('back-office spare parts and serials', async ({ openBackOffice }) => {
   await backOffice.getLink('Edit').click();
   await capturePage(backOffice, 'spare-part-edit');
 
-  await backOffice.openPath('/spare-parts/create');
+  await backOffice.openMenuItem('Spare parts');
+  await backOffice.getLink('New spare part').click();
   await capturePage(backOffice, 'spare-part-create');
 
   await backOffice.openMenuItem('Serial numbers');
@@ -70,7 +72,8 @@ test('back-office spare parts and serials', async ({ openBackOffice }) => {
   await backOffice.page.getByRole('cell').first().click();
   await capturePage(backOffice, 'serial-edit');
 
-  await backOffice.openPath('/serials/create');
+  await backOffice.openMenuItem('Serial numbers');
+  await backOffice.getLink('New serial number').click();
   await capturePage(backOffice, 'serial-create');
 });
 

@@ -10,6 +10,10 @@ export function formatCount(count, noun, pluralNoun = `${noun}s`) {
   return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
+export function formatPageRange({ from, to, count }) {
+  return `${formatNumber(from)}-${formatNumber(to)} of ${formatNumber(count)}`;
+}
+
 export function formatFileSize(sizeBytes) {
   const kilobytes = Math.ceil(sizeBytes / 1000);
   const unitIndex = SIZE_UNITS.findLastIndex(

@@ -9,6 +9,7 @@ import {
   useListContext,
   useResourceDefinition,
 } from 'react-admin';
+import { formatPageRange } from '../formatters';
 
 const PAGE_SIZES = [25, 50, 100];
 
@@ -52,7 +53,9 @@ export function ListPage({
       filters={[...searchFilters, ...filters]}
       actions={toolbar}
       perPage={PAGE_SIZES[0]}
-      pagination={<Pagination rowsPerPageOptions={PAGE_SIZES} />}
+      pagination={
+        <Pagination rowsPerPageOptions={PAGE_SIZES} labelDisplayedRows={formatPageRange} />
+      }
       empty={false}
       {...listProps}
     >

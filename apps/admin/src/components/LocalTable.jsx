@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { DataTable, ListContextProvider, Pagination, useList } from 'react-admin';
+import { formatPageRange } from '../formatters';
 
 const PAGE_SIZE = 25;
 
@@ -20,7 +21,9 @@ export function LocalTable({ rows, children }) {
       <DataTable bulkActionButtons={false} rowClick={false} hover={false}>
         {children}
       </DataTable>
-      {lastPage > 1 && page <= lastPage && <Pagination rowsPerPageOptions={[]} />}
+      {lastPage > 1 && page <= lastPage && (
+        <Pagination rowsPerPageOptions={[]} labelDisplayedRows={formatPageRange} />
+      )}
     </ListContextProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { Typography } from '@mui/material';
 import { DataTable, FilterLiveSearch, Pagination, ReferenceManyField } from 'react-admin';
+import { formatPageRange } from '../formatters';
 
 /** Pages through the records of `reference` whose filter `target` is the current record's ID. */
 export function RelatedTable({
@@ -12,7 +13,7 @@ export function RelatedTable({
   return (
     <ReferenceManyField
       perPage={10}
-      pagination={<Pagination rowsPerPageOptions={[]} />}
+      pagination={<Pagination rowsPerPageOptions={[]} labelDisplayedRows={formatPageRange} />}
       {...referenceProps}
     >
       {searchLabel && <FilterLiveSearch label={searchLabel} sx={{ width: 300, mb: 1 }} />}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useNotify, useRefresh } from 'react-admin';
 import { uploadFile } from '../../api/uploadFile';
+import { formatCount } from '../../formatters';
 import { useApiMutation } from '../../hooks/useApi';
 
 export const MAX_CSV_MEGABYTES = 200;
@@ -32,7 +33,9 @@ export function useImport(kindId) {
     if (error) {
       showNotification(`${file.name}: ${error.message}`, { type: 'error' });
     } else {
-      showNotification(`${file.name} imported`, { type: 'success' });
+      const skipNote =
+        result.errorCount > 0 ? `, ${formatCount(result.errorCount, 'row')} skipped` : '';
+      showNotification(`${file.name} imported${skipNote}`, { type: 'success' });
       refreshPage();
     }
   }

@@ -2,20 +2,16 @@ import { FormHelperText, Stack } from '@mui/material';
 import { required, TextInput } from 'react-admin';
 import { CreatePage, EditPage } from '../../components/FormPages';
 import { CategoryInput } from './CategoryInput';
+import { IdentifierInput } from './IdentifierInput';
 import { addSpecRows, SpecificationsInput } from './SpecificationsInput';
 
 const DEFAULT_VALUES = { specRows: [] };
 
-function ProductInputs({ isNew }) {
+function ProductInputs() {
   return (
     <>
       <Stack direction="row" sx={{ width: '100%', gap: 2 }}>
-        <TextInput
-          source="materialNumber"
-          helperText="Cannot be changed once saved."
-          readOnly={!isNew}
-          validate={required()}
-        />
+        <IdentifierInput source="materialNumber" />
         <TextInput source="ean" label="EAN" helperText="The barcode on the package." />
       </Stack>
       <TextInput source="name" validate={required()} />
@@ -28,7 +24,7 @@ function ProductInputs({ isNew }) {
 export function ProductCreate() {
   return (
     <CreatePage title="New product" defaultValues={DEFAULT_VALUES} redirect="show">
-      <ProductInputs isNew />
+      <ProductInputs />
       <FormHelperText>You can add pictures, files and spare parts after saving.</FormHelperText>
     </CreatePage>
   );

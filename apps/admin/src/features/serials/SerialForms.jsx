@@ -1,17 +1,12 @@
-import { DateInput, required, TextInput } from 'react-admin';
+import { DateInput, required } from 'react-admin';
 import { CreatePage, EditPage } from '../../components/FormPages';
+import { IdentifierInput } from '../products/IdentifierInput';
 import { ProductInput } from '../products/ProductReferences';
 
-function SerialInputs({ isNew }) {
+function SerialInputs() {
   return (
     <>
-      <TextInput
-        source="serial"
-        label="Serial number"
-        helperText="Stored in capitals, without spaces, dots and hyphens. Cannot be changed once saved."
-        readOnly={!isNew}
-        validate={required()}
-      />
+      <IdentifierInput source="serial" label="Serial number" />
       <ProductInput source="materialNumber" label="Product" validate={required()} />
       <DateInput source="productionDate" sx={{ maxWidth: 260 }} />
     </>
@@ -21,7 +16,7 @@ function SerialInputs({ isNew }) {
 export function SerialCreate() {
   return (
     <CreatePage title="New serial number">
-      <SerialInputs isNew />
+      <SerialInputs />
     </CreatePage>
   );
 }

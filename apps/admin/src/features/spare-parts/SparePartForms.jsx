@@ -1,17 +1,13 @@
 import { FormHelperText } from '@mui/material';
 import { required, TextInput } from 'react-admin';
 import { CreatePage, EditPage } from '../../components/FormPages';
+import { IdentifierInput } from '../products/IdentifierInput';
 import { SparePartInput } from './SparePartReferences';
 
-function SparePartInputs({ isNew }) {
+function SparePartInputs() {
   return (
     <>
-      <TextInput
-        source="partNumber"
-        helperText="Cannot be changed once saved."
-        readOnly={!isNew}
-        validate={required()}
-      />
+      <IdentifierInput source="partNumber" />
       <TextInput source="name" validate={required()} />
       <SparePartInput
         source="successorPartNumber"
@@ -25,7 +21,7 @@ function SparePartInputs({ isNew }) {
 export function SparePartCreate() {
   return (
     <CreatePage title="New spare part" redirect="show">
-      <SparePartInputs isNew />
+      <SparePartInputs />
       <FormHelperText>You can add a picture and the products it fits after saving.</FormHelperText>
     </CreatePage>
   );

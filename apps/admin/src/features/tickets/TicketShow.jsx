@@ -7,6 +7,7 @@ import { FieldGrid } from '../../components/FieldGrid';
 import { LanguageField } from '../../components/LanguageField';
 import { Panel } from '../../components/Panel';
 import { StateField } from '../../components/StateField';
+import { formatProduct, ProductLink } from '../products/ProductReferences';
 import { ReplyForm } from './ReplyForm';
 import { AssignButton, StatusButton } from './TicketActions';
 import { TICKET_STATUS_CHOICES, TOPIC_CHOICES } from './ticketChoices';
@@ -27,7 +28,11 @@ function DetailsPanel({ ticket }) {
         {ticket.product && (
           <FunctionField
             label="Product"
-            render={({ product }) => `${product.name} (${product.materialNumber})`}
+            render={({ product }) => (
+              <ProductLink materialNumber={product.materialNumber}>
+                {formatProduct(product)}
+              </ProductLink>
+            )}
           />
         )}
         {ticket.scannedCode && <TextField source="scannedCode" />}
