@@ -42,10 +42,12 @@ test('back-office products', async ({ openBackOffice }) => {
   await backOffice.getButton('Back').click();
 
   await backOffice.getLink('Edit').click();
+  await backOffice.getButton('Save').waitFor();
   await capturePage(backOffice, 'product-edit');
 
   await backOffice.openMenuItem('Products');
   await backOffice.getLink('New product').click();
+  await backOffice.getButton('Save').waitFor();
   await capturePage(backOffice, 'product-create');
 });
 
@@ -60,20 +62,24 @@ test('back-office spare parts and serials', async ({ openBackOffice }) => {
   await capturePage(backOffice, 'spare-part');
 
   await backOffice.getLink('Edit').click();
+  await backOffice.getButton('Save').waitFor();
   await capturePage(backOffice, 'spare-part-edit');
 
   await backOffice.openMenuItem('Spare parts');
   await backOffice.getLink('New spare part').click();
+  await backOffice.getButton('Save').waitFor();
   await capturePage(backOffice, 'spare-part-create');
 
   await backOffice.openMenuItem('Serial numbers');
   await capturePage(backOffice, 'serials');
 
   await backOffice.page.getByRole('cell').first().click();
+  await backOffice.getButton('Save').waitFor();
   await capturePage(backOffice, 'serial-edit');
 
   await backOffice.openMenuItem('Serial numbers');
   await backOffice.getLink('New serial number').click();
+  await backOffice.getButton('Save').waitFor();
   await capturePage(backOffice, 'serial-create');
 });
 

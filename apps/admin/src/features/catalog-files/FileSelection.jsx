@@ -10,7 +10,7 @@ import { FileNameField } from './FileNameField';
 import { isDraftComplete, useFileDrafts } from './useFileDrafts';
 
 const TABLE_STYLE = {
-  '& table': { tableLayout: 'fixed' },
+  '& table.RaDataTable-table': { tableLayout: 'fixed' },
   contain: 'inline-size',
   '& .MuiTableCell-root': { px: 1, py: 1, verticalAlign: 'top' },
   '& .MuiInputBase-root': { fontSize: 14, minHeight: 40 },
