@@ -10,6 +10,10 @@ const MARKERS = [
   { position: '2', x: 0.9, y: 0.1 },
 ];
 
+function scrollToCenter(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 async function openHome(backend, openPhone) {
   const ean = createEan(generateCatalogNumber().slice(1));
   const materialNumber = await createProductWithDrawing(backend, { ean, markers: MARKERS });
@@ -72,7 +76,7 @@ test('a tap beside a marker, within its 48 points, selects it', async ({ backend
   const { phone, scanPackage } = await openHome(backend, openPhone);
   await scanPackage();
   const marker = phone.getButton('Position 1');
-  await marker.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(marker);
   const { x, y, width, height } = await marker.boundingBox();
 
   await phone.page.mouse.click(x + width / 2 + 22, y + height / 2 - 22);
@@ -85,6 +89,7 @@ test.describe('a zoomed drawing', () => {
     const { phone, scanPackage } = await openHome(backend, openPhone);
     await scanPackage();
     const image = phone.getByRole('img', 'Exploded drawing');
+    await scrollToCenter(image);
     const imageWidth = (await image.boundingBox()).width;
     const markerWidth = (await phone.getButton('Position 1').boundingBox()).width;
     await phone.getButton('Zoom in').click();
