@@ -80,7 +80,7 @@ export class DeliveriesRepository {
     return queryAdminList(executor, {
       sql: `SELECT company_id || ':' || serial AS id, company_id, companies.name AS company_name,
               serial, production_date, notified_at
-            FROM safety_notice_deliveries JOIN companies ON companies.id = company_id
+            FROM safety_notice_deliveries LEFT JOIN companies ON companies.id = company_id
             LEFT JOIN serials USING (serial)
             WHERE notice_id = $1
               AND ($2::text IS NULL OR companies.name ILIKE $2 OR serial ILIKE $2)`,
