@@ -1,12 +1,12 @@
 import { registerOwner } from '../../dev/stack/accounts.js';
 import { createProduct } from '../support/catalog.js';
 import { expect, test } from '../support/fixtures.js';
+import { openRecordList, saveRecordForm } from '../support/installationRecords.js';
 import {
   createSerial,
   NOTICE_FIELDS,
   openNotifications,
   publishNotice,
-  recordInstallation,
   scanProduct,
   waitForMail,
 } from '../support/safetyNotices.js';
@@ -56,17 +56,27 @@ test('a copy saved before publication shows the notice offline', async ({ backen
   await expect(phone.getText('units made from 1 Mar 2024 to 31 Mar 2024')).toBeVisible();
 });
 
-test('a record that arrives after publication is notified and opens from the notice', async ({
+test('an offline record that arrives after publication is notified, and opens from the notice', async ({
   backend,
 }) => {
-  await publishNotice(backend, materialNumber);
   const serial = await createSerial(backend, materialNumber);
+  await phone.setAirplaneMode(true);
+  await openRecordList(phone);
+  await phone.getButton('Record installation').click();
+  await saveRecordForm(phone, {
+    'Serial number': serial,
+    'Customer’s name': 'Eva Lang',
+    'Customer’s e-mail address': 'eva.lang@home.example',
+  });
+  await phone.getText('Saved on this phone').waitFor();
+  await publishNotice(backend, materialNumber);
 
-  await recordInstallation(owner, serial);
+  await phone.setAirplaneMode(false);
 
   await waitForMail(backend, owner, serial);
+  await phone.restartApp();
   await openNotifications(phone);
   await phone.getButton(/Safety notice: Risk of water damage/).click();
   await phone.getButton(new RegExp(serial)).click();
-  await expect(phone.getText('Guest bathroom')).toBeVisible();
+  await expect(phone.getText('eva.lang@home.example')).toBeVisible();
 });

@@ -27,7 +27,6 @@ export function recordInstallation(account, serial) {
     serial,
     installDate: '2024-06-03',
     consumerName: 'Eva Lang',
-    note: 'Guest bathroom',
   });
 }
 
