@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const API_DIRECTORY = path.join(ROOT_DIRECTORY, 'services/api');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 export const ADMIN_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/admin');

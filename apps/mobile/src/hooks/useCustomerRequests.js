@@ -4,7 +4,7 @@ import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as customerRequestsService from '../services/customerRequests.service';
 import { usePagedQuery } from './usePagedQuery';
 
-export const customerRequestKeys = {
+const customerRequestKeys = {
   all: ['customerRequests'],
   lists: ['customerRequests', 'list'],
   getList: (state) => ['customerRequests', 'list', state],

@@ -12,7 +12,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 const CALENDAR_MIME_TYPE = 'text/calendar';
 
-export const eventKeys = {
+const eventKeys = {
   all: ['events'],
   getList: (filters) => ['events', 'list', filters],
   getDetail: (eventId) => ['events', 'detail', eventId],

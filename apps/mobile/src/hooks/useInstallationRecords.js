@@ -17,7 +17,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 const NO_WARRANTY = { isExtended: false, warrantyId: null };
 
-export const recordKeys = {
+const recordKeys = {
   all: ['installationRecords'],
   lists: ['installationRecords', 'list'],
   completeList: ['installationRecords', 'list', { q: '', filter: 'all' }],

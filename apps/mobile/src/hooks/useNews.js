@@ -3,7 +3,7 @@ import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as newsService from '../services/news.service';
 import { usePagedQuery } from './usePagedQuery';
 
-export const newsKeys = {
+const newsKeys = {
   tags: ['news', 'tags'],
   getFeed: (tag) => ['news', 'feed', tag],
   getDetail: (newsId) => ['news', 'detail', newsId],

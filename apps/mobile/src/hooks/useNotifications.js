@@ -4,7 +4,7 @@ import * as notificationsService from '../services/notifications.service';
 import { homeKeys } from './useHome';
 import { usePagedQuery } from './usePagedQuery';
 
-export const notificationKeys = {
+const notificationKeys = {
   all: ['notifications'],
   list: ['notifications', 'list'],
 };

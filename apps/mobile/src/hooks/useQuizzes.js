@@ -4,7 +4,7 @@ import * as quizzesService from '../services/quizzes.service';
 import { loyaltyKeys } from './useLoyalty';
 import { usePagedQuery } from './usePagedQuery';
 
-export const quizKeys = {
+const quizKeys = {
   all: ['quizzes'],
   list: ['quizzes', 'list'],
   getDetail: (quizId) => ['quizzes', 'detail', quizId],

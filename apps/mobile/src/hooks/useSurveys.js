@@ -4,7 +4,7 @@ import * as surveysService from '../services/surveys.service';
 import { loyaltyKeys } from './useLoyalty';
 import { usePagedQuery } from './usePagedQuery';
 
-export const surveyKeys = {
+const surveyKeys = {
   all: ['surveys'],
   list: ['surveys', 'list'],
   getDetail: (surveyId) => ['surveys', 'detail', surveyId],

@@ -7,7 +7,7 @@ import { useDraftForm } from './useDraftForm';
 import { useDraftPhotos } from './useDraftPhotos';
 import { usePagedQuery } from './usePagedQuery';
 
-export const ticketKeys = {
+const ticketKeys = {
   all: ['tickets'],
   list: ['tickets', 'list'],
   getDetail: (ticketId) => ['tickets', 'detail', ticketId],

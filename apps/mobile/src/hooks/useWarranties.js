@@ -6,7 +6,7 @@ const QUEUED_REFETCH_INTERVAL_MS = 2000;
 // Renews `certificateUrl` long before its signature expires.
 const REFETCH_INTERVAL_MS = 5 * 60_000;
 
-export const warrantyKeys = {
+const warrantyKeys = {
   all: ['warranties'],
   list: ['warranties', 'list'],
   getDetail: (warrantyId) => ['warranties', 'detail', warrantyId],

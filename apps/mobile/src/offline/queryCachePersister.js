@@ -8,7 +8,7 @@ const STORAGE_KEY = 'fitterly.queryCache';
 const MAX_CACHE_LENGTH = 500_000;
 
 /** Serializes the most recently updated queries that fit into `MAX_CACHE_LENGTH` characters. */
-export function serializeNewestQueries(persistedClient) {
+function serializeNewestQueries(persistedClient) {
   const newestQueries = [...persistedClient.clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );

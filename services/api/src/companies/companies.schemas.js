@@ -8,7 +8,7 @@ import {
 } from '../common/schemas.js';
 import { countrySchema, normalizeCountryFields } from '../contact-details/country-fields.js';
 
-export const companyFieldsSchema = z.object({
+const companyFieldsSchema = z.object({
   name: createTextSchema(200),
   vatId: createOptionalTextSchema(40),
   street: createTextSchema(200),

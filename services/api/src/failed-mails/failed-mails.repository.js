@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createContainsPattern, queryAdminList } from '../common/admin-list.js';
 
-export const IS_FAILED_MAIL = 'failure_count > 0';
+const IS_FAILED_MAIL = 'failure_count > 0';
 
 const SORT_COLUMNS = {
   createdAt: 'created_at',

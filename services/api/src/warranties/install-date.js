@@ -4,7 +4,7 @@ import { ValidationError } from '../common/errors.js';
 export const GRANT_PERIOD_DAYS = 90;
 
 /** Takes two `YYYY-MM-DD` dates. Returns 0 on the period's last day, and less after it. */
-export function countRemainingGrantDays(installDate, currentDate) {
+function countRemainingGrantDays(installDate, currentDate) {
   return GRANT_PERIOD_DAYS - differenceInCalendarDays(parseISO(currentDate), parseISO(installDate));
 }
 

@@ -5,7 +5,7 @@ import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { Button } from '../Button/Button';
 import { ErrorNotice } from '../ErrorNotice/ErrorNotice';
 import { Notice } from '../Notice/Notice';
-import { useSerialScan } from './useSerialScan';
+import { useSerialScan } from '../../hooks/useSerialScan';
 import { useStyles } from './SerialScanSheet.styles';
 
 export function SerialScanSheet({ onSerialScanned, onClose }) {

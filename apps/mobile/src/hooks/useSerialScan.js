@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useDevice } from '../../providers/DeviceProvider';
-import { lookUpProduct } from '../../services/products.service';
-import { parseScanCode } from '../../utils/parseScanCode';
+import { useDevice } from '../providers/DeviceProvider';
+import { lookUpProduct } from '../services/products.service';
+import { parseScanCode } from '../utils/parseScanCode';
 
 const LOOKUP_TIMEOUT_MS = 3000;
 
