@@ -1,18 +1,30 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { Button } from '../components/Button/Button';
 
+/**
+ * UIDatePicker reports no tap on the day that is already selected, and reports each turn of its
+ * month wheel, so only the button confirms the selection.
+ */
 function InlineCalendar({ value, minimumDate, maximumDate, language, onSelect }) {
+  const { t } = useTranslation();
+  const [selectedDate, setSelectedDate] = useState(value);
+
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      locale={language}
-      value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      onValueChange={(event, date) => onSelect(date)}
-    />
+    <>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        locale={language}
+        value={selectedDate}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        onValueChange={(event, date) => setSelectedDate(date)}
+      />
+      <Button variant="secondary" label={t('common.done')} onPress={() => onSelect(selectedDate)} />
+    </>
   );
 }
 

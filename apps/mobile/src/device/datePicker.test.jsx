@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import '../i18n/i18n';
 import { datePicker } from './datePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -14,14 +15,29 @@ const DATE = new Date(2027, 0, 8);
 
 beforeEach(() => jest.clearAllMocks());
 
-it('reports the selected date', () => {
+/** As on a phone, the iOS picker reports only a date that differs from its value. */
+function confirmDate(date) {
+  if (Platform.OS === 'android') {
+    DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date);
+    return;
+  }
+  const { value, onValueChange } = DateTimePicker.mock.lastCall[0];
+  if (date !== value) {
+    act(() => onValueChange({}, date));
+  }
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+}
+
+it.each([
+  ['the preselected date', DATE],
+  ['another date', new Date(2026, 11, 24)],
+])('reports %s once it is confirmed', (description, date) => {
   const onSelect = jest.fn();
-  render(<CalendarView value={new Date()} onSelect={onSelect} />);
-  const showPicker = Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open });
+  render(<CalendarView value={DATE} onSelect={onSelect} />);
 
-  showPicker.mock.lastCall[0].onValueChange({}, DATE);
+  confirmDate(date);
 
-  expect(onSelect).toHaveBeenCalledWith(DATE);
+  expect(onSelect.mock.calls).toEqual([[date]]);
 });
 
 it('opens a dialog only on Android, and not again on a render', () => {
