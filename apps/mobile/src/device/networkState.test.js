@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { networkState } from './networkState';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 it.each([
@@ -17,6 +19,18 @@ it.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
   expect(listener).toHaveBeenCalledWith(expectedValue);
+});
+
+it.each([
+  ['active', 1],
+  ['background', 0],
+])('refreshes the connection in app state %s %i times', (appState, expectedCount) => {
+  NetInfo.refresh.mockClear();
+  networkState.subscribeToConnection(jest.fn());
+
+  AppState.addEventListener.mock.lastCall[1](appState);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('disables the reachability requests to a third party', () => {
