@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useDevice } from '../providers/DeviceProvider';
 import { lookUpProduct } from '../services/products.service';
 import { parseScanCode } from '../utils/parseScanCode';
@@ -27,9 +28,24 @@ async function resolveSerial(code) {
 
 export function useSerialScan(onSerialScanned) {
   const { haptics } = useDevice();
-  const { mutate, data, error } = useMutation({ mutationFn: resolveSerial });
+  const isMounted = useRef(false);
+  const { mutate, data, error } = useMutation({
+    mutationFn: resolveSerial,
+    // A label has several codes, and a callback passed to `mutate` runs only for the last one.
+    onSettled: handleResult,
+  });
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function handleResult(serial) {
+    if (!isMounted.current) {
+      return;
+    }
     if (serial) {
       haptics.signalSuccess();
       onSerialScanned(serial);
@@ -39,7 +55,7 @@ export function useSerialScan(onSerialScanned) {
   }
 
   return {
-    handleCode: (code) => mutate(code, { onSettled: handleResult }),
+    handleCode: mutate,
     isSerialMissing: data === null,
     error,
   };

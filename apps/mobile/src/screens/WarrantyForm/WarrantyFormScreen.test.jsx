@@ -42,9 +42,9 @@ async function confirmGrant(buttonName = 'Extend warranty') {
   await pressButton('Extend now');
 }
 
-async function scanSerial(code) {
+async function scanSerial(...codes) {
   await pressButton('Scan serial number');
-  await scanCode(code);
+  await scanCode(...codes);
 }
 
 async function reopenForm(params) {
@@ -106,6 +106,12 @@ describe('serial', () => {
     await scanSerial('A17');
 
     expect(await screen.findByText('Thermostat')).toBeOnTheScreen();
+  });
+
+  it('is read from a label whose EAN the camera reports right after it', async () => {
+    await scanSerial(INPUT.serial, EAN);
+
+    expect(await screen.findByDisplayValue(INPUT.serial)).toBeOnTheScreen();
   });
 
   it('is not taken from an EAN', async () => {
