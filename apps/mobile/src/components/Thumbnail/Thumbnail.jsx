@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useFileUri } from '../../hooks/useFileUri';
 import { getImageSource } from '../../utils/getImageSource';
@@ -18,6 +19,12 @@ export function Thumbnail({
   const styles = useStyles();
   const uri = useFileUri(url);
   const [failedUri, setFailedUri] = useState(null);
+
+  // A tab stays mounted, and would keep the icon after the connection has returned.
+  useEffect(
+    () => (failedUri ? onlineManager.subscribe(() => setFailedUri(null)) : undefined),
+    [failedUri],
+  );
 
   return (
     <View style={[styles.frame, { width: size, height: size }, style]}>
