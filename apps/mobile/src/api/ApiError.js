@@ -1,3 +1,5 @@
+const PROXY_ERROR_CODES = { 413: 'PAYLOAD_TOO_LARGE' };
+
 /** A failed request. `code` is the server's, or `TIMEOUT` or `NETWORK_ERROR` without a response. */
 export class ApiError extends Error {
   constructor({ status = null, code, message, ...details }) {
@@ -23,6 +25,7 @@ export function convertAxiosError({ response, code, message }) {
     return new ApiError({ code: code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK_ERROR', message });
   }
   // A proxy in front of the API answers with its own error page.
-  const body = response.data?.code ? response.data : { code: 'SERVICE_UNAVAILABLE', message };
+  const proxyCode = PROXY_ERROR_CODES[response.status] ?? 'SERVICE_UNAVAILABLE';
+  const body = response.data?.code ? response.data : { code: proxyCode, message };
   return new ApiError({ ...body, status: response.status });
 }
