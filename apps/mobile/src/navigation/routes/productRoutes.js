@@ -4,7 +4,13 @@ import { ProductDetailScreen } from '../../screens/ProductDetail/ProductDetailSc
 import { VideoPlayerScreen } from '../../screens/VideoPlayer/VideoPlayerScreen';
 
 export const productRoutes = [
-  { name: 'ProductDetail', component: ProductDetailScreen, titleKey: 'product.title' },
+  {
+    name: 'ProductDetail',
+    component: ProductDetailScreen,
+    titleKey: 'product.title',
+    // From iOS 26, panning the exploded drawing to the right would otherwise close the screen.
+    options: { fullScreenGestureEnabled: false },
+  },
   { name: 'VideoPlayer', component: VideoPlayerScreen, titleKey: 'mediaKinds.video' },
   {
     name: 'ImageViewer',
