@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { updateSessionUser, useSessionStore } from '../auth/sessionStore';
 import { recordQueue } from '../offline/installationRecords/recordQueue';
 import { deletePartsList } from '../offline/partsListStore';
+import { scanQueue } from '../offline/scans/scanQueues';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import * as profileService from '../services/profile.service';
 import { refreshProgramSettings } from './useProgramSettings';
@@ -60,8 +61,9 @@ export function useDeleteAccount({ closeCompany }) {
     onSuccess() {
       endSessionWithReason('accountDeleted');
       deletePartsList(accountId);
-      // Unsent records name consumers, and no session can send them any more.
+      // Unsent items are personal data, and no session can send them any more.
       recordQueue.setItems(accountId, []);
+      scanQueue.setItems(accountId, []);
     },
   });
 }

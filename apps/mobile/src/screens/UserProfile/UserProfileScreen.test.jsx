@@ -5,6 +5,7 @@ import { PROGRAM_SETTINGS } from '../../../test/fake-api/routes/programSettings'
 import { pressButton, pressElement, pressTab, typeText } from '../../../test/interactions';
 import { renderApp, testDevice } from '../../../test/renderApp';
 import { recordQueue } from '../../offline/installationRecords/recordQueue';
+import { scanQueue } from '../../offline/scans/scanQueues';
 
 async function openProfile(user = addUser()) {
   await renderApp({ user });
@@ -75,11 +76,14 @@ describe('deleting the account', () => {
     ]);
   });
 
-  it('removes unsent installation records from the phone', async () => {
+  it('removes unsent installation records and scans from the phone', async () => {
     const user = addUser({ role: 'employee' });
     await openProfile(user);
     const change = { id: 'change', record: { id: 'record' }, errorCode: 'SERIAL_NOT_FOUND' };
     await act(async () => recordQueue.addItem(user.id, change));
+    await act(async () =>
+      scanQueue.addItem(user.id, { id: 'scan', errorCode: 'VALIDATION_FAILED' }),
+    );
 
     await pressButton('Delete account');
     await pressButton('Delete my account');
@@ -87,6 +91,7 @@ describe('deleting the account', () => {
 
     await screen.findByText(/^Your account has been deleted/);
     expect(recordQueue.getItems(user.id)).toEqual([]);
+    expect(scanQueue.getItems(user.id)).toEqual([]);
   });
 
   it('asks the last owner to choose another owner first', async () => {
