@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SelectField } from '../Field/SelectField';
@@ -8,9 +9,14 @@ import { useStyles } from './CompanyFields.styles';
 export function CompanyFields({ form, namePrefix = '' }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const countryOptions = Object.entries(t('countries', { returnObjects: true }))
-    .map(([value, label]) => ({ value, label }))
-    .sort((first, second) => first.label.localeCompare(second.label, i18n.language));
+  // Each `localeCompare` creates a native collator on Hermes, which is too slow for every keystroke.
+  const countryOptions = useMemo(
+    () =>
+      Object.entries(t('countries', { returnObjects: true }))
+        .map(([value, label]) => ({ value, label }))
+        .sort((first, second) => first.label.localeCompare(second.label, i18n.language)),
+    [t, i18n.language],
+  );
 
   function getFieldProps(fieldName) {
     return { form, name: `${namePrefix}${fieldName}`, label: t(`companyFields.${fieldName}`) };
