@@ -61,6 +61,7 @@ CREATE TABLE users (
 CREATE UNIQUE INDEX ON users (email) WHERE deletion_requested_at IS NULL;
 CREATE INDEX ON users (company_id);
 CREATE INDEX ON users (name, id);
+CREATE INDEX ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
 CREATE TABLE sessions (
   token_hash bytea PRIMARY KEY,
@@ -77,6 +78,7 @@ CREATE TABLE invites (
   used_by uuid REFERENCES users ON DELETE SET NULL
 );
 CREATE INDEX ON invites (company_id);
+CREATE INDEX ON invites (used_by);
 
 CREATE TABLE administrators (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -127,5 +129,7 @@ CREATE TABLE registration_tokens (
   token_hash bytea PRIMARY KEY,
   email text NOT NULL,
   language text NOT NULL,
+  -- Erasure spares a token that was issued after the request, since it belongs to a new account.
+  created_at timestamptz(3) NOT NULL,
   expires_at timestamptz(3) NOT NULL
 );

@@ -9,11 +9,14 @@ CREATE TABLE products (
   gtin text COLLATE "C" GENERATED ALWAYS AS (lpad(ean, 14, '0')) STORED,
   name text NOT NULL,
   category text,
-  specs jsonb NOT NULL DEFAULT '{}',
+  -- Unlike jsonb, json keeps the order of its keys, which is the order that the app shows.
+  specs json NOT NULL DEFAULT '{}',
   -- Changes whenever anything in the product's detail response changes.
   updated_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON products (gtin);
+-- Finds the material number 12/345 in the file name 12-345.pdf.
+CREATE INDEX ON products (translate(material_key, '/_+,', '')) WHERE material_key ~ '[/_+,]';
 
 CREATE TABLE product_images (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -73,4 +76,27 @@ RETURN (
   SELECT json_build_object('partNumber', part_number, 'name', name, 'imageUrl', image_url)
   FROM spare_parts
   WHERE id = (SELECT id FROM chain WHERE successor_id IS NULL)
+);
+
+-- Applies an import's specifications to the stored ones. Labels match without case, spaces and
+-- underscores, and keep their stored spelling. A label that the import lacks keeps its index, and
+-- the imported labels fill the other indexes in their own order. json_strip_nulls removes white
+-- space, so that results can be compared as text.
+CREATE FUNCTION merge_specs(stored_specs json, imported_specs json) RETURNS json
+LANGUAGE sql STABLE STRICT PARALLEL SAFE
+RETURN (
+  WITH entries AS (
+    SELECT coalesce(stored.label, imported.label) AS label,
+      coalesce(imported.value, stored.value) AS value,
+      imported_index,
+      row_number() OVER (ORDER BY stored_index, imported_index) AS entry_index
+    FROM json_each_text(stored_specs) WITH ORDINALITY AS stored (label, value, stored_index)
+    FULL JOIN json_each_text(imported_specs) WITH ORDINALITY AS imported (label, value, imported_index)
+      ON lower(translate(stored.label, ' _', '')) = lower(translate(imported.label, ' _', ''))
+  )
+  SELECT coalesce(json_strip_nulls(json_object_agg(label, value ORDER BY coalesce(
+    (ARRAY(SELECT entry_index FROM entries WHERE imported_index IS NOT NULL ORDER BY 1))[imported_index],
+    entry_index
+  ))), '{}')
+  FROM entries
 );

@@ -7,7 +7,7 @@ CREATE TABLE tickets (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   topic text NOT NULL
     CHECK (topic IN ('product', 'sparePart', 'installation', 'warranty', 'program', 'other')),
-  product_id integer REFERENCES products ON DELETE SET NULL,
+  product_id integer REFERENCES products,
   scanned_code text,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'answered', 'closed')),
   assignee_id uuid REFERENCES administrators ON DELETE SET NULL,

@@ -8,7 +8,7 @@ CREATE TABLE scans (
   id uuid NOT NULL,
   code text,
   gtin text CHECK (gtin ~ '^[0-9]{14}$'),
-  product_id integer REFERENCES products ON DELETE SET NULL,
+  product_id integer REFERENCES products,
   -- The key in serials, if the code identified one.
   serial text COLLATE "C",
   at timestamptz(3) NOT NULL,
