@@ -41,13 +41,14 @@ export const emailInputSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .normalize()
   .max(254, { abort: true })
+  .normalize()
   .refine(isEmailAddress, 'Invalid e-mail address')
   .transform(decodeEmailDomain);
 
+/** Checks `maxLength` first, since normalizing a run of combining marks takes quadratic time. */
 export function createTextSchema(maxLength, minLength = 1) {
-  return z.string().trim().normalize().min(minLength).max(maxLength);
+  return z.string().trim().max(maxLength, { abort: true }).normalize().min(minLength);
 }
 
 /** Accepts a missing, null or blank value. Blank becomes null, and missing stays undefined. */

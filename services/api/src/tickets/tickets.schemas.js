@@ -27,9 +27,9 @@ function createMessageTextSchema(minLength) {
     .string()
     .overwrite((text) => text.replaceAll('\r\n', '\n'))
     .trim()
+    .max(MAX_TEXT_LENGTH, { abort: true })
     .normalize()
-    .min(minLength)
-    .max(MAX_TEXT_LENGTH);
+    .min(minLength);
 }
 
 export const ticketInputSchema = z.object({

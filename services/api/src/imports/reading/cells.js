@@ -8,13 +8,13 @@ const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NV|[A-Z/0]+[!?]|#+)$/;
 const SERIAL_KEY_PATTERN = /^[\w/+]+$/;
 // Exports write ="0711" or '0711, so that a spreadsheet keeps the leading zeros.
 const TEXT_MARKER_PATTERN = /^(?:="(.*)"|'(.*))$/;
+// Normalizing a run of combining marks takes quadratic time. No column accepts a longer text.
+const MAX_NORMALIZED_LENGTH = Math.max(...Object.values(CATALOG_TEXT_LIMITS));
 
 /** Replaces each run of white space and control characters with one space. */
 export function cleanCell(cell) {
-  return cell
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize();
+  const text = cell.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return text.length > MAX_NORMALIZED_LENGTH ? text : text.normalize();
 }
 
 // Each parser takes a record and one of its columns, and returns null for an empty cell.
