@@ -81,7 +81,7 @@ export class ParticipationService {
       idempotencyKey,
       submission,
       async (transaction) => {
-        await this.companiesService.getCompanyForUpdate(transaction, user.companyId);
+        await this.companiesService.getMembershipForUpdate(transaction, user);
         await this.questionnairesRepository.lockForAttempt(transaction, questionnaireId);
         const questionnaire = await this.getPublishedQuestionnaire(
           transaction,

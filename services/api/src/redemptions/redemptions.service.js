@@ -73,7 +73,7 @@ export class RedemptionsService {
   }
 
   async createRedemption(transaction, user, rewardId, input) {
-    const company = await this.companiesService.getCompanyForUpdate(transaction, user.companyId);
+    const company = await this.companiesService.getOwnedCompanyForUpdate(transaction, user);
     const currentTime = this.clock.getCurrentTime();
     const reward = requireFound(
       await this.rewardsRepository.findPublishedRewardForKeyShare(

@@ -54,7 +54,7 @@ export class ScansService {
     const scanIds = scans.map((scan) => scan.id);
 
     const storedScans = await this.database.runInTransaction(async (transaction) => {
-      await this.companiesService.getCompanyForUpdate(transaction, user.companyId);
+      await this.companiesService.getMembershipForUpdate(transaction, user);
       const repeatedScans = await this.scansRepository.findScans(transaction, user.id, scanIds);
       const newScans = scans.filter(
         ({ id }, index) =>

@@ -90,10 +90,11 @@ export class WarrantiesService {
       assertGrantableInstallDate(input.installDate, this.clock.getCurrentDate());
 
       const warranty = await this.createWarranty(transaction, user, input, allowance);
-      await this.certificatesService.issueCertificate(transaction, warranty, company);
       await this.domainEvents.publishEvent(transaction, DomainEvent.SERIAL_INSTALLED, {
         companyId: company.id,
       });
+      // Last, since a later rollback would orphan the file.
+      await this.certificatesService.issueCertificate(transaction, warranty, company);
       return warranty.id;
     });
   }
@@ -112,16 +113,16 @@ export class WarrantiesService {
   }
 
   /** `callback` returns only the ID, so that no consumer data is stored with the idempotency key. */
-  async writeWarranty({ companyId }, idempotencyKey, input, callback) {
+  async writeWarranty(user, idempotencyKey, input, callback) {
     const warrantyId = await this.idempotencyService.runIdempotentTransaction(
       idempotencyKey,
       input,
       async (transaction) => {
-        const company = await this.companiesService.getCompanyForUpdate(transaction, companyId);
+        const company = await this.companiesService.getOwnedCompanyForUpdate(transaction, user);
         return callback(transaction, company);
       },
     );
-    return this.getWarranty(companyId, warrantyId);
+    return this.getWarranty(user.companyId, warrantyId);
   }
 
   async createWarranty(transaction, user, input, { extraYears, year }) {
