@@ -27,8 +27,10 @@ export class MailRepository {
     return executor.executeStatement('DELETE FROM outgoing_mails WHERE id = $1', [mailId]);
   }
 
-  deleteUserMails(executor, userId) {
-    return executor.executeStatement('DELETE FROM outgoing_mails WHERE user_id = $1', [userId]);
+  deleteUserMails(executor, userIds) {
+    return executor.executeStatement('DELETE FROM outgoing_mails WHERE user_id = ANY($1)', [
+      userIds,
+    ]);
   }
 
   deleteConsumerMails(executor, email) {

@@ -13,7 +13,7 @@ const SMTP_TIMEOUT_MS = 10_000;
 /**
  * @typedef {object} Mail
  * @property {string} recipient
- * @property {string} [userId] The recipient's user ID, by which erasure finds a queued mail.
+ * @property {string} [userId] The recipient's user ID, by which removal cancels a queued mail.
  * @property {'en' | 'de'} language
  * @property {string} subject
  * @property {string[]} paragraphs Plain text.
@@ -40,8 +40,11 @@ export class MailService {
 
   onModuleInit() {
     this.jobQueue.registerTask('deliverMail', ({ mailId }) => this.deliverQueuedMail(mailId));
+    this.domainEvents.subscribeToEvent(DomainEvent.USERS_DEACTIVATED, (transaction, { userIds }) =>
+      this.mailRepository.deleteUserMails(transaction, userIds),
+    );
     this.domainEvents.subscribeToEvent(DomainEvent.USER_ERASING, (transaction, { userId }) =>
-      this.mailRepository.deleteUserMails(transaction, userId),
+      this.mailRepository.deleteUserMails(transaction, [userId]),
     );
     this.domainEvents.subscribeToEvent(DomainEvent.CONSUMER_ERASING, (transaction, { email }) =>
       this.mailRepository.deleteConsumerMails(transaction, email),

@@ -1,16 +1,19 @@
 import { expect, it } from 'vitest';
 import { MailService } from '../../src/mail/mail.service.js';
 import { createEmailAddress } from '../factories/accounts.js';
+import { createTeam } from '../factories/memberships.js';
+import { removeUser } from '../memberships/membership-requests.js';
 import { runQueuedJobs, testServer, useTestServer } from '../support/test-server.js';
 
 useTestServer();
 
-function enqueueMail(executor, recipient, paragraph = 'Hello') {
+function enqueueMail(executor, recipient, fields) {
   return testServer.application.get(MailService).enqueueMail(executor, {
     recipient,
     language: 'en',
     subject: 'Subject',
-    paragraphs: [paragraph],
+    paragraphs: ['Hello'],
+    ...fields,
   });
 }
 
@@ -42,9 +45,33 @@ it('sends nothing when the transaction rolls back', async () => {
 
 it('escapes markup in the HTML part', async () => {
   const recipient = createEmailAddress();
-  await enqueueMail(testServer.database, recipient, 'Dear <b>Łukasz</b>');
+  await enqueueMail(testServer.database, recipient, { paragraphs: ['Dear <b>Łukasz</b>'] });
 
   await runQueuedJobs();
 
   expect(testServer.inbox.listMails(recipient)[0].html).toContain('Dear &lt;b&gt;Łukasz&lt;/b&gt;');
+});
+
+it('keeps a line break in the subject from starting a header', async () => {
+  const recipient = createEmailAddress();
+  await enqueueMail(testServer.database, recipient, {
+    subject: 'Training\r\nCc: tim@roth.example',
+  });
+
+  await runQueuedJobs();
+
+  expect(testServer.inbox.listMails(recipient)[0].subject).toBe('Training Cc: tim@roth.example');
+});
+
+it('sends no queued mail to a user who has been removed since', async () => {
+  const { owner, colleague } = await createTeam();
+  for (const { id, email } of [owner, colleague]) {
+    await enqueueMail(testServer.database, email, { userId: id });
+  }
+
+  await removeUser(owner, colleague).expect(204);
+  await runQueuedJobs();
+
+  expect(testServer.inbox.listMails(colleague.email)).toEqual([]);
+  expect(testServer.inbox.listMails(owner.email)).toHaveLength(1);
 });
