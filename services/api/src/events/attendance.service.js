@@ -111,12 +111,20 @@ export class AttendanceService {
   }
 
   async recordAttendance(transaction, event, bookings) {
-    await this.bookingsRepository.updateStates(transaction, bookings, 'attended', event.points);
+    const rewardedBookings = bookings.filter((booking) => !booking.isCompanyClosed);
+    const unrewardedBookings = bookings.filter((booking) => booking.isCompanyClosed);
+    await this.bookingsRepository.updateStates(
+      transaction,
+      rewardedBookings,
+      'attended',
+      event.points,
+    );
+    await this.bookingsRepository.updateStates(transaction, unrewardedBookings, 'attended', 0);
     if (event.points === 0) {
       return;
     }
 
-    const firstAttendances = bookings.filter((booking) => booking.pointsAwarded === null);
+    const firstAttendances = rewardedBookings.filter((booking) => booking.pointsAwarded === null);
     for (const { companyId, userId } of firstAttendances) {
       await this.pointsLedgerService.addPointsEntry(transaction, {
         companyId,

@@ -8,7 +8,8 @@ const SELECT_BOOKINGS = `
     starts_at - interval '${CANCELLATION_DEADLINE_HOURS} hours' AS cancellation_deadline,
     user_id, users.name AS user_name, users.email AS user_email, users.language AS user_language,
     users.active AND users.company_id = bookings.company_id AS is_user_active,
-    bookings.company_id, companies.name AS company_name, booked_by, booked_at, state, points_awarded
+    bookings.company_id, companies.name AS company_name,
+    closed_at IS NOT NULL AS is_company_closed, booked_by, booked_at, state, points_awarded
   FROM bookings
     JOIN events ON events.id = event_id
     LEFT JOIN companies ON companies.id = bookings.company_id

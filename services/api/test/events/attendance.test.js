@@ -121,3 +121,15 @@ it('exports the participants with formulas as text', async () => {
     { Name: 'Ben', State: 'booked', 'Points awarded': '' },
   ]);
 });
+
+it('records the attendance of a closed company without points', async () => {
+  await createClient(users[0]).delete('/company').expect(204);
+
+  await markAllAttended(event).expect(200);
+
+  const booking = await adminClient.get(`/admin/bookings/${bookings[0].id}`);
+  const company = await adminClient.get(`/admin/companies/${users[0].companyId}`);
+  expect(booking.body).toMatchObject({ state: 'attended', pointsAwarded: 0 });
+  expect(company.body.points).toBe(0);
+  expect(await listPointsEntries(users[1])).toHaveLength(1);
+});
