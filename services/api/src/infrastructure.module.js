@@ -7,7 +7,7 @@ import { LOGGER } from './common/logger.js';
 import { CONFIG } from './config/config.js';
 import { Database } from './database/database.js';
 import { createPool } from './database/pool.js';
-import { FileStorage } from './files/file-storage.js';
+import { FileStorage, UPLOAD_DIRECTORY_NAME } from './files/file-storage.js';
 import { FilesController } from './files/files.controller.js';
 import { HealthController } from './health/health.controller.js';
 import { IdempotencyRepository } from './idempotency/idempotency.repository.js';
@@ -25,7 +25,7 @@ export class InfrastructureModule {
   static register({ config, clock, logger }) {
     const multipartModule = MultipartModule.registerAsync({
       useFactory: () => ({
-        dest: path.join(config.storageDirectory, 'uploads'),
+        dest: path.join(config.storageDirectory, UPLOAD_DIRECTORY_NAME),
         defParamCharset: 'utf8',
         limits: { fields: MAX_MULTIPART_FIELD_COUNT },
       }),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { addHours, getUnixTime } from 'date-fns';
+import { addHours, getUnixTime, subHours } from 'date-fns';
 import { Clock } from '../common/clock.js';
 import { ServiceUnavailableError } from '../common/errors.js';
 import { areSecretsEqual, signText } from '../common/tokens.js';
@@ -10,6 +10,10 @@ import { CONFIG } from '../config/config.js';
 import { JobQueue } from '../jobs/job-queue.js';
 
 const SIGNED_URL_LIFETIME_HOURS = 1;
+const UPLOAD_RETENTION_HOURS = 24;
+
+/** The subdirectory of `STORAGE_DIRECTORY` that holds the files of requests in progress. */
+export const UPLOAD_DIRECTORY_NAME = 'uploads';
 
 /** Each value is both the first segment of a URL and a subdirectory of `STORAGE_DIRECTORY`. */
 export const Visibility = Object.freeze({ PUBLIC: 'files', PRIVATE: 'private-files' });
@@ -25,10 +29,13 @@ export class FileStorage {
   }
 
   async onModuleInit() {
-    for (const visibility of Object.values(Visibility)) {
-      await mkdir(this.getFilePath(visibility), { recursive: true });
+    for (const directoryName of [...Object.values(Visibility), UPLOAD_DIRECTORY_NAME]) {
+      await mkdir(this.getFilePath(directoryName), { recursive: true });
     }
     this.jobQueue.registerTask('deleteFiles', ({ urls }) => this.deleteFiles(urls));
+    this.jobQueue.registerScheduledTask('deleteAbandonedUploads', '40 2 * * *', () =>
+      this.deleteAbandonedUploads(),
+    );
   }
 
   getFilePath(url) {
@@ -51,6 +58,20 @@ export class FileStorage {
 
   async deleteFiles(urls) {
     await Promise.all(urls.map((url) => rm(this.getFilePath(url), { force: true })));
+  }
+
+  /** A crash leaves the uploads in progress behind, such as photos with their location data. */
+  async deleteAbandonedUploads() {
+    const directory = this.getFilePath(UPLOAD_DIRECTORY_NAME);
+    const cutoffTime = subHours(this.clock.getCurrentTime(), UPLOAD_RETENTION_HOURS);
+    for (const fileName of await readdir(directory)) {
+      const filePath = path.join(directory, fileName);
+      // A request that ends meanwhile deletes its own files.
+      const stats = await stat(filePath).catch(() => null);
+      if (stats?.mtime < cutoffTime) {
+        await rm(filePath, { force: true });
+      }
+    }
   }
 
   /** Runs `storeReferences`, and deletes the new files at `urls` if it is refused. */

@@ -1,6 +1,14 @@
+import { readdir, utimes, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { subHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { FileStorage, Visibility } from '../../src/files/file-storage.js';
-import { createClient, testServer, useTestServer } from '../support/test-server.js';
+import { FileStorage, UPLOAD_DIRECTORY_NAME, Visibility } from '../../src/files/file-storage.js';
+import {
+  createClient,
+  runScheduledTask,
+  testServer,
+  useTestServer,
+} from '../support/test-server.js';
 
 useTestServer();
 
@@ -68,4 +76,17 @@ describe('a private file', () => {
 
     expect((await createClient().get(`/files/${encodeURIComponent(`..${url}`)}`)).status).toBe(400);
   });
+});
+
+it('deletes an upload that a crash left behind, and keeps one in progress', async () => {
+  const directory = path.join(testServer.config.storageDirectory, UPLOAD_DIRECTORY_NAME);
+  for (const [fileName, ageHours] of Object.entries({ abandoned: 25, active: 1 })) {
+    const modifiedAt = subHours(testServer.clock.getCurrentTime(), ageHours);
+    await writeFile(path.join(directory, fileName), 'content');
+    await utimes(path.join(directory, fileName), modifiedAt, modifiedAt);
+  }
+
+  await runScheduledTask('deleteAbandonedUploads');
+
+  expect(await readdir(directory)).toEqual(['active']);
 });
