@@ -1,14 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { DomainEvent, DomainEvents } from '../common/domain-events.js';
-import {
-  OwnerOnlyError,
-  requireFound,
-  UnauthenticatedError,
-  ValidationError,
-} from '../common/errors.js';
+import { OwnerOnlyError, requireFound, UnauthenticatedError } from '../common/errors.js';
 import { formatPhoneNumber } from '../contact-details/phone-number.js';
 import { Database } from '../database/database.js';
+import { parseBody } from '../http/validation.pipe.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { CompaniesRepository } from './companies.repository.js';
 import { companyInputSchema } from './companies.schemas.js';
@@ -19,13 +15,7 @@ function addFormattedPhone(company) {
 
 /** Validates the merged fields, since `vatId`, `postcode` and `phone` depend on `country`. */
 function mergeCompanyChanges(company, changes) {
-  const { data, error } = companyInputSchema.safeParse({ ...company, ...changes });
-  if (error) {
-    throw new ValidationError(
-      Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message])),
-    );
-  }
-  return data;
+  return parseBody(companyInputSchema, { ...company, ...changes });
 }
 
 @Injectable()

@@ -3,7 +3,7 @@ import { Clock } from '../common/clock.js';
 import { DomainEvent, DomainEvents } from '../common/domain-events.js';
 import { ConflictError, requireFound, ValidationError } from '../common/errors.js';
 import { Database } from '../database/database.js';
-import { ValidationPipe } from '../http/validation.pipe.js';
+import { parseBody } from '../http/validation.pipe.js';
 import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { CustomerRequestsRepository } from './customer-requests.repository.js';
 import { requestInputSchema } from './customer-requests.schemas.js';
@@ -19,10 +19,7 @@ function addRedactedDescription(fields) {
 /** Validates the merged fields, since `postcode` and `phone` depend on `country`. */
 function mergeRequestChanges(request, changes) {
   const consumerContact = { ...request.consumerContact, ...changes.consumerContact };
-  return new ValidationPipe().transform(
-    { ...request, ...changes, consumerContact },
-    { type: 'body', schema: requestInputSchema },
-  );
+  return parseBody(requestInputSchema, { ...request, ...changes, consumerContact });
 }
 
 /** Protects the location that offers were made for, and the job that a company has accepted. */

@@ -48,3 +48,8 @@ export class ValidationPipe {
     return result.data;
   }
 }
+
+/** Validates `fields` as a request body, such as a stored record with a request's changes. */
+export function parseBody(schema, fields) {
+  return new ValidationPipe().transform(fields, { type: 'body', schema });
+}
