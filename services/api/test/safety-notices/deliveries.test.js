@@ -120,6 +120,20 @@ describe('publication', () => {
     expect(await receiveNotifications(owner)).toMatchObject([{ type: 'warrantyVoided' }]);
   });
 
+  it('ignores a closed company', async () => {
+    await extendAffectedSerial(owner, product);
+    await createClient(owner).delete('/company').expect(204);
+    const { id } = await createPublishedNotice(product);
+
+    const mails = await receiveMails(owner);
+
+    const response = await createClient(await createAdministrator()).get(
+      `/admin/safety-notices/${id}`,
+    );
+    expect(mails).toEqual([]);
+    expect(response.body.notifiedCompanyCount).toBe(0);
+  });
+
   it('notifies once when several jobs run at the same time', async () => {
     await installSerial(owner, product);
     await createPublishedNotice(product);
