@@ -37,11 +37,7 @@ export class CatalogSearchRepository {
          SELECT url FROM products JOIN product_images ON product_id = products.id
          WHERE category = categories.name ORDER BY search_text, products.id, sort_index LIMIT 1
        ) AS image_url
-       FROM (
-         SELECT category AS name, count(*) AS product_count FROM products
-         WHERE category > $1 GROUP BY category ORDER BY category LIMIT $2
-       ) AS categories
-       ORDER BY name`,
+       FROM product_categories AS categories WHERE name > $1 ORDER BY name LIMIT $2`,
       [cursor?.name ?? '', limit + 1],
     );
   }

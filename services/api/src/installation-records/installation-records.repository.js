@@ -22,9 +22,9 @@ const SELECT_RECORDS = `
     warranty.id IS NOT NULL AS is_extended,
     CASE WHEN warranty.company_id = record.company_id THEN warranty.id END AS warranty_id
   FROM ${RECORDS_WITH_WARRANTY}
-  JOIN companies ON companies.id = record.company_id
-  JOIN serials ON serials.serial = record.serial
-  JOIN products ON products.id = product_id
+  LEFT JOIN companies ON companies.id = record.company_id
+  LEFT JOIN serials ON serials.serial = record.serial
+  LEFT JOIN products ON products.id = product_id
   LEFT JOIN users ON users.id = user_id`;
 
 const LIST_FILTERS = {

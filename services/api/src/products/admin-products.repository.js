@@ -42,9 +42,7 @@ export class AdminProductsRepository {
 
   listCategories(executor, query) {
     return queryAdminList(executor, {
-      sql: `SELECT name AS id, name
-            FROM (SELECT DISTINCT category AS name FROM products OFFSET 0) AS categories
-            WHERE name ILIKE coalesce($1, '%')`,
+      sql: `SELECT name AS id, name FROM product_categories WHERE name ILIKE coalesce($1, '%')`,
       values: [createContainsPattern(query.q)],
       orderColumns: ['name'],
       query,

@@ -69,4 +69,26 @@ describe('GET /product-categories', () => {
       { name: 'Taps', productCount: 2, imageUrl: '/files/vela.webp' },
     ]);
   });
+
+  it.each([
+    [
+      "UPDATE products SET category = 'Cisterns' WHERE name = 'Vela mixer'",
+      { Cisterns: 2, Taps: 1 },
+    ],
+    [
+      "UPDATE products SET category = 'Showers' WHERE category IS NULL",
+      { Cisterns: 1, Showers: 1, Taps: 2 },
+    ],
+    ["UPDATE products SET category = NULL WHERE category = 'Taps'", { Cisterns: 1 }],
+    ["UPDATE products SET name = 'Renamed'", { Cisterns: 1, Taps: 2 }],
+    ["DELETE FROM products WHERE name <> 'Vela mixer'", { Taps: 1 }],
+  ])('has the right counts after %s', async (sql, expectedCounts) => {
+    await testServer.database.executeStatement(sql);
+
+    const categories = await listAllItems('/product-categories', {});
+
+    expect(categories.map(({ name, productCount }) => [name, productCount])).toEqual(
+      Object.entries(expectedCounts),
+    );
+  });
 });
