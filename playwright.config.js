@@ -37,6 +37,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '**/*.spec.js' },
     { name: 'smoke', testDir: 'e2e', testMatch: '**/*.smoke.js', timeout: 900_000 },
+    { name: 'bench', testDir: 'dev/bench', testMatch: '**/*.bench.js', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'dev/screenshots',
