@@ -94,7 +94,7 @@ test.describe('a zoomed drawing', () => {
     const markerWidth = (await phone.getButton('Position 1').boundingBox()).width;
     await phone.getButton('Zoom in').click();
     await expect.poll(async () => (await image.boundingBox()).width).toBeCloseTo(2 * imageWidth);
-    return { phone, markerWidth };
+    return { phone, image, imageWidth, markerWidth };
   }
 
   test('keeps the size of its markers', async ({ backend, openPhone }) => {
@@ -110,6 +110,16 @@ test.describe('a zoomed drawing', () => {
     await phone.getButton(/^Cartridge type A/).click();
 
     await expect(phone.getButton('Position 2')).toBeInViewport({ ratio: 0.99 });
+  });
+
+  test('finishes zooming out when a row is selected meanwhile', async ({ backend, openPhone }) => {
+    const { phone, image, imageWidth } = await openZoomedDrawing(backend, openPhone);
+    const buttons = phone.getButton('Fit to screen').or(phone.getButton(/^Cartridge type A/));
+
+    await buttons.evaluateAll((elements) => elements.forEach((element) => element.click()));
+
+    await expect(phone.getButton('Position 2')).toHaveAttribute('aria-selected', 'true');
+    await expect.poll(async () => (await image.boundingBox()).width).toBeCloseTo(imageWidth);
   });
 
   test('pans with one pointer', async ({ backend, openPhone }) => {

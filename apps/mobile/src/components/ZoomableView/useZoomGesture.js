@@ -16,6 +16,8 @@ const CENTER = { x: 0, y: 0 };
 /** `layout` holds the sizes of the `viewport` and of the unzoomed `content`. */
 export function useZoomGesture(layout) {
   const transform = useSharedValue({ scale: MIN_SCALE, ...CENTER });
+  // An animation that interrupts another continues from its target, not from a frame in between.
+  const target = useSharedValue({ scale: MIN_SCALE, ...CENTER });
   const [minPanPointerCount, setMinPanPointerCount] = useState(2);
 
   // Until the content is zoomed, one finger scrolls the surrounding screen.
@@ -33,13 +35,25 @@ export function useZoomGesture(layout) {
     return { x: x - layout.viewport.width / 2, y: y - layout.viewport.height / 2 };
   }
 
+  function setTransform(nextTransform) {
+    'worklet';
+    target.set(nextTransform);
+    transform.set(nextTransform);
+  }
+
+  function animateTransform(nextTransform) {
+    'worklet';
+    target.set(nextTransform);
+    transform.set(withTiming(nextTransform));
+  }
+
   function animateZoom(factor, focalPoint) {
     'worklet';
-    transform.set(withTiming(zoomTransform(transform.get(), factor, focalPoint, layout)));
+    animateTransform(zoomTransform(target.get(), factor, focalPoint, layout));
   }
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    transform.set(
+    setTransform(
       zoomTransform(transform.get(), scaleChange, getFocalPoint(focalX, focalY), layout),
     );
   });
@@ -53,7 +67,7 @@ export function useZoomGesture(layout) {
       }
     })
     .onChange(({ changeX, changeY }) => {
-      transform.set(panTransform(transform.get(), { x: changeX, y: changeY }, layout));
+      setTransform(panTransform(transform.get(), { x: changeX, y: changeY }, layout));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
@@ -72,8 +86,7 @@ export function useZoomGesture(layout) {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
     transform,
     contentStyle,
-    centerPoint: (point) =>
-      transform.set(withTiming(centerTransform(transform.get(), point, layout))),
+    centerPoint: (point) => animateTransform(centerTransform(target.get(), point, layout)),
     zoomAtCenter: (factor) => animateZoom(factor, CENTER),
   };
 }
