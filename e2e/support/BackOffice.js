@@ -42,8 +42,11 @@ export class BackOffice {
     await this.page.getByRole('menu').waitFor();
   }
 
-  openMenuItem(name) {
-    return this.getByRole('menuitem', name).click();
+  /** The previous page stays visible while the router renders the next one. */
+  async openMenuItem(name) {
+    const menuItem = this.getByRole('menuitem', name);
+    await menuItem.click();
+    await menuItem.and(this.page.locator('.RaMenuItemLink-active')).waitFor();
   }
 
   openPath(path) {
