@@ -28,7 +28,7 @@ test('company form', async ({ backend, openPhone }) => {
   await phone.getButton('Edit').click();
   await phone.getField('VAT ID').fill('DE 123');
   await phone.getButton('Save').click();
-  await phone.getText('Please check this entry.').waitFor();
+  await phone.getText('This VAT ID is not valid.').waitFor();
   await captureScreen(phone, 'company-form');
 });
 

@@ -40,7 +40,7 @@ test("the server's validation error appears at its field", async ({ backend, ope
 
   await submitCompany(phone, '106');
 
-  await expect(phone.getText('Please check this entry.')).toBeVisible();
+  await expect(phone.getText('Not a postcode of this country.')).toBeVisible();
 });
 
 test('a new user joins a company with an invite code', async ({ backend, openPhone }) => {

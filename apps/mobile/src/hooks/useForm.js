@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { validateValues } from '../validation/validateValues';
 
 /**
@@ -8,7 +7,6 @@ import { validateValues } from '../validation/validateValues';
  * `submitError`, and the server's `fieldErrors` mark the fields of the same name.
  */
 export function useForm({ initialValues, schema, onSubmit, onSuccess }) {
-  const { t } = useTranslation();
   const [submitError, setSubmitError] = useState(null);
   const isRequestPending = useRef(false);
 
@@ -20,7 +18,8 @@ export function useForm({ initialValues, schema, onSubmit, onSuccess }) {
     } catch (error) {
       setSubmitError(error);
       for (const fieldName of Object.keys(error.details?.fieldErrors ?? {})) {
-        setFieldError(fieldName, t('validation.invalid'));
+        const messageKey = `validation.rejected.${fieldName.split('.').at(-1)}`;
+        setFieldError(fieldName, { messageKey });
       }
     }
   }

@@ -1,5 +1,4 @@
 import { setIn } from 'formik';
-import { i18n } from '../i18n/i18n';
 
 const VALIDATION_OPTIONS = {
   abortEarly: false,
@@ -12,16 +11,12 @@ const VALIDATION_OPTIONS = {
   },
 };
 
-/** Returns the converted values, and the translated errors in the shape that Formik expects. */
+/** Returns the converted values, and each field's `{messageKey, limit}` at its Formik path. */
 export function validateValues(schema, values) {
   const { value: parsedValues, error } = schema.validate(values, VALIDATION_OPTIONS);
   let errors = {};
   for (const { path, message, context } of error?.details ?? []) {
-    errors = setIn(
-      errors,
-      path.join('.'),
-      i18n.t([message, 'validation.invalid'], { limit: context.limit }),
-    );
+    errors = setIn(errors, path.join('.'), { messageKey: message, limit: context.limit });
   }
   return { parsedValues, errors };
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDevice } from '../../providers/DeviceProvider';
-import { Field, getFieldError } from './Field';
+import { Field, useFieldError } from './Field';
 import { PickerButton } from './PickerButton';
 
 /** The field's value is `YYYY-MM-DD`. `minimumDate` and `maximumDate` are Dates. */
@@ -14,7 +14,7 @@ export function DateField({ form, name, label, hint, minimumDate, maximumDate })
   const { CalendarView } = useDevice().datePicker;
   const [isOpen, setIsOpen] = useState(false);
   const { value } = form.getFieldMeta(name);
-  const error = getFieldError(form, name);
+  const error = useFieldError(form, name);
 
   function selectDate(date) {
     setIsOpen(false);

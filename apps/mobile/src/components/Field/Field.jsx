@@ -4,9 +4,12 @@ import { AppText } from '../AppText/AppText';
 import { useStyles } from './Field.styles';
 
 /** Returns the error of a Formik field once the user has left it or has submitted the form. */
-export function getFieldError(form, name) {
+export function useFieldError(form, name) {
+  const { t } = useTranslation();
   const { touched, error } = form.getFieldMeta(name);
-  return touched ? error : undefined;
+  return touched && error
+    ? t([error.messageKey, 'validation.invalid'], { limit: error.limit })
+    : undefined;
 }
 
 /** The label, hint and error around an input. */

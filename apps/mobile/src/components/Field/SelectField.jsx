@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { ChoiceRow } from '../ChoiceRow/ChoiceRow';
 import { ListGroup } from '../ListGroup/ListGroup';
-import { Field, getFieldError } from './Field';
+import { Field, useFieldError } from './Field';
 import { PickerButton } from './PickerButton';
 
 /** `options` are `{value, label}`. */
 export function SelectField({ form, name, label, options }) {
   const [isOpen, setIsOpen] = useState(false);
   const { value } = form.getFieldMeta(name);
-  const error = getFieldError(form, name);
+  const error = useFieldError(form, name);
 
   function selectOption(option) {
     form.setFieldValue(name, option.value);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme';
-import { Field, getFieldError } from './Field';
+import { Field, useFieldError } from './Field';
 import { useStyles } from './Field.styles';
 
 export const EMAIL_INPUT_PROPS = {
@@ -31,7 +31,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const { value } = form.getFieldMeta(name);
-  const error = getFieldError(form, name);
+  const error = useFieldError(form, name);
 
   function handleBlur() {
     setIsFocused(false);
