@@ -1,5 +1,5 @@
-import { Card } from '@mui/material';
-import { SaveButton, SimpleForm, Title, Toolbar } from 'react-admin';
+import { Card, Stack } from '@mui/material';
+import { Form, SaveButton, Title, Toolbar } from 'react-admin';
 import { useSingletonRecord } from '../hooks/useSingletonRecord';
 import { QueryResult } from './QueryResult';
 
@@ -13,19 +13,17 @@ export function SettingsPage({ path, title, children }) {
       <QueryResult query={query}>
         {(record) => (
           <Card sx={{ mt: 2, maxWidth: 920 }}>
-            <SimpleForm
+            <Form
               record={record}
               onSubmit={saveValues}
-              toolbar={
-                <Toolbar>
-                  <SaveButton />
-                </Toolbar>
-              }
               disableInvalidFormNotification
               warnWhenUnsavedChanges
             >
-              {children}
-            </SimpleForm>
+              <Stack sx={{ p: 2, alignItems: 'flex-start' }}>{children}</Stack>
+              <Toolbar>
+                <SaveButton />
+              </Toolbar>
+            </Form>
           </Card>
         )}
       </QueryResult>
