@@ -13,6 +13,7 @@ import { HealthController } from './health/health.controller.js';
 import { IdempotencyRepository } from './idempotency/idempotency.repository.js';
 import { IdempotencyService } from './idempotency/idempotency.service.js';
 import { JobQueue } from './jobs/job-queue.js';
+import { JobRecovery } from './jobs/job-recovery.js';
 import { MailRepository } from './mail/mail.repository.js';
 import { MailService } from './mail/mail.service.js';
 
@@ -49,7 +50,7 @@ export class InfrastructureModule {
       module: InfrastructureModule,
       imports: [multipartModule],
       controllers: [FilesController, HealthController],
-      providers: [...sharedProviders, IdempotencyRepository, MailRepository],
+      providers: [...sharedProviders, IdempotencyRepository, JobRecovery, MailRepository],
       exports: [...sharedProviders, multipartModule],
     };
   }

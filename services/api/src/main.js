@@ -7,10 +7,15 @@ import { JobQueue } from './jobs/job-queue.js';
 
 await runCommand(async () => {
   const config = loadConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  // graphile-worker does not await the statement that stores a job's result. Its rejection during
+  // a database outage would otherwise end the process.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+
   const application = await createApplication({
     config,
     clock: new Clock(config.programTimeZone),
-    logger: createLogger(config.logLevel),
+    logger,
   });
   application.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await application.init();

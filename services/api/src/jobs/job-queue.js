@@ -55,8 +55,15 @@ export class JobQueue {
     });
   }
 
+  /**
+   * Resolves once each job's result is stored, which graphile-worker awaits only with batching.
+   * `startWorker` cannot batch: a batch that meets a database outage stops the worker permanently.
+   */
   async runDueJobs() {
-    await runOnce(this.runnerOptions);
+    await runOnce({
+      ...this.runnerOptions,
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
   }
 
   async beforeApplicationShutdown() {

@@ -1,16 +1,13 @@
 import { MailService } from '../../src/mail/mail.service.js';
-import { runQueuedJobs, testServer } from '../support/test-server.js';
+import { testServer } from '../support/test-server.js';
 
-/** Queues a mail whose first delivery fails, and returns its ID. */
-export async function createFailedMail(recipient) {
-  const mailId = await testServer.application.get(MailService).enqueueMail(testServer.database, {
+/** Returns the mail's ID. */
+export function enqueueMail(executor, recipient, fields) {
+  return testServer.application.get(MailService).enqueueMail(executor, {
     recipient,
     language: 'en',
-    subject: 'Your booking',
-    paragraphs: ['See you there.'],
+    subject: 'Subject',
+    paragraphs: ['Hello'],
+    ...fields,
   });
-  testServer.inbox.isAvailable = false;
-  await runQueuedJobs();
-  testServer.inbox.isAvailable = true;
-  return mailId;
 }

@@ -1,21 +1,11 @@
 import { expect, it } from 'vitest';
-import { MailService } from '../../src/mail/mail.service.js';
 import { createEmailAddress } from '../factories/accounts.js';
+import { enqueueMail } from '../factories/mails.js';
 import { createTeam } from '../factories/memberships.js';
 import { removeUser } from '../memberships/membership-requests.js';
 import { runQueuedJobs, testServer, useTestServer } from '../support/test-server.js';
 
 useTestServer();
-
-function enqueueMail(executor, recipient, fields) {
-  return testServer.application.get(MailService).enqueueMail(executor, {
-    recipient,
-    language: 'en',
-    subject: 'Subject',
-    paragraphs: ['Hello'],
-    ...fields,
-  });
-}
 
 it('delivers a queued mail once after an SMTP outage', async () => {
   const recipient = createEmailAddress();

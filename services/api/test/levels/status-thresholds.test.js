@@ -1,8 +1,9 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { PointsLedgerService } from '../../src/points-ledger/points-ledger.service.js';
 import { createAdministrator, createCompany, createUser } from '../factories/accounts.js';
 import { listNotifications } from '../factories/notifications.js';
 import { addPoints } from '../factories/points-ledger.js';
+import { waitForBlockedQueries } from '../support/locks.js';
 import { createClient, testServer, useTestServer } from '../support/test-server.js';
 import { getLevel, getStatus, resetProgram } from './level-queries.js';
 
@@ -30,16 +31,6 @@ async function changeThresholds(silverMinPoints, goldMinPoints) {
 
 function revertChange(change) {
   return client.post(`${PATH}/changes/${change.id}/revert`);
-}
-
-function waitUntilQueryIsBlocked() {
-  return vi.waitUntil(
-    () =>
-      testServer.database.queryRow(
-        `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-      ),
-    { timeout: 30_000 },
-  );
 }
 
 it('promotes and notifies the companies that reach a lowered threshold', async () => {
@@ -89,7 +80,7 @@ it('promotes a company whose points entry commits during the change', async () =
       .get(PointsLedgerService)
       .addPointsEntry(transaction, { companyId: owner.companyId, source: 'quiz', delta: 600 });
     change = changeThresholds(500, 3000);
-    await waitUntilQueryIsBlocked();
+    await waitForBlockedQueries(1);
   });
 
   expect(await change).toMatchObject({ promotedCount: 1 });

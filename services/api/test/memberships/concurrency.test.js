@@ -1,24 +1,15 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { createSerial } from '../factories/catalog.js';
 import { createTeam } from '../factories/memberships.js';
 import { createQuiz, submitQuiz } from '../factories/questionnaires.js';
 import { createReward, redeemReward } from '../factories/rewards.js';
 import { buildScan } from '../factories/scans.js';
 import { createSilverOwner, requestGrant } from '../factories/warranties.js';
+import { waitForBlockedQueries } from '../support/locks.js';
 import { countStatuses, createClient, testServer, useTestServer } from '../support/test-server.js';
 import { changeRole, removeUser } from './membership-requests.js';
 
-const LOCK_WAIT_TIMEOUT_MS = 10_000;
-
 useTestServer();
-
-async function countBlockedQueries() {
-  const { count } = await testServer.database.queryRow(
-    `SELECT count(*) FROM pg_stat_activity
-     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return count;
-}
 
 /** Holds the company lock until the requests of `senders` have passed the guard and wait for it. */
 async function sendBlockedRequests(companyId, senders, beforeRelease) {
@@ -28,10 +19,7 @@ async function sendBlockedRequests(companyId, senders, beforeRelease) {
       companyId,
     ]);
     responses = Promise.all(senders.map((sendRequest) => sendRequest()));
-    await vi.waitUntil(
-      async () => (await countBlockedQueries()) === senders.length,
-      LOCK_WAIT_TIMEOUT_MS,
-    );
+    await waitForBlockedQueries(senders.length);
     await beforeRelease?.(transaction);
   });
   return responses;

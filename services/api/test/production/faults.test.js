@@ -6,6 +6,7 @@ import { addPoints } from '../factories/points-ledger.js';
 import { createReward, redeemReward } from '../factories/rewards.js';
 import { createSilverOwner, createWarranty } from '../factories/warranties.js';
 import { cluster, startDatabaseOutage, stopInstance, useCluster } from '../support/cluster.js';
+import { waitForBlockedQueries } from '../support/locks.js';
 import { createClient, sendConcurrentRequests, testServer } from '../support/test-server.js';
 
 const CLIENT_COUNT = 8;
@@ -57,14 +58,6 @@ function expectEachWriteStoredOnce({ acknowledgedIds, failures, rows }) {
   expect(failures).not.toEqual([]);
   expect(rows.map(({ id }) => id).sort()).toEqual(acknowledgedIds.sort());
   expect(new Set(rows.map(({ points }) => points))).toEqual(new Set([WRITES_PER_CLIENT]));
-}
-
-async function countBlockedQueries() {
-  const { count } = await testServer.database.queryRow(
-    `SELECT count(*) FROM pg_stat_activity
-     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return count;
 }
 
 describe('a write', () => {
@@ -122,7 +115,7 @@ it('finishes a request in flight after SIGTERM', async () => {
     const response = Promise.resolve(
       client.post(`/rewards/${reward.id}/redemptions`).auth(owner.token, { type: 'bearer' }),
     );
-    await expect.poll(countBlockedQueries).toBe(1);
+    await waitForBlockedQueries(1);
     const exitCode = stopInstance(instance, 'SIGTERM');
     await expect
       .poll(() => client.get('/health').catch((error) => error.message))

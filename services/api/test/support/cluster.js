@@ -9,7 +9,7 @@ const DEFAULT_DATABASE_PORT = 5432;
 /** The current test file's `{instances, databaseProxy, logLines}`. */
 export const cluster = {};
 
-async function startMissingInstances() {
+export async function startMissingInstances() {
   const onLogLine = (line) => cluster.logLines.push(line);
   const instances = await Promise.all(
     Array.from({ length: INSTANCE_COUNT - cluster.instances.length }, () =>

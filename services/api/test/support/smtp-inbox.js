@@ -6,15 +6,13 @@ import { SMTPServer } from 'smtp-server';
 export class SmtpInbox {
   mails = [];
   isAvailable = true;
+  onNextConnection = null;
 
   async startServer() {
     this.server = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
-      onConnect: (session, callback) =>
-        callback(
-          this.isAvailable ? null : Object.assign(new Error('Unavailable'), { responseCode: 421 }),
-        ),
+      onConnect: (session, callback) => this.handleConnection(callback),
       onData: async (stream, session, callback) => {
         this.mails.push(await simpleParser(stream));
         callback();
@@ -23,6 +21,24 @@ export class SmtpInbox {
     const socketServer = this.server.listen(0, '127.0.0.1');
     await once(socketServer, 'listening');
     this.url = `smtp://127.0.0.1:${socketServer.address().port}`;
+  }
+
+  handleConnection(callback) {
+    if (!this.isAvailable) {
+      callback(Object.assign(new Error('Unavailable'), { responseCode: 421 }));
+    } else if (this.onNextConnection) {
+      this.onNextConnection(callback);
+      this.onNextConnection = null;
+    } else {
+      callback();
+    }
+  }
+
+  /** Resolves when the next client connects, with the function that sends it the greeting. */
+  pauseNextConnection() {
+    return new Promise((resolve) => {
+      this.onNextConnection = resolve;
+    });
   }
 
   stopServer() {

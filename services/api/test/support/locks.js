@@ -1,0 +1,14 @@
+import { expect } from 'vitest';
+import { testServer } from './test-server.js';
+
+async function countBlockedQueries() {
+  const { count } = await testServer.database.queryRow(
+    `SELECT count(*) FROM pg_stat_activity
+     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return count;
+}
+
+export async function waitForBlockedQueries(expectedCount) {
+  await expect.poll(countBlockedQueries).toBe(expectedCount);
+}
