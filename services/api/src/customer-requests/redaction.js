@@ -4,6 +4,13 @@ const PLACEHOLDER = '[…]';
 const EMAIL_PATTERN = /[\p{L}\p{N}._%+-]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+/gu;
 // A date or a material number with a leading zero has up to 8 digits.
 const MIN_PHONE_DIGIT_COUNT = 9;
+const WORD_PATTERN = /\p{L}{2,}/gu;
+const HOUSE_NUMBER = '\\d+\\p{L}?';
+// These identify nobody, and most are also ordinary words of a description.
+const TITLE_OR_PARTICLE_PATTERN =
+  /^(herr|frau|familie|mr|mrs|ms|dr|und|and|von|vom|van|zu|zum|zur|de|den|der)$/i;
+// Ignores case and accents, and equates "ü" with "ue" and "ß" with "ss".
+const nameCollator = new Intl.Collator('de', { collation: 'phonebk', sensitivity: 'base' });
 
 /** Excludes serials and EANs, which only become phone numbers once a prefix is added. */
 function isDialableAsWritten(writtenNumber, phoneNumber) {
@@ -28,19 +35,36 @@ function redactPhoneNumbers(text, country, consumerPhone) {
     );
 }
 
-/** Matches the words of `phrase` in order, whatever their case and punctuation. */
-function redactPhrase(text, phrase) {
-  const words = phrase?.match(/[\p{L}\p{N}]+/gu);
+/** Matches the words of `street` in order, with any punctuation and an optional house number. */
+function redactStreet(text, street) {
+  const words = street?.match(WORD_PATTERN);
   if (!words) {
     return text;
   }
-  const pattern = `(?<![\\p{L}\\p{N}])${words.join('[^\\p{L}\\p{N}]*')}(?![\\p{L}\\p{N}])`;
+  const streetName = words
+    .map((word) => word.replace(/str(aße|asse)?$/i, 'str(aße|asse)?'))
+    .join('\\P{L}*');
+  const pattern = `(?<![\\p{L}\\d])(${HOUSE_NUMBER} +)?${streetName}(\\.? *${HOUSE_NUMBER})?(?!\\p{L})`;
   return text.replace(new RegExp(pattern, 'giu'), PLACEHOLDER);
+}
+
+/** Matches each word of `name` separately, also with a genitive "s". */
+function redactName(text, name) {
+  const nameForms = (name.match(WORD_PATTERN) ?? [])
+    .filter((word) => !TITLE_OR_PARTICLE_PATTERN.test(word))
+    .flatMap((word) => [word, `${word}s`]);
+  return text.replace(WORD_PATTERN, (word) =>
+    nameForms.some((nameForm) => nameCollator.compare(word, nameForm) === 0) ? PLACEHOLDER : word,
+  );
+}
+
+function mergePlaceholders(text) {
+  return text.replace(/\[…\]([ -]*\[…\])+/g, PLACEHOLDER);
 }
 
 /** Returns `description` without e-mail addresses, phone numbers and the consumer's name and street. */
 export function redactDescription({ description, country, consumerContact }) {
   const { name, street, phone } = consumerContact;
   const text = redactPhoneNumbers(description.replace(EMAIL_PATTERN, PLACEHOLDER), country, phone);
-  return redactPhrase(redactPhrase(text, street), name);
+  return mergePlaceholders(redactName(redactStreet(text, street), name));
 }
