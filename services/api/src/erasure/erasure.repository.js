@@ -22,6 +22,16 @@ export class ErasureRepository {
     return executor.queryRows('SELECT id FROM users WHERE deletion_requested_at IS NOT NULL');
   }
 
+  /** Includes previous companies, since their bookings can still add points entries for the user. */
+  listAffectedCompanies(executor, userId) {
+    return executor.queryRows(
+      `SELECT company_id AS id FROM users WHERE id = $1
+       UNION SELECT company_id FROM bookings WHERE user_id = $1
+       ORDER BY id`,
+      [userId],
+    );
+  }
+
   /** Waits for transactions that have inserted a row for the user, and blocks further ones. */
   lockUserReferences(transaction, userId) {
     return transaction.executeStatement('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);

@@ -81,7 +81,10 @@ export class ErasureService {
       if (!user) {
         return;
       }
-      await this.companiesService.getCompanyForUpdate(transaction, user.companyId);
+      const companies = await this.erasureRepository.listAffectedCompanies(transaction, userId);
+      for (const company of companies) {
+        await this.companiesService.getCompanyForUpdate(transaction, company.id);
+      }
       await this.erasureRepository.lockUserReferences(transaction, userId);
       await this.domainEvents.publishEvent(transaction, DomainEvent.USER_ERASING, {
         userId,

@@ -8,6 +8,7 @@ import {
   createOwnerWithEmployee,
   getSeatsTaken,
 } from '../factories/events.js';
+import { waitForBlockedQueries } from '../support/locks.js';
 import { findStoredText } from '../support/stored-text.js';
 import {
   countStatuses,
@@ -103,6 +104,33 @@ describe('the erasure of a user', () => {
 
     const response = await createClient(owner).get('/bookings');
     expect(response.body.items).toMatchObject([{ userId: null, userName: null, bookedBy: null }]);
+  });
+
+  it('does not deadlock with an attendance for their previous company', async () => {
+    const { employee, booking } = await createEmployeeBooking();
+    const { companyId } = await createUser();
+    await testServer.database.executeStatement('UPDATE users SET company_id = $2 WHERE id = $1', [
+      employee.id,
+      companyId,
+    ]);
+    await createClient(employee).delete('/me').expect(204);
+    const client = createClient(await createAdministrator());
+
+    // The table lock stops the attendance after it has locked the booking and before it locks the user.
+    const pendingResults = await testServer.database.runInTransaction(async (transaction) => {
+      await transaction.executeStatement('LOCK TABLE points_entries IN SHARE MODE');
+      const attendance = Promise.resolve(
+        client.patch(`/admin/bookings/${booking.id}`).send({ state: 'attended' }),
+      );
+      await waitForBlockedQueries(1);
+      const erasure = runQueuedJobs();
+      await waitForBlockedQueries(2);
+      return [attendance, erasure];
+    });
+
+    const [response] = await Promise.all(pendingResults);
+    expect(response.status).toBe(200);
+    expect(await findStoredText(employee.email)).toEqual([]);
   });
 
   it('still lets a later attendance earn points for the company', async () => {
