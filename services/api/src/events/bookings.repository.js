@@ -55,12 +55,17 @@ export class BookingsRepository {
   /** Past bookings come newest first, and all others in the order of their start. */
   listCompanyBookings(executor, companyId, { userId, period, cursor, limit }, currentTime) {
     const [comparison, order] = period === 'past' ? ['<', 'DESC'] : ['>', 'ASC'];
+    // Without MATERIALIZED, the planner compares each event in turn with all of the company's bookings.
     return executor.queryRows(
-      `${SELECT_BOOKINGS}
-       WHERE bookings.company_id = $1 AND ($2::uuid IS NULL OR user_id = $2)
-         AND ($3::text IS NULL OR (state = 'booked' AND ends_at > $4) = ($3 = 'upcoming'))
-         AND ($5::timestamptz IS NULL OR (starts_at, bookings.id) ${comparison} ($5, $6))
-       ORDER BY starts_at ${order}, bookings.id ${order} LIMIT $7`,
+      `WITH matches AS MATERIALIZED (
+         SELECT bookings.id, starts_at FROM bookings JOIN events ON events.id = event_id
+         WHERE company_id = $1 AND ($2::uuid IS NULL OR user_id = $2)
+           AND ($3::text IS NULL OR (state = 'booked' AND ends_at > $4) = ($3 = 'upcoming'))
+           AND ($5::timestamptz IS NULL OR (starts_at, bookings.id) ${comparison} ($5, $6))
+       ), page AS (SELECT id FROM matches ORDER BY starts_at ${order}, id ${order} LIMIT $7)
+       ${SELECT_BOOKINGS}
+       WHERE bookings.id = ANY(ARRAY(TABLE page))
+       ORDER BY starts_at ${order}, bookings.id ${order}`,
       [companyId, userId, period, currentTime, cursor?.at, cursor?.id, limit + 1],
     );
   }

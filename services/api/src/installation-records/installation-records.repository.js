@@ -6,12 +6,13 @@ import { GRANT_PERIOD_DAYS } from '../warranties/install-date.js';
 
 // In these fragments $1 is the current date, and $2 and $3 come from `createSearchPatterns`.
 const IS_IN_GRANT_PERIOD = `record.install_date >= $1::date - ${GRANT_PERIOD_DAYS}`;
-const IS_EXTENDABLE = `${IS_IN_GRANT_PERIOD} AND warranty.id IS NULL
+// Used in subqueries: PostgreSQL cannot omit a join on a partial unique index from a list's count.
+const FROM_WARRANTY = `FROM warranty_extensions warranty
+  WHERE warranty.serial = record.serial AND voided_at IS NULL`;
+const IS_EXTENDABLE = `${IS_IN_GRANT_PERIOD} AND NOT EXISTS (SELECT ${FROM_WARRANTY})
   AND record.consumer_name IS NOT NULL`;
 const MATCHES_SEARCH = `$2::text IS NULL OR record.consumer_name ILIKE $2
   OR record.consumer_email ILIKE $2 OR record.serial LIKE $3`;
-const RECORDS_WITH_WARRANTY = `installation_records record
-  LEFT JOIN warranty_extensions warranty ON warranty.serial = record.serial AND voided_at IS NULL`;
 const SELECT_RECORDS = `
   SELECT record.id, record.company_id, companies.name AS company_name, user_id,
     users.name AS user_name, record.serial, ${PRODUCT_SUMMARY_JSON} AS product, record.install_date,
@@ -19,9 +20,9 @@ const SELECT_RECORDS = `
     record.install_date + ${GRANT_PERIOD_DAYS} AS last_grant_date,
     CASE WHEN ${IS_IN_GRANT_PERIOD} THEN record.install_date + ${GRANT_PERIOD_DAYS} - $1::date END
       AS remaining_grant_days,
-    warranty.id IS NOT NULL AS is_extended,
-    CASE WHEN warranty.company_id = record.company_id THEN warranty.id END AS warranty_id
-  FROM ${RECORDS_WITH_WARRANTY}
+    (SELECT warranty.id ${FROM_WARRANTY}) IS NOT NULL AS is_extended,
+    (SELECT warranty.id ${FROM_WARRANTY} AND warranty.company_id = record.company_id) AS warranty_id
+  FROM installation_records record
   LEFT JOIN companies ON companies.id = record.company_id
   LEFT JOIN serials ON serials.serial = record.serial
   LEFT JOIN products ON products.id = product_id
@@ -157,7 +158,7 @@ export class InstallationRecordsRepository {
 
   listCompaniesWithDueReminders(executor, currentDate) {
     return executor.queryRows(
-      `SELECT DISTINCT record.company_id FROM ${RECORDS_WITH_WARRANTY} WHERE ${IS_REMINDER_DUE}`,
+      `SELECT DISTINCT record.company_id FROM installation_records record WHERE ${IS_REMINDER_DUE}`,
       [currentDate],
     );
   }
