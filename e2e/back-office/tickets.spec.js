@@ -50,6 +50,34 @@ test('an administrator assigns a ticket to themselves', async ({ backend, openBa
   await expect(backOffice.getByRole('region', 'Details')).toContainText(backend.administrator.name);
 });
 
+test('an open ticket renews the signed URL of its photo', async ({ backend, openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await backOffice.page.clock.install();
+  await openNewTicket(backend, backOffice, 'Kiebitz Bäder');
+  const photo = backOffice.getByRole('img', 'Photo 1');
+  const initialUrl = await photo.getAttribute('src');
+
+  // A URL that is signed within the same second is identical.
+  await expect(async () => {
+    await backOffice.page.clock.fastForward('05:00');
+    expect(await photo.getAttribute('src')).not.toBe(initialUrl);
+  }).toPass();
+});
+
+test('a typed reply survives a failed refresh', async ({ backend, openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await backOffice.page.clock.install();
+  await openNewTicket(backend, backOffice, 'Ibis Haustechnik');
+  await backOffice.getByRole('img', 'Photo 1').waitFor();
+  await backOffice.getField('Reply').fill(REPLY_TEXT);
+
+  await backOffice.page.route('**/admin/tickets/*', (route) => route.abort('connectionaborted'));
+  await backOffice.page.clock.fastForward('05:00');
+
+  await expect(backOffice.getText('The server cannot be reached')).toBeVisible();
+  await expect(backOffice.getField('Reply')).toHaveValue(REPLY_TEXT);
+});
+
 test('a closed ticket leaves the queue', async ({ backend, openBackOffice }) => {
   const backOffice = await openBackOffice();
   await openNewTicket(backend, backOffice, 'Storch Heizung');

@@ -88,10 +88,10 @@ async function provideOpenBackOffice({ browser, backend }, runTest) {
   const consoleErrors = [];
 
   function recordConsoleMessage(message) {
-    // Chromium itself logs each 4xx response, which tests of refused input provoke.
+    // Chromium itself logs each failed request, which tests of refused input and outages provoke.
     if (
       ['error', 'warning'].includes(message.type()) &&
-      !/status of 4(00|09|13)/.test(message.text())
+      !/status of 4(00|09|13)|ERR_CONNECTION_ABORTED/.test(message.text())
     ) {
       consoleErrors.push(message.text());
     }

@@ -1,10 +1,43 @@
 import { Stack } from '@mui/material';
-import { RecordRepresentation, Show, WithRecord } from 'react-admin';
+import {
+  RecordRepresentation,
+  Show,
+  useNotify,
+  useRedirect,
+  useResourceContext,
+  WithRecord,
+} from 'react-admin';
+
+// Renews the signed URLs of photos and certificates long before they expire.
+const REFRESH_INTERVAL_MS = 5 * 60_000;
 
 /** Shows one record as a column of `Panel`s. `children` is a function of the loaded record. */
-export function DetailPage({ children, ...showProps }) {
+export function DetailPage({ children, hasSignedUrls = false }) {
+  const resource = useResourceContext();
+  const showNotification = useNotify();
+  const redirectTo = useRedirect();
+
+  /** react-admin's default reports every error as a missing record, and leaves the page. */
+  function handleError(error) {
+    if (error.status === 404) {
+      showNotification('ra.notification.item_doesnt_exist', { type: 'error' });
+      redirectTo('list', resource);
+    } else {
+      showNotification(error.message, { type: 'error' });
+    }
+  }
+
   return (
-    <Show title={<RecordRepresentation />} actions={false} component="div" {...showProps}>
+    <Show
+      title={<RecordRepresentation />}
+      actions={false}
+      component="div"
+      queryOptions={{
+        refetchInterval: hasSignedUrls && REFRESH_INTERVAL_MS,
+        refetchIntervalInBackground: true,
+        onError: handleError,
+      }}
+    >
       <Stack spacing={2}>
         <WithRecord render={children} />
       </Stack>

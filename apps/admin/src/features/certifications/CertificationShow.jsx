@@ -102,7 +102,7 @@ function HistoryPanel({ userName }) {
 
 export function CertificationShow() {
   return (
-    <DetailPage>
+    <DetailPage hasSignedUrls>
       {(certification) => (
         <>
           {!certification.isUserActive && (

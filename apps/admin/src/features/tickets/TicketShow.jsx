@@ -90,7 +90,7 @@ function ConversationPanel({ ticket }) {
 
 export function TicketShow() {
   return (
-    <DetailPage>
+    <DetailPage hasSignedUrls>
       {(ticket) => (
         <Box sx={LAYOUT_STYLE}>
           <ConversationPanel ticket={ticket} />

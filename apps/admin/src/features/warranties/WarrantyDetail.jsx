@@ -11,9 +11,6 @@ import { CONFIRMATION_STATE_CHOICES } from './choices';
 import { VoidWarrantyButton } from './VoidWarrantyButton';
 import { ExtraYearsField, WarrantyStateField } from './WarrantyFields';
 
-// Renews `certificateUrl` long before its signature expires.
-const REFRESH_INTERVAL_MS = 5 * 60_000;
-
 function ExtensionPanel({ warranty }) {
   const actions = (
     <>
@@ -86,7 +83,7 @@ function ConsumerPanel({ warranty }) {
 
 export function WarrantyDetail() {
   return (
-    <DetailPage queryOptions={{ refetchInterval: REFRESH_INTERVAL_MS }}>
+    <DetailPage hasSignedUrls>
       {(warranty) => (
         <>
           <ExtensionPanel warranty={warranty} />
