@@ -78,6 +78,17 @@ test('a typed reply survives a failed refresh', async ({ backend, openBackOffice
   await expect(backOffice.getField('Reply')).toHaveValue(REPLY_TEXT);
 });
 
+test('a cleared reply does not block leaving the ticket', async ({ backend, openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await openNewTicket(backend, backOffice, 'Pirol Bäder');
+  await backOffice.getField('Reply').fill(REPLY_TEXT);
+  await backOffice.getField('Reply').clear();
+
+  await backOffice.getLink('Pirol Bäder').click();
+
+  await expect(backOffice.page).toHaveURL(/#\/companies\//);
+});
+
 test('a closed ticket leaves the queue', async ({ backend, openBackOffice }) => {
   const backOffice = await openBackOffice();
   await openNewTicket(backend, backOffice, 'Storch Heizung');

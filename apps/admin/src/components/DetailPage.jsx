@@ -1,15 +1,21 @@
-import { Stack } from '@mui/material';
+import { Alert, Stack } from '@mui/material';
 import {
   RecordRepresentation,
   Show,
   useNotify,
   useRedirect,
   useResourceContext,
+  useShowContext,
   WithRecord,
 } from 'react-admin';
 
 // Renews the signed URLs of photos and certificates long before they expire.
 const REFRESH_INTERVAL_MS = 5 * 60_000;
+
+function LoadErrorAlert() {
+  const { error } = useShowContext();
+  return error && <Alert severity="error">{error.message}</Alert>;
+}
 
 /** Shows one record as a column of `Panel`s. `children` is a function of the loaded record. */
 export function DetailPage({ children, hasSignedUrls = false }) {
@@ -39,7 +45,7 @@ export function DetailPage({ children, hasSignedUrls = false }) {
       }}
     >
       <Stack spacing={2}>
-        <WithRecord render={children} />
+        <WithRecord render={children} empty={<LoadErrorAlert />} />
       </Stack>
     </Show>
   );

@@ -5,7 +5,7 @@ import { Form, maxLength, required, TextInput, useNotify, useRefresh } from 'rea
 import { httpClient } from '../../api/httpClient';
 import { useApiMutation } from '../../hooks/useApi';
 
-const EMPTY_REPLY = { text: '' };
+const EMPTY_REPLY = { text: null };
 const TEXT_VALIDATORS = [required(), maxLength(2000)];
 
 export function ReplyForm({ ticketId }) {
