@@ -1,5 +1,5 @@
 import { MailService } from '../../src/mail/mail.service.js';
-import { testServer } from '../support/test-server.js';
+import { runQueuedJobs, testServer } from '../support/test-server.js';
 
 /** Returns the mail's ID. */
 export function enqueueMail(executor, recipient, fields) {
@@ -10,4 +10,13 @@ export function enqueueMail(executor, recipient, fields) {
     paragraphs: ['Hello'],
     ...fields,
   });
+}
+
+/** Queues a mail whose first delivery fails, and returns its ID. */
+export async function createFailedMail(recipient) {
+  const mailId = await enqueueMail(testServer.database, recipient, { subject: 'Your booking' });
+  testServer.inbox.isAvailable = false;
+  await runQueuedJobs();
+  testServer.inbox.isAvailable = true;
+  return mailId;
 }
