@@ -35,17 +35,23 @@ function redactPhoneNumbers(text, country, consumerPhone) {
     );
 }
 
-/** Matches the words of `street` in order, with any punctuation and an optional house number. */
-function redactStreet(text, street) {
-  const words = street?.match(WORD_PATTERN);
+/** Matches the words of `phrase` in order, with any punctuation and an optional house number. */
+function redactStreetPhrase(text, phrase) {
+  const words = phrase?.match(/\p{L}+|\d+/gu);
   if (!words) {
     return text;
   }
-  const streetName = words
+  const phrasePattern = words
     .map((word) => word.replace(/str(aße|asse)?$/i, 'str(aße|asse)?'))
-    .join('\\P{L}*');
-  const pattern = `(?<![\\p{L}\\d])(${HOUSE_NUMBER} +)?${streetName}(\\.? *${HOUSE_NUMBER})?(?!\\p{L})`;
+    .join('[^\\p{L}\\d]*');
+  const pattern = `(?<![\\p{L}\\d])(${HOUSE_NUMBER} +)?${phrasePattern}(\\.? *${HOUSE_NUMBER})?(?!\\p{L})`;
   return text.replace(new RegExp(pattern, 'giu'), PLACEHOLDER);
+}
+
+function redactStreet(text, street) {
+  // From the first word to the house number or a comma.
+  const streetName = street?.match(/(?<!\d)\p{L}[^\d,]*/u)?.[0];
+  return redactStreetPhrase(redactStreetPhrase(text, street), streetName);
 }
 
 /** Matches each word of `name` separately, also with a genitive "s". */

@@ -34,6 +34,11 @@ it.each([
   ['Hauptstr. 5', { street: 'Hauptstraße 5' }],
   ['Hauptstrasse', { street: 'Hauptstr. 5 a' }],
   ['Berliner Straße', { street: 'Berliner Str.12' }],
+  ['Hauptstraße 5', { street: 'Hauptstraße 5, 2. OG' }],
+  ['John F Kennedy Platz', { street: 'John-F.-Kennedy-Platz 1' }],
+  ['Straße des 17. Juni 135', { street: 'Straße des 17. Juni 135' }],
+  ['Q7, 12', { street: 'Q7 12' }],
+  ['Baker Street', { street: '221b Baker Street' }],
   ['221b Baker Street', { street: '221b Baker Street' }],
 ])('removes %s for the contact %j', (contactDetail, contactFields) => {
   expect(redactText(`Ring at ${contactDetail}!`, contactFields)).toBe('Ring at […]!');
