@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './src/components/ErrorBoundary/ErrorBoundary';
+import { ErrorBoundary } from './src/components/ui/ErrorBoundary/ErrorBoundary';
 import './src/i18n/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DeviceProvider } from './src/providers/DeviceProvider';

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Button } from '../components/Button/Button';
+import { Button } from '../components/ui/Button/Button';
 
 /**
  * UIDatePicker reports no tap on the day that is already selected, and reports each turn of its

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText/AppText';
-import { Icon } from '../../components/Icon/Icon';
-import { Touchable } from '../../components/Touchable/Touchable';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { Icon } from '../../components/ui/Icon/Icon';
+import { Touchable } from '../../components/ui/Touchable/Touchable';
 import { useStyles } from './TabBar.styles';
 
 function TabButton({ options, isSelected, onPress }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { UserCard } from '../../components/IdentityCard/UserCard';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { ListRow } from '../../components/ListRow/ListRow';
-import { Screen } from '../../components/Screen/Screen';
+import { UserCard } from '../../components/accounts/IdentityCard/UserCard';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../components/ui/ListRow/ListRow';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { useCompany } from '../../hooks/useCompany';
 import { useUserRefreshOnFocus } from '../../hooks/useProfile';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CancellationRow } from '../../components/BookingCancellation/CancellationRow';
-import { BookingCard } from '../../components/BookingCard/BookingCard';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { FilterChips } from '../../components/FilterChips/FilterChips';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { CancellationRow } from '../../components/learning/BookingCancellation/CancellationRow';
+import { BookingCard } from '../../components/learning/BookingCard/BookingCard';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { FilterChips } from '../../components/ui/FilterChips/FilterChips';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { SegmentedControl } from '../../components/ui/SegmentedControl/SegmentedControl';
 import { useBookings } from '../../hooks/useEvents';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 

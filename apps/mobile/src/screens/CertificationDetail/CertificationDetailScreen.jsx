@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
-import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
+import { SubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
 import { useCertificateActions, useCertification } from '../../hooks/useCertifications';
 import { ApplicationAction } from './components/ApplicationAction';
 import { ApplicationSteps } from './components/ApplicationSteps';

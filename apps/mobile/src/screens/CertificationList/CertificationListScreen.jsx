@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { useCertifications } from '../../hooks/useCertifications';
 import { CertificationCard } from './components/CertificationCard';
 

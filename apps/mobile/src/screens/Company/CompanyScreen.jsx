@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
-import { CloseCompanyButton } from '../../components/CloseCompanyButton/CloseCompanyButton';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { CloseCompanyButton } from '../../components/accounts/CloseCompanyButton/CloseCompanyButton';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useCompany, useCompanyRefetch } from '../../hooks/useCompany';
 import { useUserRefreshOnFocus } from '../../hooks/useProfile';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';

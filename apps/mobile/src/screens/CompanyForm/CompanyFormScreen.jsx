@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { CompanyFields } from '../../components/CompanyFields/CompanyFields';
-import { Screen } from '../../components/Screen/Screen';
-import { FormSubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { Button } from '../../components/ui/Button/Button';
+import { CompanyFields } from '../../components/accounts/CompanyFields/CompanyFields';
+import { Screen } from '../../components/ui/Screen/Screen';
+import { FormSubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
 import { useUpdateCompany } from '../../hooks/useCompany';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { companySchema } from '../../validation/company.schemas';

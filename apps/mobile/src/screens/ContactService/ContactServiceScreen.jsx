@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
-import { DiscardDraftButton } from '../../components/DiscardDraftButton/DiscardDraftButton';
-import { SendButton } from '../../components/MessageForm/SendButton';
-import { Screen } from '../../components/Screen/Screen';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { DiscardDraftButton } from '../../components/ui/DiscardDraftButton/DiscardDraftButton';
+import { SendButton } from '../../components/after-sales/MessageForm/SendButton';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTicketForm } from '../../hooks/useTickets';
 import { TicketFields } from './components/TicketFields';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { ProductRow } from '../../components/ProductRow/ProductRow';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { SearchBar } from '../../components/SearchBar/SearchBar';
-import { SearchResults } from '../../components/SearchResults/SearchResults';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { ProductRow } from '../../components/catalog/ProductRow/ProductRow';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { SearchBar } from '../../components/ui/SearchBar/SearchBar';
+import { SearchResults } from '../../components/catalog/SearchResults/SearchResults';
 import { useSearchInput } from '../../hooks/useSearchInput';
 
 export function ProductPickerScreen({ navigation }) {

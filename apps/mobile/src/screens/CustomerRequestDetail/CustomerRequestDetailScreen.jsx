@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { CustomerRequestCard } from '../../components/CustomerRequestCard/CustomerRequestCard';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { Notice } from '../../components/Notice/Notice';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
-import { Screen } from '../../components/Screen/Screen';
+import { Button } from '../../components/ui/Button/Button';
+import { CustomerRequestCard } from '../../components/after-sales/CustomerRequestCard/CustomerRequestCard';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { Notice } from '../../components/ui/Notice/Notice';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { useCustomerRequest } from '../../hooks/useCustomerRequests';
 import { useMarkAllNotificationsRead } from '../../hooks/useNotifications';
 import { ContactSection } from './components/ContactSection';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { CustomerRequestCard } from '../../components/CustomerRequestCard/CustomerRequestCard';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { LockedBenefitCard } from '../../components/LockedBenefitCard/LockedBenefitCard';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { CustomerRequestCard } from '../../components/after-sales/CustomerRequestCard/CustomerRequestCard';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { LockedBenefitCard } from '../../components/loyalty/LockedBenefitCard/LockedBenefitCard';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { SegmentedControl } from '../../components/ui/SegmentedControl/SegmentedControl';
 import { useCustomerRequests } from '../../hooks/useCustomerRequests';
 import { useLockedBenefit } from '../../hooks/useLoyalty';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { useEvents } from '../../hooks/useEvents';
 import { DEFAULT_EVENT_FILTERS, hasActiveFilter } from '../../utils/eventRules';
 import { EventCard } from './components/EventCard';

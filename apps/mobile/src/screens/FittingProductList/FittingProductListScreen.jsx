@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ProductLinkRow } from '../../components/ProductRow/ProductLinkRow';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ProductLinkRow } from '../../components/catalog/ProductRow/ProductLinkRow';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { useFittingProducts } from '../../hooks/useCatalog';
 
 export function FittingProductListScreen({ route }) {

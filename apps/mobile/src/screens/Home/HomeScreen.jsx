@@ -1,5 +1,5 @@
-import { QueryFallback } from '../../components/QueryFallback/QueryFallback';
-import { Screen } from '../../components/Screen/Screen';
+import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { useHome } from '../../hooks/useHome';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { BookingsSection } from './components/BookingsSection';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { ErrorNotice } from '../../components/ErrorNotice/ErrorNotice';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { ZoomableImage } from '../../components/ZoomableImage/ZoomableImage';
+import { Button } from '../../components/ui/Button/Button';
+import { ErrorNotice } from '../../components/ui/ErrorNotice/ErrorNotice';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { ZoomableImage } from '../../components/ui/ZoomableImage/ZoomableImage';
 import { useFileSharing } from '../../hooks/useFiles';
 import { useLayoutEffect } from 'react';
 

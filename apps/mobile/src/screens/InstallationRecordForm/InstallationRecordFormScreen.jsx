@@ -1,4 +1,4 @@
-import { Screen } from '../../components/Screen/Screen';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { getRecordDraftKey } from '../../utils/installationRecords';
 import { RecordForm } from './components/RecordForm';
 

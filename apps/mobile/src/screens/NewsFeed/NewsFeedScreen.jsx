@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { FilterChips } from '../../components/FilterChips/FilterChips';
-import { NewsCard } from '../../components/NewsCard/NewsCard';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { FilterChips } from '../../components/ui/FilterChips/FilterChips';
+import { NewsCard } from '../../components/program/NewsCard/NewsCard';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { useNewsFeed, useNewsTags } from '../../hooks/useNews';
 
 export function NewsFeedScreen() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { SubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
 import {
   useMarkAllNotificationsRead,
   useMarkNotificationRead,

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
-import { DeleteSavedProductDialog } from '../../components/DeleteSavedProductDialog/DeleteSavedProductDialog';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ProductRow } from '../../components/ProductRow/ProductRow';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { DeleteSavedProductDialog } from '../../components/catalog/DeleteSavedProductDialog/DeleteSavedProductDialog';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ProductRow } from '../../components/catalog/ProductRow/ProductRow';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { SegmentedControl } from '../../components/ui/SegmentedControl/SegmentedControl';
 import {
   useLibraryActions,
   useRecentEntries,

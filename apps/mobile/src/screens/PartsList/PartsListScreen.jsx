@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { Screen } from '../../components/Screen/Screen';
-import { Section } from '../../components/Section/Section';
+import { Button } from '../../components/ui/Button/Button';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog/ConfirmDialog';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { Screen } from '../../components/ui/Screen/Screen';
+import { Section } from '../../components/ui/Section/Section';
 import { usePartsList, usePartsListActions } from '../../hooks/usePartsList';
 import { NoteField } from './components/NoteField';
 import { PartsListRow } from './components/PartsListRow';

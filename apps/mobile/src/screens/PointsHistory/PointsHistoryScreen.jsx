@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { PointsEntryRow } from '../../components/PointsEntryRow/PointsEntryRow';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { PointsEntryRow } from '../../components/loyalty/PointsEntryRow/PointsEntryRow';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { usePointsHistory } from '../../hooks/useLoyalty';
 import { DayHeading } from '../ScanHistory/components/DayHeading';
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { PartsListConfirmation } from '../../components/PartsListConfirmation/PartsListConfirmation';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { PartsListConfirmation } from '../../components/catalog/PartsListConfirmation/PartsListConfirmation';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { usePartAddition } from '../../hooks/usePartsList';
 import { useProduct, useProductViewRecording } from '../../hooks/useProducts';
 import { ContactServiceButton } from './components/ContactServiceButton';

@@ -1,8 +1,8 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { SearchBar } from '../../components/SearchBar/SearchBar';
-import { SearchResults } from '../../components/SearchResults/SearchResults';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { SearchBar } from '../../components/ui/SearchBar/SearchBar';
+import { SearchResults } from '../../components/catalog/SearchResults/SearchResults';
 import { useSearchInput } from '../../hooks/useSearchInput';
 
 /** Lists all products if the route has no `category`. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { SearchBar } from '../../components/SearchBar/SearchBar';
-import { SearchResults } from '../../components/SearchResults/SearchResults';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { SearchBar } from '../../components/ui/SearchBar/SearchBar';
+import { SearchResults } from '../../components/catalog/SearchResults/SearchResults';
+import { SegmentedControl } from '../../components/ui/SegmentedControl/SegmentedControl';
 import { useSearchInput } from '../../hooks/useSearchInput';
 import { CategoryGrid } from './components/CategoryGrid';
 import { ProductShortcuts } from './components/ProductShortcuts';

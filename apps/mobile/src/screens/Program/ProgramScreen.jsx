@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { QueryFallback } from '../../components/QueryFallback/QueryFallback';
-import { Screen } from '../../components/Screen/Screen';
-import { Section } from '../../components/Section/Section';
-import { StatusHero } from '../../components/StatusHero/StatusHero';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
+import { Screen } from '../../components/ui/Screen/Screen';
+import { Section } from '../../components/ui/Section/Section';
+import { StatusHero } from '../../components/loyalty/StatusHero/StatusHero';
 import { useLevel } from '../../hooks/useLoyalty';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';

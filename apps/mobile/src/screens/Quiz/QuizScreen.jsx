@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice/Notice';
-import { OverviewScreen } from '../../components/Questionnaire/OverviewScreen';
-import { QuestionnaireHero } from '../../components/Questionnaire/QuestionnaireHero';
+import { Notice } from '../../components/ui/Notice/Notice';
+import { OverviewScreen } from '../../components/learning/Questionnaire/OverviewScreen';
+import { QuestionnaireHero } from '../../components/learning/Questionnaire/QuestionnaireHero';
 import { useQuiz } from '../../hooks/useQuizzes';
 import { QuizActions } from './components/QuizActions';
 import { QuizRules } from './components/QuizRules';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { Pill } from '../../components/Pill/Pill';
-import { QuestionnaireCard } from '../../components/Questionnaire/QuestionnaireCard';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { Pill } from '../../components/ui/Pill/Pill';
+import { QuestionnaireCard } from '../../components/learning/Questionnaire/QuestionnaireCard';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { useQuizzes } from '../../hooks/useQuizzes';
 import { useRetryTime } from '../../hooks/useRetryTime';
 

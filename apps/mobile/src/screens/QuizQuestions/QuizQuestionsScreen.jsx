@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QuestionRunner } from '../../components/QuestionRunner/QuestionRunner';
+import { QuestionRunner } from '../../components/learning/QuestionRunner/QuestionRunner';
 import { useQuizSubmission } from '../../hooks/useQuizzes';
 
 export function QuizQuestionsScreen({ navigation, route }) {

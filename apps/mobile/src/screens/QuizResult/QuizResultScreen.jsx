@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { Notice } from '../../components/Notice/Notice';
-import { PointsAward } from '../../components/Questionnaire/PointsAward';
-import { ResultHeader } from '../../components/Questionnaire/ResultHeader';
-import { Screen } from '../../components/Screen/Screen';
+import { Button } from '../../components/ui/Button/Button';
+import { Notice } from '../../components/ui/Notice/Notice';
+import { PointsAward } from '../../components/learning/Questionnaire/PointsAward';
+import { ResultHeader } from '../../components/learning/Questionnaire/ResultHeader';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { getCorrectAnswerCount } from '../../utils/getCorrectAnswerCount';
 import { RetryAdvice } from './components/RetryAdvice';
 import { ScoreRing } from './components/ScoreRing';

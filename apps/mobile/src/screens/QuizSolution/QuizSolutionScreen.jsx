@@ -1,5 +1,5 @@
-import { AppText } from '../../components/AppText/AppText';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useQuizSolution } from '../../hooks/useQuizzes';
 import { SolvedQuestion } from './components/SolvedQuestion';
 

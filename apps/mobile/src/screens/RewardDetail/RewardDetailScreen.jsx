@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
-import { Screen } from '../../components/Screen/Screen';
-import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
+import { Screen } from '../../components/ui/Screen/Screen';
+import { SubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
 import { useRewardDetail, useRewardRedemption } from '../../hooks/useLoyalty';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 import { useDevice } from '../../providers/DeviceProvider';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { ListRow } from '../../components/ListRow/ListRow';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { RewardAvailability } from '../../components/RewardAvailability/RewardAvailability';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
-import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../components/ui/ListRow/ListRow';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { RewardAvailability } from '../../components/loyalty/RewardAvailability/RewardAvailability';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
+import { Thumbnail } from '../../components/ui/Thumbnail/Thumbnail';
 import { useLevel, useRewards } from '../../hooks/useLoyalty';
 import { useStyles } from './RewardListScreen.styles';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { ListRow } from '../../components/ListRow/ListRow';
-import { QueryFallback } from '../../components/QueryFallback/QueryFallback';
-import { Screen } from '../../components/Screen/Screen';
-import { StatusHero } from '../../components/StatusHero/StatusHero';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../components/ui/ListRow/ListRow';
+import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
+import { Screen } from '../../components/ui/Screen/Screen';
+import { StatusHero } from '../../components/loyalty/StatusHero/StatusHero';
 import { useLevel, useLoyaltyRefetch } from '../../hooks/useLoyalty';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { BenefitSection } from './components/BenefitSection';

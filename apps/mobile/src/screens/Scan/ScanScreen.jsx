@@ -1,5 +1,5 @@
-import { BarcodeCamera } from '../../components/BarcodeCamera/BarcodeCamera';
-import { Screen } from '../../components/Screen/Screen';
+import { BarcodeCamera } from '../../components/catalog/BarcodeCamera/BarcodeCamera';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { ProductChoiceSheet } from './components/ProductChoiceSheet';
 import { ScanHeader } from './components/ScanHeader';
 import { ScanStatus } from './components/ScanStatus';

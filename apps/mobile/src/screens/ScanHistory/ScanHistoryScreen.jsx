@@ -1,11 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { Notice } from '../../components/Notice/Notice';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog/ConfirmDialog';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { Notice } from '../../components/ui/Notice/Notice';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { useScanActions, useScanHistory } from '../../hooks/useScans';
 import { DayHeading } from './components/DayHeading';
 import { getScanName, ScanRow } from './components/ScanRow';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
-import { TextField } from '../../components/Field/TextField';
-import { IconTile } from '../../components/IconTile/IconTile';
-import { Screen } from '../../components/Screen/Screen';
-import { FormSubmitButton } from '../../components/SubmitButton/SubmitButton';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { TextField } from '../../components/ui/Field/TextField';
+import { IconTile } from '../../components/ui/IconTile/IconTile';
+import { Screen } from '../../components/ui/Screen/Screen';
+import { FormSubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { useSessionActions } from '../../hooks/useSession';
 import { signInCodeSchema } from '../../validation/auth.schemas';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { ListRow } from '../../components/ListRow/ListRow';
-import { Notice } from '../../components/Notice/Notice';
-import { OverviewScreen } from '../../components/Questionnaire/OverviewScreen';
-import { QuestionnaireHero } from '../../components/Questionnaire/QuestionnaireHero';
-import { StartButton } from '../../components/Questionnaire/StartButton';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../components/ui/ListRow/ListRow';
+import { Notice } from '../../components/ui/Notice/Notice';
+import { OverviewScreen } from '../../components/learning/Questionnaire/OverviewScreen';
+import { QuestionnaireHero } from '../../components/learning/Questionnaire/QuestionnaireHero';
+import { StartButton } from '../../components/learning/Questionnaire/StartButton';
 import { useSurvey } from '../../hooks/useSurveys';
 
 function SurveyRules({ points }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QuestionRunner } from '../../components/QuestionRunner/QuestionRunner';
+import { QuestionRunner } from '../../components/learning/QuestionRunner/QuestionRunner';
 import { useSurveySubmission } from '../../hooks/useSurveys';
 
 export function SurveyQuestionsScreen({ navigation, route }) {

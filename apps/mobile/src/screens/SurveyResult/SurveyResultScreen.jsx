@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { IconTile } from '../../components/IconTile/IconTile';
-import { PointsAward } from '../../components/Questionnaire/PointsAward';
-import { ResultHeader } from '../../components/Questionnaire/ResultHeader';
-import { Screen } from '../../components/Screen/Screen';
+import { Button } from '../../components/ui/Button/Button';
+import { IconTile } from '../../components/ui/IconTile/IconTile';
+import { PointsAward } from '../../components/learning/Questionnaire/PointsAward';
+import { ResultHeader } from '../../components/learning/Questionnaire/ResultHeader';
+import { Screen } from '../../components/ui/Screen/Screen';
 
 export function SurveyResultScreen({ navigation, route }) {
   const { t } = useTranslation();

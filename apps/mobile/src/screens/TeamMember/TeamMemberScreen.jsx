@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { UserCard } from '../../components/IdentityCard/UserCard';
-import { Notice } from '../../components/Notice/Notice';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { UserCard } from '../../components/accounts/IdentityCard/UserCard';
+import { Notice } from '../../components/ui/Notice/Notice';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useCompanyUsers } from '../../hooks/useCompany';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 import { isLastOwner } from '../../utils/isLastOwner';

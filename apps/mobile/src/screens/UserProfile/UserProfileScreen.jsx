@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import packageJson from '../../../package.json';
-import { AppText } from '../../components/AppText/AppText';
-import { UserCard } from '../../components/IdentityCard/UserCard';
-import { LegalLinks } from '../../components/LegalLinks/LegalLinks';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { ListRow } from '../../components/ListRow/ListRow';
-import { Screen } from '../../components/Screen/Screen';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { UserCard } from '../../components/accounts/IdentityCard/UserCard';
+import { LegalLinks } from '../../components/accounts/LegalLinks/LegalLinks';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../components/ui/ListRow/ListRow';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 import { LanguageField } from './components/LanguageField';
 import { NameForm } from './components/NameForm';

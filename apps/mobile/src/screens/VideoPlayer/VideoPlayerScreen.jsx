@@ -1,9 +1,9 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useState } from 'react';
-import { AppText } from '../../components/AppText/AppText';
-import { FileLoadError } from '../../components/FileLoadError/FileLoadError';
-import { Screen } from '../../components/Screen/Screen';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { FileLoadError } from '../../components/ui/FileLoadError/FileLoadError';
+import { Screen } from '../../components/ui/Screen/Screen';
 import { useFileUri } from '../../hooks/useFileUri';
 import { useStyles } from './VideoPlayerScreen.styles';
 

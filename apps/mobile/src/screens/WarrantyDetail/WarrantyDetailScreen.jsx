@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
-import { Notice } from '../../components/Notice/Notice';
-import { ProductRow } from '../../components/ProductRow/ProductRow';
-import { QueryScreen } from '../../components/Screen/QueryScreen';
-import { WarrantyTable } from '../../components/WarrantyTable/WarrantyTable';
+import { Button } from '../../components/ui/Button/Button';
+import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { Notice } from '../../components/ui/Notice/Notice';
+import { ProductRow } from '../../components/catalog/ProductRow/ProductRow';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
+import { WarrantyTable } from '../../components/after-sales/WarrantyTable/WarrantyTable';
 import { useWarranty } from '../../hooks/useWarranties';
 import { CertificateSection } from './components/CertificateSection';
 import { WarrantyState } from './components/WarrantyState';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { PagedList } from '../../components/PagedList/PagedList';
-import { ScreenFrame } from '../../components/Screen/ScreenFrame';
+import { Button } from '../../components/ui/Button/Button';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import { PagedList } from '../../components/ui/PagedList/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { useWarranties } from '../../hooks/useWarranties';
 import { GRANT_PERIOD_DAYS } from '../../utils/installDate';
 import { AllowanceHeader } from './components/AllowanceHeader';

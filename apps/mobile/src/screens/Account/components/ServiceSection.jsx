@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Notice } from '../../../components/Notice/Notice';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useProgramSettings } from '../../../hooks/useProgramSettings';
 import { useDevice } from '../../../providers/DeviceProvider';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { Button } from '../../../components/Button/Button';
-import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
+import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useCertificationApplication } from '../../../hooks/useCertifications';
 import { useDevice } from '../../../providers/DeviceProvider';
 import { isQuizRequired } from '../../../utils/certificationPhases';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Section } from '../../../components/Section/Section';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Section } from '../../../components/ui/Section/Section';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { isQuizRequired } from '../../../utils/certificationPhases';
 

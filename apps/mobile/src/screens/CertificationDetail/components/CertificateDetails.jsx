@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { DetailTable } from '../../../components/DetailTable/DetailTable';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { DetailTable } from '../../../components/ui/DetailTable/DetailTable';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 

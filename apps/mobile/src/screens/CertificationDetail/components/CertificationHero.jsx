@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Hero } from '../../../components/Hero/Hero';
-import { IconTile } from '../../../components/IconTile/IconTile';
-import { Pill } from '../../../components/Pill/Pill';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Hero } from '../../../components/ui/Hero/Hero';
+import { IconTile } from '../../../components/ui/IconTile/IconTile';
+import { Pill } from '../../../components/ui/Pill/Pill';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 import { useStyles } from './CertificationHero.styles';

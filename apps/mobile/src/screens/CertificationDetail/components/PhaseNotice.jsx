@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice/Notice';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getCertificationPhase } from '../../../utils/certificationPhases';
 

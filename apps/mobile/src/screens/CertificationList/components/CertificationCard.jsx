@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Pill } from '../../../components/Pill/Pill';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Pill } from '../../../components/ui/Pill/Pill';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getCertificationPhase } from '../../../utils/certificationPhases';
 import { useStyles } from './CertificationCard.styles';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DetailTable } from '../../../components/DetailTable/DetailTable';
-import { IconTile } from '../../../components/IconTile/IconTile';
-import { IdentityCard } from '../../../components/IdentityCard/IdentityCard';
-import { Section } from '../../../components/Section/Section';
-import { StatusBadge } from '../../../components/StatusBadge/StatusBadge';
+import { DetailTable } from '../../../components/ui/DetailTable/DetailTable';
+import { IconTile } from '../../../components/ui/IconTile/IconTile';
+import { IdentityCard } from '../../../components/accounts/IdentityCard/IdentityCard';
+import { Section } from '../../../components/ui/Section/Section';
+import { StatusBadge } from '../../../components/loyalty/StatusBadge/StatusBadge';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 export function CompanyDetails({ company, isEditable }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useRevokeInvite } from '../../../hooks/useCompany';
 import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useFormatters } from '../../../hooks/useFormatters';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { ErrorNotice } from '../../../components/ErrorNotice/ErrorNotice';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { QueryFallback } from '../../../components/QueryFallback/QueryFallback';
-import { Section } from '../../../components/Section/Section';
-import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ErrorNotice } from '../../../components/ui/ErrorNotice/ErrorNotice';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { QueryFallback } from '../../../components/ui/QueryFallback/QueryFallback';
+import { Section } from '../../../components/ui/Section/Section';
+import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useCreateInvite, useInvites } from '../../../hooks/useCompany';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useFormatters } from '../../../hooks/useFormatters';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/Avatar/Avatar';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { QueryFallback } from '../../../components/QueryFallback/QueryFallback';
-import { Section } from '../../../components/Section/Section';
+import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { QueryFallback } from '../../../components/ui/QueryFallback/QueryFallback';
+import { Section } from '../../../components/ui/Section/Section';
 import { useCompanyUsers } from '../../../hooks/useCompany';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 

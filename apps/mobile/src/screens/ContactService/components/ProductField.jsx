@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Field } from '../../../components/Field/Field';
-import { PickerButton } from '../../../components/Field/PickerButton';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { ProductRow } from '../../../components/ProductRow/ProductRow';
+import { Field } from '../../../components/ui/Field/Field';
+import { PickerButton } from '../../../components/ui/Field/PickerButton';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
 
 export function ProductField({ form }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button/Button';
-import { Field } from '../../../components/Field/Field';
-import { SelectField } from '../../../components/Field/SelectField';
-import { TextField } from '../../../components/Field/TextField';
-import { DraftPhotos } from '../../../components/MessageForm/DraftPhotos';
+import { Button } from '../../../components/ui/Button/Button';
+import { Field } from '../../../components/ui/Field/Field';
+import { SelectField } from '../../../components/ui/Field/SelectField';
+import { TextField } from '../../../components/ui/Field/TextField';
+import { DraftPhotos } from '../../../components/after-sales/MessageForm/DraftPhotos';
 import {
   MAX_MESSAGE_LENGTH,
   MAX_PHOTO_COUNT,

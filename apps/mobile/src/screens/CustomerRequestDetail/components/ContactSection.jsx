@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Notice } from '../../../components/Notice/Notice';
-import { Section } from '../../../components/Section/Section';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { Section } from '../../../components/ui/Section/Section';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useDevice } from '../../../providers/DeviceProvider';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
-import { Button } from '../../../components/Button/Button';
-import { EventRow } from '../../../components/EventRow/EventRow';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { Notice } from '../../../components/Notice/Notice';
-import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
+import { Button } from '../../../components/ui/Button/Button';
+import { EventRow } from '../../../components/learning/EventRow/EventRow';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useBookEvent } from '../../../hooks/useEvents';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 import {

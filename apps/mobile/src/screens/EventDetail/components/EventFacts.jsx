@@ -1,8 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { MODE_ICONS } from '../../../components/EventRow/EventRow';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { MODE_ICONS } from '../../../components/learning/EventRow/EventRow';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 export function EventFacts({ event }) {

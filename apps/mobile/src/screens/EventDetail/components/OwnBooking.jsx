@@ -1,9 +1,9 @@
 import { isFuture } from 'date-fns/isFuture';
 import { useTranslation } from 'react-i18next';
-import { CancellationRow } from '../../../components/BookingCancellation/CancellationRow';
-import { ErrorNotice } from '../../../components/ErrorNotice/ErrorNotice';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { CancellationRow } from '../../../components/learning/BookingCancellation/CancellationRow';
+import { ErrorNotice } from '../../../components/ui/ErrorNotice/ErrorNotice';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import { useAddToCalendar } from '../../../hooks/useEvents';
 import { useFormatters } from '../../../hooks/useFormatters';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow } from '../../../components/ChoiceRow/ChoiceRow';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { QueryFallback } from '../../../components/QueryFallback/QueryFallback';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow/ChoiceRow';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { QueryFallback } from '../../../components/ui/QueryFallback/QueryFallback';
 import { useCompanyUsers } from '../../../hooks/useCompany';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 import { hasSeat } from '../../../utils/eventRules';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { CancellationRow } from '../../../components/BookingCancellation/CancellationRow';
-import { BookingStatePill } from '../../../components/BookingCard/BookingStatePill';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { CancellationRow } from '../../../components/learning/BookingCancellation/CancellationRow';
+import { BookingStatePill } from '../../../components/learning/BookingCard/BookingStatePill';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { getDisplayState } from '../../../utils/eventRules';
 
 export function TeamBookings({ bookings, hasStarted }) {

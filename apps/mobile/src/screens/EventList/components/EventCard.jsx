@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { BookingStatePill } from '../../../components/BookingCard/BookingStatePill';
-import { EventRow } from '../../../components/EventRow/EventRow';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { Pill } from '../../../components/Pill/Pill';
+import { BookingStatePill } from '../../../components/learning/BookingCard/BookingStatePill';
+import { EventRow } from '../../../components/learning/EventRow/EventRow';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { Pill } from '../../../components/ui/Pill/Pill';
 import { getEventAvailability } from '../../../utils/eventRules';
 
 const LOW_SEAT_COUNT = 3;

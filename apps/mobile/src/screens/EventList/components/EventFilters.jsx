@@ -3,8 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfToday } from 'date-fns/startOfToday';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips } from '../../../components/FilterChips/FilterChips';
-import { SegmentedControl } from '../../../components/SegmentedControl/SegmentedControl';
+import { FilterChips } from '../../../components/ui/FilterChips/FilterChips';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl/SegmentedControl';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useDevice } from '../../../providers/DeviceProvider';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BookingCard } from '../../../components/BookingCard/BookingCard';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Section } from '../../../components/Section/Section';
+import { BookingCard } from '../../../components/learning/BookingCard/BookingCard';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Section } from '../../../components/ui/Section/Section';
 
 export function BookingsSection({ bookings }) {
   const { t } = useTranslation();

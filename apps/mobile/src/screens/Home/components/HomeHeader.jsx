@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Wordmark } from '../../../components/Wordmark/Wordmark';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Wordmark } from '../../../components/ui/Wordmark/Wordmark';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 import { useStyles } from './HomeHeader.styles';
 import { NotificationBell } from './NotificationBell';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { NewsCard } from '../../../components/NewsCard/NewsCard';
-import { Section } from '../../../components/Section/Section';
-import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { NewsCard } from '../../../components/program/NewsCard/NewsCard';
+import { Section } from '../../../components/ui/Section/Section';
+import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 function NewsRow({ newsItem }) {

@@ -1,5 +1,5 @@
-import { InstallationRecordsShortcut } from '../../../components/InstallationRecordsShortcut/InstallationRecordsShortcut';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { InstallationRecordsShortcut } from '../../../components/after-sales/InstallationRecordsShortcut/InstallationRecordsShortcut';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { useQueuedRecordCounts } from '../../../hooks/useInstallationRecords';
 
 /** A rejection arrives in the background, often long after the user has left the form. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { Button } from '../../../components/Button/Button';
-import { Hero } from '../../../components/Hero/Hero';
-import { Icon } from '../../../components/Icon/Icon';
-import { StatusHero } from '../../../components/StatusHero/StatusHero';
-import { Touchable } from '../../../components/Touchable/Touchable';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
+import { Hero } from '../../../components/ui/Hero/Hero';
+import { Icon } from '../../../components/ui/Icon/Icon';
+import { StatusHero } from '../../../components/loyalty/StatusHero/StatusHero';
+import { Touchable } from '../../../components/ui/Touchable/Touchable';
 import { useStyles } from './ScanHero.styles';
 
 function RewardsLink() {

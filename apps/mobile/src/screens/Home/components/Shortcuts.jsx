@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { IconTile } from '../../../components/IconTile/IconTile';
-import { Touchable } from '../../../components/Touchable/Touchable';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { IconTile } from '../../../components/ui/IconTile/IconTile';
+import { Touchable } from '../../../components/ui/Touchable/Touchable';
 import { useStyles } from './Shortcuts.styles';
 
 const SHORTCUTS = [

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
+import { Button } from '../../../components/ui/Button/Button';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
 import { useDraft } from '../../../hooks/useDraft';
 import { useRecordActions } from '../../../hooks/useInstallationRecords';
 import { getRecordDraftKey } from '../../../utils/installationRecords';

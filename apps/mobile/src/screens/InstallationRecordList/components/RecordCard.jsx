@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { ConsumerCard } from '../../../components/ConsumerCard/ConsumerCard';
-import { GrantDeadlinePill } from '../../../components/GrantDeadlinePill/GrantDeadlinePill';
-import { Pill } from '../../../components/Pill/Pill';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ConsumerCard } from '../../../components/after-sales/ConsumerCard/ConsumerCard';
+import { GrantDeadlinePill } from '../../../components/after-sales/GrantDeadlinePill/GrantDeadlinePill';
+import { Pill } from '../../../components/ui/Pill/Pill';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { isRecordExtendable } from '../../../utils/installationRecords';
 

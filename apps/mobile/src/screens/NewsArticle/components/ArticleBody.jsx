@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Text, View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { useStyles } from './ArticleBody.styles';
 import { parseArticle } from './parseArticle';
 

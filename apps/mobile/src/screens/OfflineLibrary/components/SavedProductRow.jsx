@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { Pill } from '../../../components/Pill/Pill';
-import { ProductRow } from '../../../components/ProductRow/ProductRow';
-import { SaveProgress } from '../../../components/SaveProgress/SaveProgress';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { Pill } from '../../../components/ui/Pill/Pill';
+import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
+import { SaveProgress } from '../../../components/catalog/SaveProgress/SaveProgress';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLibraryActions, useSavedEntry, useSaveJob } from '../../../hooks/useLibrary';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
-import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { MAX_LIBRARY_BYTES, sumSizeBytes } from '../../../offline/library/librarySize';
 

@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../../components/Field/TextField';
+import { TextField } from '../../../components/ui/Field/TextField';
 
 const MAX_NOTE_LENGTH = 250;
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { SparePartRow } from '../../../components/SparePartRow/SparePartRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { SparePartRow } from '../../../components/catalog/SparePartRow/SparePartRow';
 import { usePartsListActions } from '../../../hooks/usePartsList';
 import { useStyles } from './PartsListRow.styles';
 import { QuantityStepper } from './QuantityStepper';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton/IconButton';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { MAX_QUANTITY } from '../../../offline/partsListStore';
 import { useStyles } from './QuantityStepper.styles';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice/ErrorNotice';
+import { Button } from '../../../components/ui/Button/Button';
+import { ErrorNotice } from '../../../components/ui/ErrorNotice/ErrorNotice';
 import { usePartsListSharing } from '../../../hooks/usePartsList';
 import { useStyles } from './ShareActions.styles';
 

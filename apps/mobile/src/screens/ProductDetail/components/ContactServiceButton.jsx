@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { IconButton } from '../../../components/IconButton/IconButton';
+import { Button } from '../../../components/ui/Button/Button';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
 
 /** Also puts the action into the header, because a long list of parts can precede the button. */
 export function ContactServiceButton({ product }) {

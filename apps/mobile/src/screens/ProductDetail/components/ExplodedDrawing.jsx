@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
-import { Touchable } from '../../../components/Touchable/Touchable';
-import { ZoomableImage } from '../../../components/ZoomableImage/ZoomableImage';
-import { UnscaledView } from '../../../components/ZoomableView/ZoomableView';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { Touchable } from '../../../components/ui/Touchable/Touchable';
+import { ZoomableImage } from '../../../components/ui/ZoomableImage/ZoomableImage';
+import { UnscaledView } from '../../../components/ui/ZoomableView/ZoomableView';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { useStyles } from './ExplodedDrawing.styles';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFileOpening, useFileSharing } from '../../../hooks/useFiles';
 import { isImageUrl } from '../../../utils/fileNames';

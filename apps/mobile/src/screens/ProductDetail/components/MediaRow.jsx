@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Pill } from '../../../components/Pill/Pill';
-import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Pill } from '../../../components/ui/Pill/Pill';
+import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { useIsFileSaved } from '../../../hooks/useFileUri';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';

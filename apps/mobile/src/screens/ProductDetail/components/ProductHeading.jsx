@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Pill, PillRow } from '../../../components/Pill/Pill';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Pill, PillRow } from '../../../components/ui/Pill/Pill';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useStyles } from './ProductHeading.styles';
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SegmentedControl } from '../../../components/SegmentedControl/SegmentedControl';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl/SegmentedControl';
 import { useSavedEntry, useSaveJob } from '../../../hooks/useLibrary';
 import { spacing } from '../../../theme';
 import { FileList } from './FileList';

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
+import { Button } from '../../../components/ui/Button/Button';
 
 export function RecordInstallationButton({ product: { materialNumber, name, imageUrls } }) {
   const { t } = useTranslation();

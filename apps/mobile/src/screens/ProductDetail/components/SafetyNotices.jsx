@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { SafetyNoticeCard } from '../../../components/SafetyNoticeCard/SafetyNoticeCard';
+import { Button } from '../../../components/ui/Button/Button';
+import { SafetyNoticeCard } from '../../../components/catalog/SafetyNoticeCard/SafetyNoticeCard';
 import { matchSafetyNotice } from '../../../utils/matchSafetyNotice';
 
 function ProductNotice({ notice, product, serialRecord }) {

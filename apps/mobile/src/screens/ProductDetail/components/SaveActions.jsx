@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice/ErrorNotice';
-import { Notice } from '../../../components/Notice/Notice';
+import { Button } from '../../../components/ui/Button/Button';
+import { ErrorNotice } from '../../../components/ui/ErrorNotice/ErrorNotice';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button/Button';
-import { ChoiceRow } from '../../../components/ChoiceRow/ChoiceRow';
-import { DeleteSavedProductDialog } from '../../../components/DeleteSavedProductDialog/DeleteSavedProductDialog';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { SaveProgress } from '../../../components/SaveProgress/SaveProgress';
+import { Button } from '../../../components/ui/Button/Button';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow/ChoiceRow';
+import { DeleteSavedProductDialog } from '../../../components/catalog/DeleteSavedProductDialog/DeleteSavedProductDialog';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { SaveProgress } from '../../../components/catalog/SaveProgress/SaveProgress';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLibraryActions, useSavedEntry, useSaveJob } from '../../../hooks/useLibrary';
 import { calculateProductSize, sumSizeBytes } from '../../../offline/library/librarySize';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Button } from '../../../components/Button/Button';
-import { SparePartRow } from '../../../components/SparePartRow/SparePartRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
+import { SparePartRow } from '../../../components/catalog/SparePartRow/SparePartRow';
 import { useStyles } from './SelectedPart.styles';
 
 export function SelectedPart({ part, replacedParts, onAdd }) {

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { SparePartRow } from '../../../components/SparePartRow/SparePartRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { SparePartRow } from '../../../components/catalog/SparePartRow/SparePartRow';
 import { useDevice } from '../../../providers/DeviceProvider';
 import { spacing } from '../../../theme';
 import { comparePositions } from '../../../utils/comparePositions';

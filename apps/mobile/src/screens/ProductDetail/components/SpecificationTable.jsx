@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailTable } from '../../../components/DetailTable/DetailTable';
-import { Section } from '../../../components/Section/Section';
+import { DetailTable } from '../../../components/ui/DetailTable/DetailTable';
+import { Section } from '../../../components/ui/Section/Section';
 
 // Keeps the tabs below the table on the first screen.
 const COLLAPSED_ROW_COUNT = 3;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { listVideos } from '../../../utils/productMedia';
 import { MediaRow } from './MediaRow';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
-import { PagedList } from '../../../components/PagedList/PagedList';
-import { Section } from '../../../components/Section/Section';
-import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { PagedList } from '../../../components/ui/PagedList/PagedList';
+import { Section } from '../../../components/ui/Section/Section';
+import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { useCategories } from '../../../hooks/useCatalog';
 import { useStyles } from './CategoryGrid.styles';
 

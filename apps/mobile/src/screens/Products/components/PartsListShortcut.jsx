@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { usePartsList } from '../../../hooks/usePartsList';
 
 export function PartsListShortcut() {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { InstallationRecordsShortcut } from '../../../components/InstallationRecordsShortcut/InstallationRecordsShortcut';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { InstallationRecordsShortcut } from '../../../components/after-sales/InstallationRecordsShortcut/InstallationRecordsShortcut';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { PartsListShortcut } from './PartsListShortcut';
 
 const SHORTCUTS = [

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 
 /** An entry with a locked `benefit` still opens its screen, which may hold earlier records. */
 export function ProgramEntry({ routeName, icon, benefit }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { Notice } from '../../../components/Notice/Notice';
-import { StartButton } from '../../../components/Questionnaire/StartButton';
+import { Button } from '../../../components/ui/Button/Button';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { StartButton } from '../../../components/learning/Questionnaire/StartButton';
 import { useRetryTime } from '../../../hooks/useRetryTime';
 
 function getStartLabelKey({ passed, lastScorePct }) {

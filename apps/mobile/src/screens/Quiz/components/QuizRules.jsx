@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { getCorrectAnswerCount } from '../../../utils/getCorrectAnswerCount';
 
 export function QuizRules({ quiz: { points, passed, passMark, questionCount, productLine } }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { AppText } from '../../../components/AppText/AppText';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { useColors } from '../../../theme';
 import { RING_SIZE, useStyles } from './ScoreRing.styles';
 

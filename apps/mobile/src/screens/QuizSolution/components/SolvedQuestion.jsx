@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AnswerOption } from '../../../components/AnswerOption/AnswerOption';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
+import { AnswerOption } from '../../../components/learning/AnswerOption/AnswerOption';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
 
 export function SolvedQuestion({ number, question, answer }) {
   const { t } = useTranslation();

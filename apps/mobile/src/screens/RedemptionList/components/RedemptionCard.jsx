@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Pill } from '../../../components/Pill/Pill';
-import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Pill } from '../../../components/ui/Pill/Pill';
+import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useStyles } from './RedemptionCard.styles';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
-import { DetailTable } from '../../../components/DetailTable/DetailTable';
-import { Notice } from '../../../components/Notice/Notice';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { DetailTable } from '../../../components/ui/DetailTable/DetailTable';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { getLoweredNextYearStatus } from '../../../utils/rewardRules';
 
 export function RedemptionDialog({ reward, level, ...dialogProps }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
-import { Notice } from '../../../components/Notice/Notice';
-import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
-import { RewardAvailability } from '../../../components/RewardAvailability/RewardAvailability';
-import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
+import { RewardAvailability } from '../../../components/loyalty/RewardAvailability/RewardAvailability';
+import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { getRewardAvailability } from '../../../utils/rewardRules';
 import { useStyles } from './RewardSummary.styles';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { Pill } from '../../../components/Pill/Pill';
-import { Section } from '../../../components/Section/Section';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Pill } from '../../../components/ui/Pill/Pill';
+import { Section } from '../../../components/ui/Section/Section';
 import { useStyles } from './BenefitSection.styles';
 
 const ICONS_BY_TYPE = {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { ICONS_BY_SOURCE } from '../../../components/PointsEntryRow/PointsEntryRow';
-import { Section } from '../../../components/Section/Section';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { ICONS_BY_SOURCE } from '../../../components/loyalty/PointsEntryRow/PointsEntryRow';
+import { Section } from '../../../components/ui/Section/Section';
 
 export function EarningSection() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
-import { QueryFallback } from '../../../components/QueryFallback/QueryFallback';
-import { Section } from '../../../components/Section/Section';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { QueryFallback } from '../../../components/ui/QueryFallback/QueryFallback';
+import { Section } from '../../../components/ui/Section/Section';
 
 /** Shows the start of a list through `children(items)`, and links to all of it at `routeName`. */
 export function PreviewSection({ title, query, routeName, emptyMessage, children }) {

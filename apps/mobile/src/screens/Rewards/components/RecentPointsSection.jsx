@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { PointsEntryRow } from '../../../components/PointsEntryRow/PointsEntryRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { PointsEntryRow } from '../../../components/loyalty/PointsEntryRow/PointsEntryRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePointsHistory } from '../../../hooks/useLoyalty';
 import { PreviewSection } from './PreviewSection';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
-import { RewardAvailability } from '../../../components/RewardAvailability/RewardAvailability';
-import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { RewardAvailability } from '../../../components/loyalty/RewardAvailability/RewardAvailability';
+import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { useRewards } from '../../../hooks/useLoyalty';
 import { PreviewSection } from './PreviewSection';
 import { useStyles } from './RewardSection.styles';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 export function AffectedSerialRow({ affectedSerial }) {

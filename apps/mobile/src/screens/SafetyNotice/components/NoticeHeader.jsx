@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { Notice } from '../../../components/Notice/Notice';
-import { ProductLinkRow } from '../../../components/ProductRow/ProductLinkRow';
-import { SafetyNoticeCard } from '../../../components/SafetyNoticeCard/SafetyNoticeCard';
-import { Section } from '../../../components/Section/Section';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { ProductLinkRow } from '../../../components/catalog/ProductRow/ProductLinkRow';
+import { SafetyNoticeCard } from '../../../components/catalog/SafetyNoticeCard/SafetyNoticeCard';
+import { Section } from '../../../components/ui/Section/Section';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 
 export function NoticeHeader({ page }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ProductRow } from '../../../components/ProductRow/ProductRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
 
 /** Lets the user choose among the products that share one EAN. */
 export function ProductChoiceSheet({ products, onSelect, onClose }) {

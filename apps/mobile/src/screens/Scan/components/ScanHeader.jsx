@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Button } from '../../../components/Button/Button';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
 import { useStyles } from './ScanHeader.styles';
 
 export function ScanHeader({ onOpenHistory }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '../../../components/Button/Button';
-import { Card } from '../../../components/Card/Card';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { ProductRow } from '../../../components/ProductRow/ProductRow';
+import { Button } from '../../../components/ui/Button/Button';
+import { Card } from '../../../components/ui/Card/Card';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useColors } from '../../../theme';
 import { formatScanCode } from '../../../utils/formatScanCode';

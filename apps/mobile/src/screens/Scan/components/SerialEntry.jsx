@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { CODE_INPUT_PROPS, TextField } from '../../../components/Field/TextField';
-import { IconButton } from '../../../components/IconButton/IconButton';
+import { CODE_INPUT_PROPS, TextField } from '../../../components/ui/Field/TextField';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { useForm } from '../../../hooks/useForm';
 import { serialEntrySchema } from '../../../validation/scan.schemas';
 

@@ -1,7 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useStyles } from './DayHeading.styles';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { IconTile } from '../../../components/IconTile/IconTile';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { ProductRow } from '../../../components/ProductRow/ProductRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { IconTile } from '../../../components/ui/IconTile/IconTile';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { formatScanCode } from '../../../utils/formatScanCode';
 

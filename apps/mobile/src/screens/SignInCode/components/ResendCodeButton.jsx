@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice/Notice';
-import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useSessionActions } from '../../../hooks/useSession';
 
 export function ResendCodeButton({ email }) {

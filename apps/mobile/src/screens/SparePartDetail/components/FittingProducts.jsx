@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { Button } from '../../../components/Button/Button';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ProductLinkRow } from '../../../components/ProductRow/ProductLinkRow';
-import { Section } from '../../../components/Section/Section';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ProductLinkRow } from '../../../components/catalog/ProductRow/ProductLinkRow';
+import { Section } from '../../../components/ui/Section/Section';
 
 export function FittingProducts({ part }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
-import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useChangeUserRole } from '../../../hooks/useCompany';
 import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
-import { SubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useRemoveUser } from '../../../hooks/useCompany';
 import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { Card } from '../../../components/Card/Card';
-import { Pill } from '../../../components/Pill/Pill';
-import { TicketHeading } from '../../../components/TicketHeading/TicketHeading';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { Pill } from '../../../components/ui/Pill/Pill';
+import { TicketHeading } from '../../../components/after-sales/TicketHeading/TicketHeading';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 export function TicketCard({ ticket, onPress }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
-import { Touchable } from '../../../components/Touchable/Touchable';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
+import { Touchable } from '../../../components/ui/Touchable/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { PHOTO_SIZE, useStyles } from './MessageBubble.styles';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../../components/Field/TextField';
-import { IconButton } from '../../../components/IconButton/IconButton';
-import { DraftPhotos } from '../../../components/MessageForm/DraftPhotos';
-import { SendButton } from '../../../components/MessageForm/SendButton';
+import { TextField } from '../../../components/ui/Field/TextField';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { DraftPhotos } from '../../../components/after-sales/MessageForm/DraftPhotos';
+import { SendButton } from '../../../components/after-sales/MessageForm/SendButton';
 import { useReplyForm } from '../../../hooks/useTickets';
 import { useStyles } from './ReplyComposer.styles';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
-import { ListRow } from '../../../components/ListRow/ListRow';
-import { ProductRow } from '../../../components/ProductRow/ProductRow';
-import { TicketHeading } from '../../../components/TicketHeading/TicketHeading';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
+import { TicketHeading } from '../../../components/after-sales/TicketHeading/TicketHeading';
 import { useStyles } from './TicketSubject.styles';
 
 export function TicketSubject({ ticket }) {

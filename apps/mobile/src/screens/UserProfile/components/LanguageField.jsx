@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow } from '../../../components/ChoiceRow/ChoiceRow';
-import { ErrorNotice } from '../../../components/ErrorNotice/ErrorNotice';
-import { Field } from '../../../components/Field/Field';
-import { ListGroup } from '../../../components/ListGroup/ListGroup';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow/ChoiceRow';
+import { ErrorNotice } from '../../../components/ui/ErrorNotice/ErrorNotice';
+import { Field } from '../../../components/ui/Field/Field';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useChangeLanguage } from '../../../hooks/useProfile';
 import { LANGUAGES } from '../../../i18n/i18n';

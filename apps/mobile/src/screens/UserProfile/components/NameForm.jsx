@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { TextField } from '../../../components/Field/TextField';
-import { Notice } from '../../../components/Notice/Notice';
-import { FormSubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { TextField } from '../../../components/ui/Field/TextField';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { FormSubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useUpdateProfile } from '../../../hooks/useProfile';
 import { profileSchema } from '../../../validation/profile.schemas';

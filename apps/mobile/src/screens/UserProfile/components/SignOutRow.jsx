@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
-import { ListRow } from '../../../components/ListRow/ListRow';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useSessionActions } from '../../../hooks/useSession';
 
 export function SignOutRow() {

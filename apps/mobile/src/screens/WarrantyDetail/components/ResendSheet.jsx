@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
-import { EMAIL_INPUT_PROPS, TextField } from '../../../components/Field/TextField';
-import { FormSubmitButton } from '../../../components/SubmitButton/SubmitButton';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
+import { EMAIL_INPUT_PROPS, TextField } from '../../../components/ui/Field/TextField';
+import { FormSubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useWarrantyActions } from '../../../hooks/useWarranties';
 import { resendSchema } from '../../../validation/warranty.schemas';

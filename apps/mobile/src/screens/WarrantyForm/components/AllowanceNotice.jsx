@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice/Notice';
+import { Notice } from '../../../components/ui/Notice/Notice';
 
 export function AllowanceNotice({ allowance }) {
   const { t } = useTranslation();

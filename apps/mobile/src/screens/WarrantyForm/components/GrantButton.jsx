@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
-import { FormSubmitButton } from '../../../components/SubmitButton/SubmitButton';
-import { WarrantyTable } from '../../../components/WarrantyTable/WarrantyTable';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { FormSubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
+import { WarrantyTable } from '../../../components/after-sales/WarrantyTable/WarrantyTable';
 import { validateValues } from '../../../validation/validateValues';
 import { warrantySchema } from '../../../validation/warranty.schemas';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText/AppText';
-import { ConsumerFields } from '../../../components/ConsumerFields/ConsumerFields';
-import { DiscardDraftButton } from '../../../components/DiscardDraftButton/DiscardDraftButton';
-import { DateField } from '../../../components/Field/DateField';
-import { SerialField } from '../../../components/SerialField/SerialField';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ConsumerFields } from '../../../components/after-sales/ConsumerFields/ConsumerFields';
+import { DiscardDraftButton } from '../../../components/ui/DiscardDraftButton/DiscardDraftButton';
+import { DateField } from '../../../components/ui/Field/DateField';
+import { SerialField } from '../../../components/catalog/SerialField/SerialField';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import {

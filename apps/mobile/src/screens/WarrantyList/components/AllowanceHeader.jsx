@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { LockedBenefitCard } from '../../../components/LockedBenefitCard/LockedBenefitCard';
-import { Notice } from '../../../components/Notice/Notice';
+import { LockedBenefitCard } from '../../../components/loyalty/LockedBenefitCard/LockedBenefitCard';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { useLockedBenefit } from '../../../hooks/useLoyalty';
 import { AllowanceHero } from './AllowanceHero';
 

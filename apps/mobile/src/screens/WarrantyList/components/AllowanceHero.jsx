@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText/AppText';
-import { Hero } from '../../../components/Hero/Hero';
-import { ProgressBar } from '../../../components/ProgressBar/ProgressBar';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Hero } from '../../../components/ui/Hero/Hero';
+import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
 import { useStyles } from '../WarrantyListScreen.styles';
 
 /** `nextBenefit` is the warranty benefit of the next status, if there is one. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ConsumerCard } from '../../../components/ConsumerCard/ConsumerCard';
-import { Pill } from '../../../components/Pill/Pill';
+import { ConsumerCard } from '../../../components/after-sales/ConsumerCard/ConsumerCard';
+import { Pill } from '../../../components/ui/Pill/Pill';
 
 export function WarrantyCard({ warranty, onPress }) {
   const { t } = useTranslation();

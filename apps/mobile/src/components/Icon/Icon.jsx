@@ -1,7 +1,0 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useColors } from '../../theme';
-
-export function Icon({ name, size = 20, color = 'text' }) {
-  const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}

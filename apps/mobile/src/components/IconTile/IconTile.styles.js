@@ -1,5 +1,0 @@
-import { createStylesHook } from '../../theme';
-
-export const useStyles = createStylesHook(() => ({
-  tile: { alignItems: 'center', justifyContent: 'center' },
-}));

@@ -1,5 +1,0 @@
-import { createStylesHook } from '../../theme';
-
-export const useStyles = createStylesHook(() => ({
-  camera: { minHeight: 320 },
-}));

@@ -1,7 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import { Pill } from '../Pill/Pill';
-
-export function StatusBadge({ status }) {
-  const { t } = useTranslation();
-  return <Pill label={t(`status.${status}`)} icon="medal-outline" tone={status} />;
-}

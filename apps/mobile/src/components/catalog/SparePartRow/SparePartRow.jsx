@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../ui/ListRow/ListRow';
+import { Pill } from '../../ui/Pill/Pill';
+import { Thumbnail } from '../../ui/Thumbnail/Thumbnail';
+
+/** A `ListRow` that opens the part's detail. */
+export function SparePartRow({ part, children, ...rowProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { partNumber, name, imageUrl, position, successor } = part;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={position ? `${t('product.position', { position })} · ${partNumber}` : partNumber}
+      leading={<Thumbnail url={imageUrl} icon="construct-outline" size={48} />}
+      onPress={() => navigation.push('SparePartDetail', { partNumber })}
+      {...rowProps}
+    >
+      {children}
+      {successor && <Pill tone="warning" label={t('product.discontinued')} />}
+    </ListRow>
+  );
+}

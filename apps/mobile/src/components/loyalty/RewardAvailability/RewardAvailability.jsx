@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { getRewardAvailability } from '../../../utils/rewardRules';
+import { Pill } from '../../ui/Pill/Pill';
+
+export function RewardAvailability({ reward, level }) {
+  const { t } = useTranslation();
+  const { minStatus, costPoints } = reward;
+
+  switch (getRewardAvailability(reward, level)) {
+    case 'statusTooLow':
+      return (
+        <Pill
+          tone={minStatus}
+          icon="lock-closed-outline"
+          label={t('rewards.fromStatus', { status: minStatus })}
+        />
+      );
+    case 'pointsMissing':
+      return <Pill label={t('rewards.missingPoints', { count: costPoints - level.points })} />;
+    default:
+      return <Pill tone="success" icon="checkmark" label={t('rewards.redeemable')} />;
+  }
+}
