@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { Admin, memoryStore, Resource } from 'react-admin';
 import { authProvider } from './api/authProvider';
 import { dataProvider } from './api/dataProvider';
-import { Dashboard } from './dashboard/Dashboard';
+import { Dashboard } from './features/program/dashboard/Dashboard';
 import { i18nProvider } from './i18nProvider';
 import { AppLayout } from './layout/AppLayout';
 import { SignInPage } from './layout/SignInPage';

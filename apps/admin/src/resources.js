@@ -1,4 +1,4 @@
-const features = import.meta.glob('./features/*/index.js', { eager: true, import: 'resources' });
+const features = import.meta.glob('./features/*/*/index.js', { eager: true, import: 'resources' });
 
 /**
  * The props of each react-admin `Resource`, from the `resources` export of every feature.

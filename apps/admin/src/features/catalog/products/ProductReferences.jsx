@@ -1,0 +1,34 @@
+import { AutocompleteInput, Link, ReferenceInput } from 'react-admin';
+import { getRecordPath } from '../../../api/dataProvider';
+
+export const PRODUCT_SORT = { field: 'materialNumber', order: 'ASC' };
+
+export function formatProduct({ name, materialNumber }) {
+  return `${name} (${materialNumber})`;
+}
+
+export function ProductLink({ materialNumber, tabPath = '', children }) {
+  return (
+    <Link
+      to={`${getRecordPath('products', materialNumber)}/show/${tabPath}`}
+      onClick={(event) => event.stopPropagation()}
+    >
+      {children}
+    </Link>
+  );
+}
+
+/** Searches the products on the server, and holds the chosen one's material number. */
+export function ProductInput({ source, label, validate, helperText, sx }) {
+  return (
+    <ReferenceInput source={source} reference="products" sort={PRODUCT_SORT}>
+      <AutocompleteInput
+        label={label}
+        validate={validate}
+        helperText={helperText}
+        noOptionsText="No product matches"
+        sx={sx}
+      />
+    </ReferenceInput>
+  );
+}
