@@ -1,8 +1,8 @@
 import { NestFactory } from '@nestjs/core';
 import { AppModule } from './app.module.js';
-import { ErrorFilter } from './http/error.filter.js';
-import { createHttpAdapter } from './http/http-adapter.js';
-import { ValidationPipe } from './http/validation.pipe.js';
+import { ErrorFilter } from './infrastructure/http/error.filter.js';
+import { createHttpAdapter } from './infrastructure/http/http-adapter.js';
+import { ValidationPipe } from './infrastructure/http/validation.pipe.js';
 
 export async function createApplication({ config, clock, logger }) {
   const application = await NestFactory.create(

@@ -1,9 +1,9 @@
 import { createApplication } from './application.js';
 import { runCommand } from './cli/run-command.js';
-import { Clock } from './common/clock.js';
-import { createLogger } from './common/logger.js';
-import { loadConfig } from './config/config.js';
-import { JobQueue } from './jobs/job-queue.js';
+import { Clock } from './infrastructure/common/clock.js';
+import { createLogger } from './infrastructure/common/logger.js';
+import { loadConfig } from './infrastructure/config/config.js';
+import { JobQueue } from './infrastructure/jobs/job-queue.js';
 
 await runCommand(async () => {
   const config = loadConfig(process.env);

@@ -1,9 +1,9 @@
-import { AdministratorsRepository } from '../administrators/administrators.repository.js';
-import { createLogger } from '../common/logger.js';
-import { emailInputSchema } from '../common/schemas.js';
-import { ConfigError, loadDatabaseUrl } from '../config/config.js';
-import { Database } from '../database/database.js';
-import { createPool } from '../database/pool.js';
+import { AdministratorsRepository } from '../accounts/administrators/administrators.repository.js';
+import { createLogger } from '../infrastructure/common/logger.js';
+import { emailInputSchema } from '../infrastructure/common/schemas.js';
+import { ConfigError, loadDatabaseUrl } from '../infrastructure/config/config.js';
+import { Database } from '../infrastructure/database/database.js';
+import { createPool } from '../infrastructure/database/pool.js';
 import { runCommand } from './run-command.js';
 
 await runCommand(async () => {

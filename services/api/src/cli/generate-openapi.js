@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { AppModule } from '../app.module.js';
-import { createOpenApiDocument } from '../http/openapi.js';
+import { createOpenApiDocument } from '../infrastructure/http/openapi.js';
 import { runCommand } from './run-command.js';
 
 await runCommand(async () => {

@@ -1,5 +1,5 @@
-import { loadDatabaseUrl } from '../config/config.js';
-import { migrateDatabase } from '../database/migrations.js';
+import { loadDatabaseUrl } from '../infrastructure/config/config.js';
+import { migrateDatabase } from '../infrastructure/database/migrations.js';
 import { runCommand } from './run-command.js';
 
 await runCommand(async () => {

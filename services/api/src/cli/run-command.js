@@ -1,4 +1,4 @@
-import { ConfigError } from '../config/config.js';
+import { ConfigError } from '../infrastructure/config/config.js';
 
 /** Runs an entry point. A failure exits with code 1, and without a stack if it is the user's. */
 export async function runCommand(command) {

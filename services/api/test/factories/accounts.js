@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SessionsService } from '../../src/access/sessions.service.js';
+import { SessionsService } from '../../src/infrastructure/access/sessions.service.js';
 import { testServer } from '../support/test-server.js';
 
 export function createEmailAddress() {

@@ -1,4 +1,4 @@
-import { normalizeIdentifier } from '../../src/common/identifiers.js';
+import { normalizeIdentifier } from '../../src/infrastructure/common/identifiers.js';
 import { testServer } from '../support/test-server.js';
 
 let sequenceNumber = 0;

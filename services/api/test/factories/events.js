@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns';
-import { AdminEventsService } from '../../src/events/admin-events.service.js';
+import { AdminEventsService } from '../../src/learning/events/admin-events.service.js';
 import { createClient, testServer } from '../support/test-server.js';
 import { createUser } from './accounts.js';
 

@@ -1,4 +1,4 @@
-import { MailService } from '../../src/mail/mail.service.js';
+import { MailService } from '../../src/infrastructure/mail/mail.service.js';
 import { runQueuedJobs, testServer } from '../support/test-server.js';
 
 /** Returns the mail's ID. */

@@ -1,4 +1,4 @@
-import { NotificationsService } from '../../src/notifications/notifications.service.js';
+import { NotificationsService } from '../../src/infrastructure/notifications/notifications.service.js';
 import { testServer } from '../support/test-server.js';
 
 export function notifyUser(user, fields) {

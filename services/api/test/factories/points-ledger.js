@@ -1,4 +1,4 @@
-import { PointsLedgerService } from '../../src/points-ledger/points-ledger.service.js';
+import { PointsLedgerService } from '../../src/loyalty/points/points-ledger.service.js';
 import { testServer } from '../support/test-server.js';
 
 /** Appends a points entry, which is an adjustment unless `fields` says otherwise. */

@@ -1,4 +1,4 @@
-import { RewardsService } from '../../src/rewards/rewards.service.js';
+import { RewardsService } from '../../src/loyalty/rewards/rewards.service.js';
 import { createClient, testServer } from '../support/test-server.js';
 
 export function createReward(fields) {

@@ -1,7 +1,7 @@
 import { parseCronItem } from 'graphile-worker';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { expect, it } from 'vitest';
-import { JobQueue } from '../../src/jobs/job-queue.js';
+import { JobQueue } from '../../src/infrastructure/jobs/job-queue.js';
 import { cluster, useCluster } from '../support/cluster.js';
 import { testServer } from '../support/test-server.js';
 

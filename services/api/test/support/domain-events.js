@@ -1,5 +1,5 @@
 import { onTestFinished, vi } from 'vitest';
-import { DomainEvents } from '../../src/common/domain-events.js';
+import { DomainEvents } from '../../src/infrastructure/common/domain-events.js';
 import { testServer } from './test-server.js';
 
 /** Returns a function that lists the `[eventName, payload]` pairs published since this call. */

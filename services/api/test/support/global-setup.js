@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../../src/database/migrations.js';
+import { migrateDatabase } from '../../src/infrastructure/database/migrations.js';
 import { createDatabase, dropDatabase, getDatabaseUrl } from './databases.js';
 
 /** Migrates one template database, which each test file clones. */

@@ -1,5 +1,5 @@
 import { milliseconds } from 'date-fns';
-import { Clock } from '../../src/common/clock.js';
+import { Clock } from '../../src/infrastructure/common/clock.js';
 
 /** Follows the system clock until a test sets a fixed time. */
 export class TestClock extends Clock {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FileStorage, Visibility } from '../../../src/files/file-storage.js';
+import { FileStorage, Visibility } from '../../../src/infrastructure/files/file-storage.js';
 import { createAdministrator, createEmailAddress, createUser } from '../../factories/accounts.js';
 import { createProduct, createSerial, createSparePart } from '../../factories/catalog.js';
 import { submitApplication } from '../../factories/certifications.js';

@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+
+const COLUMNS = 'id, name, email, active, created_at';
+const SORT_COLUMNS = { name: 'name', email: 'email', active: 'active', createdAt: 'created_at' };
+
+@Injectable()
+export class AdministratorsRepository {
+  listAdministrators(executor, query) {
+    return queryAdminList(executor, {
+      sql: `SELECT ${COLUMNS} FROM administrators
+            WHERE ($1::text IS NULL OR name ILIKE $1 OR email ILIKE $1)
+              AND ($2::boolean IS NULL OR active = $2)`,
+      values: [createContainsPattern(query.q), query.active],
+      orderColumns: [SORT_COLUMNS[query.sort], 'id'],
+      query,
+    });
+  }
+
+  findAdministrator(executor, administratorId) {
+    return executor.queryRow(`SELECT ${COLUMNS} FROM administrators WHERE id = $1`, [
+      administratorId,
+    ]);
+  }
+
+  findActiveAdministrator(executor, email) {
+    return executor.queryRow(`SELECT ${COLUMNS} FROM administrators WHERE email = $1 AND active`, [
+      email,
+    ]);
+  }
+
+  async countActiveAdministrators(executor) {
+    const { count } = await executor.queryRow('SELECT count(*) FROM administrators WHERE active');
+    return count;
+  }
+
+  /** Reactivates an existing administrator. A new one without `name` is named after `email`. */
+  upsertAdministrator(executor, { email, name }) {
+    return executor.queryRow(
+      `INSERT INTO administrators (email, name) VALUES ($1, coalesce($2, split_part($1, '@', 1)))
+       ON CONFLICT (email) DO UPDATE SET active = true, name = coalesce($2, administrators.name)
+       RETURNING ${COLUMNS}`,
+      [email, name],
+    );
+  }
+
+  updateAdministrator(executor, administratorId, { name, active }) {
+    return executor.queryRow(
+      `UPDATE administrators SET name = coalesce($2, name), active = coalesce($3, active)
+       WHERE id = $1 RETURNING ${COLUMNS}`,
+      [administratorId, name, active],
+    );
+  }
+}

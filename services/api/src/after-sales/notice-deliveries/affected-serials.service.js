@@ -1,0 +1,29 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { requireFound } from '../../infrastructure/common/errors.js';
+import { createPage } from '../../infrastructure/common/pagination.js';
+import { Database } from '../../infrastructure/database/database.js';
+import { getScope } from '../projects/installation-records.service.js';
+import { SafetyNoticesRepository } from './affected-serials.repository.js';
+
+@Injectable()
+@Dependencies(Database, SafetyNoticesRepository)
+export class SafetyNoticesService {
+  constructor(database, repository) {
+    this.database = database;
+    this.repository = repository;
+  }
+
+  async listAffectedSerials(user, noticeId, query) {
+    const noticeFields = requireFound(
+      await this.repository.findIssuedNotice(this.database, noticeId),
+      `noticeId ${noticeId}`,
+    );
+    const scope = getScope(user);
+    const rows = await this.repository.listAffectedSerials(this.database, noticeId, scope, query);
+    return {
+      ...noticeFields,
+      ...createPage(rows, query.limit, ({ serial }) => ({ serial })),
+      totalCount: await this.repository.countAffectedSerials(this.database, noticeId, scope),
+    };
+  }
+}

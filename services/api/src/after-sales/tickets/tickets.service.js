@@ -1,0 +1,98 @@
+import { hash } from 'node:crypto';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../../infrastructure/common/clock.js';
+import { requireFound, ValidationError } from '../../infrastructure/common/errors.js';
+import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
+import { createPage } from '../../infrastructure/common/pagination.js';
+import { Database } from '../../infrastructure/database/database.js';
+import { encodeImage } from '../../infrastructure/files/image-encoder.js';
+import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
+import { ProductsService } from '../../catalog/products/products.service.js';
+import { TicketMessagesService } from './ticket-messages.service.js';
+import { TicketsRepository } from './tickets.repository.js';
+
+const MAX_PHOTO_EDGE_PIXELS = 2560;
+
+@Injectable()
+@Dependencies(
+  Clock,
+  Database,
+  IdempotencyService,
+  ProductsService,
+  TicketMessagesService,
+  TicketsRepository,
+)
+export class TicketsService {
+  constructor(
+    clock,
+    database,
+    idempotencyService,
+    productsService,
+    ticketMessagesService,
+    ticketsRepository,
+  ) {
+    this.clock = clock;
+    this.database = database;
+    this.idempotencyService = idempotencyService;
+    this.productsService = productsService;
+    this.ticketMessagesService = ticketMessagesService;
+    this.ticketsRepository = ticketsRepository;
+  }
+
+  async listTickets(userId, query) {
+    const tickets = await this.ticketsRepository.listTickets(this.database, userId, query);
+    return createPage(tickets, query.limit, ({ updatedAt, id }) => ({ at: updatedAt, id }));
+  }
+
+  async getTicket(userId, ticketId) {
+    const ticket = await this.getTicketSummary(this.database, userId, ticketId);
+    const messages = await this.ticketMessagesService.listMessages(this.database, ticketId);
+    return { ...ticket, messages };
+  }
+
+  createTicket(userId, { fields, uploads, idempotencyKey }) {
+    const { topic, materialNumber, scannedCode } = fields;
+    return this.submitMessage(userId, { fields, uploads, idempotencyKey }, async (transaction) => {
+      const productId = materialNumber
+        ? await this.productsService.getProductId(transaction, normalizeIdentifier(materialNumber))
+        : null;
+      return this.ticketsRepository.insertTicket(
+        transaction,
+        { userId, topic, productId, scannedCode },
+        this.clock.getCurrentTime(),
+      );
+    });
+  }
+
+  addReply(userId, ticketId, { fields, uploads, idempotencyKey }) {
+    if (!fields.text && uploads.length === 0) {
+      throw new ValidationError({ text: 'Required for a message without photos' });
+    }
+    return this.submitMessage(userId, { fields, uploads, idempotencyKey }, (transaction) =>
+      this.getTicketSummary(transaction, userId, ticketId),
+    );
+  }
+
+  /** Adds the message to the ticket that `resolveTicket(transaction)` returns, once per key. */
+  async submitMessage(userId, { fields, uploads, idempotencyKey }, resolveTicket) {
+    // Encoding can wait for other uploads, so it must not hold a database connection.
+    const photos = await Promise.all(
+      uploads.map((upload) => encodeImage(upload, MAX_PHOTO_EDGE_PIXELS)),
+    );
+    const ticketId = await this.idempotencyService.runIdempotentTransaction(
+      idempotencyKey,
+      { ...fields, photoHashes: photos.map((photo) => hash('sha256', photo)) },
+      async (transaction) => {
+        const { id } = await resolveTicket(transaction);
+        await this.ticketMessagesService.addMessage(transaction, id, { text: fields.text, photos });
+        return id;
+      },
+    );
+    return this.getTicket(userId, ticketId);
+  }
+
+  async getTicketSummary(executor, userId, ticketId) {
+    const ticket = await this.ticketsRepository.findTicket(executor, userId, ticketId);
+    return requireFound(ticket, `ticketId ${ticketId}`);
+  }
+}

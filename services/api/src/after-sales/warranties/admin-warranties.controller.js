@@ -1,0 +1,43 @@
+import { Bind, Body, Controller, Dependencies, Get, Param, Post, Query } from '@nestjs/common';
+import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { idSchema } from '../../infrastructure/common/schemas.js';
+import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { AdminWarrantiesService } from './admin-warranties.service.js';
+import {
+  adminWarrantyListQuerySchema,
+  adminWarrantyListSchema,
+  adminWarrantySchema,
+  voidInputSchema,
+} from './warranties.schemas.js';
+
+@Controller('admin/warranty-extensions')
+@Dependencies(AdminWarrantiesService)
+export class AdminWarrantiesController {
+  constructor(warrantiesService) {
+    this.warrantiesService = warrantiesService;
+  }
+
+  @Get()
+  @RequireAdministrator()
+  @ResponseSchema(200, adminWarrantyListSchema)
+  @Bind(Query({ schema: adminWarrantyListQuerySchema }))
+  listWarranties(query) {
+    return this.warrantiesService.listWarranties(query);
+  }
+
+  @Get(':id')
+  @RequireAdministrator()
+  @ResponseSchema(200, adminWarrantySchema)
+  @Bind(Param('id', { schema: idSchema }))
+  getWarranty(warrantyId) {
+    return this.warrantiesService.getWarranty(warrantyId);
+  }
+
+  @Post(':id/void')
+  @RequireAdministrator()
+  @ResponseSchema(200, adminWarrantySchema)
+  @Bind(Param('id', { schema: idSchema }), Body({ schema: voidInputSchema }))
+  voidWarranty(warrantyId, input) {
+    return this.warrantiesService.voidWarranty(warrantyId, input);
+  }
+}

@@ -1,0 +1,114 @@
+import {
+  Bind,
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Param,
+  Patch,
+  Post,
+  Put,
+} from '@nestjs/common';
+import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { idSchema } from '../../infrastructure/common/schemas.js';
+import { FileUpload, RequiredFile } from '../../infrastructure/files/file-upload.js';
+import { MAX_IMAGE_MEGABYTES } from '../../infrastructure/files/image-encoder.js';
+import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { MaterialKey, PartKey } from '../products/catalog-params.js';
+import { mediaAssetSchema } from '../products/products.schemas.js';
+import {
+  mediaAssetListSchema,
+  mediaChangesSchema,
+  mediaInputSchema,
+  orderInputSchema,
+  productImageListSchema,
+  productImageSchema,
+  sparePartImageSchema,
+} from './catalog-files.schemas.js';
+import { CatalogFilesService } from './catalog-files.service.js';
+
+const MAX_MEDIA_MEGABYTES = 1024;
+const IMAGE_UPLOAD = { fieldName: 'file', maxMegabytes: MAX_IMAGE_MEGABYTES };
+
+@Controller('admin')
+@Dependencies(CatalogFilesService)
+export class AdminCatalogFilesController {
+  constructor(catalogFilesService) {
+    this.catalogFilesService = catalogFilesService;
+  }
+
+  @Post('products/:materialNumber/media')
+  @RequireAdministrator()
+  @FileUpload({ fieldName: 'file', maxMegabytes: MAX_MEDIA_MEGABYTES })
+  @ResponseSchema(201, mediaAssetSchema)
+  @Bind(MaterialKey(), Body({ schema: mediaInputSchema }), RequiredFile())
+  addMediaAsset(materialKey, fields, upload) {
+    return this.catalogFilesService.addMediaAsset(materialKey, fields, upload);
+  }
+
+  @Patch('products/:materialNumber/media/:id')
+  @RequireAdministrator()
+  @ResponseSchema(200, mediaAssetSchema)
+  @Bind(MaterialKey(), Param('id', { schema: idSchema }), Body({ schema: mediaChangesSchema }))
+  updateMediaAsset(materialKey, assetId, changes) {
+    return this.catalogFilesService.updateMediaAsset(materialKey, assetId, changes);
+  }
+
+  @Put('products/:materialNumber/media/order')
+  @RequireAdministrator()
+  @ResponseSchema(200, mediaAssetListSchema)
+  @Bind(MaterialKey(), Body({ schema: orderInputSchema }))
+  reorderMediaAssets(materialKey, { ids }) {
+    return this.catalogFilesService.reorderFiles(materialKey, 'media', ids);
+  }
+
+  @Delete('products/:materialNumber/media/:id')
+  @RequireAdministrator()
+  @EmptyResponse()
+  @Bind(MaterialKey(), Param('id', { schema: idSchema }))
+  deleteMediaAsset(materialKey, assetId) {
+    return this.catalogFilesService.deleteMediaAsset(materialKey, assetId);
+  }
+
+  @Post('products/:materialNumber/images')
+  @RequireAdministrator()
+  @FileUpload(IMAGE_UPLOAD)
+  @ResponseSchema(201, productImageSchema)
+  @Bind(MaterialKey(), RequiredFile())
+  addProductImage(materialKey, upload) {
+    return this.catalogFilesService.addProductImage(materialKey, upload);
+  }
+
+  @Put('products/:materialNumber/images/order')
+  @RequireAdministrator()
+  @ResponseSchema(200, productImageListSchema)
+  @Bind(MaterialKey(), Body({ schema: orderInputSchema }))
+  reorderProductImages(materialKey, { ids }) {
+    return this.catalogFilesService.reorderFiles(materialKey, 'images', ids);
+  }
+
+  @Delete('products/:materialNumber/images/:id')
+  @RequireAdministrator()
+  @EmptyResponse()
+  @Bind(MaterialKey(), Param('id', { schema: idSchema }))
+  deleteProductImage(materialKey, imageId) {
+    return this.catalogFilesService.deleteProductImage(materialKey, imageId);
+  }
+
+  @Put('spare-parts/:partNumber/image')
+  @RequireAdministrator()
+  @FileUpload(IMAGE_UPLOAD)
+  @ResponseSchema(200, sparePartImageSchema)
+  @Bind(PartKey(), RequiredFile())
+  setSparePartImage(partKey, upload) {
+    return this.catalogFilesService.setSparePartImage(partKey, upload);
+  }
+
+  @Delete('spare-parts/:partNumber/image')
+  @RequireAdministrator()
+  @ResponseSchema(200, sparePartImageSchema)
+  @Bind(PartKey())
+  deleteSparePartImage(partKey) {
+    return this.catalogFilesService.replaceSparePartImage(partKey, null, null);
+  }
+}

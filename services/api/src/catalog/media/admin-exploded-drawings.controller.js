@@ -1,0 +1,33 @@
+import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
+import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { MaterialKey } from '../products/catalog-params.js';
+import {
+  adminExplodedDrawingSchema,
+  explodedDrawingInputSchema,
+} from './exploded-drawings.schemas.js';
+import { ExplodedDrawingsService } from './exploded-drawings.service.js';
+
+@Controller('admin/products/:materialNumber/exploded-drawing')
+@Dependencies(ExplodedDrawingsService)
+export class AdminExplodedDrawingsController {
+  constructor(explodedDrawingsService) {
+    this.explodedDrawingsService = explodedDrawingsService;
+  }
+
+  @Get()
+  @RequireAdministrator()
+  @ResponseSchema(200, adminExplodedDrawingSchema)
+  @Bind(MaterialKey())
+  getExplodedDrawing(materialKey) {
+    return this.explodedDrawingsService.getExplodedDrawing(materialKey);
+  }
+
+  @Put()
+  @RequireAdministrator()
+  @ResponseSchema(200, adminExplodedDrawingSchema)
+  @Bind(MaterialKey(), Body({ schema: explodedDrawingInputSchema }))
+  setExplodedDrawing(materialKey, fields) {
+    return this.explodedDrawingsService.setExplodedDrawing(materialKey, fields);
+  }
+}

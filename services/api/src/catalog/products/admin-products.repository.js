@@ -1,0 +1,88 @@
+import { Injectable } from '@nestjs/common';
+import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import {
+  createSearchCondition,
+  createSearchConditionValues,
+  queryCatalogList,
+} from './catalog-lists.js';
+import { normalizeEan } from './ean.js';
+import { MEDIA_ASSET_JSON, PRODUCT_IMAGE_URL } from './products.sql.js';
+
+// Each is the column list of an index.
+const SORT_COLUMNS = {
+  materialNumber: ['material_key'],
+  name: ['search_text', 'id'],
+  category: ['category', 'search_text', 'id'],
+};
+
+const SUMMARY_COLUMNS = `
+  material_number AS id, material_number, name, ean, category, updated_at,
+  ${PRODUCT_IMAGE_URL} AS image_url,
+  (SELECT count(*) FROM media_assets WHERE product_id = products.id) AS media_count,
+  (SELECT count(*) FROM product_spare_parts WHERE product_id = products.id) AS spare_part_count`;
+
+@Injectable()
+export class AdminProductsRepository {
+  listProducts(executor, query) {
+    return queryCatalogList(executor, {
+      sql: `SELECT id FROM products
+            WHERE (${createSearchCondition('material_key')} OR gtin = lpad($3, 14, '0'))
+              AND ($4::text IS NULL OR category = $4)`,
+      values: [
+        ...createSearchConditionValues(query.q),
+        normalizeEan(query.q ?? '').ean,
+        query.category,
+      ],
+      orderColumns: SORT_COLUMNS[query.sort],
+      query,
+      selectRows: `SELECT ${SUMMARY_COLUMNS} FROM products`,
+      idColumn: 'products.id',
+    });
+  }
+
+  listCategories(executor, query) {
+    return queryAdminList(executor, {
+      sql: `SELECT name AS id, name FROM product_categories WHERE name ILIKE coalesce($1, '%')`,
+      values: [createContainsPattern(query.q)],
+      orderColumns: ['name'],
+      query,
+    });
+  }
+
+  findProduct(executor, productId) {
+    return executor.queryRow(
+      `SELECT ${SUMMARY_COLUMNS}, specs,
+         (SELECT count(*) FROM serials WHERE product_id = products.id) AS serial_count,
+         array_to_json(ARRAY(
+           SELECT json_build_object('id', id, 'url', url, 'sizeBytes', size_bytes)
+           FROM product_images WHERE product_id = products.id ORDER BY sort_index
+         )) AS images,
+         array_to_json(ARRAY(
+           SELECT ${MEDIA_ASSET_JSON}
+           FROM media_assets WHERE product_id = products.id ORDER BY sort_index
+         )) AS media
+       FROM products WHERE id = $1`,
+      [productId],
+    );
+  }
+
+  /** Returns null if a product has this material number. */
+  insertProduct(executor, { materialNumber, name, ean, category, specs = {} }, updatedAt) {
+    return executor.queryRow(
+      `INSERT INTO products (material_number, material_key, name, ean, category, specs, updated_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (material_key) DO NOTHING RETURNING id`,
+      [materialNumber.text, materialNumber.key, name, ean, category, specs, updatedAt],
+    );
+  }
+
+  updateProduct(executor, productId, { name, ean, category, specs }) {
+    return executor.executeStatement(
+      'UPDATE products SET name = $2, ean = $3, category = $4, specs = $5 WHERE id = $1',
+      [productId, name, ean, category, specs],
+    );
+  }
+
+  deleteProduct(executor, productId) {
+    return executor.executeStatement('DELETE FROM products WHERE id = $1', [productId]);
+  }
+}

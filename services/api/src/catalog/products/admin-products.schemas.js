@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { productImageSchema } from '../media/catalog-files.schemas.js';
+import {
+  createAdminListQuerySchema,
+  createAdminListSchema,
+} from '../../infrastructure/common/admin-list.js';
+import { createOptionalTextSchema, timestampSchema } from '../../infrastructure/common/schemas.js';
+import { cleanCell, parseEan, parseIdentifier } from '../../infrastructure/spreadsheets/cells.js';
+import {
+  createOptionalCellSchema,
+  createRequiredCellSchema,
+  createTextParser,
+  nameInputSchema,
+} from './catalog-inputs.js';
+import { CATALOG_TEXT_LIMITS, mediaAssetSchema, productSummarySchema } from './products.schemas.js';
+
+/** Refuses labels that a later import could not tell apart; see `merge_specs`. */
+function cleanSpecLabels(specs, context) {
+  const labelKeys = new Set();
+  const entries = Object.entries(specs).map(([input, value]) => {
+    const label = cleanCell(input);
+    const labelKey = label.replace(/[ _]/g, '').toLowerCase();
+    if (!labelKey || labelKeys.has(labelKey)) {
+      const message = labelKey ? `Label ${label} is used twice` : 'A label is required';
+      context.addIssue({ code: 'custom', path: [input], message });
+    }
+    labelKeys.add(labelKey);
+    return [label, value];
+  });
+  return Object.fromEntries(entries);
+}
+
+const specValueSchema = createRequiredCellSchema(
+  'value',
+  createTextParser(CATALOG_TEXT_LIMITS.specValue),
+);
+
+export const productInputSchema = z.object({
+  materialNumber: createRequiredCellSchema('materialNumber', parseIdentifier),
+  name: nameInputSchema,
+  ean: createOptionalCellSchema('ean', parseEan),
+  category: createOptionalCellSchema('category', createTextParser(CATALOG_TEXT_LIMITS.category)),
+  specs: z.record(z.string(), specValueSchema).transform(cleanSpecLabels).optional(),
+});
+
+/** The material number cannot change, since phones store products under it. */
+export const productChangesSchema = productInputSchema.omit({ materialNumber: true }).partial();
+
+export const adminProductListQuerySchema = createAdminListQuerySchema([
+  'materialNumber',
+  'name',
+  'category',
+]).extend({ category: createOptionalTextSchema(CATALOG_TEXT_LIMITS.category) });
+
+export const adminCategoryListQuerySchema = createAdminListQuerySchema(['name']);
+
+const adminProductSummarySchema = productSummarySchema
+  .extend({
+    id: z.string().meta({ description: 'The material number' }),
+    ean: z.string().nullable(),
+    mediaCount: z.int(),
+    sparePartCount: z.int(),
+    updatedAt: timestampSchema,
+  })
+  .meta({ id: 'AdminProductSummary' });
+
+export const adminProductSchema = adminProductSummarySchema
+  .extend({
+    specs: z.record(z.string(), z.string()),
+    images: z.array(productImageSchema),
+    media: z.array(mediaAssetSchema),
+    serialCount: z.int(),
+  })
+  .meta({ id: 'AdminProduct' });
+
+export const adminProductListSchema = createAdminListSchema(adminProductSummarySchema).meta({
+  id: 'AdminProductList',
+});
+
+export const adminCategoryListSchema = createAdminListSchema(
+  z.object({ id: z.string().meta({ description: 'The name' }), name: z.string() }),
+).meta({ id: 'AdminCategoryList' });

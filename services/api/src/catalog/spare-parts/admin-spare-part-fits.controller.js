@@ -1,0 +1,43 @@
+import { Bind, Body, Controller, Delete, Dependencies, Get, Put, Query } from '@nestjs/common';
+import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { MaterialKey, PartKey } from '../products/catalog-params.js';
+import {
+  fitInputSchema,
+  fitListQuerySchema,
+  fitListSchema,
+  fitSchema,
+} from './spare-part-fits.schemas.js';
+import { SparePartFitsService } from './spare-part-fits.service.js';
+
+@Controller('admin')
+@Dependencies(SparePartFitsService)
+export class AdminSparePartFitsController {
+  constructor(sparePartFitsService) {
+    this.sparePartFitsService = sparePartFitsService;
+  }
+
+  @Get('spare-part-fits')
+  @RequireAdministrator()
+  @ResponseSchema(200, fitListSchema)
+  @Bind(Query({ schema: fitListQuerySchema }))
+  listFits(query) {
+    return this.sparePartFitsService.listFits(query);
+  }
+
+  @Put('spare-parts/:partNumber/products/:materialNumber')
+  @RequireAdministrator()
+  @ResponseSchema(200, fitSchema)
+  @Bind(PartKey(), MaterialKey(), Body({ schema: fitInputSchema }))
+  setFit(partKey, materialKey, fields) {
+    return this.sparePartFitsService.setFit(partKey, materialKey, fields);
+  }
+
+  @Delete('spare-parts/:partNumber/products/:materialNumber')
+  @RequireAdministrator()
+  @EmptyResponse()
+  @Bind(PartKey(), MaterialKey())
+  deleteFit(partKey, materialKey) {
+    return this.sparePartFitsService.deleteFit(partKey, materialKey);
+  }
+}

@@ -1,9 +1,0 @@
-import { z } from 'zod';
-import { emailInputSchema } from '../common/schemas.js';
-
-// Closing a company ends its owner's session, so the last owner does both in one request.
-export const userErasureQuerySchema = z.object({ closeCompany: z.stringbool().optional() });
-
-export const consumerErasureSchema = z
-  .object({ email: emailInputSchema })
-  .meta({ id: 'ConsumerErasure' });

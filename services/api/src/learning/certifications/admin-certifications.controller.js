@@ -1,0 +1,45 @@
+import { Bind, Body, Controller, Dependencies, Get, Param, Patch, Query } from '@nestjs/common';
+import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { idSchema } from '../../infrastructure/common/schemas.js';
+import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import {
+  adminCertificationListQuerySchema,
+  adminCertificationListSchema,
+  adminCertificationSchema,
+  decisionInputSchema,
+} from './certifications.schemas.js';
+import { CertificationsService } from './certifications.service.js';
+import { DecisionsService } from './decisions.service.js';
+
+@Controller('admin/certifications')
+@Dependencies(CertificationsService, DecisionsService)
+export class AdminCertificationsController {
+  constructor(certificationsService, decisionsService) {
+    this.certificationsService = certificationsService;
+    this.decisionsService = decisionsService;
+  }
+
+  @Get()
+  @RequireAdministrator()
+  @ResponseSchema(200, adminCertificationListSchema)
+  @Bind(Query({ schema: adminCertificationListQuerySchema }))
+  listCertifications(query) {
+    return this.decisionsService.listCertifications(query);
+  }
+
+  @Get(':id')
+  @RequireAdministrator()
+  @ResponseSchema(200, adminCertificationSchema)
+  @Bind(Param('id', { schema: idSchema }))
+  getCertification(certificationId) {
+    return this.certificationsService.getCertification(certificationId);
+  }
+
+  @Patch(':id')
+  @RequireAdministrator()
+  @ResponseSchema(200, adminCertificationSchema)
+  @Bind(Param('id', { schema: idSchema }), Body({ schema: decisionInputSchema }))
+  decideApplication(certificationId, decision) {
+    return this.decisionsService.decideApplication(certificationId, decision);
+  }
+}

@@ -1,0 +1,19 @@
+import { Module } from '@nestjs/common';
+import { CompaniesModule } from '../../accounts/companies/companies.module.js';
+import { PointsModule } from '../../loyalty/points/points.module.js';
+import { ProductLinesModule } from '../product-lines/product-lines.module.js';
+import { AttemptsRepository } from './attempts.repository.js';
+import { AuthoringService } from './authoring.service.js';
+import { ParticipationService } from './participation.service.js';
+import { QuestionnairesRepository } from './questionnaires.repository.js';
+import { ResultsService } from './results.service.js';
+
+const SERVICES = [AuthoringService, ParticipationService, ResultsService];
+
+/** What quizzes and surveys have in common. Their own modules hold their routes and rules. */
+@Module({
+  imports: [CompaniesModule, PointsModule, ProductLinesModule],
+  providers: [...SERVICES, QuestionnairesRepository, AttemptsRepository],
+  exports: SERVICES,
+})
+export class QuestionnairesModule {}

@@ -1,0 +1,94 @@
+import {
+  Bind,
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  Param,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { idSchema } from '../../infrastructure/common/schemas.js';
+import {
+  EmptyResponse,
+  FileResponse,
+  ResponseSchema,
+} from '../../infrastructure/http/route-decorators.js';
+import { AuthoringService } from '../questionnaires/authoring.service.js';
+import { ResultsService } from '../questionnaires/results.service.js';
+import {
+  adminSurveyListQuerySchema,
+  adminSurveyListSchema,
+  adminSurveySchema,
+  surveyChangesSchema,
+  surveyInputSchema,
+  surveyResultsSchema,
+} from './surveys.schemas.js';
+
+@Controller('admin/surveys')
+@Dependencies(AuthoringService, ResultsService)
+export class AdminSurveysController {
+  constructor(authoringService, resultsService) {
+    this.authoringService = authoringService;
+    this.resultsService = resultsService;
+  }
+
+  @Get()
+  @RequireAdministrator()
+  @ResponseSchema(200, adminSurveyListSchema)
+  @Bind(Query({ schema: adminSurveyListQuerySchema }))
+  listSurveys(query) {
+    return this.authoringService.listQuestionnaires('survey', query);
+  }
+
+  @Get(':id')
+  @RequireAdministrator()
+  @ResponseSchema(200, adminSurveySchema)
+  @Bind(Param('id', { schema: idSchema }))
+  getSurvey(surveyId) {
+    return this.authoringService.getQuestionnaire('survey', surveyId);
+  }
+
+  @Get(':id/results')
+  @RequireAdministrator()
+  @ResponseSchema(200, surveyResultsSchema)
+  @Bind(Param('id', { schema: idSchema }))
+  getResults(surveyId) {
+    return this.resultsService.getResults('survey', surveyId);
+  }
+
+  @Get(':id/export')
+  @RequireAdministrator()
+  @FileResponse('text/csv')
+  @Bind(Param('id', { schema: idSchema }))
+  exportAttempts(surveyId) {
+    return this.resultsService.exportAttempts('survey', surveyId);
+  }
+
+  @Post()
+  @RequireAdministrator()
+  @ResponseSchema(201, adminSurveySchema)
+  @Bind(Body({ schema: surveyInputSchema }))
+  createSurvey(fields) {
+    return this.authoringService.createQuestionnaire('survey', fields);
+  }
+
+  @Patch(':id')
+  @RequireAdministrator()
+  @ResponseSchema(200, adminSurveySchema)
+  @Bind(Param('id', { schema: idSchema }), Body({ schema: surveyChangesSchema }))
+  updateSurvey(surveyId, changes) {
+    return this.authoringService.updateQuestionnaire('survey', surveyId, changes);
+  }
+
+  @Delete(':id')
+  @RequireAdministrator()
+  @EmptyResponse()
+  @Bind(Param('id', { schema: idSchema }))
+  deleteSurvey(surveyId) {
+    return this.authoringService.deleteQuestionnaire('survey', surveyId);
+  }
+}

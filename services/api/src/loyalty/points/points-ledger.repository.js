@@ -1,0 +1,50 @@
+import { Injectable } from '@nestjs/common';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { NEWEST_FIRST_CURSOR } from '../../infrastructure/common/pagination.js';
+
+const SELECT_ENTRIES = `
+  SELECT entries.id, entries.company_id, user_id, users.name AS user_name, source, delta,
+    description, at
+  FROM points_entries AS entries LEFT JOIN users ON users.id = user_id`;
+
+@Injectable()
+export class PointsLedgerRepository {
+  /** Returns the company's new `{points, status}`. */
+  insertEntry(transaction, { id, companyId, userId, source, delta, description }, at, currentYear) {
+    return transaction.queryRow(
+      `WITH entry AS (
+         INSERT INTO points_entries (id, company_id, user_id, source, delta, description, at)
+         VALUES (coalesce($8, gen_random_uuid()), $1, $2, $3, $4, $5, $6)
+       )
+       UPDATE companies SET
+         points = points + $4,
+         highest_status = greatest(get_company_status(companies, $7), get_status_for_points(points + $4)),
+         status_year = greatest(status_year, $7)
+       WHERE id = $1
+       RETURNING points, highest_status AS status`,
+      [companyId, userId, source, delta, description, at, currentYear, id],
+    );
+  }
+
+  findEntry(executor, entryId) {
+    return executor.queryRow(`${SELECT_ENTRIES} WHERE entries.id = $1`, [entryId]);
+  }
+
+  listEntries(executor, companyId, { limit, cursor = NEWEST_FIRST_CURSOR }) {
+    return executor.queryRows(
+      `${SELECT_ENTRIES}
+       WHERE entries.company_id = $1 AND (at, entries.id) < ($2, $3)
+       ORDER BY at DESC, entries.id DESC LIMIT $4`,
+      [companyId, cursor.at, cursor.id, limit + 1],
+    );
+  }
+
+  listEntriesForAdministrator(executor, query) {
+    return queryAdminList(executor, {
+      sql: `${SELECT_ENTRIES} WHERE entries.company_id = $1`,
+      values: [query.companyId],
+      orderColumns: ['at', 'entries.id'],
+      query,
+    });
+  }
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { statusSchema } from '../../infrastructure/common/schemas.js';
+import { statusThresholdsSchema } from './status-thresholds.schemas.js';
+
+export const statusCorrectionSchema = z.object({ status: statusSchema });
+
+const benefitSchema = z
+  .object({
+    type: z.enum(['warrantyExtensions', 'customerRequests']),
+    minStatus: statusSchema,
+    isUnlocked: z.boolean(),
+    missingPoints: z.int(),
+    yearlyLimit: z.int().optional(),
+    extraYears: z.int().optional(),
+  })
+  .meta({ id: 'Benefit' });
+
+export const levelSchema = z
+  .object({
+    points: z.int(),
+    status: statusSchema,
+    statusYear: z.int().describe('The calendar year until whose end the status is kept'),
+    thresholds: statusThresholdsSchema,
+    nextStatus: statusSchema.nullable(),
+    missingPoints: z.int().describe('Points missing for nextStatus'),
+    nextYearStatus: statusSchema.describe('The status that the balance earns on 1 January'),
+    renewalMissingPoints: z.int().describe('Points missing to keep the status on 1 January'),
+    benefits: z.array(benefitSchema),
+  })
+  .meta({ id: 'Level' });

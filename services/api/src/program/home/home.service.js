@@ -1,0 +1,45 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { BookingsService } from '../../learning/events/bookings.service.js';
+import { LevelsService } from '../../loyalty/status/levels.service.js';
+import { NewsService } from '../news/news.service.js';
+import { NotificationInboxService } from '../../infrastructure/notifications/notification-inbox.service.js';
+import { FirstStepsService } from './first-steps.service.js';
+
+const BOOKING_COUNT = 3;
+const NEWS_COUNT = 3;
+
+@Injectable()
+@Dependencies(
+  LevelsService,
+  BookingsService,
+  NewsService,
+  NotificationInboxService,
+  FirstStepsService,
+)
+export class HomeService {
+  constructor(
+    levelsService,
+    bookingsService,
+    newsService,
+    notificationInboxService,
+    firstStepsService,
+  ) {
+    this.levelsService = levelsService;
+    this.bookingsService = bookingsService;
+    this.newsService = newsService;
+    this.notificationInboxService = notificationInboxService;
+    this.firstStepsService = firstStepsService;
+  }
+
+  async getHome(user) {
+    const [level, upcomingBookings, newsPage, unreadNotificationCount, firstSteps] =
+      await Promise.all([
+        this.levelsService.getLevel(user.companyId),
+        this.bookingsService.listUpcomingBookings(user, BOOKING_COUNT),
+        this.newsService.listPublishedNews({ limit: NEWS_COUNT }),
+        this.notificationInboxService.countUnreadNotifications(user.id),
+        this.firstStepsService.listFirstSteps(user),
+      ]);
+    return { level, upcomingBookings, news: newsPage.items, unreadNotificationCount, firstSteps };
+  }
+}

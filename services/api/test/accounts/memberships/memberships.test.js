@@ -1,0 +1,160 @@
+import { describe, expect, it } from 'vitest';
+import { DomainEvent } from '../../../src/infrastructure/common/domain-events.js';
+import {
+  COMPANY_FIELDS,
+  registerUser,
+  requestRegistrationToken,
+} from '../auth/sign-in-requests.js';
+import { createAdministrator, createUser } from '../../factories/accounts.js';
+import { createTeam } from '../../factories/memberships.js';
+import { recordDomainEvents } from '../../support/domain-events.js';
+import { createClient, testServer, useTestServer } from '../../support/test-server.js';
+import { changeRole, removeUser } from './membership-requests.js';
+
+useTestServer();
+
+it("pages through the company's active users by name", async () => {
+  const { owner, colleague, companyId } = await createTeam();
+  await removeUser(owner, await createUser({ companyId, name: 'Anna Alt' }));
+  await createUser();
+  const client = createClient(colleague);
+
+  const { body: firstPage } = await client.get('/company/users').query({ limit: 1 });
+  const { body: lastPage } = await client
+    .get('/company/users')
+    .query({ cursor: firstPage.nextCursor });
+
+  expect([...firstPage.items, ...lastPage.items]).toMatchObject([
+    { id: owner.id },
+    { id: colleague.id },
+  ]);
+});
+
+describe('changing a role', () => {
+  it("opens the owner's routes to the promoted user's existing session", async () => {
+    const { owner, colleague } = await createTeam();
+
+    const response = await changeRole(owner, colleague, 'owner');
+
+    expect(response.body).toMatchObject({ id: colleague.id, role: 'owner' });
+    await createClient(colleague).post('/company/invites').expect(201);
+  });
+
+  it('notifies the user once, also when the request is repeated', async () => {
+    const { owner, colleague } = await createTeam();
+
+    await changeRole(owner, colleague, 'owner');
+    await changeRole(owner, colleague, 'owner').expect(200);
+
+    const notifications = await testServer.database.queryRows(
+      'SELECT type FROM notifications WHERE user_id = $1',
+      [colleague.id],
+    );
+    expect(notifications).toEqual([{ type: 'ownerRoleGranted' }]);
+  });
+
+  it('refuses to demote the last owner', async () => {
+    const { owner } = await createTeam();
+
+    const response = await changeRole(owner, owner, 'employee').expect(409);
+
+    expect(response.body.code).toBe('LAST_OWNER');
+    expect((await createClient(owner).get('/me')).body.role).toBe('owner');
+  });
+
+  it("returns 404 for another company's user", async () => {
+    const { colleague } = await createTeam();
+
+    expect((await changeRole(await createUser(), colleague, 'owner')).status).toBe(404);
+  });
+
+  it('is open to an administrator', async () => {
+    const { colleague, companyId } = await createTeam();
+
+    await createClient(await createAdministrator())
+      .patch(`/admin/companies/${companyId}/users/${colleague.id}`)
+      .send({ role: 'owner' });
+
+    expect((await createClient(colleague).get('/me')).body.role).toBe('owner');
+  });
+});
+
+describe('removing a user', () => {
+  it('stops their token at once', async () => {
+    const { owner, colleague } = await createTeam();
+
+    await removeUser(owner, colleague).expect(204);
+
+    expect((await createClient(colleague).get('/me')).status).toBe(401);
+  });
+
+  it('publishes their deactivation', async () => {
+    const { owner, colleague, companyId } = await createTeam();
+    const listEvents = recordDomainEvents();
+
+    await removeUser(owner, colleague);
+
+    expect(listEvents()).toEqual([
+      [DomainEvent.USERS_DEACTIVATED, { companyId, userIds: [colleague.id] }],
+    ]);
+  });
+
+  it('lets them register again under the same ID, without reviving the old token', async () => {
+    const { owner, colleague } = await createTeam();
+    await removeUser(owner, colleague);
+
+    const { body } = await registerUser({
+      registrationToken: await requestRegistrationToken(colleague.email),
+      company: COMPANY_FIELDS,
+    });
+
+    expect(body.user).toMatchObject({ id: colleague.id, role: 'owner' });
+    await createClient(colleague).get('/me').expect(401);
+  });
+
+  it('refuses the last owner', async () => {
+    const { owner } = await createTeam();
+
+    expect((await removeUser(owner, owner)).body.code).toBe('LAST_OWNER');
+  });
+
+  it("returns 404 for another company's user", async () => {
+    const { colleague } = await createTeam();
+
+    expect((await removeUser(await createUser(), colleague)).status).toBe(404);
+  });
+});
+
+describe('closing a company', () => {
+  it.each(['owner', 'colleague'])('ends the session of the %s', async (memberKey) => {
+    const team = await createTeam();
+
+    await createClient(team.owner).delete('/company').expect(204);
+
+    expect((await createClient(team[memberKey]).get('/me')).status).toBe(401);
+  });
+
+  it('publishes the deactivation of all users, then the closure', async () => {
+    const { owner, colleague, companyId } = await createTeam();
+    const listEvents = recordDomainEvents();
+
+    await createClient(owner).delete('/company');
+
+    expect(listEvents()).toEqual([
+      [
+        DomainEvent.USERS_DEACTIVATED,
+        { companyId, userIds: expect.arrayContaining([owner.id, colleague.id]) },
+      ],
+      [DomainEvent.COMPANY_CLOSED, { companyId }],
+    ]);
+  });
+
+  it('invalidates its invites', async () => {
+    const client = createClient(await createUser());
+    const { body: invite } = await client.post('/company/invites');
+
+    await client.delete('/company');
+
+    expect((await registerUser({ inviteCode: invite.code })).body.code).toBe('INVALID_INVITE');
+  });
+});

@@ -1,0 +1,127 @@
+import { readdir } from 'node:fs/promises';
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+import { createAdministrator } from '../../factories/accounts.js';
+import { createProduct, createSparePart } from '../../factories/catalog.js';
+import { getProduct } from '../imports/import-requests.js';
+import {
+  createClient,
+  runQueuedJobs,
+  testServer,
+  useTestServer,
+} from '../../support/test-server.js';
+
+useTestServer();
+
+const IFC_CONTENT = Buffer.from('ISO-10303-21;');
+
+function createPng(width = 40) {
+  return sharp({ create: { width, height: 20, channels: 3, background: 'blue' } })
+    .png()
+    .toBuffer();
+}
+
+async function uploadFile(method, path, content, fileName, fields = {}) {
+  const client = createClient(await createAdministrator());
+  return client[method](`/admin/${path}`).field(fields).attach('file', content, fileName);
+}
+
+function uploadMedia(materialNumber, kind, fileName) {
+  return uploadFile('post', `products/${materialNumber}/media`, IFC_CONTENT, fileName, {
+    kind,
+    title: 'Größe M',
+  });
+}
+
+async function listStoredFiles() {
+  const entries = await readdir(testServer.config.storageDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+it('lists an uploaded media file with its product', async () => {
+  const { materialNumber } = await createProduct();
+
+  await uploadMedia(materialNumber, 'bim', 'Model.IFC');
+
+  expect((await getProduct(materialNumber)).media).toMatchObject([
+    {
+      kind: 'bim',
+      title: 'Größe M',
+      url: expect.stringMatching(/\.ifc$/),
+      sizeBytes: IFC_CONTENT.length,
+    },
+  ]);
+});
+
+it('serves an uploaded media file unchanged', async () => {
+  const { body } = await uploadMedia((await createProduct()).materialNumber, 'bim', 'model.ifc');
+
+  const response = await fetch(`${testServer.url}${body.url}`);
+
+  expect(await response.text()).toBe(IFC_CONTENT.toString());
+});
+
+it('refuses a video with the extension of a document', async () => {
+  const response = await uploadMedia((await createProduct()).materialNumber, 'video', 'clip.pdf');
+
+  expect(response.body.code).toBe('INVALID_FILE');
+});
+
+it('keeps no file for an unknown product', async () => {
+  const previousFiles = await listStoredFiles();
+
+  const response = await uploadMedia('UNKNOWN', 'bim', 'model.ifc');
+
+  expect(response.body.code).toBe('PRODUCT_NOT_FOUND');
+  expect(await listStoredFiles()).toEqual(previousFiles);
+});
+
+it('deletes the file of a deleted media asset', async () => {
+  const { materialNumber } = await createProduct();
+  const { body } = await uploadMedia(materialNumber, 'bim', 'model.ifc');
+
+  await createClient(await createAdministrator()).delete(
+    `/admin/products/${materialNumber}/media/${body.id}`,
+  );
+  await runQueuedJobs();
+
+  expect((await createClient().get(body.url)).status).toBe(404);
+});
+
+it('scales a product image down to 1,600 pixels', async () => {
+  const { materialNumber } = await createProduct();
+  await uploadFile('post', `products/${materialNumber}/images`, await createPng(3200), 'front.png');
+
+  const response = await createClient().get((await getProduct(materialNumber)).imageUrls[0]);
+
+  expect(await sharp(response.body).metadata()).toMatchObject({ format: 'jpeg', width: 1600 });
+});
+
+it.each([
+  ['text', 'not an image'],
+  ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+])('refuses %s that is named as a JPEG', async (description, content) => {
+  const { materialNumber } = await createProduct();
+
+  const response = await uploadFile(
+    'post',
+    `products/${materialNumber}/images`,
+    Buffer.from(content),
+    'front.jpg',
+  );
+
+  expect(response.body.code).toBe('INVALID_FILE');
+});
+
+it("shows a spare part's newest image with its product", async () => {
+  const product = await createProduct();
+  const path = `spare-parts/${(await createSparePart({ products: [product] })).partNumber}/image`;
+  await uploadFile('put', path, await createPng(), 'old.png');
+
+  const { body } = await uploadFile('put', path, await createPng(), 'new.png');
+
+  expect((await getProduct(product.materialNumber)).spareParts[0].imageUrl).toBe(body.imageUrl);
+});
