@@ -8,6 +8,6 @@ import { AdministratorsService } from './administrators.service.js';
   imports: [AccessModule],
   controllers: [AdminAdministratorsController],
   providers: [AdministratorsService, AdministratorsRepository],
-  exports: [AdministratorsRepository],
+  exports: [AdministratorsService],
 })
 export class AdministratorsModule {}

@@ -21,16 +21,21 @@ export class AdministratorsService {
     return this.administratorsRepository.listAdministrators(this.database, query);
   }
 
+  findAdministrator(executor, administratorId) {
+    return this.administratorsRepository.findAdministrator(executor, administratorId);
+  }
+
+  findActiveAdministrator(executor, email) {
+    return this.administratorsRepository.findActiveAdministrator(executor, email);
+  }
+
   async getAdministrator(administratorId) {
-    const administrator = await this.administratorsRepository.findAdministrator(
-      this.database,
-      administratorId,
-    );
+    const administrator = await this.findAdministrator(this.database, administratorId);
     return requireFound(administrator, `administratorId ${administratorId}`);
   }
 
   async createAdministrator({ name, email }) {
-    if (await this.administratorsRepository.findActiveAdministrator(this.database, email)) {
+    if (await this.findActiveAdministrator(this.database, email)) {
       throw new ValidationError({ email: 'An administrator with this address exists' });
     }
     return this.administratorsRepository.upsertAdministrator(this.database, { name, email });

@@ -1,23 +1,23 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SessionsService } from '../../infrastructure/access/sessions.service.js';
-import { AdministratorsRepository } from '../administrators/administrators.repository.js';
+import { AdministratorsService } from '../administrators/administrators.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { createNoAdministratorMail, createSignInCodeMail } from './auth.mails.js';
 import { createInvalidCodeError, SignInCodesService } from './sign-in-codes.service.js';
 
 @Injectable()
-@Dependencies(Database, AdministratorsRepository, SessionsService, SignInCodesService)
+@Dependencies(Database, AdministratorsService, SessionsService, SignInCodesService)
 export class AdminAuthService {
-  constructor(database, administratorsRepository, sessionsService, signInCodesService) {
+  constructor(database, administratorsService, sessionsService, signInCodesService) {
     this.database = database;
-    this.administratorsRepository = administratorsRepository;
+    this.administratorsService = administratorsService;
     this.sessionsService = sessionsService;
     this.signInCodesService = signInCodesService;
   }
 
   /** Mails an unknown address too, so that neither status nor timing reveals an administrator. */
   async requestCode({ email, language }, clientIp) {
-    const administrator = await this.administratorsRepository.findActiveAdministrator(
+    const administrator = await this.administratorsService.findActiveAdministrator(
       this.database,
       email,
     );
@@ -29,7 +29,7 @@ export class AdminAuthService {
   verifyCode({ email, code }, clientIp) {
     const requester = { audience: 'administrator', email, clientIp };
     return this.signInCodesService.consumeCode(requester, code, async (transaction) => {
-      const administrator = await this.administratorsRepository.findActiveAdministrator(
+      const administrator = await this.administratorsService.findActiveAdministrator(
         transaction,
         email,
       );

@@ -1,18 +1,18 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SessionsService } from '../../infrastructure/access/sessions.service.js';
-import { UsersRepository } from '../users/users.repository.js';
+import { UsersService } from '../users/users.service.js';
 import { createSignInCodeMail } from './auth.mails.js';
 import { RegistrationService } from './registration.service.js';
 import { SignInCodesService } from './sign-in-codes.service.js';
 
 @Injectable()
-@Dependencies(RegistrationService, SessionsService, SignInCodesService, UsersRepository)
+@Dependencies(RegistrationService, SessionsService, SignInCodesService, UsersService)
 export class AuthService {
-  constructor(registrationService, sessionsService, signInCodesService, usersRepository) {
+  constructor(registrationService, sessionsService, signInCodesService, usersService) {
     this.registrationService = registrationService;
     this.sessionsService = sessionsService;
     this.signInCodesService = signInCodesService;
-    this.usersRepository = usersRepository;
+    this.usersService = usersService;
   }
 
   requestCode({ email, language }, clientIp) {
@@ -23,7 +23,7 @@ export class AuthService {
   verifyCode({ email, code }, clientIp) {
     const requester = { audience: 'user', email, clientIp };
     return this.signInCodesService.consumeCode(requester, code, async (transaction, language) => {
-      const user = await this.usersRepository.findActiveUserByEmail(transaction, email);
+      const user = await this.usersService.findActiveUserByEmail(transaction, email);
       if (!user) {
         const registrationToken = await this.registrationService.createRegistrationToken(
           transaction,

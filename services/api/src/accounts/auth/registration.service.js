@@ -9,7 +9,7 @@ import { CompaniesService } from '../companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { JobQueue } from '../../infrastructure/jobs/job-queue.js';
-import { UsersRepository } from '../users/users.repository.js';
+import { UsersService } from '../users/users.service.js';
 import { RegistrationTokensRepository } from './registration-tokens.repository.js';
 
 const TOKEN_LIFETIME_MINUTES = 30;
@@ -24,7 +24,7 @@ const TOKEN_LIFETIME_MINUTES = 30;
   InvitesService,
   RegistrationTokensRepository,
   SessionsService,
-  UsersRepository,
+  UsersService,
 )
 export class RegistrationService {
   constructor(
@@ -36,7 +36,7 @@ export class RegistrationService {
     invitesService,
     tokensRepository,
     sessionsService,
-    usersRepository,
+    usersService,
   ) {
     this.clock = clock;
     this.database = database;
@@ -46,7 +46,7 @@ export class RegistrationService {
     this.invitesService = invitesService;
     this.tokensRepository = tokensRepository;
     this.sessionsService = sessionsService;
-    this.usersRepository = usersRepository;
+    this.usersService = usersService;
   }
 
   onModuleInit() {
@@ -109,7 +109,7 @@ export class RegistrationService {
   }
 
   async activateUser(transaction, fields) {
-    const user = await this.usersRepository.insertOrReactivateUser(
+    const user = await this.usersService.insertOrReactivateUser(
       transaction,
       fields,
       this.clock.getCurrentTime(),

@@ -6,6 +6,8 @@ import { AdminCompaniesService } from './admin-companies.service.js';
 import { CompaniesController } from './companies.controller.js';
 import { CompaniesRepository } from './companies.repository.js';
 import { CompaniesService } from './companies.service.js';
+import { CompanyStatusesRepository } from './company-statuses.repository.js';
+import { CompanyStatusesService } from './company-statuses.service.js';
 
 @Module({
   imports: [UsersModule],
@@ -13,9 +15,11 @@ import { CompaniesService } from './companies.service.js';
   providers: [
     CompaniesService,
     CompaniesRepository,
+    CompanyStatusesService,
+    CompanyStatusesRepository,
     AdminCompaniesService,
     AdminCompaniesRepository,
   ],
-  exports: [CompaniesService],
+  exports: [CompaniesService, CompanyStatusesService],
 })
 export class CompaniesModule {}

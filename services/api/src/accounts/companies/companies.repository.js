@@ -33,4 +33,11 @@ export class CompaniesRepository {
       [companyId, name, vatId, street, postcode, city, country, phone],
     );
   }
+
+  updateClosedAt(transaction, companyId, closedAt) {
+    return transaction.executeStatement('UPDATE companies SET closed_at = $2 WHERE id = $1', [
+      companyId,
+      closedAt,
+    ]);
+  }
 }

@@ -9,7 +9,7 @@ import {
 import { formatPhoneNumber } from '../../infrastructure/contact-details/phone-number.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { parseBody } from '../../infrastructure/http/validation.pipe.js';
-import { UsersRepository } from '../users/users.repository.js';
+import { UsersService } from '../users/users.service.js';
 import { CompaniesRepository } from './companies.repository.js';
 import { companyInputSchema } from './companies.schemas.js';
 
@@ -23,14 +23,14 @@ function mergeCompanyChanges(company, changes) {
 }
 
 @Injectable()
-@Dependencies(Clock, Database, DomainEvents, CompaniesRepository, UsersRepository)
+@Dependencies(Clock, Database, DomainEvents, CompaniesRepository, UsersService)
 export class CompaniesService {
-  constructor(clock, database, domainEvents, companiesRepository, usersRepository) {
+  constructor(clock, database, domainEvents, companiesRepository, usersService) {
     this.clock = clock;
     this.database = database;
     this.domainEvents = domainEvents;
     this.companiesRepository = companiesRepository;
-    this.usersRepository = usersRepository;
+    this.usersService = usersService;
   }
 
   /** Returns the new company's ID. */
@@ -69,11 +69,7 @@ export class CompaniesService {
    */
   async getMembershipForUpdate(transaction, user) {
     const company = await this.getCompanyForUpdate(transaction, user.companyId);
-    const member = await this.usersRepository.findActiveCompanyUser(
-      transaction,
-      company.id,
-      user.id,
-    );
+    const member = await this.usersService.findActiveCompanyUser(transaction, company.id, user.id);
     if (!member) {
       throw new UnauthenticatedError();
     }
@@ -114,5 +110,13 @@ export class CompaniesService {
       }
       return addFormattedPhone({ ...company, ...fields });
     });
+  }
+
+  markCompanyClosed(transaction, companyId) {
+    return this.companiesRepository.updateClosedAt(
+      transaction,
+      companyId,
+      this.clock.getCurrentTime(),
+    );
   }
 }

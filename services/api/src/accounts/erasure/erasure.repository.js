@@ -11,13 +11,6 @@ export class ErasureRepository {
     );
   }
 
-  markDeletionRequested(transaction, userId, requestedAt) {
-    return transaction.executeStatement(
-      'UPDATE users SET deletion_requested_at = $2 WHERE id = $1 AND deletion_requested_at IS NULL',
-      [userId, requestedAt],
-    );
-  }
-
   listPendingUsers(executor) {
     return executor.queryRows('SELECT id FROM users WHERE deletion_requested_at IS NOT NULL');
   }
@@ -35,9 +28,5 @@ export class ErasureRepository {
   /** Waits for transactions that have inserted a row for the user, and blocks further ones. */
   lockUserReferences(transaction, userId) {
     return transaction.executeStatement('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
-  }
-
-  deleteUser(transaction, userId) {
-    return transaction.executeStatement('DELETE FROM users WHERE id = $1', [userId]);
   }
 }

@@ -4,13 +4,12 @@ import { NotificationsModule } from '../../infrastructure/notifications/notifica
 import { UsersModule } from '../users/users.module.js';
 import { AdminMembershipsController } from './admin-memberships.controller.js';
 import { MembershipsController } from './memberships.controller.js';
-import { MembershipsRepository } from './memberships.repository.js';
 import { MembershipsService } from './memberships.service.js';
 
 @Module({
   imports: [CompaniesModule, NotificationsModule, UsersModule],
   controllers: [MembershipsController, AdminMembershipsController],
-  providers: [MembershipsService, MembershipsRepository],
+  providers: [MembershipsService],
   exports: [MembershipsService],
 })
 export class MembershipsModule {}

@@ -1,48 +1,28 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../../infrastructure/common/clock.js';
 import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { NotificationsService } from '../../infrastructure/notifications/notifications.service.js';
-import { UsersRepository } from '../users/users.repository.js';
-import { MembershipsRepository } from './memberships.repository.js';
+import { UsersService } from '../users/users.service.js';
 
 const NOTIFICATION_TYPES_BY_ROLE = { owner: 'ownerRoleGranted', employee: 'ownerRoleRevoked' };
 
 /** Changes who belongs to a company. A method that takes a transaction needs the company lock. */
 @Injectable()
-@Dependencies(
-  Clock,
-  Database,
-  DomainEvents,
-  CompaniesService,
-  MembershipsRepository,
-  NotificationsService,
-  UsersRepository,
-)
+@Dependencies(Database, DomainEvents, CompaniesService, NotificationsService, UsersService)
 export class MembershipsService {
-  constructor(
-    clock,
-    database,
-    domainEvents,
-    companiesService,
-    membershipsRepository,
-    notificationsService,
-    usersRepository,
-  ) {
-    this.clock = clock;
+  constructor(database, domainEvents, companiesService, notificationsService, usersService) {
     this.database = database;
     this.domainEvents = domainEvents;
     this.companiesService = companiesService;
-    this.membershipsRepository = membershipsRepository;
     this.notificationsService = notificationsService;
-    this.usersRepository = usersRepository;
+    this.usersService = usersService;
   }
 
   async listUsers(companyId, query) {
-    const users = await this.membershipsRepository.listActiveUsers(this.database, companyId, query);
+    const users = await this.usersService.listActiveUsers(this.database, companyId, query);
     return createPage(users, query.limit, ({ name, id }) => ({ name, id }));
   }
 
@@ -73,14 +53,14 @@ export class MembershipsService {
 
   async changeRole(transaction, companyId, userId, role) {
     const user = requireFound(
-      await this.usersRepository.findActiveCompanyUser(transaction, companyId, userId),
+      await this.usersService.findActiveCompanyUser(transaction, companyId, userId),
       `userId ${userId}`,
     );
     if (user.role === role) {
       return user;
     }
 
-    await this.membershipsRepository.updateRole(transaction, userId, role);
+    await this.usersService.updateRole(transaction, userId, role);
     await this.requireRemainingOwner(transaction, companyId);
     await this.notificationsService.notifyUsers(transaction, [userId], {
       type: NOTIFICATION_TYPES_BY_ROLE[role],
@@ -90,7 +70,7 @@ export class MembershipsService {
 
   async removeUser(transaction, companyId, userId) {
     requireFound(
-      await this.membershipsRepository.deactivateUser(transaction, companyId, userId),
+      await this.usersService.deactivateUser(transaction, companyId, userId),
       `userId ${userId}`,
     );
     await this.requireRemainingOwner(transaction, companyId);
@@ -101,11 +81,8 @@ export class MembershipsService {
   }
 
   async closeCompany(transaction, companyId) {
-    const userIds = await this.membershipsRepository.closeCompany(
-      transaction,
-      companyId,
-      this.clock.getCurrentTime(),
-    );
+    await this.companiesService.markCompanyClosed(transaction, companyId);
+    const userIds = await this.usersService.deactivateCompanyUsers(transaction, companyId);
     await this.domainEvents.publishEvent(transaction, DomainEvent.USERS_DEACTIVATED, {
       companyId,
       userIds,
@@ -114,7 +91,7 @@ export class MembershipsService {
   }
 
   async requireRemainingOwner(transaction, companyId) {
-    if ((await this.membershipsRepository.countActiveOwners(transaction, companyId)) === 0) {
+    if ((await this.usersService.countActiveOwners(transaction, companyId)) === 0) {
       throw new ConflictError('LAST_OWNER', 'The company must keep one owner until it is closed');
     }
   }

@@ -8,6 +8,6 @@ import { UsersService } from './users.service.js';
 @Module({
   controllers: [UsersController, AdminUsersController],
   providers: [UsersService, UsersRepository, AdminUsersRepository],
-  exports: [UsersRepository],
+  exports: [UsersService],
 })
 export class UsersModule {}

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
-export const USER_COLUMNS = 'id, company_id, role, name, email, language, active';
+const USER_COLUMNS = 'id, company_id, role, name, email, language, active';
 
 @Injectable()
 export class UsersRepository {
@@ -45,5 +45,53 @@ export class UsersRepository {
        WHERE id = $1 AND active RETURNING ${USER_COLUMNS}`,
       [userId, name, language],
     );
+  }
+
+  listActiveUsers(executor, companyId, { limit, cursor }) {
+    return executor.queryRows(
+      `SELECT ${USER_COLUMNS} FROM users
+       WHERE company_id = $1 AND active AND ($2::text IS NULL OR (name, id) > ($2, $3))
+       ORDER BY name, id LIMIT $4`,
+      [companyId, cursor?.name, cursor?.id, limit + 1],
+    );
+  }
+
+  async countActiveOwners(executor, companyId) {
+    const { count } = await executor.queryRow(
+      `SELECT count(*) FROM users WHERE company_id = $1 AND active AND role = 'owner'`,
+      [companyId],
+    );
+    return count;
+  }
+
+  updateRole(transaction, userId, role) {
+    return transaction.executeStatement('UPDATE users SET role = $2 WHERE id = $1', [userId, role]);
+  }
+
+  deactivateUser(transaction, companyId, userId) {
+    return transaction.queryRow(
+      'UPDATE users SET active = false WHERE company_id = $1 AND id = $2 AND active RETURNING id',
+      [companyId, userId],
+    );
+  }
+
+  /** Returns the IDs of the users that were active. */
+  async deactivateCompanyUsers(transaction, companyId) {
+    const users = await transaction.queryRows(
+      'UPDATE users SET active = false WHERE company_id = $1 AND active RETURNING id',
+      [companyId],
+    );
+    return users.map((user) => user.id);
+  }
+
+  markDeletionRequested(transaction, userId, requestedAt) {
+    return transaction.executeStatement(
+      'UPDATE users SET deletion_requested_at = $2 WHERE id = $1 AND deletion_requested_at IS NULL',
+      [userId, requestedAt],
+    );
+  }
+
+  deleteUser(transaction, userId) {
+    return transaction.executeStatement('DELETE FROM users WHERE id = $1', [userId]);
   }
 }

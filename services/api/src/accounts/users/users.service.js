@@ -4,6 +4,7 @@ import { Database } from '../../infrastructure/database/database.js';
 import { AdminUsersRepository } from './admin-users.repository.js';
 import { UsersRepository } from './users.repository.js';
 
+/** A method that changes a membership needs the lock of `CompaniesService.getCompanyForUpdate`. */
 @Injectable()
 @Dependencies(Database, AdminUsersRepository, UsersRepository)
 export class UsersService {
@@ -23,5 +24,49 @@ export class UsersService {
 
   listUsers(query) {
     return this.adminUsersRepository.listUsers(this.database, query);
+  }
+
+  findUser(executor, userId) {
+    return this.usersRepository.findUser(executor, userId);
+  }
+
+  findActiveUserByEmail(executor, email) {
+    return this.usersRepository.findActiveUserByEmail(executor, email);
+  }
+
+  findActiveCompanyUser(executor, companyId, userId) {
+    return this.usersRepository.findActiveCompanyUser(executor, companyId, userId);
+  }
+
+  listActiveUsers(executor, companyId, query) {
+    return this.usersRepository.listActiveUsers(executor, companyId, query);
+  }
+
+  countActiveOwners(executor, companyId) {
+    return this.usersRepository.countActiveOwners(executor, companyId);
+  }
+
+  insertOrReactivateUser(transaction, user, createdAt) {
+    return this.usersRepository.insertOrReactivateUser(transaction, user, createdAt);
+  }
+
+  updateRole(transaction, userId, role) {
+    return this.usersRepository.updateRole(transaction, userId, role);
+  }
+
+  deactivateUser(transaction, companyId, userId) {
+    return this.usersRepository.deactivateUser(transaction, companyId, userId);
+  }
+
+  deactivateCompanyUsers(transaction, companyId) {
+    return this.usersRepository.deactivateCompanyUsers(transaction, companyId);
+  }
+
+  markDeletionRequested(transaction, userId, requestedAt) {
+    return this.usersRepository.markDeletionRequested(transaction, userId, requestedAt);
+  }
+
+  deleteUser(transaction, userId) {
+    return this.usersRepository.deleteUser(transaction, userId);
   }
 }

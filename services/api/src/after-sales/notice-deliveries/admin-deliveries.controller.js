@@ -2,10 +2,7 @@ import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { DeliveriesService } from './deliveries.service.js';
-import {
-  deliveryListQuerySchema,
-  deliveryListSchema,
-} from '../../catalog/safety-notices/safety-notices.schemas.js';
+import { deliveryListQuerySchema, deliveryListSchema } from './deliveries.schemas.js';
 
 @Controller('admin/safety-notice-deliveries')
 @Dependencies(DeliveriesService)

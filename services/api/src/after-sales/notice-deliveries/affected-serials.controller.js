@@ -2,17 +2,14 @@ import { Bind, Controller, Dependencies, Get, Param, Query } from '@nestjs/commo
 import { CurrentUser, RequireRole } from '../../infrastructure/access/access-policy.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
-import {
-  affectedSerialListQuerySchema,
-  affectedSerialPageSchema,
-} from '../../catalog/safety-notices/safety-notices.schemas.js';
-import { SafetyNoticesService } from './affected-serials.service.js';
+import { affectedSerialListQuerySchema, affectedSerialPageSchema } from './deliveries.schemas.js';
+import { AffectedSerialsService } from './affected-serials.service.js';
 
 @Controller('safety-notices')
-@Dependencies(SafetyNoticesService)
-export class SafetyNoticesController {
-  constructor(noticesService) {
-    this.noticesService = noticesService;
+@Dependencies(AffectedSerialsService)
+export class AffectedSerialsController {
+  constructor(affectedSerialsService) {
+    this.affectedSerialsService = affectedSerialsService;
   }
 
   @Get(':id/affected-serials')
@@ -24,6 +21,6 @@ export class SafetyNoticesController {
     Query({ schema: affectedSerialListQuerySchema }),
   )
   listAffectedSerials(user, noticeId, query) {
-    return this.noticesService.listAffectedSerials(user, noticeId, query);
+    return this.affectedSerialsService.listAffectedSerials(user, noticeId, query);
   }
 }

@@ -13,7 +13,7 @@ const FROM_AFFECTED_INSTALLATIONS = `
   WHERE company_id = $2 AND ($3::uuid IS NULL OR author_id = $3)`;
 
 @Injectable()
-export class SafetyNoticesRepository {
+export class AffectedSerialsRepository {
   findIssuedNotice(executor, noticeId) {
     return executor.queryRow(
       `SELECT ${SAFETY_NOTICE_JSON} AS notice, ${PRODUCT_SUMMARY_JSON} AS product,

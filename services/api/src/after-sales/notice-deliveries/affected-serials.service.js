@@ -3,11 +3,11 @@ import { requireFound } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { getScope } from '../projects/installation-records.service.js';
-import { SafetyNoticesRepository } from './affected-serials.repository.js';
+import { AffectedSerialsRepository } from './affected-serials.repository.js';
 
 @Injectable()
-@Dependencies(Database, SafetyNoticesRepository)
-export class SafetyNoticesService {
+@Dependencies(Database, AffectedSerialsRepository)
+export class AffectedSerialsService {
   constructor(database, repository) {
     this.database = database;
     this.repository = repository;

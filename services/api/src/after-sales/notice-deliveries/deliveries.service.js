@@ -6,7 +6,7 @@ import { Database } from '../../infrastructure/database/database.js';
 import { JobQueue } from '../../infrastructure/jobs/job-queue.js';
 import { NotificationsService } from '../../infrastructure/notifications/notifications.service.js';
 import { DeliveriesRepository } from './deliveries.repository.js';
-import { createNoticeMail } from './safety-notices.mails.js';
+import { createNoticeMail } from './deliveries.mails.js';
 
 const TASK_NAME = 'deliverSafetyNotices';
 
@@ -46,6 +46,10 @@ export class DeliveriesService {
 
   onModuleInit() {
     this.jobQueue.registerTask(TASK_NAME, (filters) => this.deliverPendingNotices(filters));
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.SAFETY_NOTICE_ISSUED,
+      (transaction, { noticeId }) => this.enqueueDelivery(transaction, { noticeId }),
+    );
     this.domainEvents.subscribeToEvent(DomainEvent.SERIAL_INSTALLED, (transaction, { companyId }) =>
       this.enqueueDelivery(transaction, { companyId }),
     );

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { AdministratorsRepository } from '../../accounts/administrators/administrators.repository.js';
+import { AdministratorsService } from '../../accounts/administrators/administrators.service.js';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { requireFound, ValidationError } from '../../infrastructure/common/errors.js';
 import { formatPhoneNumber } from '../../infrastructure/contact-details/phone-number.js';
@@ -18,7 +18,7 @@ import { TicketsRepository } from './tickets.repository.js';
   IdempotencyService,
   NotificationsService,
   TicketMessagesService,
-  AdministratorsRepository,
+  AdministratorsService,
   AdminTicketsRepository,
   TicketsRepository,
 )
@@ -29,7 +29,7 @@ export class AdminTicketsService {
     idempotencyService,
     notificationsService,
     ticketMessagesService,
-    administratorsRepository,
+    administratorsService,
     adminTicketsRepository,
     ticketsRepository,
   ) {
@@ -38,7 +38,7 @@ export class AdminTicketsService {
     this.idempotencyService = idempotencyService;
     this.notificationsService = notificationsService;
     this.ticketMessagesService = ticketMessagesService;
-    this.administratorsRepository = administratorsRepository;
+    this.administratorsService = administratorsService;
     this.adminTicketsRepository = adminTicketsRepository;
     this.ticketsRepository = ticketsRepository;
   }
@@ -91,10 +91,7 @@ export class AdminTicketsService {
 
   async changeAssignee(transaction, ticket, assigneeId) {
     if (assigneeId) {
-      const assignee = await this.administratorsRepository.findAdministrator(
-        transaction,
-        assigneeId,
-      );
+      const assignee = await this.administratorsService.findAdministrator(transaction, assigneeId);
       if (!assignee?.active) {
         throw new ValidationError({ assigneeId: 'Must be an active administrator' });
       }

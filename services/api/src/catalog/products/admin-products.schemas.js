@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { cleanCell } from '../../infrastructure/spreadsheets/cells.js';
 import { productImageSchema } from '../media/catalog-files.schemas.js';
 import {
   createAdminListQuerySchema,
   createAdminListSchema,
 } from '../../infrastructure/common/admin-list.js';
 import { createOptionalTextSchema, timestampSchema } from '../../infrastructure/common/schemas.js';
-import { cleanCell, parseEan, parseIdentifier } from '../../infrastructure/spreadsheets/cells.js';
+import { parseEan, parseIdentifier } from './cell-parsers.js';
 import {
   createOptionalCellSchema,
   createRequiredCellSchema,

@@ -16,6 +16,6 @@ import { ProductsService } from './products.service.js';
     AdminProductsService,
     AdminProductsRepository,
   ],
-  exports: [CatalogChanges, ProductsService, ProductsRepository],
+  exports: [CatalogChanges, ProductsService],
 })
 export class ProductsModule {}

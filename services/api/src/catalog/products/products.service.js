@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { NotFoundError } from '../../infrastructure/common/errors.js';
+import { NotFoundError, ValidationError } from '../../infrastructure/common/errors.js';
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { ProductsRepository } from './products.repository.js';
@@ -59,5 +59,15 @@ export class ProductsService {
   async getProductId(executor, materialKey) {
     const product = await this.productsRepository.findProductId(executor, materialKey);
     return requireProduct(product, `materialNumber ${materialKey}`).id;
+  }
+
+  /** Returns the ID of the product that a request's `materialNumber` field names. */
+  async resolveMaterialNumberField(executor, materialNumber) {
+    const materialKey = normalizeIdentifier(materialNumber);
+    const product = await this.productsRepository.findProductId(executor, materialKey);
+    if (!product) {
+      throw new ValidationError({ materialNumber: `Unknown material number ${materialNumber}` });
+    }
+    return product.id;
   }
 }

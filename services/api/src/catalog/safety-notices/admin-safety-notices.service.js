@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
+import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import {
   ConflictError,
   requireFound,
@@ -7,9 +8,8 @@ import {
 } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { CatalogChanges } from '../products/catalog-changes.js';
-import { ProductsRepository } from '../products/products.repository.js';
+import { ProductsService } from '../products/products.service.js';
 import { AdminSafetyNoticesRepository } from './admin-safety-notices.repository.js';
-import { DeliveriesService } from '../../after-sales/notice-deliveries/deliveries.service.js';
 
 function assertOrderedRange({ producedFrom, producedUntil }) {
   if (producedFrom && producedUntil && producedUntil < producedFrom) {
@@ -29,17 +29,17 @@ function assertState({ state }, expectedStates, action) {
   Clock,
   Database,
   CatalogChanges,
-  DeliveriesService,
-  ProductsRepository,
+  DomainEvents,
+  ProductsService,
   AdminSafetyNoticesRepository,
 )
 export class AdminSafetyNoticesService {
-  constructor(clock, database, catalogChanges, deliveriesService, productsRepository, repository) {
+  constructor(clock, database, catalogChanges, domainEvents, productsService, repository) {
     this.clock = clock;
     this.database = database;
     this.catalogChanges = catalogChanges;
-    this.deliveriesService = deliveriesService;
-    this.productsRepository = productsRepository;
+    this.domainEvents = domainEvents;
+    this.productsService = productsService;
     this.repository = repository;
   }
 
@@ -54,7 +54,10 @@ export class AdminSafetyNoticesService {
 
   async calculateImpact({ materialNumber, ...range }) {
     assertOrderedRange(range);
-    const productId = await this.resolveProductId(this.database, materialNumber);
+    const productId = await this.productsService.resolveMaterialNumberField(
+      this.database,
+      materialNumber,
+    );
     return this.repository.calculateImpact(this.database, productId, range);
   }
 
@@ -63,7 +66,10 @@ export class AdminSafetyNoticesService {
     return this.catalogChanges.changeCatalog(async (transaction) => {
       const { id } = await this.repository.insertNotice(transaction, {
         ...fields,
-        productId: await this.resolveProductId(transaction, materialNumber),
+        productId: await this.productsService.resolveMaterialNumberField(
+          transaction,
+          materialNumber,
+        ),
         createdAt: this.clock.getCurrentTime(),
       });
       return this.getNotice(id, transaction);
@@ -84,7 +90,7 @@ export class AdminSafetyNoticesService {
       const productId =
         materialNumber === undefined
           ? notice.productId
-          : await this.resolveProductId(transaction, materialNumber);
+          : await this.productsService.resolveMaterialNumberField(transaction, materialNumber);
 
       if (notice.state === 'draft') {
         await this.repository.updateNotice(transaction, { ...notice, ...changes, productId });
@@ -141,14 +147,8 @@ export class AdminSafetyNoticesService {
   async saveIssuedNotice(transaction, notice) {
     await this.repository.updateNotice(transaction, notice);
     await this.catalogChanges.markProductsChanged(transaction, [notice.productId]);
-    await this.deliveriesService.enqueueDelivery(transaction, { noticeId: notice.id });
-  }
-
-  async resolveProductId(executor, materialKey) {
-    const product = await this.productsRepository.findProductId(executor, materialKey);
-    if (!product) {
-      throw new ValidationError({ materialNumber: `Unknown material number ${materialKey}` });
-    }
-    return product.id;
+    await this.domainEvents.publishEvent(transaction, DomainEvent.SAFETY_NOTICE_ISSUED, {
+      noticeId: notice.id,
+    });
   }
 }

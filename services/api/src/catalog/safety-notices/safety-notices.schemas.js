@@ -3,19 +3,12 @@ import {
   createAdminListQuerySchema,
   createAdminListSchema,
 } from '../../infrastructure/common/admin-list.js';
-import { createPageQuerySchema, createPageSchema } from '../../infrastructure/common/pagination.js';
 import {
   createTextSchema,
   dateInputSchema,
-  dateSchema,
-  idSchema,
   timestampSchema,
 } from '../../infrastructure/common/schemas.js';
-import {
-  identifierKeySchema,
-  productSummarySchema,
-  safetyNoticeSchema,
-} from '../products/products.schemas.js';
+import { identifierKeySchema, safetyNoticeSchema } from '../products/products.schemas.js';
 
 const noticeStateSchema = z.enum(['draft', 'published', 'withdrawn']);
 
@@ -40,41 +33,10 @@ export const noticeChangesSchema = noticeInputSchema.partial().extend({
 
 export const withdrawalInputSchema = z.object({ reason: createTextSchema(500) });
 
-export const affectedSerialListQuerySchema = createPageQuerySchema(
-  z.object({ serial: z.string() }),
-);
-
 export const adminNoticeListQuerySchema = createAdminListQuerySchema(
   ['createdAt', 'title', 'productName', 'state', 'publishedAt'],
   'DESC',
 ).extend({ state: noticeStateSchema.optional() });
-
-export const deliveryListQuerySchema = createAdminListQuerySchema([
-  'companyName',
-  'serial',
-  'notifiedAt',
-]).extend({ noticeId: idSchema });
-
-const affectedSerialSchema = z
-  .object({
-    serial: z.string(),
-    productionDate: dateSchema.nullable(),
-    installDate: dateSchema,
-    consumerName: z.string().nullable().meta({ description: 'Null after erasure' }),
-    warrantyId: idSchema.nullable(),
-    installationRecordId: idSchema.nullable(),
-  })
-  .meta({ id: 'AffectedSerial' });
-
-export const affectedSerialPageSchema = createPageSchema(affectedSerialSchema)
-  .extend({
-    totalCount: z.int(),
-    notice: safetyNoticeSchema,
-    product: productSummarySchema,
-    withdrawnAt: timestampSchema.nullable(),
-    withdrawalReason: z.string().nullable(),
-  })
-  .meta({ id: 'AffectedSerialPage' });
 
 export const impactSchema = z
   .object({
@@ -105,14 +67,3 @@ export const adminNoticeSchema = safetyNoticeSchema
 export const adminNoticeListSchema = createAdminListSchema(adminNoticeSchema).meta({
   id: 'AdminSafetyNoticeList',
 });
-
-export const deliveryListSchema = createAdminListSchema(
-  z.object({
-    id: z.string(),
-    companyId: idSchema,
-    companyName: z.string(),
-    serial: z.string(),
-    productionDate: dateSchema.nullable(),
-    notifiedAt: timestampSchema,
-  }),
-).meta({ id: 'SafetyNoticeDeliveryList' });

@@ -3,7 +3,7 @@ import {
   createAdminListQuerySchema,
   createAdminListSchema,
 } from '../../infrastructure/common/admin-list.js';
-import { parseIdentifier, parseSerial } from '../../infrastructure/spreadsheets/cells.js';
+import { parseIdentifier, parseSerial } from '../products/cell-parsers.js';
 import { parseDate } from '../../infrastructure/spreadsheets/dates.js';
 import { createOptionalCellSchema, createRequiredCellSchema } from '../products/catalog-inputs.js';
 import { identifierKeySchema, serialRecordSchema } from '../products/products.schemas.js';

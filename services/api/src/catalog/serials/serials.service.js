@@ -4,18 +4,18 @@ import { requireFound, ValidationError } from '../../infrastructure/common/error
 import { requireUnreferenced } from '../../infrastructure/database/constraint-errors.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { CatalogChanges } from '../products/catalog-changes.js';
-import { ProductsRepository } from '../products/products.repository.js';
+import { ProductsService } from '../products/products.service.js';
 import { SerialsRepository } from './serials.repository.js';
 
 /** A product's details hold no serials, so these changes leave its `updatedAt` alone. */
 @Injectable()
-@Dependencies(Database, DomainEvents, CatalogChanges, ProductsRepository, SerialsRepository)
+@Dependencies(Database, DomainEvents, CatalogChanges, ProductsService, SerialsRepository)
 export class SerialsService {
-  constructor(database, domainEvents, catalogChanges, productsRepository, serialsRepository) {
+  constructor(database, domainEvents, catalogChanges, productsService, serialsRepository) {
     this.database = database;
     this.domainEvents = domainEvents;
     this.catalogChanges = catalogChanges;
-    this.productsRepository = productsRepository;
+    this.productsService = productsService;
     this.serialsRepository = serialsRepository;
   }
 
@@ -30,7 +30,10 @@ export class SerialsService {
 
   createSerial({ materialNumber, ...fields }) {
     return this.catalogChanges.changeCatalog(async (transaction) => {
-      const productId = await this.resolveProductId(transaction, materialNumber);
+      const productId = await this.productsService.resolveMaterialNumberField(
+        transaction,
+        materialNumber.text,
+      );
       if (!(await this.serialsRepository.insertSerial(transaction, { ...fields, productId }))) {
         throw new ValidationError({ serial: `Serial ${fields.serial} exists` });
       }
@@ -42,7 +45,7 @@ export class SerialsService {
     return this.catalogChanges.changeCatalog(async (transaction) => {
       const record = await this.getSerial(serial, transaction);
       const productId = materialNumber
-        ? await this.resolveProductId(transaction, materialNumber)
+        ? await this.productsService.resolveMaterialNumberField(transaction, materialNumber.text)
         : record.productId;
       await this.serialsRepository.updateSerial(transaction, { ...record, ...changes, productId });
       await this.domainEvents.publishEvent(transaction, DomainEvent.SERIALS_UPDATED);
@@ -58,13 +61,5 @@ export class SerialsService {
       );
       requireFound(record, `serial ${serial}`);
     });
-  }
-
-  async resolveProductId(transaction, { text, key }) {
-    const product = await this.productsRepository.findProductId(transaction, key);
-    if (!product) {
-      throw new ValidationError({ materialNumber: `Unknown material number ${text}` });
-    }
-    return product.id;
   }
 }

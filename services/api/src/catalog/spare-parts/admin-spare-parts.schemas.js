@@ -3,7 +3,7 @@ import {
   createAdminListQuerySchema,
   createAdminListSchema,
 } from '../../infrastructure/common/admin-list.js';
-import { parseIdentifier } from '../../infrastructure/spreadsheets/cells.js';
+import { parseIdentifier } from '../products/cell-parsers.js';
 import {
   createOptionalCellSchema,
   createRequiredCellSchema,

@@ -1,6 +1,6 @@
 import { normalizeIdentifier } from '../common/identifiers.js';
 import { createTextSchema, idSchema } from '../common/schemas.js';
-import { findUnstorableText } from '../http/validation.pipe.js';
+import { findUnstorableText } from '../common/unstorable-text.js';
 
 const catalogKeySchema = createTextSchema(100)
   .refine((text) => !findUnstorableText(text))

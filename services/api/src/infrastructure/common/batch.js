@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findUnstorableText } from '../http/validation.pipe.js';
+import { findUnstorableText } from './unstorable-text.js';
 
 const MAX_BATCH_SIZE = 100;
 const ECHOED_ID_PATTERN = /^[ -~]{1,100}$/;

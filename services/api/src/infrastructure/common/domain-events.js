@@ -13,6 +13,8 @@ export const DomainEvent = Object.freeze({
   SERIAL_INSTALLED: 'serialInstalled',
   /** The product or the production date of existing serials has changed. */
   SERIALS_UPDATED: 'serialsUpdated',
+  /** `{noticeId}`: a safety notice was published, corrected or withdrawn. */
+  SAFETY_NOTICE_ISSUED: 'safetyNoticeIssued',
   /** `{userId, email, requestedAt}`; precedes the deletion of the `users` row, which cascades. */
   USER_ERASING: 'userErasing',
   /** `{email}` */

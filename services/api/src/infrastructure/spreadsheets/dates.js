@@ -1,6 +1,6 @@
 import { addDays, formatISO, getYear, parse } from 'date-fns';
-import { RowError } from './row-errors.js';
 import { parseText } from './cells.js';
+import { RowError } from './row-errors.js';
 
 const DATE_FORMATS = [
   ...['yyyy-M-d', 'yyyy/M/d', 'yyyy.M.d', 'yyyyMMdd', 'd.M.yyyy', 'd.M.yy'],

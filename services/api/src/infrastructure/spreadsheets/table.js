@@ -1,6 +1,6 @@
 import { BadRequestError } from '../common/errors.js';
-import { RowError } from './row-errors.js';
 import { cleanCell } from './cells.js';
+import { RowError } from './row-errors.js';
 
 /**
  * @typedef {{lineNumber: number, cells: string[], isDelimited?: boolean, errorMessage?: string}} Row

@@ -9,20 +9,11 @@ const SELECT_ENTRIES = `
 
 @Injectable()
 export class PointsLedgerRepository {
-  /** Returns the company's new `{points, status}`. */
-  insertEntry(transaction, { id, companyId, userId, source, delta, description }, at, currentYear) {
-    return transaction.queryRow(
-      `WITH entry AS (
-         INSERT INTO points_entries (id, company_id, user_id, source, delta, description, at)
-         VALUES (coalesce($8, gen_random_uuid()), $1, $2, $3, $4, $5, $6)
-       )
-       UPDATE companies SET
-         points = points + $4,
-         highest_status = greatest(get_company_status(companies, $7), get_status_for_points(points + $4)),
-         status_year = greatest(status_year, $7)
-       WHERE id = $1
-       RETURNING points, highest_status AS status`,
-      [companyId, userId, source, delta, description, at, currentYear, id],
+  insertEntry(transaction, { id, companyId, userId, source, delta, description }, at) {
+    return transaction.executeStatement(
+      `INSERT INTO points_entries (id, company_id, user_id, source, delta, description, at)
+       VALUES (coalesce($1, gen_random_uuid()), $2, $3, $4, $5, $6, $7)`,
+      [id, companyId, userId, source, delta, description, at],
     );
   }
 

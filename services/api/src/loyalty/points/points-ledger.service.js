@@ -1,17 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { CompanyStatusesService } from '../../accounts/companies/company-statuses.service.js';
 import { Clock } from '../../infrastructure/common/clock.js';
-import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { ConflictError } from '../../infrastructure/common/errors.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { PointsLedgerRepository } from './points-ledger.repository.js';
 
 @Injectable()
-@Dependencies(Clock, DomainEvents, CompaniesService, PointsLedgerRepository)
+@Dependencies(Clock, CompaniesService, CompanyStatusesService, PointsLedgerRepository)
 export class PointsLedgerService {
-  constructor(clock, domainEvents, companiesService, pointsLedgerRepository) {
+  constructor(clock, companiesService, statusesService, pointsLedgerRepository) {
     this.clock = clock;
-    this.domainEvents = domainEvents;
     this.companiesService = companiesService;
+    this.statusesService = statusesService;
     this.pointsLedgerRepository = pointsLedgerRepository;
   }
 
@@ -33,19 +33,8 @@ export class PointsLedgerService {
       );
     }
 
-    const { points, status } = await this.pointsLedgerRepository.insertEntry(
-      transaction,
-      entry,
-      this.clock.getCurrentTime(),
-      this.clock.getCurrentYear(),
-    );
-    if (status !== previousStatus) {
-      await this.domainEvents.publishEvent(transaction, DomainEvent.COMPANY_STATUS_CHANGED, {
-        companyId,
-        previousStatus,
-        status,
-      });
-    }
+    await this.pointsLedgerRepository.insertEntry(transaction, entry, this.clock.getCurrentTime());
+    const { points, status } = await this.statusesService.addPoints(transaction, company, delta);
     return { companyPoints: points, status, previousStatus };
   }
 }

@@ -1,13 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
-import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
+import { ConflictError } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { isStatusAtLeast } from '../status/status-benefits.js';
 import { PointsLedgerService } from '../points/points-ledger.service.js';
-import { RewardsRepository } from '../rewards/rewards.repository.js';
+import { RewardsService } from '../rewards/rewards.service.js';
 import { RedemptionsRepository } from './redemptions.repository.js';
 
 function assertRedeemable(reward, company, { expectedCostPoints = reward.costPoints }) {
@@ -32,7 +32,7 @@ function assertRedeemable(reward, company, { expectedCostPoints = reward.costPoi
   IdempotencyService,
   CompaniesService,
   PointsLedgerService,
-  RewardsRepository,
+  RewardsService,
   RedemptionsRepository,
 )
 export class RedemptionsService {
@@ -42,7 +42,7 @@ export class RedemptionsService {
     idempotencyService,
     companiesService,
     pointsLedgerService,
-    rewardsRepository,
+    rewardsService,
     redemptionsRepository,
   ) {
     this.clock = clock;
@@ -50,7 +50,7 @@ export class RedemptionsService {
     this.idempotencyService = idempotencyService;
     this.companiesService = companiesService;
     this.pointsLedgerService = pointsLedgerService;
-    this.rewardsRepository = rewardsRepository;
+    this.rewardsService = rewardsService;
     this.redemptionsRepository = redemptionsRepository;
   }
 
@@ -75,14 +75,7 @@ export class RedemptionsService {
   async createRedemption(transaction, user, rewardId, input) {
     const company = await this.companiesService.getOwnedCompanyForUpdate(transaction, user);
     const currentTime = this.clock.getCurrentTime();
-    const reward = requireFound(
-      await this.rewardsRepository.findPublishedRewardForKeyShare(
-        transaction,
-        rewardId,
-        currentTime,
-      ),
-      `rewardId ${rewardId}`,
-    );
+    const reward = await this.rewardsService.getPublishedRewardForKeyShare(transaction, rewardId);
     assertRedeemable(reward, company, input);
 
     const { companyPoints, status } = await this.pointsLedgerService.addPointsEntry(transaction, {

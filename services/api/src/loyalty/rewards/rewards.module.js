@@ -8,6 +8,6 @@ import { RewardsService } from './rewards.service.js';
 @Module({
   controllers: [RewardsController, AdminRewardsController],
   providers: [RewardsService, RewardsRepository, CoverImages],
-  exports: [RewardsRepository],
+  exports: [RewardsService],
 })
 export class RewardsModule {}

@@ -33,6 +33,16 @@ export class RewardsService {
     );
   }
 
+  /** The lock prevents the reward's deletion until `transaction` ends. */
+  async getPublishedRewardForKeyShare(transaction, rewardId) {
+    const reward = await this.rewardsRepository.findPublishedRewardForKeyShare(
+      transaction,
+      rewardId,
+      this.clock.getCurrentTime(),
+    );
+    return requireFound(reward, `rewardId ${rewardId}`);
+  }
+
   listRewards(query) {
     return this.rewardsRepository.listRewards(this.database, query, this.clock.getCurrentTime());
   }

@@ -10,11 +10,4 @@ export class LevelsRepository {
       [companyId, currentYear],
     );
   }
-
-  updateStatus(transaction, companyId, status, currentYear) {
-    return transaction.executeStatement(
-      'UPDATE companies SET highest_status = $2, status_year = $3 WHERE id = $1',
-      [companyId, status, currentYear],
-    );
-  }
 }

@@ -60,4 +60,17 @@ export class StatusThresholdsRepository {
       [firstChangeId, revertedAt],
     );
   }
+
+  countPromotions(executor, { silverMinPoints, goldMinPoints }, currentYear) {
+    return executor.queryRow(
+      `SELECT count(*) AS promoted_count,
+         count(*) FILTER (WHERE points < $2) AS promoted_to_silver_count,
+         count(*) FILTER (WHERE points >= $2) AS promoted_to_gold_count
+       FROM companies
+       WHERE closed_at IS NULL AND points >= $1
+         AND get_company_status(companies, $3)
+           < CASE WHEN points >= $2 THEN 'Gold' ELSE 'Silver' END::company_status`,
+      [silverMinPoints, goldMinPoints, currentYear],
+    );
+  }
 }

@@ -1,11 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../../infrastructure/common/clock.js';
+import { parseText } from '../../../infrastructure/spreadsheets/cells.js';
 import { CATALOG_TEXT_LIMITS } from '../../products/products.schemas.js';
-import {
-  parseEan,
-  parseIdentifier,
-  parseText,
-} from '../../../infrastructure/spreadsheets/cells.js';
+import { parseEan, parseIdentifier } from '../../products/cell-parsers.js';
 
 const MERGE_STORED_SPECS = `
   UPDATE staged SET specs = merge_specs(products.specs, staged.specs)

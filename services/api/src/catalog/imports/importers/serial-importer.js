@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DomainEvent, DomainEvents } from '../../../infrastructure/common/domain-events.js';
-import { parseIdentifier, parseSerial } from '../../../infrastructure/spreadsheets/cells.js';
+import { parseIdentifier, parseSerial } from '../../products/cell-parsers.js';
 import { parseDate } from '../../../infrastructure/spreadsheets/dates.js';
 
 const MERGED_VALUES = 'products.id, coalesce(staged.production_date, serials.production_date)';

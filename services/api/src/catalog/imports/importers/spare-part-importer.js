@@ -1,7 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { parseText } from '../../../infrastructure/spreadsheets/cells.js';
 import { CatalogChanges } from '../../products/catalog-changes.js';
 import { CATALOG_TEXT_LIMITS } from '../../products/products.schemas.js';
-import { parseIdentifier, parseText } from '../../../infrastructure/spreadsheets/cells.js';
+import { parseIdentifier } from '../../products/cell-parsers.js';
 import * as sql from './spare-part-importer.sql.js';
 
 async function rejectInvalidSuccessors(staging) {

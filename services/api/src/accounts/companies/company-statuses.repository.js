@@ -1,26 +1,32 @@
 import { Injectable } from '@nestjs/common';
 
-/** Reads and writes the statuses of all open companies at once. */
 @Injectable()
 export class CompanyStatusesRepository {
+  /** Returns the company's new `{points, status}`. */
+  addPoints(transaction, companyId, delta, currentYear) {
+    return transaction.queryRow(
+      `UPDATE companies SET
+         points = points + $2,
+         highest_status = greatest(get_company_status(companies, $3), get_status_for_points(points + $2)),
+         status_year = greatest(status_year, $3)
+       WHERE id = $1
+       RETURNING points, highest_status AS status`,
+      [companyId, delta, currentYear],
+    );
+  }
+
+  updateStatus(transaction, companyId, status, currentYear) {
+    return transaction.executeStatement(
+      'UPDATE companies SET highest_status = $2, status_year = $3 WHERE id = $1',
+      [companyId, status, currentYear],
+    );
+  }
+
   lockCompanies(transaction) {
     return transaction.executeStatement(
       `SELECT count(*) FROM (
          SELECT FROM companies WHERE closed_at IS NULL ORDER BY id FOR NO KEY UPDATE
        ) AS locked_companies`,
-    );
-  }
-
-  countPromotions(executor, { silverMinPoints, goldMinPoints }, currentYear) {
-    return executor.queryRow(
-      `SELECT count(*) AS promoted_count,
-         count(*) FILTER (WHERE points < $2) AS promoted_to_silver_count,
-         count(*) FILTER (WHERE points >= $2) AS promoted_to_gold_count
-       FROM companies
-       WHERE closed_at IS NULL AND points >= $1
-         AND get_company_status(companies, $3)
-           < CASE WHEN points >= $2 THEN 'Gold' ELSE 'Silver' END::company_status`,
-      [silverMinPoints, goldMinPoints, currentYear],
     );
   }
 
