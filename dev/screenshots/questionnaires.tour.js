@@ -34,7 +34,7 @@ test('passing a quiz', async ({ backend, openPhone }) => {
   await phone.setAirplaneMode(false);
   await phone.getButton('Submit answers').click();
   await phone.getHeading('Passed!').waitFor();
-  await captureScreen(phone, 'quiz-result-level-up');
+  await captureScreen(phone, 'quiz-result-promotion');
 
   await phone.getButton('See correct answers').click();
   await captureScreen(phone, 'quiz-solution');

@@ -21,7 +21,7 @@ const catalogKeys = {
 
 /** `scope` is `spareParts` or `products`. Only products have a `category`. */
 export function useCatalogSearch({ scope, query, category }) {
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
   const isOnline = useIsOnline();
   const { fetchResults, storeResults } = SCOPES[scope];
 
@@ -29,7 +29,7 @@ export function useCatalogSearch({ scope, query, category }) {
     queryKey: catalogKeys.getSearch({ scope, query, category }),
     fetchPage: async (pageRequest) => {
       const page = await fetchResults({ q: query, category, ...pageRequest });
-      storeResults(accountId, page.items);
+      storeResults(userId, page.items);
       return page;
     },
     enabled: isOnline,
@@ -47,13 +47,13 @@ export function useCategories() {
 
 /** If the server does not answer, the data is what the phone knows, marked by `isOfflineCopy`. */
 export function useSparePart(partNumber) {
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
   const loadOfflineSpareParts = useOfflineSparePartsLoader();
 
   async function loadSparePart() {
     try {
       const part = await catalogService.getSparePart(partNumber);
-      storeFoundSpareParts(accountId, [part]);
+      storeFoundSpareParts(userId, [part]);
       return part;
     } catch (error) {
       const offlineParts = error.isRetryable ? await loadOfflineSpareParts() : [];

@@ -3,22 +3,22 @@ import { useMemo } from 'react';
 import { deleteDraft, getDraft, updateDraft } from '../offline/draftStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 
-const SIGNED_OUT_ACCOUNT_ID = 'signedOut';
+const SIGNED_OUT_USER_ID = 'signedOut';
 
 /**
  * Calls `sendRequest(idempotencyKey)` with the key that is stored with the draft, so that a retry
  * after a lost response or a restart has no second effect. Deletes the draft on success.
  */
-async function submitDraft(accountId, draftKey, sendRequest) {
-  const idempotencyKey = getDraft(accountId, draftKey)?.idempotencyKey ?? randomUUID();
-  updateDraft(accountId, draftKey, { idempotencyKey });
+async function submitDraft(userId, draftKey, sendRequest) {
+  const idempotencyKey = getDraft(userId, draftKey)?.idempotencyKey ?? randomUUID();
+  updateDraft(userId, draftKey, { idempotencyKey });
   try {
     const result = await sendRequest(idempotencyKey);
-    deleteDraft(accountId, draftKey);
+    deleteDraft(userId, draftKey);
     return result;
   } catch (error) {
     if (error.code === 'IDEMPOTENCY_KEY_REUSED') {
-      updateDraft(accountId, draftKey, { idempotencyKey: null });
+      updateDraft(userId, draftKey, { idempotencyKey: null });
     }
     throw error;
   }
@@ -26,15 +26,15 @@ async function submitDraft(accountId, draftKey, sendRequest) {
 
 /** The current account's unsent write under `draftKey`: its values and its idempotency key. */
 export function useDraft(draftKey) {
-  const accountId = useCurrentUser()?.id ?? SIGNED_OUT_ACCOUNT_ID;
+  const userId = useCurrentUser()?.id ?? SIGNED_OUT_USER_ID;
 
   return useMemo(
     () => ({
-      getValues: () => getDraft(accountId, draftKey)?.values,
-      saveValues: (values) => updateDraft(accountId, draftKey, { values }),
-      discardDraft: () => deleteDraft(accountId, draftKey),
-      submitDraft: (sendRequest) => submitDraft(accountId, draftKey, sendRequest),
+      getValues: () => getDraft(userId, draftKey)?.values,
+      saveValues: (values) => updateDraft(userId, draftKey, { values }),
+      discardDraft: () => deleteDraft(userId, draftKey),
+      submitDraft: (sendRequest) => submitDraft(userId, draftKey, sendRequest),
     }),
-    [accountId, draftKey],
+    [userId, draftKey],
   );
 }

@@ -3,7 +3,7 @@ import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as homeService from '../services/home.service';
 import { loyaltyKeys } from './useLoyalty';
 
-// Home shows the level, so it is invalidated together with the loyalty queries.
+// Home shows the status summary, so it is invalidated together with the loyalty queries.
 export const homeKeys = { overview: [...loyaltyKeys.all, 'home'] };
 
 export function useHome() {

@@ -156,16 +156,16 @@ export function getRecordSerialLookupOptions(serial) {
 
 export function useRecordSynchronization() {
   const queryClient = useQueryClient();
-  const currentAccountId = useCurrentUser().id;
+  const currentUserId = useCurrentUser().id;
 
   useEffect(
     () =>
-      subscribeToChangeResults(async (result, accountId) => {
-        if (accountId === currentAccountId) {
+      subscribeToChangeResults(async (result, userId) => {
+        if (userId === currentUserId) {
           await cacheChangeResult(queryClient, result);
         }
       }),
-    [currentAccountId, queryClient],
+    [currentUserId, queryClient],
   );
   useQueueSynchronization(recordQueue);
 }

@@ -25,8 +25,8 @@ export function useSavedEntry(materialNumber) {
 }
 
 export function useRecentEntries() {
-  const { id: accountId } = useCurrentUser();
-  return useLibraryStore((state) => state.recentEntriesByAccount[accountId]) ?? [];
+  const { id: userId } = useCurrentUser();
+  return useLibraryStore((state) => state.recentEntriesByAccount[userId]) ?? [];
 }
 
 export function useSaveJobs() {

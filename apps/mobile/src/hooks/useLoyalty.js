@@ -9,28 +9,28 @@ import { usePagedQuery } from './usePagedQuery';
 
 export const loyaltyKeys = {
   all: ['loyalty'],
-  level: ['loyalty', 'level'],
+  statusSummary: ['loyalty', 'level'],
   pointsEntries: ['loyalty', 'pointsEntries'],
   rewards: ['loyalty', 'rewards'],
   redemptions: ['loyalty', 'redemptions'],
   getRewardDetail: (rewardId) => ['loyalty', 'rewardDetail', rewardId],
 };
 
-export function useLevel() {
+export function useStatusSummary() {
   return useQuery({
-    queryKey: loyaltyKeys.level,
-    queryFn: loyaltyService.getLevel,
+    queryKey: loyaltyKeys.statusSummary,
+    queryFn: loyaltyService.getStatusSummary,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }
 
 /** Returns the lowest locked benefit of `benefitType`, if any, with the company's `points`. */
 export function useLockedBenefit(benefitType) {
-  const { data: level } = useLevel();
-  const benefit = level?.benefits.find(
+  const { data: statusSummary } = useStatusSummary();
+  const benefit = statusSummary?.benefits.find(
     ({ type, isUnlocked }) => type === benefitType && !isUnlocked,
   );
-  return benefit && { ...benefit, points: level.points };
+  return benefit && { ...benefit, points: statusSummary.points };
 }
 
 function selectDays({ pages }) {
@@ -61,23 +61,23 @@ export function useRedemptions() {
   });
 }
 
-/** Loads `{reward, level}`, and meanwhile shows what the reward list already holds. */
+/** Loads `{reward, statusSummary}`, and meanwhile shows what the reward list already holds. */
 export function useRewardDetail(rewardId) {
   const queryClient = useQueryClient();
 
   async function fetchDetail() {
-    const [reward, level] = await Promise.all([
+    const [reward, statusSummary] = await Promise.all([
       loyaltyService.getReward(rewardId),
-      loyaltyService.getLevel(),
+      loyaltyService.getStatusSummary(),
     ]);
-    return { reward, level };
+    return { reward, statusSummary };
   }
 
   function findCachedDetail() {
-    const level = queryClient.getQueryData(loyaltyKeys.level);
+    const statusSummary = queryClient.getQueryData(loyaltyKeys.statusSummary);
     const pages = queryClient.getQueryData(loyaltyKeys.rewards)?.pages ?? [];
     const reward = pages.flatMap((page) => page.items).find(({ id }) => id === rewardId);
-    return reward && level && { reward, level };
+    return reward && statusSummary && { reward, statusSummary };
   }
 
   return useQuery({
@@ -88,7 +88,7 @@ export function useRewardDetail(rewardId) {
   });
 }
 
-/** Returns a function that refetches the level, history, rewards and redemptions. */
+/** Returns a function that refetches the status summary, history, rewards and redemptions. */
 export function useLoyaltyRefetch() {
   const queryClient = useQueryClient();
   return useCallback(

@@ -24,28 +24,28 @@ const offlineCatalogKeys = {
 export function useOfflineSparePartsLoader() {
   const queryClient = useQueryClient();
   const { fileSystem } = useDevice();
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
 
   return async function loadOfflineSpareParts() {
     // Reads the payloads again only when the products on the phone have changed.
     const libraryParts = await queryClient.ensureQueryData({
-      queryKey: offlineCatalogKeys.getLibraryParts(listOfflineProducts(accountId)),
-      queryFn: async () => extractSpareParts(await loadAllOfflineProducts(fileSystem, accountId)),
+      queryKey: offlineCatalogKeys.getLibraryParts(listOfflineProducts(userId)),
+      queryFn: async () => extractSpareParts(await loadAllOfflineProducts(fileSystem, userId)),
     });
-    return createSparePartCatalog([...getEarlierResults(accountId).spareParts, ...libraryParts]);
+    return createSparePartCatalog([...getEarlierResults(userId).spareParts, ...libraryParts]);
   };
 }
 
-function listKnownProducts(accountId, category) {
+function listKnownProducts(userId, category) {
   return mergeProducts([
-    ...listOfflineProducts(accountId),
-    ...getEarlierResults(accountId).products,
+    ...listOfflineProducts(userId),
+    ...getEarlierResults(userId).products,
   ]).filter((product) => !category || product.category === category);
 }
 
 /** Searches the data on the phone. The index is built on mount, not for each `query`. */
 export function useOfflineSearch({ scope, query, category }) {
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
   const loadOfflineSpareParts = useOfflineSparePartsLoader();
 
   return useQuery({
@@ -53,7 +53,7 @@ export function useOfflineSearch({ scope, query, category }) {
     queryFn: async () =>
       scope === 'spareParts'
         ? createSparePartSearch(await loadOfflineSpareParts())
-        : createProductSearch(listKnownProducts(accountId, category)),
+        : createProductSearch(listKnownProducts(userId, category)),
     select: useCallback((searchItems) => searchItems(query), [query]),
     structuralSharing: false,
     gcTime: 0,

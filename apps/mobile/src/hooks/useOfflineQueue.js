@@ -8,8 +8,8 @@ const RETRY_INTERVAL_MS = 20_000;
 
 /** Returns the current account's items in an `OfflineQueue`. */
 export function useQueueItems(queue) {
-  const accountId = useCurrentUser().id;
-  return useStore(queue.store, () => queue.getItems(accountId));
+  const userId = useCurrentUser().id;
+  return useStore(queue.store, () => queue.getItems(userId));
 }
 
 /**
@@ -17,13 +17,13 @@ export function useQueueItems(queue) {
  * Calls `onItemsAccepted` after a run in which the server accepted items.
  */
 export function useQueueSynchronization(queue, onItemsAccepted) {
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
   const hasPendingItems = useQueueItems(queue).some(isPendingItem);
 
   async function synchronizeQueue() {
-    const previousItemCount = queue.getItems(accountId).length;
+    const previousItemCount = queue.getItems(userId).length;
     await queue.synchronizeItems();
-    if (queue.getItems(accountId).length < previousItemCount) {
+    if (queue.getItems(userId).length < previousItemCount) {
       onItemsAccepted?.();
     }
   }

@@ -20,17 +20,17 @@ import { useDeviceAction } from './useDeviceAction';
 
 /** Returns the signed-in account's `{items, note}`. */
 export function usePartsList() {
-  const { id: accountId } = useCurrentUser();
-  return usePartsListStore((state) => selectPartsList(state, accountId));
+  const { id: userId } = useCurrentUser();
+  return usePartsListStore((state) => selectPartsList(state, userId));
 }
 
 export function usePartsListActions() {
-  const { id: accountId } = useCurrentUser();
+  const { id: userId } = useCurrentUser();
   return {
-    setQuantity: (partNumber, quantity) => setPartsListQuantity(accountId, partNumber, quantity),
-    removeItem: (partNumber) => removePartsListItem(accountId, partNumber),
-    setNote: (note) => setPartsListNote(accountId, note),
-    clearList: () => deletePartsList(accountId),
+    setQuantity: (partNumber, quantity) => setPartsListQuantity(userId, partNumber, quantity),
+    removeItem: (partNumber) => removePartsListItem(userId, partNumber),
+    setNote: (note) => setPartsListNote(userId, note),
+    clearList: () => deletePartsList(userId),
   };
 }
 
@@ -38,7 +38,7 @@ export function usePartsListActions() {
 export function usePartAddition() {
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const { id: accountId } = useCurrentUser();
+  const { id: userId } = useCurrentUser();
   const [addition, setAddition] = useState(null);
 
   useFocusEffect(useCallback(() => () => setAddition(null), []));
@@ -53,7 +53,7 @@ export function usePartAddition() {
   }
 
   function addPart(part) {
-    const item = addPartsListItem(accountId, part);
+    const item = addPartsListItem(userId, part);
     const { title, message } = formatConfirmation({ part, item });
     setAddition({ part, item });
     haptics.signalSuccess();

@@ -19,7 +19,7 @@ export const productKeys = {
 /** `data` is the phone's copy until the server answers, so a hanging request delays nothing. */
 export function useProduct(materialNumber) {
   const { fileSystem } = useDevice();
-  const { id: accountId } = useCurrentUser();
+  const { id: userId } = useCurrentUser();
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: productKeys.getDetail(materialNumber),
     queryFn: () => productsService.getProduct(materialNumber),
@@ -27,7 +27,7 @@ export function useProduct(materialNumber) {
   });
   const offlineQuery = useQuery({
     queryKey: productKeys.getOfflineCopy(materialNumber),
-    queryFn: () => loadOfflineProduct(fileSystem, accountId, materialNumber),
+    queryFn: () => loadOfflineProduct(fileSystem, userId, materialNumber),
     enabled: data === undefined,
     gcTime: 0,
   });
@@ -43,13 +43,13 @@ export function useProduct(materialNumber) {
 /** Adds `product` to the recently viewed products, and updates its saved copy if that is older. */
 export function useProductViewRecording(product) {
   const { fileSystem } = useDevice();
-  const { id: accountId } = useCurrentUser();
+  const { id: userId } = useCurrentUser();
 
   useEffect(() => {
     // A full phone must not disturb viewing a product, which the user has not asked to save.
-    recordRecentProduct(fileSystem, accountId, product).catch(() => {});
+    recordRecentProduct(fileSystem, userId, product).catch(() => {});
     if (findOutdatedEntry(product)) {
       refreshLibrary(fileSystem);
     }
-  }, [fileSystem, accountId, product]);
+  }, [fileSystem, userId, product]);
 }

@@ -55,15 +55,15 @@ export function useChangeLanguage() {
 }
 
 export function useDeleteAccount({ closeCompany }) {
-  const { id: accountId } = useCurrentUser();
+  const { id: userId } = useCurrentUser();
   return useMutation({
     mutationFn: () => profileService.deleteAccount({ closeCompany }),
     onSuccess() {
       endSessionWithReason('accountDeleted');
-      deletePartsList(accountId);
+      deletePartsList(userId);
       // Unsent items are personal data, and no session can send them any more.
-      recordQueue.setItems(accountId, []);
-      scanQueue.setItems(accountId, []);
+      recordQueue.setItems(userId, []);
+      scanQueue.setItems(userId, []);
     },
   });
 }

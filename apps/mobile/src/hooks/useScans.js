@@ -24,11 +24,11 @@ const UNKNOWN_CODE_ERRORS = ['PRODUCT_NOT_FOUND', 'VALIDATION_FAILED'];
 /** Returns a function that resolves a code to the outcome `found`, `unknown` or `unreachable`. */
 export function useCodeLookup() {
   const queryClient = useQueryClient();
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
 
   return async function lookUpCode(code) {
     const scannedCode = { code, ...parseScanCode(code) };
-    const offlineMatch = findOfflineMatch(accountId, scannedCode);
+    const offlineMatch = findOfflineMatch(userId, scannedCode);
     const offlineResult = {
       outcome: offlineMatch ? 'found' : 'unreachable',
       code,
@@ -57,15 +57,15 @@ export function useCodeLookup() {
 }
 
 export function useScanActions() {
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
 
   return {
-    recordScan: (code) => enqueueScan(accountId, code),
+    recordScan: (code) => enqueueScan(userId, code),
 
     /** Lets the history show `product`, a summary or a full product, while the scan is pending. */
     identifyScan(scanId, { materialNumber, name, imageUrl, imageUrls }, serialRecord) {
       const product = { materialNumber, name, imageUrl: imageUrl ?? imageUrls?.[0] };
-      scanQueue.updateItem(accountId, scanId, { product, serialRecord });
+      scanQueue.updateItem(userId, scanId, { product, serialRecord });
     },
 
     synchronizeScans() {
@@ -73,7 +73,7 @@ export function useScanActions() {
     },
 
     deleteScan(scanId) {
-      scanDeletionQueue.addItem(accountId, { id: scanId });
+      scanDeletionQueue.addItem(userId, { id: scanId });
       scanDeletionQueue.synchronizeItems();
     },
   };
@@ -81,8 +81,8 @@ export function useScanActions() {
 
 /** Returns the last scans on the phone, queued ones included, without a request. */
 export function useStoredScans() {
-  const accountId = useCurrentUser().id;
-  const confirmedScans = useScanHistoryStore(() => getHistory(accountId).scans);
+  const userId = useCurrentUser().id;
+  const confirmedScans = useScanHistoryStore(() => getHistory(userId).scans);
   const queuedScans = useQueueItems(scanQueue);
   const deletions = useQueueItems(scanDeletionQueue);
 
@@ -99,11 +99,11 @@ export function useStoredScans() {
 
 /** A query whose `data` is `useStoredScans()`, which it refreshes from the server. */
 export function useScanHistory() {
-  const accountId = useCurrentUser().id;
+  const userId = useCurrentUser().id;
   const storedScans = useStoredScans();
   const { error, isFetching, refetch } = useQuery({
     queryKey: ['scans'],
-    queryFn: () => refreshConfirmedScans(accountId).then(() => null),
+    queryFn: () => refreshConfirmedScans(userId).then(() => null),
   });
 
   return { data: storedScans.isAvailable ? storedScans : undefined, error, isFetching, refetch };

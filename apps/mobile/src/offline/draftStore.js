@@ -4,25 +4,25 @@ import { createPersistentStore } from './persistentStore';
 
 export const useDraftStore = createPersistentStore('drafts', { draftsByAccount: {} });
 
-function updateAccountDrafts(accountId, updateDrafts) {
+function updateUserDrafts(userId, updateDrafts) {
   useDraftStore.setState(({ draftsByAccount }) => ({
-    draftsByAccount: { ...draftsByAccount, [accountId]: updateDrafts(draftsByAccount[accountId]) },
+    draftsByAccount: { ...draftsByAccount, [userId]: updateDrafts(draftsByAccount[userId]) },
   }));
 }
 
-export function getDraft(accountId, draftKey) {
-  return useDraftStore.getState().draftsByAccount[accountId]?.[draftKey];
+export function getDraft(userId, draftKey) {
+  return useDraftStore.getState().draftsByAccount[userId]?.[draftKey];
 }
 
-export function updateDraft(accountId, draftKey, changes) {
-  updateAccountDrafts(accountId, (drafts) => ({
+export function updateDraft(userId, draftKey, changes) {
+  updateUserDrafts(userId, (drafts) => ({
     ...drafts,
     [draftKey]: { ...drafts?.[draftKey], ...changes },
   }));
 }
 
-export function deleteDraft(accountId, draftKey) {
-  updateAccountDrafts(accountId, (drafts) => omitKey(drafts, draftKey));
+export function deleteDraft(userId, draftKey) {
+  updateUserDrafts(userId, (drafts) => omitKey(drafts, draftKey));
 }
 
 subscribeToSignOut((userId) => {

@@ -25,9 +25,9 @@ export class OfflineQueue {
    * @param {object} options
    * @param {string} options.name Storage key.
    * @param {number} [options.batchSize]
-   * @param {(items: object[], accountId: string) => Promise<{id: string, errorCode?: string}[]>}
-   *   options.sendItems Must start its request synchronously, while `accountId` is signed in.
-   * @param {(results: object[], accountId: string) => unknown} [options.onAccepted] Awaited before
+   * @param {(items: object[], userId: string) => Promise<{id: string, errorCode?: string}[]>}
+   *   options.sendItems Must start its request synchronously, while `userId` is signed in.
+   * @param {(results: object[], userId: string) => unknown} [options.onAccepted] Awaited before
    *   the accepted items leave the queue.
    * @param {() => void} [options.onSynchronized]
    */
@@ -40,31 +40,31 @@ export class OfflineQueue {
   }
 
   /** Returns the pending and the rejected items, oldest first. */
-  getItems(accountId) {
-    return this.store.getState().itemsByAccount[accountId] ?? NO_ITEMS;
+  getItems(userId) {
+    return this.store.getState().itemsByAccount[userId] ?? NO_ITEMS;
   }
 
-  setItems(accountId, items) {
+  setItems(userId, items) {
     this.latestWrite = this.store.setState(({ itemsByAccount }) => ({
-      itemsByAccount: { ...itemsByAccount, [accountId]: items },
+      itemsByAccount: { ...itemsByAccount, [userId]: items },
     }));
   }
 
-  addItem(accountId, item) {
-    this.setItems(accountId, [...this.getItems(accountId), item]);
+  addItem(userId, item) {
+    this.setItems(userId, [...this.getItems(userId), item]);
   }
 
-  updateItem(accountId, itemId, changes) {
+  updateItem(userId, itemId, changes) {
     this.setItems(
-      accountId,
-      this.getItems(accountId).map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
+      userId,
+      this.getItems(userId).map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
     );
   }
 
-  removeItem(accountId, itemId) {
+  removeItem(userId, itemId) {
     this.setItems(
-      accountId,
-      this.getItems(accountId).filter((item) => item.id !== itemId),
+      userId,
+      this.getItems(userId).filter((item) => item.id !== itemId),
     );
   }
 
@@ -120,15 +120,15 @@ export class OfflineQueue {
     return true;
   }
 
-  async applyResults(accountId, results) {
+  async applyResults(userId, results) {
     await this.onAccepted?.(
       results.filter((result) => !result.errorCode),
-      accountId,
+      userId,
     );
     const resultsById = new Map(results.map((result) => [result.id, result]));
     this.setItems(
-      accountId,
-      this.getItems(accountId).flatMap((item) => {
+      userId,
+      this.getItems(userId).flatMap((item) => {
         const result = resultsById.get(item.id);
         if (!result) {
           return [item];

@@ -8,34 +8,34 @@ const EMPTY_LIST = { items: [], note: '' };
 /** A list exists only on this phone, so it is kept through a sign-out. */
 export const usePartsListStore = createPersistentStore('partsLists', { listsByAccount: {} });
 
-export function selectPartsList(state, accountId) {
-  return state.listsByAccount[accountId] ?? EMPTY_LIST;
+export function selectPartsList(state, userId) {
+  return state.listsByAccount[userId] ?? EMPTY_LIST;
 }
 
-function getItems(accountId) {
-  return selectPartsList(usePartsListStore.getState(), accountId).items;
+function getItems(userId) {
+  return selectPartsList(usePartsListStore.getState(), userId).items;
 }
 
-function updatePartsList(accountId, changes) {
+function updatePartsList(userId, changes) {
   usePartsListStore.setState((state) => ({
     listsByAccount: {
       ...state.listsByAccount,
-      [accountId]: { ...selectPartsList(state, accountId), ...changes },
+      [userId]: { ...selectPartsList(state, userId), ...changes },
     },
   }));
 }
 
-function updateItem(accountId, partNumber, changes) {
-  const items = getItems(accountId).map((item) =>
+function updateItem(userId, partNumber, changes) {
+  const items = getItems(userId).map((item) =>
     item.partNumber === partNumber ? { ...item, ...changes } : item,
   );
-  updatePartsList(accountId, { items });
+  updatePartsList(userId, { items });
 }
 
 /** Adds one of `part`, or of its successor if it is discontinued. Returns the list's item. */
-export function addPartsListItem(accountId, part) {
+export function addPartsListItem(userId, part) {
   const { partNumber, name, imageUrl } = part.successor ?? part;
-  const storedItem = getItems(accountId).find((item) => item.partNumber === partNumber);
+  const storedItem = getItems(userId).find((item) => item.partNumber === partNumber);
   const item = {
     partNumber,
     name,
@@ -45,28 +45,28 @@ export function addPartsListItem(accountId, part) {
   };
 
   if (storedItem) {
-    updateItem(accountId, partNumber, item);
+    updateItem(userId, partNumber, item);
   } else {
-    updatePartsList(accountId, { items: [...getItems(accountId), item] });
+    updatePartsList(userId, { items: [...getItems(userId), item] });
   }
   return item;
 }
 
-export function setPartsListQuantity(accountId, partNumber, quantity) {
-  updateItem(accountId, partNumber, { quantity });
+export function setPartsListQuantity(userId, partNumber, quantity) {
+  updateItem(userId, partNumber, { quantity });
 }
 
-export function removePartsListItem(accountId, partNumber) {
-  const items = getItems(accountId).filter((item) => item.partNumber !== partNumber);
-  updatePartsList(accountId, { items });
+export function removePartsListItem(userId, partNumber) {
+  const items = getItems(userId).filter((item) => item.partNumber !== partNumber);
+  updatePartsList(userId, { items });
 }
 
-export function setPartsListNote(accountId, note) {
-  updatePartsList(accountId, { note });
+export function setPartsListNote(userId, note) {
+  updatePartsList(userId, { note });
 }
 
-export function deletePartsList(accountId) {
+export function deletePartsList(userId) {
   usePartsListStore.setState(({ listsByAccount }) => ({
-    listsByAccount: omitKey(listsByAccount, accountId),
+    listsByAccount: omitKey(listsByAccount, userId),
   }));
 }

@@ -3,8 +3,8 @@ import { createIdempotencyOptions } from '../api/idempotency';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Level']>} */
-export function getLevel() {
+/** @returns {Promise<Schemas['StatusSummary']>} */
+export function getStatusSummary() {
   return apiClient.get('/level');
 }
 

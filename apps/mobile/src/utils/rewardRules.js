@@ -8,15 +8,18 @@ function getStatusForPoints(points, { silverMinPoints, goldMinPoints }) {
 }
 
 /** Returns `statusTooLow`, `pointsMissing` or `redeemable`. */
-export function getRewardAvailability(reward, level) {
-  if (STATUSES.indexOf(level.status) < STATUSES.indexOf(reward.minStatus)) {
+export function getRewardAvailability(reward, statusSummary) {
+  if (STATUSES.indexOf(statusSummary.status) < STATUSES.indexOf(reward.minStatus)) {
     return 'statusTooLow';
   }
-  return level.points < reward.costPoints ? 'pointsMissing' : 'redeemable';
+  return statusSummary.points < reward.costPoints ? 'pointsMissing' : 'redeemable';
 }
 
 /** Returns next year's status after redeeming `reward`, or null if redeeming does not lower it. */
-export function getLoweredNextYearStatus(reward, level) {
-  const status = getStatusForPoints(level.points - reward.costPoints, level.thresholds);
-  return status === level.nextYearStatus ? null : status;
+export function getLoweredNextYearStatus(reward, statusSummary) {
+  const status = getStatusForPoints(
+    statusSummary.points - reward.costPoints,
+    statusSummary.thresholds,
+  );
+  return status === statusSummary.nextYearStatus ? null : status;
 }

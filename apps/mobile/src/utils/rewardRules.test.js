@@ -19,14 +19,14 @@ it.each([
 ])(
   "lowers next year's status for a cost of %i out of 3,200 to %s",
   (costPoints, expectedStatus) => {
-    const level = { points: 3200, nextYearStatus: 'Gold', thresholds };
+    const statusSummary = { points: 3200, nextYearStatus: 'Gold', thresholds };
 
-    expect(getLoweredNextYearStatus({ costPoints }, level)).toBe(expectedStatus);
+    expect(getLoweredNextYearStatus({ costPoints }, statusSummary)).toBe(expectedStatus);
   },
 );
 
 it('does not report a fall that is projected without the redemption too', () => {
-  const level = { points: 2000, status: 'Gold', nextYearStatus: 'Silver', thresholds };
+  const statusSummary = { points: 2000, status: 'Gold', nextYearStatus: 'Silver', thresholds };
 
-  expect(getLoweredNextYearStatus({ costPoints: 100 }, level)).toBeNull();
+  expect(getLoweredNextYearStatus({ costPoints: 100 }, statusSummary)).toBeNull();
 });

@@ -8,7 +8,7 @@ import customerRequests from './customerRequests.json';
 import events from './events.json';
 import home from './home.json';
 import installationRecords from './installationRecords.json';
-import level from './level.json';
+import loyalty from './loyalty.json';
 import library from './library.json';
 import news from './news.json';
 import notifications from './notifications.json';
@@ -36,7 +36,7 @@ export const germanBundles = [
   events,
   home,
   installationRecords,
-  level,
+  loyalty,
   library,
   news,
   notifications,

@@ -15,7 +15,7 @@ const OBSOLETE_CHANGE_CODES = ['INSTALLATION_RECORD_DELETED', 'CONSUMER_ERASED']
 
 const resultListeners = new Set();
 
-/** Calls `listener({recordId, record?}, accountId)` before a change leaves the queue. */
+/** Calls `listener({recordId, record?}, userId)` before a change leaves the queue. */
 export function subscribeToChangeResults(listener) {
   resultListeners.add(listener);
   return () => {
@@ -56,9 +56,9 @@ async function sendChange([{ id, operation, record }]) {
   }
 }
 
-async function publishResults(results, accountId) {
+async function publishResults(results, userId) {
   for (const result of results) {
-    await Promise.all([...resultListeners].map((listener) => listener(result, accountId)));
+    await Promise.all([...resultListeners].map((listener) => listener(result, userId)));
   }
 }
 
@@ -74,11 +74,11 @@ export const recordQueue = new OfflineQueue({
  * Supersedes the record's earlier change. The new change has its own ID, so that the result of a
  * request in flight does not remove it.
  */
-export function enqueueRecordChange(accountId, operation, record) {
+export function enqueueRecordChange(userId, operation, record) {
   const otherChanges = recordQueue
-    .getItems(accountId)
+    .getItems(userId)
     .filter((change) => change.record.id !== record.id);
-  recordQueue.setItems(accountId, [...otherChanges, { id: randomUUID(), operation, record }]);
+  recordQueue.setItems(userId, [...otherChanges, { id: randomUUID(), operation, record }]);
   recordQueue.synchronizeItems();
 }
 

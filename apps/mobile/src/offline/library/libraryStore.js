@@ -41,8 +41,8 @@ export function getSavedEntries() {
   return useLibraryStore.getState().savedEntries;
 }
 
-export function getRecentEntries(accountId) {
-  return useLibraryStore.getState().recentEntriesByAccount[accountId] ?? [];
+export function getRecentEntries(userId) {
+  return useLibraryStore.getState().recentEntriesByAccount[userId] ?? [];
 }
 
 subscribeToSignOut((userId) => {

@@ -6,21 +6,21 @@ export async function readPayload(fileSystem, entry) {
 }
 
 /**
- * Returns a summary of each product that is saved, or that `accountId` viewed recently.
+ * Returns a summary of each product that is saved, or that `userId` viewed recently.
  * A saved copy takes precedence, because its files are on the phone. Reads no payload.
  */
-export function listOfflineProducts(accountId) {
+export function listOfflineProducts(userId) {
   const savedEntries = getSavedEntries();
   const savedKeys = new Set(savedEntries.map((entry) => entry.materialKey));
   return [
     ...savedEntries,
-    ...getRecentEntries(accountId).filter((entry) => !savedKeys.has(entry.materialKey)),
+    ...getRecentEntries(userId).filter((entry) => !savedKeys.has(entry.materialKey)),
   ];
 }
 
 /** Returns the summaries with `gtin` or, if there are none, the one with `materialNumber`. */
-export function findOfflineProducts(accountId, { gtin, materialNumber }) {
-  const entries = listOfflineProducts(accountId);
+export function findOfflineProducts(userId, { gtin, materialNumber }) {
+  const entries = listOfflineProducts(userId);
   const gtinMatches = gtin ? entries.filter((entry) => entry.gtin === gtin.padStart(14, '0')) : [];
   if (gtinMatches.length > 0 || !materialNumber) {
     return gtinMatches;
@@ -30,15 +30,15 @@ export function findOfflineProducts(accountId, { gtin, materialNumber }) {
 }
 
 /** Resolves to the product as the API returned it, or to null if it is not on the phone. */
-export async function loadOfflineProduct(fileSystem, accountId, materialNumber) {
-  const entry = findEntry(listOfflineProducts(accountId), materialNumber);
+export async function loadOfflineProduct(fileSystem, userId, materialNumber) {
+  const entry = findEntry(listOfflineProducts(userId), materialNumber);
   return entry ? readPayload(fileSystem, entry) : null;
 }
 
 /** Reads every payload, so keep the result instead of calling this for each keystroke. */
-export async function loadAllOfflineProducts(fileSystem, accountId) {
+export async function loadAllOfflineProducts(fileSystem, userId) {
   const products = [];
-  for (const entry of listOfflineProducts(accountId)) {
+  for (const entry of listOfflineProducts(userId)) {
     products.push(await readPayload(fileSystem, entry));
   }
   return products.filter(Boolean);

@@ -16,20 +16,20 @@ export const MAX_RECENT_PRODUCT_COUNT = 50;
 
 const enqueueWrite = createTaskQueue();
 
-async function writeRecentProduct(fileSystem, accountId, product) {
-  let entry = findEntry(getRecentEntries(accountId), product.materialNumber);
+async function writeRecentProduct(fileSystem, userId, product) {
+  let entry = findEntry(getRecentEntries(userId), product.materialNumber);
   if (entry?.updatedAt !== product.updatedAt) {
     entry = createIndexEntry(product, `${PAYLOADS_DIRECTORY}/${randomUUID()}.json`);
     await fileSystem.writeText(entry.payloadPath, JSON.stringify(product));
   }
 
   // The user may have signed out during the write.
-  if (useSessionStore.getState().user?.id === accountId) {
-    const entries = [entry, ...omitEntry(getRecentEntries(accountId), product.materialNumber)];
+  if (useSessionStore.getState().user?.id === userId) {
+    const entries = [entry, ...omitEntry(getRecentEntries(userId), product.materialNumber)];
     useLibraryStore.setState(({ recentEntriesByAccount }) => ({
       recentEntriesByAccount: {
         ...recentEntriesByAccount,
-        [accountId]: entries.slice(0, MAX_RECENT_PRODUCT_COUNT),
+        [userId]: entries.slice(0, MAX_RECENT_PRODUCT_COUNT),
       },
     }));
   }
@@ -45,7 +45,7 @@ export function cleanUpRecentProducts(fileSystem) {
 }
 
 /** Keeps the text and the parts of a viewed product, without its files. */
-export async function recordRecentProduct(fileSystem, accountId, product) {
-  await enqueueWrite(() => writeRecentProduct(fileSystem, accountId, product));
+export async function recordRecentProduct(fileSystem, userId, product) {
+  await enqueueWrite(() => writeRecentProduct(fileSystem, userId, product));
   await cleanUpRecentProducts(fileSystem);
 }

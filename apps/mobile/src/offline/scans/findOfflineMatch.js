@@ -3,11 +3,11 @@ import { findOfflineProducts } from '../library/offlineProducts';
 import { getHistory } from './scanHistoryStore';
 import { scanQueue } from './scanQueues';
 
-function findSerialRecord(accountId, serial) {
+function findSerialRecord(userId, serial) {
   const serialKey = normalizeIdentifier(serial);
   const serialRecords = [
-    ...scanQueue.getItems(accountId).flatMap((scan) => scan.serialRecord ?? []),
-    ...getHistory(accountId).serialRecords,
+    ...scanQueue.getItems(userId).flatMap((scan) => scan.serialRecord ?? []),
+    ...getHistory(userId).serialRecords,
   ];
   return serialRecords.find((record) => record.serial === serialKey) ?? null;
 }
@@ -34,12 +34,12 @@ function createMatch(entries, serialRecord) {
  * Resolves a code against the products on the phone, in the server's order: GTIN, serial, material
  * number. Returns a lookup result with product summaries, or null.
  */
-export function findOfflineMatch(accountId, { code, gtin, serial }) {
-  const gtinEntries = findOfflineProducts(accountId, { gtin });
+export function findOfflineMatch(userId, { code, gtin, serial }) {
+  const gtinEntries = findOfflineProducts(userId, { gtin });
   if (gtinEntries.length > 0) {
-    return createMatch(gtinEntries, serial && findSerialRecord(accountId, serial));
+    return createMatch(gtinEntries, serial && findSerialRecord(userId, serial));
   }
-  const serialRecord = findSerialRecord(accountId, code);
+  const serialRecord = findSerialRecord(userId, code);
   const materialNumber = serialRecord?.materialNumber ?? code;
-  return createMatch(findOfflineProducts(accountId, { materialNumber }), serialRecord);
+  return createMatch(findOfflineProducts(userId, { materialNumber }), serialRecord);
 }

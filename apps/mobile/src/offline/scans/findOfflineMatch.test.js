@@ -10,8 +10,8 @@ const CISTERN = { materialNumber: '450.100.00.1', ean: '9521000000025' };
 const CISTERN_SET = { materialNumber: '450.100.00.2', ean: CISTERN.ean };
 const SERIAL_RECORD = { serial: 'AB123456', materialNumber: CISTERN_SET.materialNumber };
 
-function matchCode(code, accountId = ACCOUNT_ID) {
-  return findOfflineMatch(accountId, { code, ...parseScanCode(code) });
+function matchCode(code, userId = ACCOUNT_ID) {
+  return findOfflineMatch(userId, { code, ...parseScanCode(code) });
 }
 
 beforeAll(async () => {

@@ -11,20 +11,20 @@ const EMPTY_HISTORY = { scans: null, serialRecords: [] };
 export const useScanHistoryStore = createPersistentStore('scanHistory', { historyByAccount: {} });
 
 /** `scans` is null until the server has answered once. */
-export function getHistory(accountId) {
-  return useScanHistoryStore.getState().historyByAccount[accountId] ?? EMPTY_HISTORY;
+export function getHistory(userId) {
+  return useScanHistoryStore.getState().historyByAccount[userId] ?? EMPTY_HISTORY;
 }
 
-function isCurrentAccount(accountId) {
-  return useSessionStore.getState().user?.id === accountId;
+function isCurrentAccount(userId) {
+  return useSessionStore.getState().user?.id === userId;
 }
 
 /** Ignores a response that arrives after the account has signed out. */
-async function updateHistory(accountId, changes) {
-  if (isCurrentAccount(accountId)) {
-    const history = { ...getHistory(accountId), ...changes };
+async function updateHistory(userId, changes) {
+  if (isCurrentAccount(userId)) {
+    const history = { ...getHistory(userId), ...changes };
     await useScanHistoryStore.setState(({ historyByAccount }) => ({
-      historyByAccount: { ...historyByAccount, [accountId]: history },
+      historyByAccount: { ...historyByAccount, [userId]: history },
     }));
   }
 }
@@ -43,36 +43,36 @@ export function mergeScans(preferredScans, otherScans) {
     .slice(0, MAX_HISTORY_LENGTH);
 }
 
-function saveScans(accountId, receivedScans, retainedScans) {
+function saveScans(userId, receivedScans, retainedScans) {
   const serialRecords = mergeRecords(
     receivedScans.flatMap((scan) => scan.serialRecord ?? []),
-    getHistory(accountId).serialRecords,
+    getHistory(userId).serialRecords,
     'serial',
   );
-  return updateHistory(accountId, {
+  return updateHistory(userId, {
     scans: mergeScans(receivedScans, retainedScans),
     serialRecords: serialRecords.slice(0, MAX_SERIAL_RECORD_COUNT),
   });
 }
 
-export function addConfirmedScans(accountId, scans) {
-  return saveScans(accountId, scans, getHistory(accountId).scans ?? []);
+export function addConfirmedScans(userId, scans) {
+  return saveScans(userId, scans, getHistory(userId).scans ?? []);
 }
 
-export function removeConfirmedScan(accountId, scanId) {
-  const scans = getHistory(accountId).scans ?? [];
-  return updateHistory(accountId, { scans: scans.filter((scan) => scan.id !== scanId) });
+export function removeConfirmedScan(userId, scanId) {
+  const scans = getHistory(userId).scans ?? [];
+  return updateHistory(userId, { scans: scans.filter((scan) => scan.id !== scanId) });
 }
 
 /** Replaces the confirmed scans with the server's list, which includes those of other phones. */
-export async function refreshConfirmedScans(accountId) {
-  const previousHistory = getHistory(accountId);
+export async function refreshConfirmedScans(userId) {
+  const previousHistory = getHistory(userId);
   const { items } = await scansService.listScans(MAX_HISTORY_LENGTH);
-  if (getHistory(accountId) === previousHistory) {
-    await saveScans(accountId, items, []);
-  } else if (isCurrentAccount(accountId)) {
+  if (getHistory(userId) === previousHistory) {
+    await saveScans(userId, items, []);
+  } else if (isCurrentAccount(userId)) {
     // The response may predate a scan or a deletion that was confirmed in the meantime.
-    await refreshConfirmedScans(accountId);
+    await refreshConfirmedScans(userId);
   }
 }
 

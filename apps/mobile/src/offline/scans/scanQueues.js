@@ -22,8 +22,8 @@ async function sendScans(scans) {
 }
 
 /** Waits for a pending scan to be sent first, because a deletion must not cost its point. */
-async function sendDeletion([{ id }], accountId) {
-  if (scanQueue.getItems(accountId).some((scan) => scan.id === id && isPendingItem(scan))) {
+async function sendDeletion([{ id }], userId) {
+  if (scanQueue.getItems(userId).some((scan) => scan.id === id && isPendingItem(scan))) {
     return [];
   }
   try {
@@ -37,10 +37,10 @@ async function sendDeletion([{ id }], accountId) {
   return [{ id }];
 }
 
-async function removeDeletedScans(results, accountId) {
+async function removeDeletedScans(results, userId) {
   for (const { id } of results) {
-    scanQueue.removeItem(accountId, id);
-    await removeConfirmedScan(accountId, id);
+    scanQueue.removeItem(userId, id);
+    await removeConfirmedScan(userId, id);
   }
 }
 
@@ -56,15 +56,15 @@ export const scanDeletionQueue = new OfflineQueue({
 export const scanQueue = new OfflineQueue({
   name: 'scanQueue',
   sendItems: sendScans,
-  onAccepted: (results, accountId) =>
+  onAccepted: (results, userId) =>
     addConfirmedScans(
-      accountId,
+      userId,
       results.flatMap((result) => result.scan ?? []),
     ),
   onSynchronized: () => scanDeletionQueue.synchronizeItems(),
 });
 
-export function enqueueScan(accountId, scannedText) {
+export function enqueueScan(userId, scannedText) {
   const code = scannedText.slice(0, MAX_CODE_LENGTH);
   const scan = {
     id: randomUUID(),
@@ -73,6 +73,6 @@ export function enqueueScan(accountId, scannedText) {
     at: new Date().toISOString(),
     pendingSync: true,
   };
-  scanQueue.addItem(accountId, scan);
+  scanQueue.addItem(userId, scan);
   return scan;
 }

@@ -4,7 +4,7 @@ import { mergeProducts, mergeSpareParts } from './offlineCatalog';
 
 const MAX_RESULTS_LENGTH = 150_000;
 const MAX_PRODUCTS_PER_PART = 10;
-const EMPTY_RESULTS = { accountId: null, spareParts: [], products: [] };
+const EMPTY_RESULTS = { userId: null, spareParts: [], products: [] };
 
 /** What the searches of one account have found, newest first. */
 const useEarlierResultsStore = createPersistentStore('earlierResults', EMPTY_RESULTS);
@@ -18,29 +18,28 @@ function limitLength(items) {
   });
 }
 
-export function getEarlierResults(accountId) {
+export function getEarlierResults(userId) {
   const results = useEarlierResultsStore.getState();
-  return results.accountId === accountId ? results : EMPTY_RESULTS;
+  return results.userId === userId ? results : EMPTY_RESULTS;
 }
 
-function storeResults(accountId, changes) {
+function storeResults(userId, changes) {
   // A response can arrive after its account has signed out.
-  if (useSessionStore.getState().user?.id === accountId) {
-    useEarlierResultsStore.setState({ ...getEarlierResults(accountId), ...changes, accountId });
+  if (useSessionStore.getState().user?.id === userId) {
+    useEarlierResultsStore.setState({ ...getEarlierResults(userId), ...changes, userId });
   }
 }
 
-export function storeFoundSpareParts(accountId, foundParts) {
-  const spareParts = mergeSpareParts([
-    ...foundParts,
-    ...getEarlierResults(accountId).spareParts,
-  ]).map((part) => ({ ...part, fitsProducts: part.fitsProducts.slice(0, MAX_PRODUCTS_PER_PART) }));
-  storeResults(accountId, { spareParts: limitLength(spareParts) });
+export function storeFoundSpareParts(userId, foundParts) {
+  const spareParts = mergeSpareParts([...foundParts, ...getEarlierResults(userId).spareParts]).map(
+    (part) => ({ ...part, fitsProducts: part.fitsProducts.slice(0, MAX_PRODUCTS_PER_PART) }),
+  );
+  storeResults(userId, { spareParts: limitLength(spareParts) });
 }
 
-export function storeFoundProducts(accountId, foundProducts) {
-  const products = mergeProducts([...foundProducts, ...getEarlierResults(accountId).products]);
-  storeResults(accountId, { products: limitLength(products) });
+export function storeFoundProducts(userId, foundProducts) {
+  const products = mergeProducts([...foundProducts, ...getEarlierResults(userId).products]);
+  storeResults(userId, { products: limitLength(products) });
 }
 
 subscribeToSignOut(() => useEarlierResultsStore.setState(EMPTY_RESULTS));

@@ -16,8 +16,8 @@ import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
 
 const ACCEPT_ROUTE = 'POST /customer-requests/{id}/accept';
 
-async function openList(level = { points: 3000, status: 'Gold' }) {
-  Object.assign(getCompany(), level);
+async function openList(statusSummary = { points: 3000, status: 'Gold' }) {
+  Object.assign(getCompany(), statusSummary);
   await renderApp();
   await pressTab('Program');
   await pressButton(/Customer requests/);
@@ -31,9 +31,9 @@ async function openOffer() {
   return request;
 }
 
-async function openAcceptedList(contactFields, level) {
+async function openAcceptedList(contactFields, statusSummary) {
   addCustomerRequest(createAcceptedFields(contactFields));
-  await openList(level);
+  await openList(statusSummary);
   await pressTab('Accepted');
   await screen.findByText('Eva Lindqvist');
 }

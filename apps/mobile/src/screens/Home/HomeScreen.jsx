@@ -18,7 +18,7 @@ export function HomeScreen() {
   return (
     <Screen refreshControl={refreshControl}>
       <HomeHeader unreadCount={home?.unreadNotificationCount ?? 0} />
-      <ScanHero level={home?.level} />
+      <ScanHero statusSummary={home?.level} />
       <Shortcuts />
       <RejectedRecordsCard />
       {home ? (

@@ -8,7 +8,7 @@ import { addNotification } from '../../../test/fake-api/routes/notifications';
 import { pressButton, pressTab, setAirplaneMode } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 
-it('shows the level and the latest news from one request', async () => {
+it('shows the status summary and the latest news from one request', async () => {
   getCompany().points = 990;
   ['First', 'Second', 'Third'].forEach((word) => addNewsItem({ title: `${word} article` }));
 

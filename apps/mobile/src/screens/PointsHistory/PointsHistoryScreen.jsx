@@ -36,7 +36,7 @@ export function PointsHistoryScreen({ navigation }) {
             title={t('pointsHistory.emptyTitle')}
             message={t('pointsHistory.emptyMessage')}
             action={{
-              label: t('level.earning.quiz.title'),
+              label: t('loyalty.earning.quiz.title'),
               onPress: () => navigation.navigate('QuizList'),
             }}
           />

@@ -4,7 +4,7 @@ import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { Section } from '../../components/ui/Section/Section';
 import { StatusHero } from '../../components/loyalty/StatusHero/StatusHero';
-import { useLevel } from '../../hooks/useLoyalty';
+import { useStatusSummary } from '../../hooks/useLoyalty';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 import { ProgramEntry } from './components/ProgramEntry';
@@ -12,17 +12,21 @@ import { ProgramEntry } from './components/ProgramEntry';
 export function ProgramScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const levelQuery = useLevel();
-  const refreshControl = useQueryRefresh(levelQuery);
-  const level = levelQuery.data;
+  const statusQuery = useStatusSummary();
+  const refreshControl = useQueryRefresh(statusQuery);
+  const statusSummary = statusQuery.data;
 
   function findLowestBenefit(type) {
-    return level?.benefits.find((benefit) => benefit.type === type);
+    return statusSummary?.benefits.find((benefit) => benefit.type === type);
   }
 
   return (
     <Screen title={t('tabs.program')} refreshControl={refreshControl}>
-      {level ? <StatusHero level={level} /> : <QueryFallback query={levelQuery} />}
+      {statusSummary ? (
+        <StatusHero statusSummary={statusSummary} />
+      ) : (
+        <QueryFallback query={statusQuery} />
+      )}
       <ListGroup>
         <ProgramEntry routeName="Rewards" icon="gift-outline" />
         <ProgramEntry routeName="QuizList" icon="bulb-outline" />

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
 import { getCompany } from '../../../test/fake-api/routes/company';
-import { addPointsEntry } from '../../../test/fake-api/routes/level';
+import { addPointsEntry } from '../../../test/fake-api/routes/status';
 import { addReward } from '../../../test/fake-api/routes/rewards';
 import { pressButton, pressTab, setAirplaneMode } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
@@ -43,7 +43,7 @@ it("hides an owner's entries from an employee", async () => {
   expect(screen.queryByText('Customer requests')).toBeNull();
 });
 
-it('keeps its entries when the level does not load', async () => {
+it('keeps its entries when the status summary does not load', async () => {
   fakeApi.refuseNextRequest('GET /level', 503, { code: 'SERVICE_UNAVAILABLE' });
 
   await openProgram();

@@ -147,7 +147,7 @@ describe('the draft', () => {
 });
 
 describe('the result', () => {
-  it('shows the points of a pass, and no level-up while the status stays', async () => {
+  it('shows the points of a pass, and no promotion while the status stays', async () => {
     await reachReview();
 
     await pressButton('Submit answers');

@@ -27,12 +27,12 @@ export function RewardDetailScreen({ route, navigation }) {
     }
   }
 
-  function renderRedeemButton({ reward, level }) {
+  function renderRedeemButton({ reward, statusSummary }) {
     return (
       <SubmitButton
         icon="gift-outline"
         label={t('rewards.redeem')}
-        isDisabled={getRewardAvailability(reward, level) !== 'redeemable'}
+        isDisabled={getRewardAvailability(reward, statusSummary) !== 'redeemable'}
         onPress={() => setIsConfirming(true)}
       />
     );
@@ -56,12 +56,12 @@ export function RewardDetailScreen({ route, navigation }) {
   }
   return (
     <QueryScreen query={detailQuery} renderFooter={isOwner ? renderRedeemButton : undefined}>
-      {({ reward, level }) => (
+      {({ reward, statusSummary }) => (
         <>
-          <RewardSummary reward={reward} level={level} isOwner={isOwner} />
+          <RewardSummary reward={reward} statusSummary={statusSummary} isOwner={isOwner} />
           <RedemptionDialog
             reward={reward}
-            level={level}
+            statusSummary={statusSummary}
             isVisible={isConfirming}
             isPending={redemption.isPending}
             error={redemption.error}

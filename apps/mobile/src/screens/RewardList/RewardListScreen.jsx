@@ -7,14 +7,14 @@ import { PagedList } from '../../components/ui/PagedList/PagedList';
 import { RewardAvailability } from '../../components/loyalty/RewardAvailability/RewardAvailability';
 import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { Thumbnail } from '../../components/ui/Thumbnail/Thumbnail';
-import { useLevel, useRewards } from '../../hooks/useLoyalty';
+import { useStatusSummary, useRewards } from '../../hooks/useLoyalty';
 import { useStyles } from './RewardListScreen.styles';
 
 export function RewardListScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rewardsQuery = useRewards();
-  const { data: level } = useLevel();
+  const { data: statusSummary } = useStatusSummary();
 
   function renderReward(reward) {
     return (
@@ -25,9 +25,9 @@ export function RewardListScreen({ navigation }) {
           subtitle={t('common.points', { count: reward.costPoints })}
           onPress={() => navigation.navigate('RewardDetail', { rewardId: reward.id })}
         >
-          {level && (
+          {statusSummary && (
             <View style={styles.availability}>
-              <RewardAvailability reward={reward} level={level} />
+              <RewardAvailability reward={reward} statusSummary={statusSummary} />
             </View>
           )}
         </ListRow>

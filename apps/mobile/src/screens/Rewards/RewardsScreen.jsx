@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ui/ListRow/ListRow';
 import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { StatusHero } from '../../components/loyalty/StatusHero/StatusHero';
-import { useLevel, useLoyaltyRefetch } from '../../hooks/useLoyalty';
+import { useStatusSummary, useLoyaltyRefetch } from '../../hooks/useLoyalty';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { BenefitSection } from './components/BenefitSection';
 import { EarningSection } from './components/EarningSection';
@@ -14,17 +14,17 @@ import { StatusProjection } from './components/StatusProjection';
 
 export function RewardsScreen({ navigation }) {
   const { t } = useTranslation();
-  const levelQuery = useLevel();
+  const statusQuery = useStatusSummary();
   const refreshControl = useQueryRefresh({ refetch: useLoyaltyRefetch() });
-  const level = levelQuery.data;
+  const statusSummary = statusQuery.data;
 
   return (
     <Screen refreshControl={refreshControl}>
-      {level ? (
+      {statusSummary ? (
         <>
-          <StatusHero level={level} />
-          <StatusProjection level={level} />
-          <RewardSection level={level} />
+          <StatusHero statusSummary={statusSummary} />
+          <StatusProjection statusSummary={statusSummary} />
+          <RewardSection statusSummary={statusSummary} />
           <ListGroup>
             <ListRow
               icon="receipt-outline"
@@ -32,12 +32,12 @@ export function RewardsScreen({ navigation }) {
               onPress={() => navigation.navigate('RedemptionList')}
             />
           </ListGroup>
-          <BenefitSection benefits={level.benefits} />
+          <BenefitSection benefits={statusSummary.benefits} />
           <RecentPointsSection />
           <EarningSection />
         </>
       ) : (
-        <QueryFallback query={levelQuery} />
+        <QueryFallback query={statusQuery} />
       )}
     </Screen>
   );

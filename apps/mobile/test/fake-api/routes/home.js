@@ -1,5 +1,5 @@
 import { addRecord, getCollection } from '../collections';
-import { getLevel } from './level';
+import { getStatusSummary } from './status';
 import { listNewsPreviews } from './news';
 import { countUnreadNotifications } from './notifications';
 
@@ -9,7 +9,7 @@ export function addFirstStep(type) {
 
 export const handlers = {
   'GET /home': () => ({
-    level: getLevel(),
+    level: getStatusSummary(),
     upcomingBookings: [],
     news: listNewsPreviews().slice(0, 3),
     unreadNotificationCount: countUnreadNotifications(),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addRecord, createPage, getCollection } from '../collections';
 import { FakeApiError } from '../FakeApiError';
 import { getCompany } from './company';
-import { getLevel } from './level';
+import { getStatusSummary } from './status';
 import { addFile } from './library';
 import { matchProducts, summarizeProduct } from './products';
 
@@ -37,7 +37,7 @@ function findWarranty(warrantyId) {
 
 function getAllowance() {
   const { yearlyLimit = 0, extraYears = 0 } =
-    getLevel().benefits.findLast(
+    getStatusSummary().benefits.findLast(
       ({ type, isUnlocked }) => type === 'warrantyExtensions' && isUnlocked,
     ) ?? {};
   const remainingCount = Math.max(yearlyLimit - listGrantedWarranties().length, 0);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bookingSchema } from '../../learning/events/bookings.schemas.js';
-import { levelSchema } from '../../loyalty/status/levels.schemas.js';
+import { statusSummarySchema } from '../../loyalty/status/status.schemas.js';
 import { newsPreviewSchema } from '../news/news.schemas.js';
 
 const firstStepSchema = z
@@ -9,7 +9,7 @@ const firstStepSchema = z
 
 export const homeSchema = z
   .object({
-    level: levelSchema,
+    level: statusSummarySchema,
     upcomingBookings: z.array(bookingSchema).describe("The user's own next bookings"),
     news: z.array(newsPreviewSchema),
     unreadNotificationCount: z.int(),

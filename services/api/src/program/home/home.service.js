@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { BookingsService } from '../../learning/events/bookings.service.js';
-import { LevelsService } from '../../loyalty/status/levels.service.js';
+import { StatusService } from '../../loyalty/status/status.service.js';
 import { NewsService } from '../news/news.service.js';
 import { NotificationInboxService } from '../../infrastructure/notifications/notification-inbox.service.js';
 import { FirstStepsService } from './first-steps.service.js';
@@ -10,7 +10,7 @@ const NEWS_COUNT = 3;
 
 @Injectable()
 @Dependencies(
-  LevelsService,
+  StatusService,
   BookingsService,
   NewsService,
   NotificationInboxService,
@@ -18,13 +18,13 @@ const NEWS_COUNT = 3;
 )
 export class HomeService {
   constructor(
-    levelsService,
+    statusService,
     bookingsService,
     newsService,
     notificationInboxService,
     firstStepsService,
   ) {
-    this.levelsService = levelsService;
+    this.statusService = statusService;
     this.bookingsService = bookingsService;
     this.newsService = newsService;
     this.notificationInboxService = notificationInboxService;
@@ -34,7 +34,7 @@ export class HomeService {
   async getHome(user) {
     const [level, upcomingBookings, newsPage, unreadNotificationCount, firstSteps] =
       await Promise.all([
-        this.levelsService.getLevel(user.companyId),
+        this.statusService.getStatusSummary(user.companyId),
         this.bookingsService.listUpcomingBookings(user, BOOKING_COUNT),
         this.newsService.listPublishedNews({ limit: NEWS_COUNT }),
         this.notificationInboxService.countUnreadNotifications(user.id),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { createAdministrator, createCompany, createUser } from '../../factories/accounts.js';
 import { listNotifications } from '../../factories/notifications.js';
-import { getLevel } from '../status/level-queries.js';
+import { getStatusSummary } from '../status/status-queries.js';
 import {
   countStatuses,
   createClient,
@@ -56,7 +56,7 @@ it('applies concurrent requests with one Idempotency-Key once', async () => {
   );
 
   expect(countStatuses(responses)).toEqual({ 201: 5 });
-  expect((await getLevel(company.id)).points).toBe(100);
+  expect((await getStatusSummary(company.id)).points).toBe(100);
 });
 
 it('refuses a deduction that exceeds the balance', async () => {
@@ -70,7 +70,7 @@ it('refuses to raise a balance past its limit', async () => {
 
   await adjustPoints(company.id).expect(400);
 
-  expect((await getLevel(company.id)).points).toBe(1_000_000_000);
+  expect((await getStatusSummary(company.id)).points).toBe(1_000_000_000);
 });
 
 it.each([{ delta: 0 }, { delta: 1.5 }, { delta: 2 ** 31 }, { reason: ' ' }])(

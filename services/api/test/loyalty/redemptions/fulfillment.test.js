@@ -3,7 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
 import { listNotifications } from '../../factories/notifications.js';
 import { createReward, redeemReward } from '../../factories/rewards.js';
-import { getLevel } from '../status/level-queries.js';
+import { getStatusSummary } from '../status/status-queries.js';
 import {
   countStatuses,
   createClient,
@@ -49,7 +49,7 @@ it('refunds and notifies once for concurrent cancellations', async () => {
   );
 
   expect(countStatuses(responses)).toEqual({ 200: 10 });
-  expect((await getLevel(redemption.owner.companyId)).points).toBe(500);
+  expect((await getStatusSummary(redemption.owner.companyId)).points).toBe(500);
   expect(await listNotifications(redemption.owner)).toMatchObject([
     { type: 'redemptionCancelled' },
   ]);
@@ -64,7 +64,7 @@ it('refunds the points that were paid after the cost changed', async () => {
 
   await resolveRedemption(redemption, 'cancelled');
 
-  expect((await getLevel(redemption.owner.companyId)).points).toBe(500);
+  expect((await getStatusSummary(redemption.owner.companyId)).points).toBe(500);
 });
 
 it.each([
@@ -77,7 +77,7 @@ it.each([
   const response = await resolveRedemption(redemption, secondState);
 
   expect(response.body.code).toBe('REDEMPTION_ALREADY_RESOLVED');
-  expect((await getLevel(redemption.owner.companyId)).points).toBe(expectedPoints);
+  expect((await getStatusSummary(redemption.owner.companyId)).points).toBe(expectedPoints);
 });
 
 it('filters by company name and state', async () => {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createUser } from '../../factories/accounts.js';
 import { createReward, redeemReward } from '../../factories/rewards.js';
-import { getLevel } from '../status/level-queries.js';
+import { getStatusSummary } from '../status/status-queries.js';
 import {
   countStatuses,
   createClient,
@@ -33,7 +33,7 @@ it.each([
   const response = await redeemReward(user, await createReward(reward)).send(body);
 
   expect(response.body.code).toBe(code);
-  expect((await getLevel(user.companyId)).points).toBe(500);
+  expect((await getStatusSummary(user.companyId)).points).toBe(500);
 });
 
 it('never overdraws the balance under concurrent redemptions', async () => {
@@ -43,7 +43,7 @@ it('never overdraws the balance under concurrent redemptions', async () => {
   const responses = await sendConcurrentRequests(20, () => redeemReward(owner, reward));
 
   expect(countStatuses(responses)).toEqual({ 201: 3, 409: 17 });
-  expect((await getLevel(owner.companyId)).points).toBe(50);
+  expect((await getStatusSummary(owner.companyId)).points).toBe(50);
 });
 
 it('returns the first redemption for a repeated Idempotency-Key', async () => {

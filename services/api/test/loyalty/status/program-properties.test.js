@@ -9,7 +9,7 @@ import { createUser } from '../../factories/accounts.js';
 import { addPoints } from '../../factories/points-ledger.js';
 import { createReward } from '../../factories/rewards.js';
 import { testServer, useTestServer } from '../../support/test-server.js';
-import { getLevel, resetProgram } from './level-queries.js';
+import { getStatusSummary, resetProgram } from './status-queries.js';
 
 useTestServer();
 
@@ -79,7 +79,7 @@ async function verifySequence(steps) {
 
     const earnedIndex = model.thresholds.filter((minPoints) => model.points >= minPoints).length;
     model.statusIndex = Math.max(model.statusIndex, earnedIndex);
-    expect(await getLevel(owner.companyId)).toMatchObject({
+    expect(await getStatusSummary(owner.companyId)).toMatchObject({
       points: model.points,
       status: STATUSES[model.statusIndex],
       nextYearStatus: STATUSES[earnedIndex],

@@ -5,7 +5,7 @@ import { listNotifications } from '../../factories/notifications.js';
 import { addPoints } from '../../factories/points-ledger.js';
 import { waitForBlockedQueries } from '../../support/locks.js';
 import { createClient, testServer, useTestServer } from '../../support/test-server.js';
-import { getLevel, getStatus, resetProgram } from './level-queries.js';
+import { getStatusSummary, getStatus, resetProgram } from './status-queries.js';
 
 const PATH = '/admin/status-thresholds';
 
@@ -105,7 +105,7 @@ describe('reverting a change', () => {
 
     await revertChange(mistakenChange).expect(200);
 
-    expect(await getLevel(owner.companyId)).toMatchObject({
+    expect(await getStatusSummary(owner.companyId)).toMatchObject({
       status: 'Bronze',
       thresholds: { silverMinPoints: 1000, goldMinPoints: 3000 },
     });

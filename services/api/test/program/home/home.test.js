@@ -25,7 +25,7 @@ async function getHome(user) {
   return (await createClient(user).get('/home').expect(200)).body;
 }
 
-it("shows the level of the user's company", async () => {
+it("shows the status summary of the user's company", async () => {
   const employee = await createUser({ role: 'employee', company: { points: 990 } });
 
   expect((await getHome(employee)).level).toMatchObject({ status: 'Bronze', missingPoints: 10 });

@@ -80,7 +80,7 @@ function CorrectStatusButton({ companyPath }) {
 /** The balance, status and points history of the company in the record context. */
 export function CompanyPointsPanel() {
   const companyPath = `/companies/${useRecordContext().id}`;
-  const levelQuery = useApiQuery(`${companyPath}/level`);
+  const statusQuery = useApiQuery(`${companyPath}/level`);
   const actions = (
     <>
       <CorrectStatusButton companyPath={companyPath} />
@@ -91,15 +91,15 @@ export function CompanyPointsPanel() {
   return (
     <Panel title="Points" actions={actions}>
       <Box sx={{ mb: 2 }}>
-        <QueryResult query={levelQuery}>
-          {(level) => (
-            <RecordContextProvider value={level}>
+        <QueryResult query={statusQuery}>
+          {(statusSummary) => (
+            <RecordContextProvider value={statusSummary}>
               <FieldGrid>
                 <NumberField source="points" label="Balance" />
-                <StatusField source="status" label={`Status in ${level.statusYear}`} />
+                <StatusField source="status" label={`Status in ${statusSummary.statusYear}`} />
                 <StatusField
                   source="nextYearStatus"
-                  label={`Projected for ${level.statusYear + 1}`}
+                  label={`Projected for ${statusSummary.statusYear + 1}`}
                 />
               </FieldGrid>
             </RecordContextProvider>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { LevelUp } from '../../loyalty/LevelUp/LevelUp';
+import { StatusPromotion } from '../../loyalty/StatusPromotion/StatusPromotion';
 import { ListGroup } from '../../ui/ListGroup/ListGroup';
 import { ListRow } from '../../ui/ListRow/ListRow';
 import { StatusBadge } from '../../loyalty/StatusBadge/StatusBadge';
 
 const STATUS_RANKS = { Bronze: 0, Silver: 1, Gold: 2 };
 
-/** What an attempt has earned, with the level-up if it raised the company's status. */
+/** What an attempt has earned, with the promotion if it raised the company's status. */
 export function PointsAward({ result: { pointsAwarded, companyPoints, status }, previousStatus }) {
   const { t } = useTranslation();
 
@@ -24,7 +24,7 @@ export function PointsAward({ result: { pointsAwarded, companyPoints, status }, 
           trailing={<StatusBadge status={status} />}
         />
       </ListGroup>
-      {STATUS_RANKS[status] > STATUS_RANKS[previousStatus] && <LevelUp status={status} />}
+      {STATUS_RANKS[status] > STATUS_RANKS[previousStatus] && <StatusPromotion status={status} />}
     </>
   );
 }

@@ -14,13 +14,13 @@ export function LockedBenefitCard({ benefit, message }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { points, missingPoints, minStatus } = benefit;
-  const progressLabel = t('level.missingPoints', { count: missingPoints, status: minStatus });
+  const progressLabel = t('loyalty.missingPoints', { count: missingPoints, status: minStatus });
 
   return (
     <Card>
       <IconTile icon="lock-closed-outline" tone="neutral" size={56} />
       <AppText variant="header" role="heading">
-        {t('level.lockedTitle', { status: minStatus })}
+        {t('loyalty.lockedTitle', { status: minStatus })}
       </AppText>
       <AppText color="muted">{message}</AppText>
       <View style={styles.progress}>
@@ -28,7 +28,7 @@ export function LockedBenefitCard({ benefit, message }) {
         <AppText variant="label">{progressLabel}</AppText>
       </View>
       <Button
-        label={t('level.earning.quiz.title')}
+        label={t('loyalty.earning.quiz.title')}
         variant="secondary"
         onPress={() => navigation.navigate('QuizList')}
       />

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { getRewardAvailability } from '../../../utils/rewardRules';
 import { Pill } from '../../ui/Pill/Pill';
 
-export function RewardAvailability({ reward, level }) {
+export function RewardAvailability({ reward, statusSummary }) {
   const { t } = useTranslation();
   const { minStatus, costPoints } = reward;
 
-  switch (getRewardAvailability(reward, level)) {
+  switch (getRewardAvailability(reward, statusSummary)) {
     case 'statusTooLow':
       return (
         <Pill
@@ -16,7 +16,9 @@ export function RewardAvailability({ reward, level }) {
         />
       );
     case 'pointsMissing':
-      return <Pill label={t('rewards.missingPoints', { count: costPoints - level.points })} />;
+      return (
+        <Pill label={t('rewards.missingPoints', { count: costPoints - statusSummary.points })} />
+      );
     default:
       return <Pill tone="success" icon="checkmark" label={t('rewards.redeemable')} />;
   }

@@ -6,14 +6,14 @@ import { ProgressBar } from '../../ui/ProgressBar/ProgressBar';
 import { StatusBadge } from '../StatusBadge/StatusBadge';
 import { useStyles } from './StatusHero.styles';
 
-/** Shows the API's `Level`. `action` is beside the badge, and `children` follow the progress bar. */
-export function StatusHero({ level, action, children }) {
+/** Shows the API's `StatusSummary`. `action` is beside the badge, and `children` follow the progress bar. */
+export function StatusHero({ statusSummary, action, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { status, points, nextStatus, missingPoints } = level;
+  const { status, points, nextStatus, missingPoints } = statusSummary;
   const progressLabel = nextStatus
-    ? t('level.missingPoints', { count: missingPoints, status: nextStatus })
-    : t('level.highestStatus');
+    ? t('loyalty.missingPoints', { count: missingPoints, status: nextStatus })
+    : t('loyalty.highestStatus');
 
   return (
     <Hero>

@@ -23,8 +23,8 @@ function RewardsLink() {
   );
 }
 
-/** Scanning works offline, so the button does not wait for `level`. */
-export function ScanHero({ level }) {
+/** Scanning works offline, so the button does not wait for `statusSummary`. */
+export function ScanHero({ statusSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scanButton = (
@@ -36,8 +36,8 @@ export function ScanHero({ level }) {
     />
   );
 
-  return level ? (
-    <StatusHero level={level} action={<RewardsLink />}>
+  return statusSummary ? (
+    <StatusHero statusSummary={statusSummary} action={<RewardsLink />}>
       {scanButton}
     </StatusHero>
   ) : (

@@ -7,14 +7,16 @@ import { GrantDeadlinePill } from '../../../components/after-sales/GrantDeadline
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { Notice } from '../../../components/ui/Notice/Notice';
-import { useLevel } from '../../../hooks/useLoyalty';
+import { useStatusSummary } from '../../../hooks/useLoyalty';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 import { countRemainingGrantDays, getLastGrantDate } from '../../../utils/installDate';
 
 function GrantCard({ record: { serial, installDate, consumerName, consumerEmail } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lowestBenefit = useLevel().data?.benefits.find(({ type }) => type === 'warrantyExtensions');
+  const lowestBenefit = useStatusSummary().data?.benefits.find(
+    ({ type }) => type === 'warrantyExtensions',
+  );
   const initialValues = { serial, installDate, consumerName, consumerEmail };
 
   return (
@@ -27,7 +29,7 @@ function GrantCard({ record: { serial, installDate, consumerName, consumerEmail 
         <Button
           variant="secondary"
           icon="lock-closed-outline"
-          label={t('level.missingPoints', {
+          label={t('loyalty.missingPoints', {
             count: lowestBenefit.missingPoints,
             status: lowestBenefit.minStatus,
           })}

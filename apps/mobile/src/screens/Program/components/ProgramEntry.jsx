@@ -15,7 +15,7 @@ export function ProgramEntry({ routeName, icon, benefit }) {
       title={t(`program.entries.${routeName}.title`)}
       subtitle={
         isLocked
-          ? t('level.locked', { count: benefit.missingPoints, status: benefit.minStatus })
+          ? t('loyalty.locked', { count: benefit.missingPoints, status: benefit.minStatus })
           : t(`program.entries.${routeName}.subtitle`)
       }
       onPress={() => navigation.navigate(routeName)}

@@ -4,10 +4,10 @@ import { DetailTable } from '../../../components/ui/DetailTable/DetailTable';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { getLoweredNextYearStatus } from '../../../utils/rewardRules';
 
-export function RedemptionDialog({ reward, level, ...dialogProps }) {
+export function RedemptionDialog({ reward, statusSummary, ...dialogProps }) {
   const { t } = useTranslation();
-  const remainingPoints = level.points - reward.costPoints;
-  const loweredStatus = getLoweredNextYearStatus(reward, level);
+  const remainingPoints = statusSummary.points - reward.costPoints;
+  const loweredStatus = getLoweredNextYearStatus(reward, statusSummary);
   const rows = [
     { label: t('rewards.cost'), value: t('common.points', { count: reward.costPoints }) },
     {
@@ -28,10 +28,10 @@ export function RedemptionDialog({ reward, level, ...dialogProps }) {
         <Notice
           tone="warning"
           title={t('rewards.lowersStatusTitle', {
-            year: level.statusYear + 1,
+            year: statusSummary.statusYear + 1,
             status: loweredStatus,
           })}
-          message={t('rewards.lowersStatusMessage', { status: level.status })}
+          message={t('rewards.lowersStatusMessage', { status: statusSummary.status })}
         />
       )}
     </ConfirmDialog>

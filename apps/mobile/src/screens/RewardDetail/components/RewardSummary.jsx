@@ -9,10 +9,10 @@ import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { getRewardAvailability } from '../../../utils/rewardRules';
 import { useStyles } from './RewardSummary.styles';
 
-export function RewardSummary({ reward, level, isOwner }) {
+export function RewardSummary({ reward, statusSummary, isOwner }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const availability = getRewardAvailability(reward, level);
+  const availability = getRewardAvailability(reward, statusSummary);
 
   return (
     <>
@@ -24,16 +24,19 @@ export function RewardSummary({ reward, level, isOwner }) {
         <AppText variant="header" color="primary">
           {t('common.points', { count: reward.costPoints })}
         </AppText>
-        <RewardAvailability reward={reward} level={level} />
+        <RewardAvailability reward={reward} statusSummary={statusSummary} />
       </View>
       {reward.description && <AppText color="muted">{reward.description}</AppText>}
       <Card>
         <View accessible style={styles.row}>
           <AppText color="muted">{t('rewards.balance')}</AppText>
-          <AppText variant="label">{t('common.points', { count: level.points })}</AppText>
+          <AppText variant="label">{t('common.points', { count: statusSummary.points })}</AppText>
         </View>
         {availability === 'pointsMissing' && (
-          <ProgressBar fraction={level.points / reward.costPoints} label={t('rewards.balance')} />
+          <ProgressBar
+            fraction={statusSummary.points / reward.costPoints}
+            label={t('rewards.balance')}
+          />
         )}
       </Card>
       {availability === 'statusTooLow' && (

@@ -28,14 +28,14 @@ function BenefitRow({ benefit }) {
     <ListRow
       icon={isUnlocked ? ICONS_BY_TYPE[type] : 'lock-closed-outline'}
       tone={isUnlocked ? 'success' : 'neutral'}
-      title={t(`level.benefits.${type}.title`)}
-      subtitle={t(`level.benefits.${type}.description`, { yearlyLimit, count: extraYears })}
+      title={t(`loyalty.benefits.${type}.title`)}
+      subtitle={t(`loyalty.benefits.${type}.description`, { yearlyLimit, count: extraYears })}
     >
       <View style={styles.state}>
         {isUnlocked ? (
-          <Pill tone="success" icon="checkmark" label={t('level.unlocked')} />
+          <Pill tone="success" icon="checkmark" label={t('loyalty.unlocked')} />
         ) : (
-          <Pill label={t('level.missingPoints', { count: missingPoints, status: minStatus })} />
+          <Pill label={t('loyalty.missingPoints', { count: missingPoints, status: minStatus })} />
         )}
       </View>
     </ListRow>
@@ -46,7 +46,7 @@ export function BenefitSection({ benefits }) {
   const { t } = useTranslation();
 
   return (
-    <Section title={t('level.benefitsTitle')}>
+    <Section title={t('loyalty.benefitsTitle')}>
       <ListGroup>
         {omitReplacedBenefits(benefits).map((benefit) => (
           <BenefitRow key={`${benefit.type}.${benefit.minStatus}`} benefit={benefit} />

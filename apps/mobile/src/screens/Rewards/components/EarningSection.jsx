@@ -16,14 +16,14 @@ export function EarningSection() {
   };
 
   return (
-    <Section title={t('level.earningTitle')}>
+    <Section title={t('loyalty.earningTitle')}>
       <ListGroup>
         {Object.entries(actionsBySource).map(([source, openScreen]) => (
           <ListRow
             key={source}
             icon={ICONS_BY_SOURCE[source]}
-            title={t(`level.earning.${source}.title`)}
-            subtitle={t(`level.earning.${source}.subtitle`)}
+            title={t(`loyalty.earning.${source}.title`)}
+            subtitle={t(`loyalty.earning.${source}.subtitle`)}
             onPress={openScreen}
           />
         ))}

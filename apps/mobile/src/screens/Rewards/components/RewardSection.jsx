@@ -11,7 +11,7 @@ import { useStyles } from './RewardSection.styles';
 
 const PREVIEW_COUNT = 8;
 
-function RewardTile({ reward, level }) {
+function RewardTile({ reward, statusSummary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -30,12 +30,12 @@ function RewardTile({ reward, level }) {
           {t('common.points', { count: reward.costPoints })}
         </AppText>
       </View>
-      <RewardAvailability reward={reward} level={level} />
+      <RewardAvailability reward={reward} statusSummary={statusSummary} />
     </Card>
   );
 }
 
-export function RewardSection({ level }) {
+export function RewardSection({ statusSummary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rewardsQuery = useRewards();
@@ -55,7 +55,7 @@ export function RewardSection({ level }) {
           contentContainerStyle={styles.carouselContent}
         >
           {rewards.slice(0, PREVIEW_COUNT).map((reward) => (
-            <RewardTile key={reward.id} reward={reward} level={level} />
+            <RewardTile key={reward.id} reward={reward} statusSummary={statusSummary} />
           ))}
         </ScrollView>
       )}

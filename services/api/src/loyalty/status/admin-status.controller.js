@@ -2,29 +2,29 @@ import { Bind, Body, Controller, Dependencies, Get, Param, Post } from '@nestjs/
 import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
-import { levelSchema, statusCorrectionSchema } from './levels.schemas.js';
-import { LevelsService } from './levels.service.js';
+import { statusSummarySchema, statusCorrectionSchema } from './status.schemas.js';
+import { StatusService } from './status.service.js';
 
 @Controller('admin/companies/:id')
-@Dependencies(LevelsService)
-export class AdminLevelsController {
-  constructor(levelsService) {
-    this.levelsService = levelsService;
+@Dependencies(StatusService)
+export class AdminStatusController {
+  constructor(statusService) {
+    this.statusService = statusService;
   }
 
   @Get('level')
   @RequireAdministrator()
-  @ResponseSchema(200, levelSchema)
+  @ResponseSchema(200, statusSummarySchema)
   @Bind(Param('id', { schema: idSchema }))
-  getLevel(companyId) {
-    return this.levelsService.getLevel(companyId);
+  getStatusSummary(companyId) {
+    return this.statusService.getStatusSummary(companyId);
   }
 
   @Post('status-corrections')
   @RequireAdministrator()
-  @ResponseSchema(200, levelSchema)
+  @ResponseSchema(200, statusSummarySchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: statusCorrectionSchema }))
   correctStatus(companyId, { status }) {
-    return this.levelsService.correctStatus(companyId, status);
+    return this.statusService.correctStatus(companyId, status);
   }
 }

@@ -10,8 +10,8 @@ const BENEFITS = [
   { type: 'customerRequests', minStatus: 'Gold' },
 ];
 
-/** Returns the level of `getCompany()`, whose status must be the one that its points earn. */
-export function getLevel() {
+/** Returns the status summary of `getCompany()`, whose status must be the one that its points earn. */
+export function getStatusSummary() {
   const { points, status } = getCompany();
   const nextStatus = NEXT_STATUSES[status];
   return {
@@ -45,6 +45,6 @@ export function addPointsEntry(fields) {
 }
 
 export const handlers = {
-  'GET /level': () => getLevel(),
+  'GET /level': () => getStatusSummary(),
   'GET /points-entries': ({ query }) => createPage(getCollection('pointsEntries'), query),
 };

@@ -4,11 +4,11 @@ import { listNotifications } from '../../factories/notifications.js';
 import { addPoints } from '../../factories/points-ledger.js';
 import { createReward, redeemReward } from '../../factories/rewards.js';
 import { createClient, testServer, useTestServer } from '../../support/test-server.js';
-import { getLevel, getStatus } from './level-queries.js';
+import { getStatusSummary, getStatus } from './status-queries.js';
 
 useTestServer();
 
-it('summarizes the level for an employee', async () => {
+it('summarizes the status summary for an employee', async () => {
   testServer.clock.setTime('2027-06-01T10:00:00Z');
   const employee = await createUser({ role: 'employee', company: { points: 1850 } });
 
@@ -49,15 +49,15 @@ it('keeps the benefits and projects a lower status after the balance fell', asyn
   const { companyId } = await createUser({ company: { points: 3000 } });
   await addPoints(companyId, -2500);
 
-  const level = await getLevel(companyId);
+  const statusSummary = await getStatusSummary(companyId);
 
-  expect(level).toMatchObject({
+  expect(statusSummary).toMatchObject({
     status: 'Gold',
     nextStatus: null,
     nextYearStatus: 'Bronze',
     renewalMissingPoints: 2500,
   });
-  expect(level.benefits.map((benefit) => benefit.isUnlocked)).toEqual([true, true, true]);
+  expect(statusSummary.benefits.map((benefit) => benefit.isUnlocked)).toEqual([true, true, true]);
 });
 
 it("keeps Gold after a redemption on 31 December, until midnight in the program's time zone", async () => {

@@ -1,12 +1,12 @@
-import { LevelsService } from '../../../src/loyalty/status/levels.service.js';
+import { StatusService } from '../../../src/loyalty/status/status.service.js';
 import { testServer } from '../../support/test-server.js';
 
-export function getLevel(companyId) {
-  return testServer.application.get(LevelsService).getLevel(companyId);
+export function getStatusSummary(companyId) {
+  return testServer.application.get(StatusService).getStatusSummary(companyId);
 }
 
 export async function getStatus(companyId) {
-  return (await getLevel(companyId)).status;
+  return (await getStatusSummary(companyId)).status;
 }
 
 /** Restores the default thresholds, and closes the companies of earlier tests. */

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { useLevel } from '../../../hooks/useLoyalty';
+import { useStatusSummary } from '../../../hooks/useLoyalty';
 import { AppText } from '../../ui/AppText/AppText';
 import { Hero } from '../../ui/Hero/Hero';
 import { Icon } from '../../ui/Icon/Icon';
 import { IconTile } from '../../ui/IconTile/IconTile';
-import { useStyles } from './LevelUp.styles';
+import { useStyles } from './StatusPromotion.styles';
 
 const MEDAL_ANIMATION = ZoomIn.duration(500);
 
@@ -19,10 +19,10 @@ function UnlockedBenefit({ benefit: { type, yearlyLimit, extraYears } }) {
       <Icon name="lock-open-outline" color="onBrand" />
       <View style={styles.texts}>
         <AppText variant="label" color="onBrand">
-          {t(`level.benefits.${type}.title`)}
+          {t(`loyalty.benefits.${type}.title`)}
         </AppText>
         <AppText variant="metadata" color="onBrand">
-          {t(`level.benefits.${type}.description`, { yearlyLimit, count: extraYears })}
+          {t(`loyalty.benefits.${type}.description`, { yearlyLimit, count: extraYears })}
         </AppText>
       </View>
     </View>
@@ -30,10 +30,12 @@ function UnlockedBenefit({ benefit: { type, yearlyLimit, extraYears } }) {
 }
 
 /** Announces that the company has reached `status`, and names the benefits that begin there. */
-export function LevelUp({ status }) {
+export function StatusPromotion({ status }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const benefits = useLevel().data?.benefits.filter(({ minStatus }) => minStatus === status);
+  const benefits = useStatusSummary().data?.benefits.filter(
+    ({ minStatus }) => minStatus === status,
+  );
 
   return (
     <Hero style={styles.hero}>
@@ -43,9 +45,9 @@ export function LevelUp({ status }) {
         </Animated.View>
         <View style={styles.texts}>
           <AppText variant="section" color="onBrand" role="heading">
-            {t('levelUp.title', { status: t(`status.${status}`) })}
+            {t('promotion.title', { status: t(`status.${status}`) })}
           </AppText>
-          <AppText color="onBrand">{t('levelUp.message')}</AppText>
+          <AppText color="onBrand">{t('promotion.message')}</AppText>
         </View>
       </View>
       {benefits?.map((benefit) => (

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 
 @Injectable()
-export class LevelsRepository {
-  findLevel(executor, companyId, currentYear) {
+export class StatusRepository {
+  findStatusSummary(executor, companyId, currentYear) {
     return executor.queryRow(
       `SELECT points, get_company_status(companies, $2) AS status, $2 AS status_year,
          get_status_for_points(points) AS next_year_status, silver_min_points, gold_min_points

@@ -15,7 +15,7 @@ const benefitSchema = z
   })
   .meta({ id: 'Benefit' });
 
-export const levelSchema = z
+export const statusSummarySchema = z
   .object({
     points: z.int(),
     status: statusSchema,
@@ -27,4 +27,4 @@ export const levelSchema = z
     renewalMissingPoints: z.int().describe('Points missing to keep the status on 1 January'),
     benefits: z.array(benefitSchema),
   })
-  .meta({ id: 'Level' });
+  .meta({ id: 'StatusSummary' });

@@ -1,7 +1,7 @@
 import { isStatusAtLeast, listBenefits, STATUSES } from './status-benefits.js';
 
-export function createLevelSummary({ silverMinPoints, goldMinPoints, ...level }) {
-  const { points, status } = level;
+export function createStatusSummary({ silverMinPoints, goldMinPoints, ...statusSummary }) {
+  const { points, status } = statusSummary;
   const minPointsByStatus = { Bronze: 0, Silver: silverMinPoints, Gold: goldMinPoints };
   const nextStatus = STATUSES[STATUSES.indexOf(status) + 1] ?? null;
 
@@ -10,7 +10,7 @@ export function createLevelSummary({ silverMinPoints, goldMinPoints, ...level })
   }
 
   return {
-    ...level,
+    ...statusSummary,
     thresholds: { silverMinPoints, goldMinPoints },
     nextStatus,
     missingPoints: nextStatus ? countMissingPoints(nextStatus) : 0,
