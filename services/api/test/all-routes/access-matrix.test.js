@@ -32,6 +32,23 @@ const ACCESS_MATRIX = [
   [/./, [401, 401, OK, OK, OK, 401]],
 ];
 
+// As ACCESS_MATRIX, for the routes below /admin and the staff roles `service` and `editor`.
+const STAFF_MATRIX = [
+  [/\/auth\/|\/administrators\/me|\/statistics$/, [OK, OK]],
+  [/GET \/admin\/(events|product-lines)/, [OK, OK]],
+  // Personal data below an editor's resources.
+  [/\/mark-all-attended/, [OK, 403]],
+  [/\/(quizzes|surveys)\/\{id\}\/export/, [403, 403]],
+  // Operations and companies.
+  [/admin\/(bookings|certifications|customer-requests|redemptions|tickets)/, [OK, 403]],
+  [/admin\/(companies|installation-records|points-entries|warranty-extensions)/, [OK, 403]],
+  [/GET \/admin\/users/, [OK, 403]],
+  // Catalog and publishing.
+  [/admin\/(catalog-|file-matches|import|product|search|serials|spare-part|synonym)/, [403, OK]],
+  [/admin\/(events|news|quizzes|rewards|safety-notices|surveys)/, [403, OK]],
+  [/./, [403, 403]],
+];
+
 const PRIVATE_LIST_PATHS = [
   '/bookings',
   '/company/users',
@@ -47,16 +64,26 @@ const OPERATIONS = listOperations();
 
 useTestServer({ WEBSITE_API_KEY, LOG_LEVEL: 'error' });
 
-it.each(OPERATIONS.map((operation) => [operation.name, operation]))(
-  '%s answers each actor as the matrix says',
-  async (name, operation) => {
-    const [, expectedStatuses] = ACCESS_MATRIX.find(([pattern]) => pattern.test(name));
+async function expectMatrixRow(matrix, actorNames, operation) {
+  const [, expectedStatuses] = matrix.find(([pattern]) => pattern.test(operation.name));
 
-    for (const [index, actorName] of ACTOR_NAMES.entries()) {
-      const response = await sendRequest(operation, await createValidRequest(operation, actorName));
+  for (const [index, actorName] of actorNames.entries()) {
+    const response = await sendRequest(operation, await createValidRequest(operation, actorName));
 
-      const status = response.ok ? OK : response.status;
-      expect(status, `${actorName}: ${response.text}`).toBe(expectedStatuses[index]);
+    const status = response.ok ? OK : response.status;
+    expect(status, `${actorName}: ${response.text}`).toBe(expectedStatuses[index]);
+  }
+}
+
+describe.each(OPERATIONS.map((operation) => [operation.name, operation]))(
+  '%s',
+  (name, operation) => {
+    it('answers each actor as the access matrix specifies', () =>
+      expectMatrixRow(ACCESS_MATRIX, ACTOR_NAMES, operation));
+
+    if (operation.path.startsWith('/admin/')) {
+      it('answers each staff role as the staff matrix specifies', () =>
+        expectMatrixRow(STAFF_MATRIX, ['service', 'editor'], operation));
     }
   },
 );

@@ -61,11 +61,12 @@ export async function createUser({
 export async function createAdministrator({
   name = 'Ada Admin',
   email = createEmailAddress(),
+  role = 'administrator',
 } = {}) {
   const { application, database } = testServer;
   const administrator = await database.queryRow(
-    'INSERT INTO administrators (name, email) VALUES ($1, $2) RETURNING id, name, email',
-    [name, email],
+    'INSERT INTO administrators (name, email, role) VALUES ($1, $2, $3) RETURNING id, name, email',
+    [name, email, role],
   );
   const token = await application
     .get(SessionsService)

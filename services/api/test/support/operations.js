@@ -18,6 +18,7 @@ export function listOperations() {
         method,
         path,
         policy: operation['x-access-policy'],
+        auditAction: operation['x-audit-action'],
         parameters: operation.parameters,
         bodySchema: content?.schema,
         isMultipart: contentType === 'multipart/form-data',

@@ -12,9 +12,12 @@ import {
 import {
   CurrentAdministrator,
   RequireAdministrator,
+  RequireStaffRole,
 } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import {
   administratorChangesSchema,
   administratorInputSchema,
@@ -23,6 +26,12 @@ import {
   administratorSchema,
 } from './administrators.schemas.js';
 import { AdministratorsService } from './administrators.service.js';
+
+const ADMINISTRATOR_SUBJECT = {
+  resource: 'administrators',
+  tableName: 'administrators',
+  nameSql: 'name',
+};
 
 @Controller('admin/administrators')
 @Dependencies(AdministratorsService)
@@ -40,7 +49,7 @@ export class AdminAdministratorsController {
   }
 
   @Get('me')
-  @RequireAdministrator()
+  @RequireStaffRole('editor', 'service')
   @ResponseSchema(200, administratorSchema)
   @Bind(CurrentAdministrator())
   getCurrentAdministrator(administrator) {
@@ -57,14 +66,16 @@ export class AdminAdministratorsController {
 
   @Post()
   @RequireAdministrator()
+  @Audit('createAdministrator', ADMINISTRATOR_SUBJECT)
   @ResponseSchema(201, administratorSchema)
-  @Bind(Body({ schema: administratorInputSchema }))
-  createAdministrator(body) {
-    return this.administratorsService.createAdministrator(body);
+  @Bind(Body({ schema: administratorInputSchema }), IdempotencyKey())
+  createAdministrator(body, idempotencyKey) {
+    return this.administratorsService.createAdministrator(body, idempotencyKey);
   }
 
   @Patch(':id')
   @RequireAdministrator()
+  @Audit('updateAdministrator', ADMINISTRATOR_SUBJECT)
   @ResponseSchema(200, administratorSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: administratorChangesSchema }))
   updateAdministrator(administratorId, changes) {

@@ -1,8 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
 
-const COLUMNS = 'id, name, email, active, created_at';
-const SORT_COLUMNS = { name: 'name', email: 'email', active: 'active', createdAt: 'created_at' };
+const COLUMNS = 'id, name, email, role, active, created_at';
+const SORT_COLUMNS = {
+  name: 'name',
+  email: 'email',
+  role: 'role',
+  active: 'active',
+  createdAt: 'created_at',
+};
 
 @Injectable()
 export class AdministratorsRepository {
@@ -30,25 +36,30 @@ export class AdministratorsRepository {
   }
 
   async countActiveAdministrators(executor) {
-    const { count } = await executor.queryRow('SELECT count(*) FROM administrators WHERE active');
+    const { count } = await executor.queryRow(
+      "SELECT count(*) FROM administrators WHERE active AND role = 'administrator'",
+    );
     return count;
   }
 
   /** Reactivates an existing administrator. A new one without `name` is named after `email`. */
-  upsertAdministrator(executor, { email, name }) {
+  upsertAdministrator(executor, { email, name, role = 'administrator' }) {
     return executor.queryRow(
-      `INSERT INTO administrators (email, name) VALUES ($1, coalesce($2, split_part($1, '@', 1)))
-       ON CONFLICT (email) DO UPDATE SET active = true, name = coalesce($2, administrators.name)
+      `INSERT INTO administrators (email, name, role)
+       VALUES ($1, coalesce($2, split_part($1, '@', 1)), $3)
+       ON CONFLICT (email)
+       DO UPDATE SET active = true, role = $3, name = coalesce($2, administrators.name)
        RETURNING ${COLUMNS}`,
-      [email, name],
+      [email, name, role],
     );
   }
 
-  updateAdministrator(executor, administratorId, { name, active }) {
+  updateAdministrator(executor, administratorId, { name, active, role }) {
     return executor.queryRow(
-      `UPDATE administrators SET name = coalesce($2, name), active = coalesce($3, active)
+      `UPDATE administrators
+       SET name = coalesce($2, name), active = coalesce($3, active), role = coalesce($4, role)
        WHERE id = $1 RETURNING ${COLUMNS}`,
-      [administratorId, name, active],
+      [administratorId, name, active, role],
     );
   }
 }

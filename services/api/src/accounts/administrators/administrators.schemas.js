@@ -10,18 +10,22 @@ import {
   timestampSchema,
 } from '../../infrastructure/common/schemas.js';
 
+const staffRoleSchema = z.enum(['administrator', 'service', 'editor']);
+
 export const administratorInputSchema = z.object({
   name: createTextSchema(100),
   email: emailInputSchema,
+  role: staffRoleSchema.default('administrator'),
 });
 
 export const administratorChangesSchema = z
-  .object({ name: createTextSchema(100), active: z.boolean() })
+  .object({ name: createTextSchema(100), active: z.boolean(), role: staffRoleSchema })
   .partial();
 
 export const administratorListQuerySchema = createAdminListQuerySchema([
   'name',
   'email',
+  'role',
   'active',
   'createdAt',
 ]).extend({ active: z.stringbool().optional() });
@@ -31,6 +35,7 @@ export const administratorSchema = z
     id: idSchema,
     name: z.string(),
     email: z.string(),
+    role: staffRoleSchema,
     active: z.boolean(),
     createdAt: timestampSchema,
   })

@@ -6,13 +6,15 @@ import {
   ValidationError,
 } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
+import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { AdministratorsRepository } from './administrators.repository.js';
 
 @Injectable()
-@Dependencies(Database, AdministratorsRepository, SessionsService)
+@Dependencies(Database, IdempotencyService, AdministratorsRepository, SessionsService)
 export class AdministratorsService {
-  constructor(database, administratorsRepository, sessionsService) {
+  constructor(database, idempotencyService, administratorsRepository, sessionsService) {
     this.database = database;
+    this.idempotencyService = idempotencyService;
     this.administratorsRepository = administratorsRepository;
     this.sessionsService = sessionsService;
   }
@@ -34,11 +36,17 @@ export class AdministratorsService {
     return requireFound(administrator, `administratorId ${administratorId}`);
   }
 
-  async createAdministrator({ name, email }) {
-    if (await this.findActiveAdministrator(this.database, email)) {
-      throw new ValidationError({ email: 'An administrator with this address exists' });
-    }
-    return this.administratorsRepository.upsertAdministrator(this.database, { name, email });
+  createAdministrator(fields, idempotencyKey) {
+    return this.idempotencyService.runIdempotentTransaction(
+      idempotencyKey,
+      fields,
+      async (transaction) => {
+        if (await this.findActiveAdministrator(transaction, fields.email)) {
+          throw new ValidationError({ email: 'An administrator with this address exists' });
+        }
+        return this.administratorsRepository.upsertAdministrator(transaction, fields);
+      },
+    );
   }
 
   updateAdministrator(administratorId, changes) {
@@ -55,7 +63,7 @@ export class AdministratorsService {
       if ((await this.administratorsRepository.countActiveAdministrators(transaction)) === 0) {
         throw new ConflictError(
           'LAST_ADMINISTRATOR',
-          'The last active administrator cannot be deactivated',
+          'The last active administrator cannot be deactivated or given another role',
         );
       }
       if (!administrator.active) {

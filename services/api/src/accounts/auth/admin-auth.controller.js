@@ -2,7 +2,7 @@ import { Bind, Body, Controller, Dependencies, Ip, Post } from '@nestjs/common';
 import {
   AllowAnonymous,
   BearerToken,
-  RequireAdministrator,
+  RequireStaffRole,
 } from '../../infrastructure/access/access-policy.js';
 import { SessionsService } from '../../infrastructure/access/sessions.service.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
@@ -39,7 +39,7 @@ export class AdminAuthController {
   }
 
   @Post('sign-out')
-  @RequireAdministrator()
+  @RequireStaffRole('editor', 'service')
   @EmptyResponse()
   @Bind(BearerToken())
   endSession(token) {

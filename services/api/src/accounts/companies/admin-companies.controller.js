@@ -1,5 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Param, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import {
@@ -18,7 +18,7 @@ export class AdminCompaniesController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminCompanyListSchema)
   @Bind(Query({ schema: adminCompanyListQuerySchema }))
   listCompanies(query) {
@@ -26,7 +26,7 @@ export class AdminCompaniesController {
   }
 
   @Get('export')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @FileResponse('text/csv')
   @Bind(Query({ schema: companyFilterSchema }))
   exportCompanies(filter) {
@@ -34,7 +34,7 @@ export class AdminCompaniesController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminCompanySchema)
   @Bind(Param('id', { schema: idSchema }))
   getCompany(companyId) {

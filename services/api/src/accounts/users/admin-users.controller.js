@@ -1,5 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { adminUserListQuerySchema, adminUserListSchema } from './admin-users.schemas.js';
 import { UsersService } from './users.service.js';
@@ -12,7 +12,7 @@ export class AdminUsersController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminUserListSchema)
   @Bind(Query({ schema: adminUserListQuerySchema }))
   listUsers(query) {

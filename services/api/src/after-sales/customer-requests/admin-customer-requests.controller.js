@@ -9,7 +9,8 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
@@ -22,6 +23,13 @@ import {
 } from './customer-requests.schemas.js';
 import { CustomerRequestsService } from './customer-requests.service.js';
 
+const CUSTOMER_REQUEST_SUBJECT = {
+  resource: 'customer-requests',
+  tableName: 'customer_requests',
+  nameSql: "country || ' ' || postcode",
+  hasPersonalData: true,
+};
+
 @Controller('admin/customer-requests')
 @Dependencies(CustomerRequestsService)
 export class AdminCustomerRequestsController {
@@ -30,7 +38,7 @@ export class AdminCustomerRequestsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminRequestListSchema)
   @Bind(Query({ schema: adminRequestListQuerySchema }))
   listRequests(query) {
@@ -38,7 +46,8 @@ export class AdminCustomerRequestsController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('createRequest', CUSTOMER_REQUEST_SUBJECT)
   @ResponseSchema(201, adminRequestSchema)
   @Bind(Body({ schema: requestInputSchema }), IdempotencyKey())
   createRequest(fields, idempotencyKey) {
@@ -46,7 +55,7 @@ export class AdminCustomerRequestsController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminRequestSchema)
   @Bind(Param('id', { schema: idSchema }))
   getRequest(requestId) {
@@ -54,7 +63,8 @@ export class AdminCustomerRequestsController {
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('updateRequest', CUSTOMER_REQUEST_SUBJECT)
   @ResponseSchema(200, adminRequestSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: requestChangesSchema }))
   updateRequest(requestId, changes) {
@@ -62,7 +72,8 @@ export class AdminCustomerRequestsController {
   }
 
   @Post(':id/withdraw')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('withdrawRequest', CUSTOMER_REQUEST_SUBJECT)
   @ResponseSchema(200, adminRequestSchema)
   @Bind(Param('id', { schema: idSchema }))
   withdrawRequest(requestId) {

@@ -1,5 +1,6 @@
 import { Bind, Controller, Dependencies, Get, Param, Post, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { AdminInstallationRecordsService } from './admin-installation-records.service.js';
@@ -9,6 +10,13 @@ import {
   adminRecordSchema,
 } from './installation-records.schemas.js';
 
+const RECORD_SUBJECT = {
+  resource: 'installation-records',
+  tableName: 'installation_records',
+  nameSql: 'serial',
+  hasPersonalData: true,
+};
+
 @Controller('admin/installation-records')
 @Dependencies(AdminInstallationRecordsService)
 export class AdminInstallationRecordsController {
@@ -17,7 +25,7 @@ export class AdminInstallationRecordsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminRecordListSchema)
   @Bind(Query({ schema: adminRecordListQuerySchema }))
   listRecords(query) {
@@ -25,7 +33,7 @@ export class AdminInstallationRecordsController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminRecordSchema)
   @Bind(Param('id', { schema: idSchema }))
   getRecord(recordId) {
@@ -33,7 +41,8 @@ export class AdminInstallationRecordsController {
   }
 
   @Post(':id/erase-consumer')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('eraseConsumer', RECORD_SUBJECT)
   @ResponseSchema(200, adminRecordSchema)
   @Bind(Param('id', { schema: idSchema }))
   eraseConsumer(recordId) {

@@ -11,8 +11,9 @@ import {
 } from '@nestjs/common';
 import {
   CurrentAdministrator,
-  RequireAdministrator,
+  RequireStaffRole,
 } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
@@ -25,6 +26,13 @@ import {
   ticketChangesSchema,
 } from './tickets.schemas.js';
 
+const TICKET_SUBJECT = {
+  resource: 'tickets',
+  tableName: 'tickets',
+  nameSql: "'Ticket #' || number",
+  hasPersonalData: true,
+};
+
 @Controller('admin/tickets')
 @Dependencies(AdminTicketsService)
 export class AdminTicketsController {
@@ -33,7 +41,7 @@ export class AdminTicketsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminTicketListSchema)
   @Bind(CurrentAdministrator(), Query({ schema: adminTicketListQuerySchema }))
   listTickets(administrator, query) {
@@ -41,7 +49,7 @@ export class AdminTicketsController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminTicketSchema)
   @Bind(Param('id', { schema: idSchema }))
   getTicket(ticketId) {
@@ -49,7 +57,8 @@ export class AdminTicketsController {
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('updateTicket', TICKET_SUBJECT)
   @ResponseSchema(200, adminTicketSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: ticketChangesSchema }))
   updateTicket(ticketId, changes) {
@@ -57,7 +66,8 @@ export class AdminTicketsController {
   }
 
   @Post(':id/messages')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('addReply', TICKET_SUBJECT)
   @ResponseSchema(201, adminTicketSchema)
   @Bind(
     CurrentAdministrator(),

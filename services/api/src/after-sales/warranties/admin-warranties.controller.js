@@ -1,5 +1,6 @@
 import { Bind, Body, Controller, Dependencies, Get, Param, Post, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { AdminWarrantiesService } from './admin-warranties.service.js';
@@ -10,6 +11,13 @@ import {
   voidInputSchema,
 } from './warranties.schemas.js';
 
+const WARRANTY_SUBJECT = {
+  resource: 'warranty-extensions',
+  tableName: 'warranty_extensions',
+  nameSql: 'serial',
+  hasPersonalData: true,
+};
+
 @Controller('admin/warranty-extensions')
 @Dependencies(AdminWarrantiesService)
 export class AdminWarrantiesController {
@@ -18,7 +26,7 @@ export class AdminWarrantiesController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminWarrantyListSchema)
   @Bind(Query({ schema: adminWarrantyListQuerySchema }))
   listWarranties(query) {
@@ -26,7 +34,7 @@ export class AdminWarrantiesController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminWarrantySchema)
   @Bind(Param('id', { schema: idSchema }))
   getWarranty(warrantyId) {
@@ -34,7 +42,8 @@ export class AdminWarrantiesController {
   }
 
   @Post(':id/void')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('voidWarranty', WARRANTY_SUBJECT)
   @ResponseSchema(200, adminWarrantySchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: voidInputSchema }))
   voidWarranty(warrantyId, input) {

@@ -1,5 +1,5 @@
 import { applyDecorators, Controller, Dependencies, Get } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { createCsvFile } from '../../infrastructure/spreadsheets/csv-export.js';
 import { FileResponse } from '../../infrastructure/http/route-decorators.js';
 import { ProductImporter } from './importers/product-importer.js';
@@ -9,7 +9,11 @@ import { SparePartImporter } from './importers/spare-part-importer.js';
 const EXAMPLE_SPEC_COLUMNS = ['spec:Finish', 'spec:Flow rate'];
 
 function TemplateRoute(kind) {
-  return applyDecorators(Get(`${kind}/template`), RequireAdministrator(), FileResponse('text/csv'));
+  return applyDecorators(
+    Get(`${kind}/template`),
+    RequireStaffRole('editor'),
+    FileResponse('text/csv'),
+  );
 }
 
 /** Holds no example row, which could be imported by mistake. */

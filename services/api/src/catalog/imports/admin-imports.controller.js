@@ -1,5 +1,6 @@
 import { applyDecorators, Bind, Controller, Dependencies, Post, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { FileUpload, RequiredFile } from '../../infrastructure/files/file-upload.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { ProductImporter } from './importers/product-importer.js';
@@ -10,10 +11,11 @@ import { ImportsService } from './imports.service.js';
 
 const MAX_CSV_MEGABYTES = 200;
 
-function ImportRoute(path) {
+function ImportRoute(path, auditAction) {
   return applyDecorators(
     Post(path),
-    RequireAdministrator(),
+    RequireStaffRole('editor'),
+    Audit(auditAction, { resource: 'imports' }),
     FileUpload({ fieldName: 'file', maxMegabytes: MAX_CSV_MEGABYTES }),
     ResponseSchema(200, importResultSchema),
   );
@@ -29,19 +31,19 @@ export class AdminImportsController {
     this.serialImporter = serialImporter;
   }
 
-  @ImportRoute('products')
+  @ImportRoute('products', 'importProducts')
   @Bind(RequiredFile(), Query({ schema: importQuerySchema }))
   importProducts(upload, options) {
     return this.importsService.importFile(this.productImporter, upload, options);
   }
 
-  @ImportRoute('spare-parts')
+  @ImportRoute('spare-parts', 'importSpareParts')
   @Bind(RequiredFile(), Query({ schema: importQuerySchema }))
   importSpareParts(upload, options) {
     return this.importsService.importFile(this.sparePartImporter, upload, options);
   }
 
-  @ImportRoute('serials')
+  @ImportRoute('serials', 'importSerials')
   @Bind(RequiredFile(), Query({ schema: importQuerySchema }))
   importSerials(upload, options) {
     return this.importsService.importFile(this.serialImporter, upload, options);

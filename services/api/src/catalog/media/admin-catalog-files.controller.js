@@ -9,13 +9,16 @@ import {
   Post,
   Put,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileUpload, RequiredFile } from '../../infrastructure/files/file-upload.js';
 import { MAX_IMAGE_MEGABYTES } from '../../infrastructure/files/image-encoder.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { MaterialKey, PartKey } from '../products/catalog-params.js';
+import { PRODUCT_SUBJECT } from '../products/products.audit.js';
 import { mediaAssetSchema } from '../products/products.schemas.js';
+import { SPARE_PART_SUBJECT } from '../spare-parts/spare-parts.audit.js';
 import {
   mediaAssetListSchema,
   mediaChangesSchema,
@@ -38,7 +41,8 @@ export class AdminCatalogFilesController {
   }
 
   @Post('products/:materialNumber/media')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('addMediaAsset', PRODUCT_SUBJECT)
   @FileUpload({ fieldName: 'file', maxMegabytes: MAX_MEDIA_MEGABYTES })
   @ResponseSchema(201, mediaAssetSchema)
   @Bind(MaterialKey(), Body({ schema: mediaInputSchema }), RequiredFile())
@@ -47,7 +51,8 @@ export class AdminCatalogFilesController {
   }
 
   @Patch('products/:materialNumber/media/:id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateMediaAsset', PRODUCT_SUBJECT)
   @ResponseSchema(200, mediaAssetSchema)
   @Bind(MaterialKey(), Param('id', { schema: idSchema }), Body({ schema: mediaChangesSchema }))
   updateMediaAsset(materialKey, assetId, changes) {
@@ -55,7 +60,8 @@ export class AdminCatalogFilesController {
   }
 
   @Put('products/:materialNumber/media/order')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('reorderMediaAssets', PRODUCT_SUBJECT)
   @ResponseSchema(200, mediaAssetListSchema)
   @Bind(MaterialKey(), Body({ schema: orderInputSchema }))
   reorderMediaAssets(materialKey, { ids }) {
@@ -63,7 +69,8 @@ export class AdminCatalogFilesController {
   }
 
   @Delete('products/:materialNumber/media/:id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteMediaAsset', PRODUCT_SUBJECT)
   @EmptyResponse()
   @Bind(MaterialKey(), Param('id', { schema: idSchema }))
   deleteMediaAsset(materialKey, assetId) {
@@ -71,7 +78,8 @@ export class AdminCatalogFilesController {
   }
 
   @Post('products/:materialNumber/images')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('addProductImage', PRODUCT_SUBJECT)
   @FileUpload(IMAGE_UPLOAD)
   @ResponseSchema(201, productImageSchema)
   @Bind(MaterialKey(), RequiredFile())
@@ -80,7 +88,8 @@ export class AdminCatalogFilesController {
   }
 
   @Put('products/:materialNumber/images/order')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('reorderProductImages', PRODUCT_SUBJECT)
   @ResponseSchema(200, productImageListSchema)
   @Bind(MaterialKey(), Body({ schema: orderInputSchema }))
   reorderProductImages(materialKey, { ids }) {
@@ -88,7 +97,8 @@ export class AdminCatalogFilesController {
   }
 
   @Delete('products/:materialNumber/images/:id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteProductImage', PRODUCT_SUBJECT)
   @EmptyResponse()
   @Bind(MaterialKey(), Param('id', { schema: idSchema }))
   deleteProductImage(materialKey, imageId) {
@@ -96,7 +106,8 @@ export class AdminCatalogFilesController {
   }
 
   @Put('spare-parts/:partNumber/image')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('setSparePartImage', SPARE_PART_SUBJECT)
   @FileUpload(IMAGE_UPLOAD)
   @ResponseSchema(200, sparePartImageSchema)
   @Bind(PartKey(), RequiredFile())
@@ -105,7 +116,8 @@ export class AdminCatalogFilesController {
   }
 
   @Delete('spare-parts/:partNumber/image')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteSparePartImage', SPARE_PART_SUBJECT)
   @ResponseSchema(200, sparePartImageSchema)
   @Bind(PartKey())
   deleteSparePartImage(partKey) {

@@ -1,7 +1,9 @@
 import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { MaterialKey } from '../products/catalog-params.js';
+import { PRODUCT_SUBJECT } from '../products/products.audit.js';
 import {
   adminExplodedDrawingSchema,
   explodedDrawingInputSchema,
@@ -16,7 +18,7 @@ export class AdminExplodedDrawingsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminExplodedDrawingSchema)
   @Bind(MaterialKey())
   getExplodedDrawing(materialKey) {
@@ -24,7 +26,8 @@ export class AdminExplodedDrawingsController {
   }
 
   @Put()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('setExplodedDrawing', PRODUCT_SUBJECT)
   @ResponseSchema(200, adminExplodedDrawingSchema)
   @Bind(MaterialKey(), Body({ schema: explodedDrawingInputSchema }))
   setExplodedDrawing(materialKey, fields) {

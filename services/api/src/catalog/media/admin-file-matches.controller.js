@@ -1,5 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Post } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { fileMatchListSchema, fileNamesInputSchema } from './file-matches.schemas.js';
 import { FileMatchesService } from './file-matches.service.js';
@@ -13,7 +13,7 @@ export class AdminFileMatchesController {
 
   /** Changes nothing. It is a POST because the names do not fit in a URL. */
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, fileMatchListSchema)
   @Bind(Body({ schema: fileNamesInputSchema }))
   matchFileNames({ fileNames }) {

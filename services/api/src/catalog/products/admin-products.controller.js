@@ -9,8 +9,10 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import {
   adminCategoryListQuerySchema,
   adminCategoryListSchema,
@@ -22,6 +24,7 @@ import {
 } from './admin-products.schemas.js';
 import { AdminProductsService } from './admin-products.service.js';
 import { MaterialKey } from './catalog-params.js';
+import { PRODUCT_SUBJECT } from './products.audit.js';
 
 @Controller('admin')
 @Dependencies(AdminProductsService)
@@ -31,7 +34,7 @@ export class AdminProductsController {
   }
 
   @Get('products')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminProductListSchema)
   @Bind(Query({ schema: adminProductListQuerySchema }))
   listProducts(query) {
@@ -39,7 +42,7 @@ export class AdminProductsController {
   }
 
   @Get('product-categories')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminCategoryListSchema)
   @Bind(Query({ schema: adminCategoryListQuerySchema }))
   listCategories(query) {
@@ -47,7 +50,7 @@ export class AdminProductsController {
   }
 
   @Get('products/:materialNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminProductSchema)
   @Bind(MaterialKey())
   getProduct(materialKey) {
@@ -55,15 +58,17 @@ export class AdminProductsController {
   }
 
   @Post('products')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createProduct', PRODUCT_SUBJECT)
   @ResponseSchema(201, adminProductSchema)
-  @Bind(Body({ schema: productInputSchema }))
-  createProduct(fields) {
-    return this.adminProductsService.createProduct(fields);
+  @Bind(Body({ schema: productInputSchema }), IdempotencyKey())
+  createProduct(fields, idempotencyKey) {
+    return this.adminProductsService.createProduct(fields, idempotencyKey);
   }
 
   @Patch('products/:materialNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateProduct', PRODUCT_SUBJECT)
   @ResponseSchema(200, adminProductSchema)
   @Bind(MaterialKey(), Body({ schema: productChangesSchema }))
   updateProduct(materialKey, changes) {
@@ -71,7 +76,8 @@ export class AdminProductsController {
   }
 
   @Delete('products/:materialNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteProduct', PRODUCT_SUBJECT)
   @EmptyResponse()
   @Bind(MaterialKey())
   deleteProduct(materialKey) {

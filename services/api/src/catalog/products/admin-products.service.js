@@ -41,8 +41,8 @@ export class AdminProductsService {
     return requireFound(product, `materialNumber ${materialKey}`);
   }
 
-  createProduct(fields) {
-    return this.catalogChanges.changeCatalog(async (transaction) => {
+  createProduct(fields, idempotencyKey) {
+    return this.catalogChanges.changeCatalogOnce(idempotencyKey, fields, async (transaction) => {
       const currentTime = this.clock.getCurrentTime();
       const product = await this.repository.insertProduct(transaction, fields, currentTime);
       if (!product) {

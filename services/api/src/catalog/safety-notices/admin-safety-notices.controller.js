@@ -10,9 +10,11 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { AdminSafetyNoticesService } from './admin-safety-notices.service.js';
 import {
   adminNoticeListQuerySchema,
@@ -25,6 +27,12 @@ import {
   withdrawalInputSchema,
 } from './safety-notices.schemas.js';
 
+const SAFETY_NOTICE_SUBJECT = {
+  resource: 'safety-notices',
+  tableName: 'safety_notices',
+  nameSql: 'title',
+};
+
 @Controller('admin/safety-notices')
 @Dependencies(AdminSafetyNoticesService)
 export class AdminSafetyNoticesController {
@@ -33,7 +41,7 @@ export class AdminSafetyNoticesController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminNoticeListSchema)
   @Bind(Query({ schema: adminNoticeListQuerySchema }))
   listSafetyNotices(query) {
@@ -41,7 +49,7 @@ export class AdminSafetyNoticesController {
   }
 
   @Get('impact')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, impactSchema)
   @Bind(Query({ schema: impactQuerySchema }))
   calculateSafetyNoticeImpact(query) {
@@ -49,7 +57,7 @@ export class AdminSafetyNoticesController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminNoticeSchema)
   @Bind(Param('id', { schema: idSchema }))
   getSafetyNotice(noticeId) {
@@ -57,15 +65,17 @@ export class AdminSafetyNoticesController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createSafetyNotice', SAFETY_NOTICE_SUBJECT)
   @ResponseSchema(201, adminNoticeSchema)
-  @Bind(Body({ schema: noticeInputSchema }))
-  createSafetyNotice(fields) {
-    return this.noticesService.createDraft(fields);
+  @Bind(Body({ schema: noticeInputSchema }), IdempotencyKey())
+  createSafetyNotice(fields, idempotencyKey) {
+    return this.noticesService.createDraft(fields, idempotencyKey);
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateSafetyNotice', SAFETY_NOTICE_SUBJECT)
   @ResponseSchema(200, adminNoticeSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: noticeChangesSchema }))
   updateSafetyNotice(noticeId, changes) {
@@ -73,7 +83,8 @@ export class AdminSafetyNoticesController {
   }
 
   @Delete(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteSafetyNotice', SAFETY_NOTICE_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   deleteSafetyNotice(noticeId) {
@@ -81,7 +92,8 @@ export class AdminSafetyNoticesController {
   }
 
   @Post(':id/publish')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('publishSafetyNotice', SAFETY_NOTICE_SUBJECT)
   @ResponseSchema(200, adminNoticeSchema)
   @Bind(Param('id', { schema: idSchema }))
   publishSafetyNotice(noticeId) {
@@ -89,7 +101,8 @@ export class AdminSafetyNoticesController {
   }
 
   @Post(':id/withdraw')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('withdrawSafetyNotice', SAFETY_NOTICE_SUBJECT)
   @ResponseSchema(200, adminNoticeSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: withdrawalInputSchema }))
   withdrawSafetyNotice(noticeId, { reason }) {

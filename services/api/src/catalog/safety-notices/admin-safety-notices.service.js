@@ -61,14 +61,14 @@ export class AdminSafetyNoticesService {
     return this.repository.calculateImpact(this.database, productId, range);
   }
 
-  createDraft({ materialNumber, ...fields }) {
+  createDraft(fields, idempotencyKey) {
     assertOrderedRange(fields);
-    return this.catalogChanges.changeCatalog(async (transaction) => {
+    return this.catalogChanges.changeCatalogOnce(idempotencyKey, fields, async (transaction) => {
       const { id } = await this.repository.insertNotice(transaction, {
         ...fields,
         productId: await this.productsService.resolveMaterialNumberField(
           transaction,
-          materialNumber,
+          fields.materialNumber,
         ),
         createdAt: this.clock.getCurrentTime(),
       });

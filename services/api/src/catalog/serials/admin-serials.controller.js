@@ -9,9 +9,12 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { SerialKey } from '../products/catalog-params.js';
+import { identifierKeySchema } from '../products/products.schemas.js';
 import {
   adminSerialListSchema,
   adminSerialSchema,
@@ -21,6 +24,13 @@ import {
 } from './serials.schemas.js';
 import { SerialsService } from './serials.service.js';
 
+const SERIAL_SUBJECT = {
+  resource: 'serials',
+  tableName: 'serials',
+  nameSql: 'serial',
+  key: { parameterName: 'serial', columnName: 'serial', schema: identifierKeySchema },
+};
+
 @Controller('admin/serials')
 @Dependencies(SerialsService)
 export class AdminSerialsController {
@@ -29,7 +39,7 @@ export class AdminSerialsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminSerialListSchema)
   @Bind(Query({ schema: serialListQuerySchema }))
   listSerials(query) {
@@ -37,7 +47,7 @@ export class AdminSerialsController {
   }
 
   @Get(':serial')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminSerialSchema)
   @Bind(SerialKey())
   getSerial(serial) {
@@ -45,15 +55,17 @@ export class AdminSerialsController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createSerial', SERIAL_SUBJECT)
   @ResponseSchema(201, adminSerialSchema)
-  @Bind(Body({ schema: serialInputSchema }))
-  createSerial(fields) {
-    return this.serialsService.createSerial(fields);
+  @Bind(Body({ schema: serialInputSchema }), IdempotencyKey())
+  createSerial(fields, idempotencyKey) {
+    return this.serialsService.createSerial(fields, idempotencyKey);
   }
 
   @Patch(':serial')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateSerial', SERIAL_SUBJECT)
   @ResponseSchema(200, adminSerialSchema)
   @Bind(SerialKey(), Body({ schema: serialChangesSchema }))
   updateSerial(serial, changes) {
@@ -61,7 +73,8 @@ export class AdminSerialsController {
   }
 
   @Delete(':serial')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteSerial', SERIAL_SUBJECT)
   @EmptyResponse()
   @Bind(SerialKey())
   deleteSerial(serial) {

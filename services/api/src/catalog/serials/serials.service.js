@@ -28,11 +28,11 @@ export class SerialsService {
     return requireFound(record, `serial ${serial}`);
   }
 
-  createSerial({ materialNumber, ...fields }) {
-    return this.catalogChanges.changeCatalog(async (transaction) => {
+  createSerial(fields, idempotencyKey) {
+    return this.catalogChanges.changeCatalogOnce(idempotencyKey, fields, async (transaction) => {
       const productId = await this.productsService.resolveMaterialNumberField(
         transaction,
-        materialNumber.text,
+        fields.materialNumber.text,
       );
       if (!(await this.serialsRepository.insertSerial(transaction, { ...fields, productId }))) {
         throw new ValidationError({ serial: `Serial ${fields.serial} exists` });

@@ -1,7 +1,9 @@
 import { Bind, Body, Controller, Delete, Dependencies, Get, Put, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { MaterialKey, PartKey } from '../products/catalog-params.js';
+import { PRODUCT_SUBJECT } from '../products/products.audit.js';
 import {
   fitInputSchema,
   fitListQuerySchema,
@@ -9,6 +11,8 @@ import {
   fitSchema,
 } from './spare-part-fits.schemas.js';
 import { SparePartFitsService } from './spare-part-fits.service.js';
+
+const FIT_SUBJECT = { ...PRODUCT_SUBJECT, resource: 'spare-parts' };
 
 @Controller('admin')
 @Dependencies(SparePartFitsService)
@@ -18,7 +22,7 @@ export class AdminSparePartFitsController {
   }
 
   @Get('spare-part-fits')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, fitListSchema)
   @Bind(Query({ schema: fitListQuerySchema }))
   listFits(query) {
@@ -26,7 +30,8 @@ export class AdminSparePartFitsController {
   }
 
   @Put('spare-parts/:partNumber/products/:materialNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('setFit', FIT_SUBJECT)
   @ResponseSchema(200, fitSchema)
   @Bind(PartKey(), MaterialKey(), Body({ schema: fitInputSchema }))
   setFit(partKey, materialKey, fields) {
@@ -34,7 +39,8 @@ export class AdminSparePartFitsController {
   }
 
   @Delete('spare-parts/:partNumber/products/:materialNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteFit', FIT_SUBJECT)
   @EmptyResponse()
   @Bind(PartKey(), MaterialKey())
   deleteFit(partKey, materialKey) {

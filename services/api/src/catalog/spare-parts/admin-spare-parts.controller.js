@@ -9,8 +9,10 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { PartKey } from '../products/catalog-params.js';
 import {
   adminSparePartListQuerySchema,
@@ -20,6 +22,7 @@ import {
   sparePartInputSchema,
 } from './admin-spare-parts.schemas.js';
 import { AdminSparePartsService } from './admin-spare-parts.service.js';
+import { SPARE_PART_SUBJECT } from './spare-parts.audit.js';
 
 @Controller('admin/spare-parts')
 @Dependencies(AdminSparePartsService)
@@ -29,7 +32,7 @@ export class AdminSparePartsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminSparePartListSchema)
   @Bind(Query({ schema: adminSparePartListQuerySchema }))
   listSpareParts(query) {
@@ -37,7 +40,7 @@ export class AdminSparePartsController {
   }
 
   @Get(':partNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminSparePartSchema)
   @Bind(PartKey())
   getSparePart(partKey) {
@@ -45,15 +48,17 @@ export class AdminSparePartsController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createSparePart', SPARE_PART_SUBJECT)
   @ResponseSchema(201, adminSparePartSchema)
-  @Bind(Body({ schema: sparePartInputSchema }))
-  createSparePart(fields) {
-    return this.adminSparePartsService.createSparePart(fields);
+  @Bind(Body({ schema: sparePartInputSchema }), IdempotencyKey())
+  createSparePart(fields, idempotencyKey) {
+    return this.adminSparePartsService.createSparePart(fields, idempotencyKey);
   }
 
   @Patch(':partNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateSparePart', SPARE_PART_SUBJECT)
   @ResponseSchema(200, adminSparePartSchema)
   @Bind(PartKey(), Body({ schema: sparePartChangesSchema }))
   updateSparePart(partKey, changes) {
@@ -61,7 +66,8 @@ export class AdminSparePartsController {
   }
 
   @Delete(':partNumber')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteSparePart', SPARE_PART_SUBJECT)
   @EmptyResponse()
   @Bind(PartKey())
   deleteSparePart(partKey) {

@@ -25,8 +25,8 @@ export class AdminSparePartsService {
     return requireFound(part, `partNumber ${partKey}`);
   }
 
-  createSparePart(fields) {
-    return this.catalogChanges.changeCatalog(async (transaction) => {
+  createSparePart(fields, idempotencyKey) {
+    return this.catalogChanges.changeCatalogOnce(idempotencyKey, fields, async (transaction) => {
       const successorId = await this.resolveSuccessorId(transaction, fields.successorPartNumber);
       if (!(await this.repository.insertSparePart(transaction, fields, successorId))) {
         throw new ValidationError({ partNumber: 'A spare part with this part number exists' });

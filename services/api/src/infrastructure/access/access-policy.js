@@ -1,11 +1,5 @@
-import {
-  applyDecorators,
-  createParamDecorator,
-  SetMetadata,
-  UseInterceptors,
-} from '@nestjs/common';
+import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
 import { ApiBearerAuth, ApiExtension } from '@nestjs/swagger';
-import { AuditInterceptor } from '../audit-log/audit.interceptor.js';
 
 export const ACCESS_POLICY = Symbol('ACCESS_POLICY');
 
@@ -24,12 +18,16 @@ export function RequireRole(...roles) {
   return applyDecorators(AccessPolicy({ audience: 'user', roles }), ApiBearerAuth());
 }
 
-export function RequireAdministrator() {
+/** Admits back-office staff with one of `roles`, and administrators. */
+export function RequireStaffRole(...roles) {
   return applyDecorators(
-    AccessPolicy({ audience: 'administrator' }),
+    AccessPolicy({ audience: 'administrator', roles: ['administrator', ...roles] }),
     ApiBearerAuth(),
-    UseInterceptors(AuditInterceptor),
   );
+}
+
+export function RequireAdministrator() {
+  return RequireStaffRole();
 }
 
 export function RequireWebsiteKey() {
@@ -45,7 +43,7 @@ export const CurrentUser = createParamDecorator(
   (data, context) => context.switchToHttp().getRequest().user,
 );
 
-/** Binds `{id, name, email}`. */
+/** Binds `{id, name, email, role}`. */
 export const CurrentAdministrator = createParamDecorator(
   (data, context) => context.switchToHttp().getRequest().administrator,
 );

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { OwnerOnlyError, UnauthenticatedError } from '../common/errors.js';
+import { ForbiddenError, OwnerOnlyError, UnauthenticatedError } from '../common/errors.js';
 import { areSecretsEqual } from '../common/tokens.js';
 import { CONFIG } from '../config/config.js';
 import { ACCESS_POLICY, readBearerToken } from './access-policy.js';
@@ -37,6 +37,9 @@ export class AccessGuard {
         return true;
       case 'administrator':
         request.administrator = await this.sessionsService.authenticateAdministrator(token);
+        if (!policy.roles.includes(request.administrator.role)) {
+          throw new ForbiddenError('ROLE_NOT_PERMITTED', 'Your role does not permit this');
+        }
         return true;
       case 'website':
         if (!this.config.websiteApiKey || !areSecretsEqual(token, this.config.websiteApiKey)) {

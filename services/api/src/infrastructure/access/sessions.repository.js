@@ -44,7 +44,7 @@ export class SessionsRepository {
 
   findSessionAdministrator(executor, tokenHash, currentTime) {
     return executor.queryRow(
-      `SELECT id, name, email
+      `SELECT id, name, email, role
        FROM administrator_sessions JOIN administrators ON administrators.id = administrator_id
        WHERE token_hash = $1 AND expires_at > $2 AND active`,
       [tokenHash, currentTime],

@@ -1,7 +1,11 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { RequireAdministrator } from '../access/access-policy.js';
 import { ResponseSchema } from '../http/route-decorators.js';
-import { auditEntryListQuerySchema, auditEntryListSchema } from './audit-log.schemas.js';
+import {
+  auditEntryListQuerySchema,
+  auditEntryListSchema,
+  auditResourceListSchema,
+} from './audit-log.schemas.js';
 import { AuditLogService } from './audit-log.service.js';
 
 @Controller('admin/audit-entries')
@@ -17,5 +21,12 @@ export class AdminAuditLogController {
   @Bind(Query({ schema: auditEntryListQuerySchema }))
   listEntries(query) {
     return this.auditLogService.listEntries(query);
+  }
+
+  @Get('resources')
+  @RequireAdministrator()
+  @ResponseSchema(200, auditResourceListSchema)
+  listResources() {
+    return this.auditLogService.listResources();
   }
 }

@@ -6,7 +6,7 @@ const SORT_COLUMNS = { at: 'entry.id', administratorName: 'administrator.name' }
 @Injectable()
 export class AuditLogRepository {
   /** Returns `{name, columns}` of the subject's row, or null. */
-  findSnapshot(executor, { tableName, nameSql, keyColumn }, key) {
+  findSnapshot(executor, { tableName, nameSql = 'NULL' }, keyColumn, key) {
     return executor.queryRow(
       `SELECT ${nameSql} AS name, to_json(subject) AS columns
        FROM ${tableName} AS subject WHERE ${keyColumn} = $1`,
@@ -14,11 +14,13 @@ export class AuditLogRepository {
     );
   }
 
-  insertEntry(executor, { administratorId, action, resource, subjectName, at }) {
+  insertEntry(executor, { administratorId, action, resource, subjectName, attemptHash, at }) {
     return executor.queryRow(
-      `INSERT INTO audit_entries (administrator_id, action, resource, subject_name, at)
-       VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-      [administratorId, action, resource, subjectName, at],
+      `INSERT INTO audit_entries (administrator_id, action, resource, subject_name, attempt_hash, at)
+       VALUES ($1, $2, $3, $4, $5, $6)
+       RETURNING id,
+         EXISTS (SELECT FROM audit_entries WHERE administrator_id = $1 AND attempt_hash = $5) AS is_retry`,
+      [administratorId, action, resource, subjectName, attemptHash, at],
     );
   }
 
@@ -31,6 +33,13 @@ export class AuditLogRepository {
 
   deleteEntry(executor, entryId) {
     return executor.executeStatement('DELETE FROM audit_entries WHERE id = $1', [entryId]);
+  }
+
+  async listResources(executor) {
+    const rows = await executor.queryRows(
+      'SELECT DISTINCT resource FROM audit_entries ORDER BY resource',
+    );
+    return rows.map((row) => row.resource);
   }
 
   listEntries(executor, query) {

@@ -23,3 +23,5 @@ export const auditEntryListSchema = createAdminListSchema(
     })
     .meta({ id: 'AuditEntry' }),
 );
+
+export const auditResourceListSchema = z.object({ items: z.array(z.string()) });

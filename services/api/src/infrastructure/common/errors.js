@@ -28,9 +28,15 @@ export class UnauthenticatedError extends ApiError {
   }
 }
 
-export class OwnerOnlyError extends ApiError {
+export class ForbiddenError extends ApiError {
+  constructor(code, message) {
+    super(403, code, message);
+  }
+}
+
+export class OwnerOnlyError extends ForbiddenError {
   constructor() {
-    super(403, 'OWNER_ONLY', 'Owner only');
+    super('OWNER_ONLY', 'Owner only');
   }
 }
 

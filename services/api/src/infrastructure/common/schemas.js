@@ -1,5 +1,6 @@
 import { domainToASCII, domainToUnicode } from 'node:url';
 import { z } from 'zod';
+import { cleanPastedText } from './pasted-text.js';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
@@ -39,7 +40,7 @@ export const timestampInputSchema = z.iso
   .transform((timestamp) => new Date(timestamp).toISOString());
 export const emailInputSchema = z
   .string()
-  .trim()
+  .overwrite(cleanPastedText)
   .toLowerCase()
   .max(254, { abort: true })
   .normalize()

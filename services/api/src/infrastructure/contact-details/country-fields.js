@@ -10,6 +10,8 @@ const NORMALIZERS_BY_FIELD = {
   phone: normalizePhoneNumber,
 };
 
+const FIELD_LABELS = { vatId: 'VAT ID', postcode: 'postcode', phone: 'phone number' };
+
 export const countrySchema = z
   .string()
   .trim()
@@ -26,7 +28,7 @@ export function normalizeCountryFields(fields, context) {
         context.addIssue({
           code: 'custom',
           path: [fieldName],
-          message: `Invalid ${fieldName} for country ${fields.country}`,
+          message: `Invalid ${FIELD_LABELS[fieldName]} for country ${fields.country}`,
         });
       }
     }

@@ -1,7 +1,11 @@
+import { z } from 'zod';
 import { ValidationError } from '../common/errors.js';
 import { findUnstorableText } from '../common/unstorable-text.js';
+import { describeIssue } from './validation-messages.js';
 
 const MAX_FIELD_ERROR_COUNT = 50;
+
+z.config({ customError: describeIssue });
 
 function createValidationError(issues, { data: parameterName, type: parameterType }) {
   const fieldErrors = new Map();

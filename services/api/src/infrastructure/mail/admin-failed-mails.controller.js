@@ -1,9 +1,12 @@
 import { Bind, Controller, Delete, Dependencies, Get, Param, Post, Query } from '@nestjs/common';
 import { RequireAdministrator } from '../access/access-policy.js';
+import { Audit } from '../audit-log/audit.js';
 import { idSchema } from '../common/schemas.js';
 import { EmptyResponse, ResponseSchema } from '../http/route-decorators.js';
 import { failedMailListQuerySchema, failedMailListSchema } from './failed-mails.schemas.js';
 import { FailedMailsService } from './failed-mails.service.js';
+
+const FAILED_MAIL_SUBJECT = { resource: 'failed-mails' };
 
 @Controller('admin/failed-mails')
 @Dependencies(FailedMailsService)
@@ -22,6 +25,7 @@ export class AdminFailedMailsController {
 
   @Post('retry')
   @RequireAdministrator()
+  @Audit('retryAllMails', FAILED_MAIL_SUBJECT)
   @EmptyResponse()
   retryAllMails() {
     return this.failedMailsService.retryAllMails();
@@ -29,6 +33,7 @@ export class AdminFailedMailsController {
 
   @Post(':id/retry')
   @RequireAdministrator()
+  @Audit('retryMail', FAILED_MAIL_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   retryMail(mailId) {
@@ -37,6 +42,7 @@ export class AdminFailedMailsController {
 
   @Delete(':id')
   @RequireAdministrator()
+  @Audit('discardMail', FAILED_MAIL_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   discardMail(mailId) {

@@ -8,6 +8,10 @@ export class ProgramSettingsRepository {
     return executor.queryRow(`SELECT ${COLUMNS} FROM program_settings`);
   }
 
+  getSettingsForUpdate(transaction) {
+    return transaction.queryRow(`SELECT ${COLUMNS} FROM program_settings FOR UPDATE`);
+  }
+
   updateSettings(executor, settings) {
     const { servicePhone, appDownloadUrl, privacyNoticeUrl, termsUrl, imprintUrl } = settings;
     return executor.executeStatement(

@@ -20,4 +20,12 @@ export class ProgramSettingsService {
     await this.settingsRepository.updateSettings(this.database, settings);
     return this.getSettings();
   }
+
+  async updateSettings(changes) {
+    await this.database.runInTransaction(async (transaction) => {
+      const settings = await this.settingsRepository.getSettingsForUpdate(transaction);
+      await this.settingsRepository.updateSettings(transaction, { ...settings, ...changes });
+    });
+    return this.getSettings();
+  }
 }

@@ -1,5 +1,6 @@
 import { Bind, Body, Controller, Dependencies, Get, Param, Patch, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import {
@@ -11,6 +12,13 @@ import {
 import { CertificationsService } from './certifications.service.js';
 import { DecisionsService } from './decisions.service.js';
 
+const CERTIFICATION_SUBJECT = {
+  resource: 'certifications',
+  tableName: 'certifications',
+  nameSql: '(SELECT name FROM product_lines WHERE id = product_line_id)',
+  hasPersonalData: true,
+};
+
 @Controller('admin/certifications')
 @Dependencies(CertificationsService, DecisionsService)
 export class AdminCertificationsController {
@@ -20,7 +28,7 @@ export class AdminCertificationsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminCertificationListSchema)
   @Bind(Query({ schema: adminCertificationListQuerySchema }))
   listCertifications(query) {
@@ -28,7 +36,7 @@ export class AdminCertificationsController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminCertificationSchema)
   @Bind(Param('id', { schema: idSchema }))
   getCertification(certificationId) {
@@ -36,7 +44,8 @@ export class AdminCertificationsController {
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('decideApplication', CERTIFICATION_SUBJECT)
   @ResponseSchema(200, adminCertificationSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: decisionInputSchema }))
   decideApplication(certificationId, decision) {

@@ -1,5 +1,6 @@
 import { Bind, Body, Controller, Dependencies, Get, Param, Patch, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { AttendanceService } from './attendance.service.js';
@@ -11,6 +12,13 @@ import {
   bookingExportQuerySchema,
 } from './bookings.schemas.js';
 
+const BOOKING_SUBJECT = {
+  resource: 'bookings',
+  tableName: 'bookings',
+  nameSql: '(SELECT title FROM events WHERE id = event_id)',
+  hasPersonalData: true,
+};
+
 @Controller('admin/bookings')
 @Dependencies(AttendanceService)
 export class AdminBookingsController {
@@ -19,7 +27,7 @@ export class AdminBookingsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminBookingListSchema)
   @Bind(Query({ schema: adminBookingListQuerySchema }))
   listBookings(query) {
@@ -27,7 +35,7 @@ export class AdminBookingsController {
   }
 
   @Get('export')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @FileResponse('text/csv')
   @Bind(Query({ schema: bookingExportQuerySchema }))
   exportParticipants({ eventId }) {
@@ -35,7 +43,7 @@ export class AdminBookingsController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminBookingSchema)
   @Bind(Param('id', { schema: idSchema }))
   getBooking(bookingId) {
@@ -43,7 +51,8 @@ export class AdminBookingsController {
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('changeBookingState', BOOKING_SUBJECT)
   @ResponseSchema(200, adminBookingSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: bookingChangesSchema }))
   changeBookingState(bookingId, { state }) {

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
+import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { BookingMessagesService } from './booking-messages.service.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { assertNotCancelled, hasScheduleChanged, validateEvent } from './event-rules.js';
@@ -12,6 +13,7 @@ import { SeatsService } from './seats.service.js';
 @Dependencies(
   Clock,
   Database,
+  IdempotencyService,
   BookingMessagesService,
   SeatsService,
   EventsRepository,
@@ -21,6 +23,7 @@ export class AdminEventsService {
   constructor(
     clock,
     database,
+    idempotencyService,
     messagesService,
     seatsService,
     eventsRepository,
@@ -28,6 +31,7 @@ export class AdminEventsService {
   ) {
     this.clock = clock;
     this.database = database;
+    this.idempotencyService = idempotencyService;
     this.messagesService = messagesService;
     this.seatsService = seatsService;
     this.eventsRepository = eventsRepository;
@@ -45,9 +49,13 @@ export class AdminEventsService {
     return requireFound(event, `eventId ${eventId}`);
   }
 
-  async createEvent(event) {
+  async createEvent(event, idempotencyKey) {
     validateEvent(event, this.clock.getCurrentTime());
-    const { id } = await this.eventsRepository.insertEvent(this.database, event);
+    const { id } = await this.idempotencyService.runIdempotentTransaction(
+      idempotencyKey,
+      event,
+      (transaction) => this.eventsRepository.insertEvent(transaction, event),
+    );
     return this.getEvent(id);
   }
 

@@ -10,9 +10,11 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import {
   productLineChangesSchema,
   productLineInputSchema,
@@ -22,6 +24,12 @@ import {
 } from './product-lines.schemas.js';
 import { ProductLinesService } from './product-lines.service.js';
 
+const PRODUCT_LINE_SUBJECT = {
+  resource: 'product-lines',
+  tableName: 'product_lines',
+  nameSql: 'name',
+};
+
 @Controller('admin/product-lines')
 @Dependencies(ProductLinesService)
 export class AdminProductLinesController {
@@ -30,7 +38,7 @@ export class AdminProductLinesController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor', 'service')
   @ResponseSchema(200, productLineListSchema)
   @Bind(Query({ schema: productLineListQuerySchema }))
   listProductLines(query) {
@@ -38,7 +46,7 @@ export class AdminProductLinesController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor', 'service')
   @ResponseSchema(200, productLineSchema)
   @Bind(Param('id', { schema: idSchema }))
   getProductLine(productLineId) {
@@ -46,15 +54,17 @@ export class AdminProductLinesController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createProductLine', PRODUCT_LINE_SUBJECT)
   @ResponseSchema(201, productLineSchema)
-  @Bind(Body({ schema: productLineInputSchema }))
-  createProductLine(fields) {
-    return this.productLinesService.createProductLine(fields);
+  @Bind(Body({ schema: productLineInputSchema }), IdempotencyKey())
+  createProductLine(fields, idempotencyKey) {
+    return this.productLinesService.createProductLine(fields, idempotencyKey);
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateProductLine', PRODUCT_LINE_SUBJECT)
   @ResponseSchema(200, productLineSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: productLineChangesSchema }))
   updateProductLine(productLineId, changes) {
@@ -62,7 +72,8 @@ export class AdminProductLinesController {
   }
 
   @Delete(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteProductLine', PRODUCT_LINE_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   deleteProductLine(productLineId) {

@@ -5,6 +5,7 @@ import {
   ValidationError,
 } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
+import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { ProductLinesRepository } from './product-lines.repository.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -24,10 +25,11 @@ function throwConstraintError(error) {
 }
 
 @Injectable()
-@Dependencies(Database, ProductLinesRepository)
+@Dependencies(Database, IdempotencyService, ProductLinesRepository)
 export class ProductLinesService {
-  constructor(database, productLinesRepository) {
+  constructor(database, idempotencyService, productLinesRepository) {
     this.database = database;
+    this.idempotencyService = idempotencyService;
     this.productLinesRepository = productLinesRepository;
   }
 
@@ -55,10 +57,12 @@ export class ProductLinesService {
     return productLine;
   }
 
-  createProductLine(fields) {
-    return this.productLinesRepository
-      .insertProductLine(this.database, fields)
-      .catch(throwConstraintError);
+  createProductLine(fields, idempotencyKey) {
+    return this.idempotencyService.runIdempotentTransaction(idempotencyKey, fields, (transaction) =>
+      this.productLinesRepository
+        .insertProductLine(transaction, fields)
+        .catch(throwConstraintError),
+    );
   }
 
   async updateProductLine(productLineId, changes) {

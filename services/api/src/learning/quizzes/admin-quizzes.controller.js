@@ -10,13 +10,18 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import {
+  RequireAdministrator,
+  RequireStaffRole,
+} from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import {
   EmptyResponse,
   FileResponse,
   ResponseSchema,
 } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { AuthoringService } from '../questionnaires/authoring.service.js';
 import { ResultsService } from '../questionnaires/results.service.js';
 import {
@@ -28,6 +33,8 @@ import {
   quizResultsSchema,
 } from './quizzes.schemas.js';
 
+const QUIZ_SUBJECT = { resource: 'quizzes', tableName: 'questionnaires', nameSql: 'title' };
+
 @Controller('admin/quizzes')
 @Dependencies(AuthoringService, ResultsService)
 export class AdminQuizzesController {
@@ -37,7 +44,7 @@ export class AdminQuizzesController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminQuizListSchema)
   @Bind(Query({ schema: adminQuizListQuerySchema }))
   listQuizzes(query) {
@@ -45,7 +52,7 @@ export class AdminQuizzesController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminQuizSchema)
   @Bind(Param('id', { schema: idSchema }))
   getQuiz(quizId) {
@@ -53,7 +60,7 @@ export class AdminQuizzesController {
   }
 
   @Get(':id/results')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, quizResultsSchema)
   @Bind(Param('id', { schema: idSchema }))
   getResults(quizId) {
@@ -69,15 +76,17 @@ export class AdminQuizzesController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createQuiz', QUIZ_SUBJECT)
   @ResponseSchema(201, adminQuizSchema)
-  @Bind(Body({ schema: quizInputSchema }))
-  createQuiz(fields) {
-    return this.authoringService.createQuestionnaire('quiz', fields);
+  @Bind(Body({ schema: quizInputSchema }), IdempotencyKey())
+  createQuiz(fields, idempotencyKey) {
+    return this.authoringService.createQuestionnaire('quiz', fields, idempotencyKey);
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateQuiz', QUIZ_SUBJECT)
   @ResponseSchema(200, adminQuizSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: quizChangesSchema }))
   updateQuiz(quizId, changes) {
@@ -85,7 +94,8 @@ export class AdminQuizzesController {
   }
 
   @Delete(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteQuiz', QUIZ_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   deleteQuiz(quizId) {

@@ -10,13 +10,18 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import {
+  RequireAdministrator,
+  RequireStaffRole,
+} from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import {
   EmptyResponse,
   FileResponse,
   ResponseSchema,
 } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { AuthoringService } from '../questionnaires/authoring.service.js';
 import { ResultsService } from '../questionnaires/results.service.js';
 import {
@@ -28,6 +33,8 @@ import {
   surveyResultsSchema,
 } from './surveys.schemas.js';
 
+const SURVEY_SUBJECT = { resource: 'surveys', tableName: 'questionnaires', nameSql: 'title' };
+
 @Controller('admin/surveys')
 @Dependencies(AuthoringService, ResultsService)
 export class AdminSurveysController {
@@ -37,7 +44,7 @@ export class AdminSurveysController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminSurveyListSchema)
   @Bind(Query({ schema: adminSurveyListQuerySchema }))
   listSurveys(query) {
@@ -45,7 +52,7 @@ export class AdminSurveysController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminSurveySchema)
   @Bind(Param('id', { schema: idSchema }))
   getSurvey(surveyId) {
@@ -53,7 +60,7 @@ export class AdminSurveysController {
   }
 
   @Get(':id/results')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, surveyResultsSchema)
   @Bind(Param('id', { schema: idSchema }))
   getResults(surveyId) {
@@ -69,15 +76,17 @@ export class AdminSurveysController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createSurvey', SURVEY_SUBJECT)
   @ResponseSchema(201, adminSurveySchema)
-  @Bind(Body({ schema: surveyInputSchema }))
-  createSurvey(fields) {
-    return this.authoringService.createQuestionnaire('survey', fields);
+  @Bind(Body({ schema: surveyInputSchema }), IdempotencyKey())
+  createSurvey(fields, idempotencyKey) {
+    return this.authoringService.createQuestionnaire('survey', fields, idempotencyKey);
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateSurvey', SURVEY_SUBJECT)
   @ResponseSchema(200, adminSurveySchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: surveyChangesSchema }))
   updateSurvey(surveyId, changes) {
@@ -85,7 +94,8 @@ export class AdminSurveysController {
   }
 
   @Delete(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteSurvey', SURVEY_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   deleteSurvey(surveyId) {

@@ -1,5 +1,7 @@
 import { Bind, Body, Controller, Dependencies, Get, Param, Post, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { COMPANY_SUBJECT } from '../../accounts/companies/companies.audit.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
@@ -21,7 +23,7 @@ export class AdminPointsLedgerController {
   }
 
   @Get('points-entries')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminPointsEntryListSchema)
   @Bind(Query({ schema: adminPointsEntryListQuerySchema }))
   listEntries(query) {
@@ -29,7 +31,8 @@ export class AdminPointsLedgerController {
   }
 
   @Post('companies/:id/points-adjustments')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('adjustPoints', COMPANY_SUBJECT)
   @ResponseSchema(201, pointsAdjustmentSchema)
   @Bind(
     Param('id', { schema: idSchema }),

@@ -1,5 +1,6 @@
 import { Bind, Body, Controller, Dependencies, Get, Param, Patch, Query } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { FulfillmentService } from './fulfillment.service.js';
@@ -11,6 +12,13 @@ import {
   redemptionResolutionSchema,
 } from './redemptions.schemas.js';
 
+const REDEMPTION_SUBJECT = {
+  resource: 'redemptions',
+  tableName: 'redemptions',
+  nameSql: "reward_title || ' for ' || (SELECT name FROM companies WHERE id = company_id)",
+  hasPersonalData: true,
+};
+
 @Controller('admin/redemptions')
 @Dependencies(FulfillmentService)
 export class AdminRedemptionsController {
@@ -19,7 +27,7 @@ export class AdminRedemptionsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminRedemptionListSchema)
   @Bind(Query({ schema: adminRedemptionListQuerySchema }))
   listRedemptions(query) {
@@ -27,7 +35,7 @@ export class AdminRedemptionsController {
   }
 
   @Get('export')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @FileResponse('text/csv')
   @Bind(Query({ schema: redemptionExportQuerySchema }))
   exportRedemptions(filters) {
@@ -35,7 +43,7 @@ export class AdminRedemptionsController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, adminRedemptionSchema)
   @Bind(Param('id', { schema: idSchema }))
   getRedemption(redemptionId) {
@@ -43,7 +51,8 @@ export class AdminRedemptionsController {
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('resolveRedemption', REDEMPTION_SUBJECT)
   @ResponseSchema(200, adminRedemptionSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: redemptionResolutionSchema }))
   resolveRedemption(redemptionId, resolution) {

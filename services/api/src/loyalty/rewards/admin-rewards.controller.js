@@ -12,11 +12,13 @@ import {
   Query,
   UploadedFiles,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileUpload } from '../../infrastructure/files/file-upload.js';
 import { MAX_IMAGE_MEGABYTES } from '../../infrastructure/files/image-encoder.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import {
   adminRewardListQuerySchema,
   adminRewardListSchema,
@@ -26,6 +28,8 @@ import {
 } from './rewards.schemas.js';
 import { RewardsService } from './rewards.service.js';
 
+const REWARD_SUBJECT = { resource: 'rewards', tableName: 'rewards', nameSql: 'title' };
+
 @Controller('admin/rewards')
 @Dependencies(RewardsService)
 export class AdminRewardsController {
@@ -34,7 +38,7 @@ export class AdminRewardsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminRewardListSchema)
   @Bind(Query({ schema: adminRewardListQuerySchema }))
   listRewards(query) {
@@ -42,7 +46,7 @@ export class AdminRewardsController {
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminRewardSchema)
   @Bind(Param('id', { schema: idSchema }))
   getReward(rewardId) {
@@ -50,15 +54,17 @@ export class AdminRewardsController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createReward', REWARD_SUBJECT)
   @ResponseSchema(201, adminRewardSchema)
-  @Bind(Body({ schema: rewardInputSchema }))
-  createReward(reward) {
-    return this.rewardsService.createReward(reward);
+  @Bind(Body({ schema: rewardInputSchema }), IdempotencyKey())
+  createReward(reward, idempotencyKey) {
+    return this.rewardsService.createReward(reward, idempotencyKey);
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateReward', REWARD_SUBJECT)
   @ResponseSchema(200, adminRewardSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: rewardChangesSchema }))
   updateReward(rewardId, changes) {
@@ -66,7 +72,8 @@ export class AdminRewardsController {
   }
 
   @Delete(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteReward', REWARD_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   deleteReward(rewardId) {
@@ -74,7 +81,8 @@ export class AdminRewardsController {
   }
 
   @Put(':id/image')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('replaceRewardImage', REWARD_SUBJECT)
   @FileUpload({ fieldName: 'file', maxMegabytes: MAX_IMAGE_MEGABYTES })
   @ResponseSchema(200, adminRewardSchema)
   @Bind(Param('id', { schema: idSchema }), UploadedFiles())
@@ -83,7 +91,8 @@ export class AdminRewardsController {
   }
 
   @Delete(':id/image')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteRewardImage', REWARD_SUBJECT)
   @ResponseSchema(200, adminRewardSchema)
   @Bind(Param('id', { schema: idSchema }))
   deleteRewardImage(rewardId) {

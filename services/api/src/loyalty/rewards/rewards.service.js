@@ -4,14 +4,16 @@ import { requireFound } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { CoverImages } from '../../infrastructure/files/cover-images.js';
+import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { RewardsRepository } from './rewards.repository.js';
 
 @Injectable()
-@Dependencies(Clock, Database, CoverImages, RewardsRepository)
+@Dependencies(Clock, Database, IdempotencyService, CoverImages, RewardsRepository)
 export class RewardsService {
-  constructor(clock, database, coverImages, rewardsRepository) {
+  constructor(clock, database, idempotencyService, coverImages, rewardsRepository) {
     this.clock = clock;
     this.database = database;
+    this.idempotencyService = idempotencyService;
     this.coverImages = coverImages;
     this.rewardsRepository = rewardsRepository;
   }
@@ -56,8 +58,10 @@ export class RewardsService {
     return requireFound(reward, `rewardId ${rewardId}`);
   }
 
-  createReward(reward) {
-    return this.rewardsRepository.insertReward(this.database, reward, this.clock.getCurrentTime());
+  createReward(reward, idempotencyKey) {
+    return this.idempotencyService.runIdempotentTransaction(idempotencyKey, reward, (transaction) =>
+      this.rewardsRepository.insertReward(transaction, reward, this.clock.getCurrentTime()),
+    );
   }
 
   updateReward(rewardId, changes) {

@@ -1,7 +1,20 @@
-import { Bind, Body, Controller, Dependencies, Get, Param, Post, Put, Query } from '@nestjs/common';
+import {
+  Bind,
+  Body,
+  Controller,
+  Dependencies,
+  Get,
+  Param,
+  Patch,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
 import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import {
+  statusThresholdsChangesSchema,
   statusThresholdsInputSchema,
   statusThresholdsSchema,
   thresholdChangeIdSchema,
@@ -12,6 +25,12 @@ import {
   thresholdPreviewSchema,
 } from './status-thresholds.schemas.js';
 import { StatusThresholdsService } from './status-thresholds.service.js';
+
+const THRESHOLDS_SUBJECT = {
+  resource: 'status-thresholds',
+  tableName: 'status_thresholds',
+  isSingleton: true,
+};
 
 @Controller('admin/status-thresholds')
 @Dependencies(StatusThresholdsService)
@@ -29,10 +48,20 @@ export class AdminStatusThresholdsController {
 
   @Put()
   @RequireAdministrator()
+  @Audit('updateThresholds', THRESHOLDS_SUBJECT)
   @ResponseSchema(200, statusThresholdsSchema)
   @Bind(Body({ schema: statusThresholdsInputSchema }))
-  updateThresholds(thresholds) {
+  replaceThresholds(thresholds) {
     return this.statusThresholdsService.updateThresholds(thresholds);
+  }
+
+  @Patch()
+  @RequireAdministrator()
+  @Audit('updateThresholds', THRESHOLDS_SUBJECT)
+  @ResponseSchema(200, statusThresholdsSchema)
+  @Bind(Body({ schema: statusThresholdsChangesSchema }))
+  updateThresholds(changes) {
+    return this.statusThresholdsService.updateThresholds(changes);
   }
 
   @Get('preview')
@@ -53,6 +82,7 @@ export class AdminStatusThresholdsController {
 
   @Post('changes/:id/revert')
   @RequireAdministrator()
+  @Audit('revertThresholdChange', THRESHOLDS_SUBJECT)
   @ResponseSchema(200, thresholdChangeSchema)
   @Bind(Param('id', { schema: thresholdChangeIdSchema }))
   revertThresholdChange(changeId) {

@@ -1,5 +1,7 @@
 import { Bind, Body, Controller, Dependencies, Get, Param, Post } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { COMPANY_SUBJECT } from '../../accounts/companies/companies.audit.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { statusSummarySchema, statusCorrectionSchema } from './status.schemas.js';
@@ -13,7 +15,7 @@ export class AdminStatusController {
   }
 
   @Get('level')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
   @ResponseSchema(200, statusSummarySchema)
   @Bind(Param('id', { schema: idSchema }))
   getStatusSummary(companyId) {
@@ -21,7 +23,8 @@ export class AdminStatusController {
   }
 
   @Post('status-corrections')
-  @RequireAdministrator()
+  @RequireStaffRole('service')
+  @Audit('correctStatus', COMPANY_SUBJECT)
   @ResponseSchema(200, statusSummarySchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: statusCorrectionSchema }))
   correctStatus(companyId, { status }) {

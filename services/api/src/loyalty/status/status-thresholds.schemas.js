@@ -17,6 +17,8 @@ function createThresholdsInputSchema(minPointsSchema) {
 
 export const statusThresholdsInputSchema = createThresholdsInputSchema(pointsAmountSchema);
 
+export const statusThresholdsChangesSchema = z.object(statusThresholdsInputSchema.shape).partial();
+
 export const thresholdPreviewQuerySchema = createThresholdsInputSchema(
   z.coerce.number().pipe(pointsAmountSchema),
 );

@@ -4,7 +4,9 @@ import { Clock } from '../../infrastructure/common/clock.js';
 import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { CompanyStatusesService } from '../../accounts/companies/company-statuses.service.js';
+import { parseBody } from '../../infrastructure/http/validation.pipe.js';
 import { StatusThresholdsRepository } from './status-thresholds.repository.js';
+import { statusThresholdsInputSchema } from './status-thresholds.schemas.js';
 
 @Injectable()
 @Dependencies(Clock, Database, CompanyStatusesService, StatusThresholdsRepository)
@@ -32,11 +34,14 @@ export class StatusThresholdsService {
     return this.thresholdsRepository.listChanges(this.database, query, this.clock.getCurrentYear());
   }
 
-  updateThresholds(thresholds) {
+  updateThresholds(changes) {
     return this.runWithLockedCompanies(async (transaction, currentYear) => {
-      if (
-        isDeepStrictEqual(thresholds, await this.thresholdsRepository.getThresholds(transaction))
-      ) {
+      const currentThresholds = await this.thresholdsRepository.getThresholds(transaction);
+      const thresholds = parseBody(statusThresholdsInputSchema, {
+        ...currentThresholds,
+        ...changes,
+      });
+      if (isDeepStrictEqual(thresholds, currentThresholds)) {
         return thresholds;
       }
 

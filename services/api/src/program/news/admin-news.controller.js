@@ -12,11 +12,13 @@ import {
   Query,
   UploadedFiles,
 } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileUpload } from '../../infrastructure/files/file-upload.js';
 import { MAX_IMAGE_MEGABYTES } from '../../infrastructure/files/image-encoder.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import {
   adminNewsItemSchema,
   adminNewsListQuerySchema,
@@ -27,6 +29,8 @@ import {
 } from './news.schemas.js';
 import { NewsService } from './news.service.js';
 
+const NEWS_SUBJECT = { resource: 'news', tableName: 'news_items', nameSql: 'title' };
+
 @Controller('admin/news')
 @Dependencies(NewsService)
 export class AdminNewsController {
@@ -35,7 +39,7 @@ export class AdminNewsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminNewsListSchema)
   @Bind(Query({ schema: adminNewsListQuerySchema }))
   listNews(query) {
@@ -43,14 +47,14 @@ export class AdminNewsController {
   }
 
   @Get('tags')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, newsTagListSchema)
   listTags() {
     return this.newsService.listTags();
   }
 
   @Get(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
   @ResponseSchema(200, adminNewsItemSchema)
   @Bind(Param('id', { schema: idSchema }))
   getNewsItem(newsId) {
@@ -58,15 +62,17 @@ export class AdminNewsController {
   }
 
   @Post()
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('createNewsItem', NEWS_SUBJECT)
   @ResponseSchema(201, adminNewsItemSchema)
-  @Bind(Body({ schema: newsInputSchema }))
-  createNewsItem(newsItem) {
-    return this.newsService.createNewsItem(newsItem);
+  @Bind(Body({ schema: newsInputSchema }), IdempotencyKey())
+  createNewsItem(newsItem, idempotencyKey) {
+    return this.newsService.createNewsItem(newsItem, idempotencyKey);
   }
 
   @Patch(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('updateNewsItem', NEWS_SUBJECT)
   @ResponseSchema(200, adminNewsItemSchema)
   @Bind(Param('id', { schema: idSchema }), Body({ schema: newsChangesSchema }))
   updateNewsItem(newsId, changes) {
@@ -74,7 +80,8 @@ export class AdminNewsController {
   }
 
   @Delete(':id')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteNewsItem', NEWS_SUBJECT)
   @EmptyResponse()
   @Bind(Param('id', { schema: idSchema }))
   deleteNewsItem(newsId) {
@@ -82,7 +89,8 @@ export class AdminNewsController {
   }
 
   @Put(':id/image')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('replaceNewsImage', NEWS_SUBJECT)
   @FileUpload({ fieldName: 'file', maxMegabytes: MAX_IMAGE_MEGABYTES })
   @ResponseSchema(200, adminNewsItemSchema)
   @Bind(Param('id', { schema: idSchema }), UploadedFiles())
@@ -91,7 +99,8 @@ export class AdminNewsController {
   }
 
   @Delete(':id/image')
-  @RequireAdministrator()
+  @RequireStaffRole('editor')
+  @Audit('deleteNewsImage', NEWS_SUBJECT)
   @ResponseSchema(200, adminNewsItemSchema)
   @Bind(Param('id', { schema: idSchema }))
   deleteNewsImage(newsId) {

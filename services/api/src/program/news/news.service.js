@@ -4,14 +4,16 @@ import { requireFound } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { CoverImages } from '../../infrastructure/files/cover-images.js';
+import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { NewsRepository } from './news.repository.js';
 
 @Injectable()
-@Dependencies(Clock, Database, CoverImages, NewsRepository)
+@Dependencies(Clock, Database, IdempotencyService, CoverImages, NewsRepository)
 export class NewsService {
-  constructor(clock, database, coverImages, newsRepository) {
+  constructor(clock, database, idempotencyService, coverImages, newsRepository) {
     this.clock = clock;
     this.database = database;
+    this.idempotencyService = idempotencyService;
     this.coverImages = coverImages;
     this.newsRepository = newsRepository;
   }
@@ -52,8 +54,13 @@ export class NewsService {
     );
   }
 
-  createNewsItem(newsItem) {
-    return this.newsRepository.insertNewsItem(this.database, newsItem, this.clock.getCurrentTime());
+  createNewsItem(newsItem, idempotencyKey) {
+    return this.idempotencyService.runIdempotentTransaction(
+      idempotencyKey,
+      newsItem,
+      (transaction) =>
+        this.newsRepository.insertNewsItem(transaction, newsItem, this.clock.getCurrentTime()),
+    );
   }
 
   updateNewsItem(newsId, changes) {

@@ -1,5 +1,5 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
-import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
+import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { statisticsSchema } from './statistics.schemas.js';
 import { StatisticsService } from './statistics.service.js';
@@ -12,7 +12,7 @@ export class AdminStatisticsController {
   }
 
   @Get()
-  @RequireAdministrator()
+  @RequireStaffRole('editor', 'service')
   @ResponseSchema(200, statisticsSchema)
   getStatistics() {
     return this.statisticsService.getStatistics();

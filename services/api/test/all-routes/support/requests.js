@@ -7,6 +7,7 @@ export const WEBSITE_API_KEY = 'website-key-for-tests';
 const POSTCODE = '10115';
 const OTHER_POSTCODE = '80331';
 const GOLD_POINTS = 5000;
+const STAFF_ROLES = ['service', 'editor'];
 
 /** Undoes the global effects of earlier requests, which would make later ones fail early or run slowly. */
 async function resetGlobalState() {
@@ -43,7 +44,9 @@ function createParameters(parameters, values) {
 export async function createValidRequest({ path, parameters, bodySchema }, actorName) {
   await resetGlobalState();
   const accounts = await createAccounts();
-  const actor = accounts[actorName];
+  const actor = STAFF_ROLES.includes(actorName)
+    ? await createAdministrator({ role: actorName })
+    : accounts[actorName];
   const { companyId } = accounts.owner;
   const values = await createRouteValues({
     ...accounts,

@@ -21,11 +21,20 @@ describe('normalizePostcode', () => {
   it.each([
     ['D-01067', 'DE', '01067'],
     ['de 01067', 'DE', '01067'],
-    ['nl-2611et', 'NL', '2611ET'],
+    ['nl-2611et', 'NL', '2611 ET'],
     ['A–1010', 'AT', '1010'],
     ['00950', 'PL', '00-950'],
     ['LV-1050', 'LV', '1050'],
-    ['sw1a 1aa', 'GB', 'SW1A1AA'],
+    ['sw1a 1aa', 'GB', 'SW1A 1AA'],
+    ['M11AE', 'GB', 'M1 1AE'],
+    ['D02X285', 'IE', 'D02 X285'],
+    ['11000', 'CZ', '110 00'],
+    ['10557', 'GR', '105 57'],
+    ['SE-114 55', 'SE', '114 55'],
+    ['81101', 'SK', '811 01'],
+    ['vlt1117', 'MT', 'VLT 1117'],
+    ['K1A0B1', 'CA', 'K1A 0B1'],
+    ['\u200eD-01067\u00a0', 'DE', '01067'],
     ['1067', 'DE', null],
   ])('maps %j in %s to %j', (postcode, country, expected) => {
     expect(normalizePostcode(postcode, country)).toBe(expected);
@@ -37,6 +46,9 @@ describe('normalizePhoneNumber', () => {
     ['030 / 123 45-67', 'DE', '+49301234567'],
     ['+49 (0)30 1234567', 'AT', '+49301234567'],
     ['0049 30 1234567', 'DE', '+49301234567'],
+    ['\u202a+49\u202f30\u200e 1234567\u202c', 'DE', '+49301234567'],
+    ['32 12 34 56', 'DK', '+4532123456'],
+    ['7654321', 'DE', null],
     ['call me', 'DE', null],
   ])('maps %j in %s to %j', (phoneNumber, country, expected) => {
     expect(normalizePhoneNumber(phoneNumber, country)).toBe(expected);

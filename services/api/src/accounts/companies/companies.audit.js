@@ -1,0 +1,1 @@
+export const COMPANY_SUBJECT = { resource: 'companies', tableName: 'companies', nameSql: 'name' };
