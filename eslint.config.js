@@ -4,6 +4,42 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 const MISSING_ON_HERMES = 'Hermes does not implement this.';
+const DOMAINS = ['accounts', 'catalog', 'loyalty', 'learning', 'after-sales', 'program'];
+// The hooks that know no domain, and that `components/ui` may therefore import.
+const UI_HOOKS = [
+  'useErrorMessage.js',
+  'useFileUri.js',
+  'useFormatters.js',
+  'useIsOnline.js',
+  'useQueryRefresh.jsx',
+  'useSearchInput.js',
+];
+
+/** Lets each subdirectory of `directory` import only those before it in `names`. */
+function createOrderZones(directory, names) {
+  return names.slice(0, -1).map((name, index) => ({
+    target: `${directory}/${name}`,
+    from: names.slice(index + 1).map((laterName) => `${directory}/${laterName}`),
+    message: `The order of imports is ${names.join(', ')}.`,
+  }));
+}
+
+const IMPORT_ZONES = [
+  ...createOrderZones('apps/mobile/src/components', ['ui', ...DOMAINS]),
+  { target: 'apps/mobile/src/components/ui', from: 'apps/mobile/src/hooks', except: UI_HOOKS },
+  {
+    target: 'apps/mobile/src/components/ui',
+    from: ['apps/mobile/src/auth', 'apps/mobile/src/offline'],
+  },
+  { target: 'apps/mobile/src/components', from: 'apps/mobile/src/screens' },
+  {
+    target: ['apps/mobile/src/components', 'apps/mobile/src/screens'],
+    from: ['apps/mobile/src/api', 'apps/mobile/src/services'],
+    message: 'Call a hook instead.',
+  },
+  ...createOrderZones('apps/admin/src/features', ['infrastructure', ...DOMAINS]),
+  { target: 'apps/admin/src/components', from: 'apps/admin/src/features' },
+];
 
 export default defineConfig([
   // The server has its own configuration, which `npm run lint` also runs.
@@ -37,6 +73,10 @@ export default defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-imports': ['error', { patterns: ['**/dev/**', '**/test/**'] }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: IMPORT_ZONES },
+      ],
     },
   },
   {

@@ -60,7 +60,11 @@ export const theme = createTheme({
         head: { color: colors.muted, fontWeight: 600, whiteSpace: 'nowrap' },
       },
     },
-    RaLayout: { styleOverrides: { root: { '& .RaLayout-content': { padding: '8px 24px 24px' } } } },
+    RaLayout: {
+      styleOverrides: {
+        root: { minWidth: 0, '& .RaLayout-content': { minWidth: 0, padding: '8px 24px 24px' } },
+      },
+    },
     RaList: {
       styleOverrides: { root: { '& .RaList-content': { marginTop: 8, overflowX: 'auto' } } },
     },

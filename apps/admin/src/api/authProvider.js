@@ -1,10 +1,12 @@
 import { httpClient } from './httpClient';
+import { setSessionExpired } from './sessionExpiry';
 import { deleteSessionToken, getSessionToken, saveSessionToken } from './sessionToken';
 
 export const authProvider = {
   async login({ email, code }) {
     const { token } = await httpClient.post('/auth/verify', { email, code });
     saveSessionToken(token);
+    setSessionExpired(false);
   },
 
   async logout() {
@@ -20,12 +22,8 @@ export const authProvider = {
     return getSessionToken() ? Promise.resolve() : Promise.reject({ message: false });
   },
 
-  async checkError({ status }) {
-    if (status === 401) {
-      deleteSessionToken();
-      throw new Error('Your session has ended. Please sign in again.');
-    }
-  },
+  // `SessionExpiryDialog` handles a 401. Signing out here would discard the open form.
+  checkError: () => Promise.resolve(),
 
   async getIdentity() {
     const { id, name } = await httpClient.get('/administrators/me');

@@ -20,11 +20,7 @@ export const dataProvider = {
   getMany: async (resource, { ids }) => ({
     data: await Promise.all(ids.map((id) => httpClient.get(getRecordPath(resource, id)))),
   }),
-  create: async (resource, { data, meta }) => ({
-    data: await httpClient.post(`/${resource}`, data, {
-      headers: { 'Idempotency-Key': meta?.idempotencyKey },
-    }),
-  }),
+  create: async (resource, { data }) => ({ data: await httpClient.post(`/${resource}`, data) }),
   update: async (resource, { id, data }) => ({
     data: await httpClient.patch(getRecordPath(resource, id), data),
   }),

@@ -9,6 +9,7 @@ import {
 } from '@mui/material';
 import { useState } from 'react';
 import { Form, useNotify, useRefresh } from 'react-admin';
+import { abandonAttempts } from '../api/attempts';
 import { useApiMutation } from '../hooks/useApi';
 
 const EMPTY_RECORD = {};
@@ -27,16 +28,23 @@ function ActionDialog({
 }) {
   const showNotification = useNotify();
   const refreshPage = useRefresh();
-  const [idempotencyKey] = useState(() => crypto.randomUUID());
-  const mutation = useApiMutation((values) =>
-    onSubmit(values, { headers: { 'Idempotency-Key': idempotencyKey } }),
-  );
+  const mutation = useApiMutation(onSubmit);
+
+  function cancelAction() {
+    abandonAttempts();
+    onClose();
+    // A request whose response was lost can have taken effect.
+    if (mutation.isError) {
+      refreshPage();
+    }
+  }
 
   /** Resolves to the server's field errors, which the form shows. */
   async function submitValues(values) {
     try {
       const result = await mutation.mutateAsync(values);
-      showNotification(successMessage, { type: 'success' });
+      const text = typeof successMessage === 'function' ? successMessage(result) : successMessage;
+      showNotification(text, { type: 'success' });
       onClose();
       onSuccess?.(result);
       refreshPage();
@@ -51,7 +59,7 @@ function ActionDialog({
       open
       fullWidth
       maxWidth="xs"
-      onClose={children ? undefined : onClose}
+      onClose={children || mutation.isPending ? undefined : cancelAction}
       onClick={(event) => event.stopPropagation()}
     >
       <Form
@@ -67,7 +75,9 @@ function ActionDialog({
           {mutation.error && <Alert severity="error">{mutation.error.message}</Alert>}
         </DialogContent>
         <DialogActions>
-          <Button onClick={onClose}>Back</Button>
+          <Button disabled={mutation.isPending} onClick={cancelAction}>
+            Back
+          </Button>
           <Button type="submit" variant="contained" color={color} loading={mutation.isPending}>
             {confirmLabel}
           </Button>
@@ -79,7 +89,7 @@ function ActionDialog({
 
 /**
  * Confirms an action in a dialog, with the inputs in `children`, then refreshes the page.
- * `onSubmit(values, requestOptions)` sends the request; the options hold an idempotency key.
+ * `onSubmit(values)` sends the request. `successMessage` is a text, or a function of the response.
  */
 export function ActionButton({
   label,

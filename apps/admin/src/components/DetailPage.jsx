@@ -1,37 +1,18 @@
-import { Alert, Stack } from '@mui/material';
-import {
-  RecordRepresentation,
-  Show,
-  useNotify,
-  useRedirect,
-  useResourceContext,
-  useShowContext,
-  WithRecord,
-} from 'react-admin';
+import { Stack } from '@mui/material';
+import { RecordRepresentation, Show, useShowContext, WithRecord } from 'react-admin';
+import { useMissingRecordRedirect } from '../hooks/useMissingRecordRedirect';
+import { LoadError } from './LoadError';
 
 // Renews the signed URLs of photos and certificates long before they expire.
 const REFRESH_INTERVAL_MS = 5 * 60_000;
 
-function LoadErrorAlert() {
-  const { error } = useShowContext();
-  return error && <Alert severity="error">{error.message}</Alert>;
+function RecordLoadError() {
+  return <LoadError query={useShowContext()} />;
 }
 
 /** Shows one record as a column of `Panel`s. `children` is a function of the loaded record. */
 export function DetailPage({ children, hasSignedUrls = false }) {
-  const resource = useResourceContext();
-  const showNotification = useNotify();
-  const redirectTo = useRedirect();
-
-  /** react-admin's default reports every error as a missing record, and leaves the page. */
-  function handleError(error) {
-    if (error.status === 404) {
-      showNotification('ra.notification.item_doesnt_exist', { type: 'error' });
-      redirectTo('list', resource);
-    } else {
-      showNotification(error.message, { type: 'error' });
-    }
-  }
+  const handleError = useMissingRecordRedirect();
 
   return (
     <Show
@@ -45,7 +26,8 @@ export function DetailPage({ children, hasSignedUrls = false }) {
       }}
     >
       <Stack spacing={2}>
-        <WithRecord render={children} empty={<LoadErrorAlert />} />
+        <RecordLoadError />
+        <WithRecord render={children} />
       </Stack>
     </Show>
   );

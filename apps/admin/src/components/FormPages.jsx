@@ -1,16 +1,23 @@
+import { Card, LinearProgress } from '@mui/material';
+import { useState } from 'react';
 import {
   Create,
   DeleteWithConfirmButton,
-  Edit,
+  EditBase,
   RecordRepresentation,
   SaveButton,
   SimpleForm,
+  Title,
   Toolbar,
+  useEditContext,
 } from 'react-admin';
+import { getChangedFields } from '../api/getChangedFields';
+import { useMissingRecordRedirect } from '../hooks/useMissingRecordRedirect';
+import { LoadError } from './LoadError';
 
 const PAGE_STYLE = { maxWidth: 920 };
 
-function RecordForm({ isDeletable, defaultValues, children }) {
+function RecordForm({ isDeletable, children, ...formProps }) {
   const toolbar = (
     <Toolbar sx={{ justifyContent: 'space-between' }}>
       <SaveButton />
@@ -23,7 +30,7 @@ function RecordForm({ isDeletable, defaultValues, children }) {
     </Toolbar>
   );
   return (
-    <SimpleForm toolbar={toolbar} defaultValues={defaultValues} warnWhenUnsavedChanges>
+    <SimpleForm toolbar={toolbar} warnWhenUnsavedChanges {...formProps}>
       {children}
     </SimpleForm>
   );
@@ -38,17 +45,45 @@ export function CreatePage({ defaultValues, children, ...createProps }) {
   );
 }
 
-/** Waits for the server, so that its validation errors appear at their fields. */
-export function EditPage({ isDeletable, children, ...editProps }) {
+/** Edits the record as it was loaded when the page opened, so that no refetch resets the input. */
+function ChangesForm({ transform = (values) => values, ...formProps }) {
+  const { record, error, isFetching, refetch, save } = useEditContext();
+  const [loadedRecord, setLoadedRecord] = useState(null);
+  if (record && record.id !== loadedRecord?.id && !isFetching && !error) {
+    setLoadedRecord(record);
+  }
+
+  if (!loadedRecord || loadedRecord.id !== record?.id) {
+    return error ? <LoadError query={{ error, refetch }} /> : <LinearProgress />;
+  }
   return (
-    <Edit
+    <RecordForm
+      record={loadedRecord}
+      onSubmit={(values) => save(getChangedFields(loadedRecord, transform(values, loadedRecord)))}
+      {...formProps}
+    />
+  );
+}
+
+/**
+ * Sends only the changed fields of `transform(values, loadedRecord)`. Waits for the server, so that
+ * its validation errors appear at their fields.
+ */
+export function EditPage({ isDeletable, transform, children, ...editProps }) {
+  return (
+    <EditBase
       mutationMode="pessimistic"
-      title={<RecordRepresentation />}
-      actions={false}
-      sx={PAGE_STYLE}
+      queryOptions={{ onError: useMissingRecordRedirect(), refetchOnMount: 'always' }}
+      // `requireAuth` has checked the session. A second check would delay the fetch of the record.
+      disableAuthentication
       {...editProps}
     >
-      <RecordForm isDeletable={isDeletable}>{children}</RecordForm>
-    </Edit>
+      <Title title={<RecordRepresentation />} />
+      <Card sx={{ ...PAGE_STYLE, mt: 2 }}>
+        <ChangesForm isDeletable={isDeletable} transform={transform}>
+          {children}
+        </ChangesForm>
+      </Card>
+    </EditBase>
   );
 }

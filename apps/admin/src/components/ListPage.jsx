@@ -10,6 +10,7 @@ import {
   useResourceDefinition,
 } from 'react-admin';
 import { formatPageRange } from '../formatters';
+import { ListLoadError } from './LoadError';
 
 const PAGE_SIZES = [25, 50, 100];
 
@@ -32,6 +33,7 @@ export function ListPage({
   filters = [],
   actions,
   createLabel,
+  canCreate = true,
   emptyMessage,
   rowClick,
   children,
@@ -44,7 +46,7 @@ export function ListPage({
   const toolbar = (
     <TopToolbar>
       {actions}
-      {hasCreate && <CreateButton label={createLabel} variant="contained" />}
+      {hasCreate && canCreate && <CreateButton label={createLabel} variant="contained" />}
     </TopToolbar>
   );
 
@@ -57,6 +59,7 @@ export function ListPage({
         <Pagination rowsPerPageOptions={PAGE_SIZES} labelDisplayedRows={formatPageRange} />
       }
       empty={false}
+      error={<ListLoadError />}
       {...listProps}
     >
       <DataTable

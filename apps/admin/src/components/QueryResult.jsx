@@ -1,20 +1,13 @@
-import { Alert, Button, LinearProgress } from '@mui/material';
+import { LinearProgress } from '@mui/material';
+import { LoadError } from './LoadError';
 
-/** Renders `children(data)`, or the loading or error state of a `useApiQuery`. */
+/** Renders `children(data)` of a `useApiQuery`, its loading state, and a failed load or refresh. */
 export function QueryResult({ query, children }) {
-  if (query.data !== undefined) {
-    return children(query.data);
-  }
-  if (query.error) {
-    return (
-      <Alert
-        severity="error"
-        action={<Button onClick={() => query.refetch()}>Retry</Button>}
-        sx={{ mt: 2 }}
-      >
-        {query.error.message}
-      </Alert>
-    );
-  }
-  return <LinearProgress sx={{ mt: 2 }} />;
+  return (
+    <>
+      <LoadError query={query} />
+      {query.isPending && <LinearProgress sx={{ mt: 2 }} />}
+      {query.data !== undefined && children(query.data)}
+    </>
+  );
 }

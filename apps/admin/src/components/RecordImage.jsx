@@ -33,7 +33,7 @@ export function RecordImage({ imageUrl, height, frame = SQUARE_FRAME }) {
   );
 }
 
-/** Saves the picture at once, without reloading the record, which would reset the form. */
+/** Saves the picture at once, apart from the form around it. */
 export function RecordImageEditor({ frame }) {
   const resource = useResourceContext();
   const record = useRecordContext();

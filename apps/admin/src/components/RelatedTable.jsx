@@ -1,6 +1,7 @@
 import { Typography } from '@mui/material';
 import { DataTable, FilterLiveSearch, Pagination, ReferenceManyField } from 'react-admin';
 import { formatPageRange } from '../formatters';
+import { ListLoadError } from './LoadError';
 
 /** Pages through the records of `reference` whose filter `target` is the current record's ID. */
 export function RelatedTable({
@@ -13,6 +14,7 @@ export function RelatedTable({
   return (
     <ReferenceManyField
       perPage={10}
+      error={<ListLoadError />}
       pagination={<Pagination rowsPerPageOptions={[]} labelDisplayedRows={formatPageRange} />}
       {...referenceProps}
     >

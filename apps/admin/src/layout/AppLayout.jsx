@@ -1,5 +1,8 @@
-import { AppBar, Layout, TitlePortal } from 'react-admin';
+import { useEffect } from 'react';
+import { AppBar, Layout, TitlePortal, useLocation } from 'react-admin';
+import { abandonAttempts } from '../api/attempts';
 import { AppMenu } from './AppMenu';
+import { SessionExpiryDialog } from './SessionExpiryDialog';
 import { Wordmark } from './Wordmark';
 
 function AppHeader() {
@@ -12,9 +15,13 @@ function AppHeader() {
 }
 
 export function AppLayout({ children }) {
+  const { pathname } = useLocation();
+  useEffect(() => abandonAttempts, [pathname]);
+
   return (
     <Layout appBar={AppHeader} menu={AppMenu}>
       {children}
+      <SessionExpiryDialog />
     </Layout>
   );
 }

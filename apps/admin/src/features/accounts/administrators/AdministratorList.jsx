@@ -1,7 +1,8 @@
-import { DataTable, SelectInput } from 'react-admin';
+import { DataTable, SelectField, SelectInput } from 'react-admin';
 import { TimestampField } from '../../../components/DateFields';
 import { ListPage } from '../../../components/ListPage';
 import { StateField } from '../../../components/StateField';
+import { STAFF_ROLE_CHOICES } from './roleChoices';
 
 const ACCESS_CHOICES = [
   { id: true, name: 'Active', tone: 'success' },
@@ -23,6 +24,9 @@ export function AdministratorList() {
     >
       <DataTable.Col source="name" />
       <DataTable.Col source="email" label="E-mail address" />
+      <DataTable.Col source="role">
+        <SelectField source="role" choices={STAFF_ROLE_CHOICES} />
+      </DataTable.Col>
       <DataTable.Col source="active" label="Access">
         <StateField source="active" choices={ACCESS_CHOICES} />
       </DataTable.Col>

@@ -1,5 +1,4 @@
 import { Stack, Typography } from '@mui/material';
-import { useState } from 'react';
 import { required, TextInput, useRecordContext } from 'react-admin';
 import { CountryInput } from '../../../components/CountryInput';
 import { CreatePage, EditPage } from '../../../components/FormPages';
@@ -68,14 +67,8 @@ function RequestInputs() {
 }
 
 export function CustomerRequestCreate() {
-  const [idempotencyKey] = useState(() => crypto.randomUUID());
-
   return (
-    <CreatePage
-      title="New customer request"
-      redirect="show"
-      mutationOptions={{ meta: { idempotencyKey } }}
-    >
+    <CreatePage title="New customer request" redirect="show">
       <RequestInputs />
     </CreatePage>
   );

@@ -12,6 +12,11 @@ export const resources = [
     create: CustomerRequestCreate,
     edit: CustomerRequestEdit,
     recordRepresentation: (request) => `Request from ${request.consumerContact.name}`,
-    options: { label: 'Customer requests', menuGroup: 'Publishing', menuIndex: 70 },
+    options: {
+      label: 'Customer requests',
+      menuGroup: 'Operations',
+      menuIndex: 20,
+      roles: ['service'],
+    },
   },
 ];

@@ -9,6 +9,11 @@ export const resources = [
     list: InstallationRecordList,
     show: InstallationRecordDetail,
     recordRepresentation: (record) => `Installation of ${record.serial}`,
-    options: { label: 'Installation records', menuGroup: 'Operations', menuIndex: 55 },
+    options: {
+      label: 'Installation records',
+      menuGroup: 'Operations',
+      menuIndex: 55,
+      roles: ['service'],
+    },
   },
 ];

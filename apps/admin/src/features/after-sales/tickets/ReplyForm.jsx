@@ -12,32 +12,20 @@ export function ReplyForm({ ticketId }) {
   const showNotification = useNotify();
   const refreshPage = useRefresh();
   const [sentReplyCount, setSentReplyCount] = useState(0);
-  const [idempotencyKey, setIdempotencyKey] = useState(() => crypto.randomUUID());
-  const mutation = useApiMutation((reply) =>
-    httpClient.post(`/tickets/${ticketId}/messages`, reply, {
-      headers: { 'Idempotency-Key': idempotencyKey },
-    }),
+  const mutation = useApiMutation(
+    (reply) => httpClient.post(`/tickets/${ticketId}/messages`, reply),
+    { onSettled: refreshPage },
   );
-
-  function confirmDelivery(message, type) {
-    showNotification(message, { type });
-    setIdempotencyKey(crypto.randomUUID());
-    refreshPage();
-  }
 
   /** Resolves to the server's field errors, which the form shows. */
   async function sendReply(reply) {
     try {
       await mutation.mutateAsync(reply);
       setSentReplyCount(sentReplyCount + 1);
-      confirmDelivery('Reply sent', 'success');
+      showNotification('Reply sent', { type: 'success' });
       return undefined;
     } catch (error) {
-      if (error.body.code === 'IDEMPOTENCY_KEY_REUSED') {
-        confirmDelivery('Your earlier version did arrive. Send again to add this one.', 'warning');
-      } else {
-        showNotification(error.message, { type: 'error' });
-      }
+      showNotification(error.message, { type: 'error' });
       return error.body.errors;
     }
   }

@@ -6,10 +6,10 @@ import { ActionButton } from '../../../components/ActionButton';
 export function AssignButton({ ticket }) {
   const { identity } = useGetIdentity();
   const showNotification = useNotify();
-  const isMine = ticket.assigneeId === identity?.id;
+  const isAssignedToCurrentUser = ticket.assigneeId === identity?.id;
   const [updateTicket, { isPending }] = useUpdate(
     'tickets',
-    { id: ticket.id, data: { assigneeId: isMine ? null : identity?.id } },
+    { id: ticket.id, data: { assigneeId: isAssignedToCurrentUser ? null : identity?.id } },
     { onError: (error) => showNotification(error.message, { type: 'error' }) },
   );
 
@@ -21,7 +21,7 @@ export function AssignButton({ ticket }) {
       loading={isPending}
       onClick={() => updateTicket()}
     >
-      {isMine ? 'Unassign' : 'Assign to me'}
+      {isAssignedToCurrentUser ? 'Unassign' : 'Assign to me'}
     </Button>
   );
 }

@@ -9,6 +9,6 @@ export const resources = [
     list: TicketList,
     show: TicketShow,
     recordRepresentation: (ticket) => `Ticket #${ticket.number}`,
-    options: { label: 'Tickets', menuGroup: 'Operations', menuIndex: 10 },
+    options: { label: 'Tickets', menuGroup: 'Operations', menuIndex: 10, roles: ['service'] },
   },
 ];

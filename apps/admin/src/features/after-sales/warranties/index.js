@@ -9,6 +9,11 @@ export const resources = [
     list: WarrantyList,
     show: WarrantyDetail,
     recordRepresentation: (warranty) => `Warranty extension for ${warranty.serial}`,
-    options: { label: 'Warranty extensions', menuGroup: 'Operations', menuIndex: 50 },
+    options: {
+      label: 'Warranty extensions',
+      menuGroup: 'Operations',
+      menuIndex: 50,
+      roles: ['service'],
+    },
   },
 ];

@@ -6,6 +6,6 @@ export const resources = [
     name: 'imports',
     icon: ImportIcon,
     list: ImportPage,
-    options: { label: 'Import', menuGroup: 'Catalog', menuIndex: 40 },
+    options: { label: 'Import', menuGroup: 'Catalog', menuIndex: 40, roles: ['editor'] },
   },
 ];

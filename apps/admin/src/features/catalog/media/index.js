@@ -6,6 +6,6 @@ export const resources = [
     name: 'file-upload',
     icon: UploadIcon,
     list: FileUploadPage,
-    options: { label: 'File upload', menuGroup: 'Catalog', menuIndex: 50 },
+    options: { label: 'File upload', menuGroup: 'Catalog', menuIndex: 50, roles: ['editor'] },
   },
 ];

@@ -1,5 +1,6 @@
 import { AutocompleteInput, Link, ReferenceInput } from 'react-admin';
 import { getRecordPath } from '../../../api/dataProvider';
+import { useRoleCheck } from '../../../hooks/useStaffRole';
 
 export const PRODUCT_SORT = { field: 'materialNumber', order: 'ASC' };
 
@@ -8,6 +9,10 @@ export function formatProduct({ name, materialNumber }) {
 }
 
 export function ProductLink({ materialNumber, tabPath = '', children }) {
+  const hasRole = useRoleCheck();
+  if (!hasRole('editor')) {
+    return children;
+  }
   return (
     <Link
       to={`${getRecordPath('products', materialNumber)}/show/${tabPath}`}

@@ -13,6 +13,6 @@ export const resources = [
     edit: ProductEdit,
     show: ProductDetail,
     recordRepresentation: formatProduct,
-    options: { label: 'Products', menuGroup: 'Catalog', menuIndex: 10 },
+    options: { label: 'Products', menuGroup: 'Catalog', menuIndex: 10, roles: ['editor'] },
   },
 ];

@@ -6,6 +6,7 @@ import { DetailPage } from '../../../components/DetailPage';
 import { FieldGrid } from '../../../components/FieldGrid';
 import { Panel } from '../../../components/Panel';
 import { RelatedTable } from '../../../components/RelatedTable';
+import { RoleGate } from '../../../components/RoleGate';
 import { StateField } from '../../../components/StateField';
 import { formatProduct, ProductLink } from '../products/ProductReferences';
 import { ImpactSummary } from './ImpactSummary';
@@ -85,7 +86,11 @@ export function SafetyNoticeDetail() {
             <Alert severity="info">Reason for withdrawal: {notice.withdrawalReason}</Alert>
           )}
           <NoticePanel notice={notice} />
-          {notice.state !== 'draft' && <DeliveriesPanel notice={notice} />}
+          {notice.state !== 'draft' && (
+            <RoleGate staffRole="administrator">
+              <DeliveriesPanel notice={notice} />
+            </RoleGate>
+          )}
         </>
       )}
     </DetailPage>

@@ -11,6 +11,6 @@ export const resources = [
     show: SafetyNoticeDetail,
     create: SafetyNoticeCreate,
     edit: SafetyNoticeEdit,
-    options: { label: 'Safety notices', menuGroup: 'Publishing', menuIndex: 15 },
+    options: { label: 'Safety notices', menuGroup: 'Publishing', menuIndex: 15, roles: ['editor'] },
   },
 ];

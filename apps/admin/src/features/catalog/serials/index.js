@@ -10,6 +10,6 @@ export const resources = [
     create: SerialCreate,
     edit: SerialEdit,
     recordRepresentation: ({ serial }) => `Serial number ${serial}`,
-    options: { label: 'Serial numbers', menuGroup: 'Catalog', menuIndex: 30 },
+    options: { label: 'Serial numbers', menuGroup: 'Catalog', menuIndex: 30, roles: ['editor'] },
   },
 ];

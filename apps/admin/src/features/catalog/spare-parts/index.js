@@ -12,6 +12,6 @@ export const resources = [
     edit: SparePartEdit,
     show: SparePartDetail,
     recordRepresentation: ({ name, partNumber }) => `${name} (${partNumber})`,
-    options: { label: 'Spare parts', menuGroup: 'Catalog', menuIndex: 20 },
+    options: { label: 'Spare parts', menuGroup: 'Catalog', menuIndex: 20, roles: ['editor'] },
   },
 ];

@@ -1,7 +1,8 @@
 import { Typography } from '@mui/material';
-import { DataTable, ReferenceInput, SelectInput, useResourceDefinitions } from 'react-admin';
+import { DataTable, ReferenceInput, SelectInput } from 'react-admin';
 import { TimestampField } from '../../../components/DateFields';
 import { ListPage } from '../../../components/ListPage';
+import { useApiQuery } from '../../../hooks/useApi';
 import { formatChange, formatIdentifier } from './formatAuditEntry';
 
 function renderChanges({ changes, isConfirmed }) {
@@ -25,10 +26,8 @@ function renderChanges({ changes, isConfirmed }) {
 }
 
 function useAreaChoices() {
-  return Object.values(useResourceDefinitions())
-    .filter(({ name }) => name !== 'audit-entries')
-    .map(({ name, options }) => ({ id: name, name: options.label }))
-    .toSorted((first, second) => first.name.localeCompare(second.name));
+  const { data } = useApiQuery('/audit-entries/resources');
+  return data?.items.map((resource) => ({ id: resource, name: formatIdentifier(resource) })) ?? [];
 }
 
 export function AuditEntryList() {

@@ -9,6 +9,11 @@ export const resources = [
     list: CertificationList,
     show: CertificationShow,
     recordRepresentation: ({ userName, productLine }) => `${userName}: ${productLine}`,
-    options: { label: 'Certifications', menuGroup: 'Operations', menuIndex: 30 },
+    options: {
+      label: 'Certifications',
+      menuGroup: 'Operations',
+      menuIndex: 30,
+      roles: ['service'],
+    },
   },
 ];

@@ -5,6 +5,7 @@ import { DetailPage } from '../../../components/DetailPage';
 import { FieldGrid } from '../../../components/FieldGrid';
 import { Panel } from '../../../components/Panel';
 import { PublicationField } from '../../../components/Publication';
+import { RoleGate } from '../../../components/RoleGate';
 import { StateField } from '../../../components/StateField';
 import { AttendancePanel } from './AttendancePanel';
 import { EventActions } from './EventActions';
@@ -13,7 +14,14 @@ import { formatSeats } from './formatSeats';
 
 function EventPanel({ event }) {
   return (
-    <Panel title="Training" actions={<EventActions event={event} />}>
+    <Panel
+      title="Training"
+      actions={
+        <RoleGate staffRole="editor">
+          <EventActions event={event} />
+        </RoleGate>
+      }
+    >
       <FieldGrid>
         <TimestampField source="startsAt" label="Start" />
         <TimestampField source="endsAt" label="End" />
@@ -51,7 +59,9 @@ export function EventDetail() {
       {(event) => (
         <>
           <EventPanel event={event} />
-          <AttendancePanel event={event} />
+          <RoleGate staffRole="service">
+            <AttendancePanel event={event} />
+          </RoleGate>
         </>
       )}
     </DetailPage>

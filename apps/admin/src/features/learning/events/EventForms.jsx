@@ -1,13 +1,8 @@
 import { Alert, Stack } from '@mui/material';
-import {
-  NumberInput,
-  RadioButtonGroupInput,
-  required,
-  TextInput,
-  useRecordContext,
-} from 'react-admin';
+import { RadioButtonGroupInput, required, TextInput, useRecordContext } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { CreatePage, EditPage } from '../../../components/FormPages';
+import { IntegerInput } from '../../../components/IntegerInput';
 import { PublicationInput } from '../../../components/Publication';
 import { TimestampInput } from '../../../components/TimestampInput';
 import { MODE_CHOICES } from './eventChoices';
@@ -71,8 +66,8 @@ function EventInputs() {
       />
       <VenueInput />
       <Stack direction="row" sx={ROW_STYLE}>
-        <NumberInput source="capacity" label="Seats" validate={required()} />
-        <NumberInput
+        <IntegerInput source="capacity" label="Seats" validate={required()} />
+        <IntegerInput
           source="points"
           helperText="For the company, per person who attends."
           validate={required()}

@@ -4,6 +4,7 @@ import { TimestampField } from '../../../components/DateFields';
 import { ListPage } from '../../../components/ListPage';
 import { PublicationField, publicationFilter } from '../../../components/Publication';
 import { StateField } from '../../../components/StateField';
+import { useRoleCheck } from '../../../hooks/useStaffRole';
 import { EVENT_STATE_CHOICES, MODE_CHOICES } from './eventChoices';
 import { formatSeats } from './formatSeats';
 
@@ -25,11 +26,14 @@ function renderTitle({ title, location }) {
 }
 
 export function EventList() {
+  const hasRole = useRoleCheck();
+
   return (
     <ListPage
       sort={{ field: 'startsAt', order: 'DESC' }}
       searchLabel="Title or location"
       filters={FILTERS}
+      canCreate={hasRole('editor')}
       createLabel="New training"
       emptyMessage="No trainings yet. Add one that installers can book."
       rowClick="show"

@@ -11,6 +11,11 @@ export const resources = [
     create: EventCreate,
     edit: EventEdit,
     show: EventDetail,
-    options: { label: 'Trainings', menuGroup: 'Publishing', menuIndex: 20 },
+    options: {
+      label: 'Trainings',
+      menuGroup: 'Publishing',
+      menuIndex: 20,
+      roles: ['editor', 'service'],
+    },
   },
 ];

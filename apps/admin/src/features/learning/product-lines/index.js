@@ -9,6 +9,6 @@ export const resources = [
     list: ProductLineList,
     create: ProductLineCreate,
     edit: ProductLineEdit,
-    options: { label: 'Product lines', menuGroup: 'Publishing', menuIndex: 60 },
+    options: { label: 'Product lines', menuGroup: 'Publishing', menuIndex: 60, roles: ['editor'] },
   },
 ];

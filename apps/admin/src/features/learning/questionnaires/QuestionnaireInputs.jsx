@@ -1,5 +1,6 @@
 import { Stack } from '@mui/material';
-import { minValue, NumberInput, required, TextInput } from 'react-admin';
+import { minValue, required, TextInput } from 'react-admin';
+import { IntegerInput } from '../../../components/IntegerInput';
 import { PublicationInput } from '../../../components/Publication';
 import { QuestionListInput } from './QuestionListInput';
 
@@ -10,9 +11,8 @@ export function QuestionnaireInputs({ children, ...questionListProps }) {
       <TextInput source="title" validate={required()} />
       <TextInput source="description" label="Introduction" multiline />
       <Stack direction={{ md: 'row' }} sx={{ width: '100%', columnGap: 2, '& > *': { flex: 1 } }}>
-        <NumberInput
+        <IntegerInput
           source="points"
-          min={0}
           helperText="Each user earns them once."
           validate={[required(), minValue(0)]}
         />

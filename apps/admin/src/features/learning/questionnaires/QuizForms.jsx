@@ -1,15 +1,8 @@
 import { FormHelperText, Radio } from '@mui/material';
-import {
-  maxValue,
-  minValue,
-  NumberInput,
-  required,
-  SelectInput,
-  TextInput,
-  useGetList,
-} from 'react-admin';
+import { maxValue, minValue, required, SelectInput, TextInput, useGetList } from 'react-admin';
 import { useController } from 'react-hook-form';
 import { CreatePage, EditPage } from '../../../components/FormPages';
+import { IntegerInput } from '../../../components/IntegerInput';
 import { OptionListInput } from './OptionListInput';
 import { QuestionnaireInputs } from './QuestionnaireInputs';
 
@@ -76,11 +69,9 @@ function QuizInputs() {
 
   return (
     <QuestionnaireInputs emptyQuestion={EMPTY_QUESTION} AnswerInputs={AnswerInputs}>
-      <NumberInput
+      <IntegerInput
         source="passMark"
         label="Pass mark (%)"
-        min={0}
-        max={100}
         validate={[required(), minValue(0), maxValue(100)]}
       />
       <SelectInput

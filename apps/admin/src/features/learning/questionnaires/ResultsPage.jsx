@@ -7,6 +7,7 @@ import { FieldGrid } from '../../../components/FieldGrid';
 import { Panel } from '../../../components/Panel';
 import { PublicationField } from '../../../components/Publication';
 import { QueryResult } from '../../../components/QueryResult';
+import { RoleGate } from '../../../components/RoleGate';
 import { useApiQuery } from '../../../hooks/useApi';
 
 function Results({ path, record, listFigures, renderAnswers }) {
@@ -15,7 +16,9 @@ function Results({ path, record, listFigures, renderAnswers }) {
   const copy = { title: `${title} (copy)`, description, questions, points, passMark, productLine };
   const actions = (
     <>
-      <DownloadButton path={`${path}/export`} fileName={title} />
+      <RoleGate staffRole="administrator">
+        <DownloadButton path={`${path}/export`} fileName={title} />
+      </RoleGate>
       <CreateButton label="Duplicate" icon={<DuplicateIcon />} state={{ record: copy }} />
       <EditButton />
     </>

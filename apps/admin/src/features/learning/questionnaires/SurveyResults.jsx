@@ -2,10 +2,19 @@ import { Typography } from '@mui/material';
 import { DataTable } from 'react-admin';
 import { TimestampField } from '../../../components/DateFields';
 import { RelatedTable } from '../../../components/RelatedTable';
+import { useRoleCheck } from '../../../hooks/useStaffRole';
 import { AnswerChart } from './AnswerChart';
 import { ResultsPage } from './ResultsPage';
 
 function TextAnswers({ questionIndex }) {
+  const hasRole = useRoleCheck();
+  if (!hasRole('administrator')) {
+    return (
+      <Typography color="text.secondary">
+        Written answers can hold personal data. Only administrators see them.
+      </Typography>
+    );
+  }
   return (
     <RelatedTable
       reference="survey-text-answers"

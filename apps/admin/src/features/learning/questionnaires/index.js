@@ -14,7 +14,7 @@ export const resources = [
     create: QuizCreate,
     edit: QuizEdit,
     show: QuizResults,
-    options: { label: 'Quizzes', menuGroup: 'Publishing', menuIndex: 30 },
+    options: { label: 'Quizzes', menuGroup: 'Publishing', menuIndex: 30, roles: ['editor'] },
   },
   {
     name: 'surveys',
@@ -23,6 +23,6 @@ export const resources = [
     create: SurveyCreate,
     edit: SurveyEdit,
     show: SurveyResults,
-    options: { label: 'Surveys', menuGroup: 'Publishing', menuIndex: 31 },
+    options: { label: 'Surveys', menuGroup: 'Publishing', menuIndex: 31, roles: ['editor'] },
   },
 ];

@@ -2,7 +2,6 @@ import { Box } from '@mui/material';
 import {
   DataTable,
   NumberField,
-  NumberInput,
   RecordContextProvider,
   required,
   SelectInput,
@@ -14,6 +13,7 @@ import { httpClient } from '../../../api/httpClient';
 import { ActionButton } from '../../../components/ActionButton';
 import { TimestampField } from '../../../components/DateFields';
 import { FieldGrid } from '../../../components/FieldGrid';
+import { IntegerInput } from '../../../components/IntegerInput';
 import { Panel } from '../../../components/Panel';
 import { QueryResult } from '../../../components/QueryResult';
 import { RelatedTable } from '../../../components/RelatedTable';
@@ -38,11 +38,9 @@ function AdjustPointsButton({ companyPath }) {
       title="Adjust points"
       message="The owners are notified. A deduction does not lower this year’s status."
       successMessage="Points adjusted"
-      onSubmit={(values, requestOptions) =>
-        httpClient.post(`${companyPath}/points-adjustments`, values, requestOptions)
-      }
+      onSubmit={(values) => httpClient.post(`${companyPath}/points-adjustments`, values)}
     >
-      <NumberInput
+      <IntegerInput
         source="delta"
         label="Points to add"
         helperText="A negative number deducts points."

@@ -1,6 +1,7 @@
 import { Alert, Box, Stack, Typography } from '@mui/material';
-import { NumberInput, required } from 'react-admin';
+import { required } from 'react-admin';
 import { useWatch } from 'react-hook-form';
+import { IntegerInput } from '../../../components/IntegerInput';
 import { QueryResult } from '../../../components/QueryResult';
 import { SettingsPage } from '../../../components/SettingsPage';
 import { useApiQuery } from '../../../hooks/useApi';
@@ -47,8 +48,8 @@ export function StatusThresholdsPage() {
           January.
         </Typography>
         <Stack direction="row" sx={{ width: '100%', gap: 2 }}>
-          <NumberInput source="silverMinPoints" label="Points for Silver" validate={required()} />
-          <NumberInput source="goldMinPoints" label="Points for Gold" validate={required()} />
+          <IntegerInput source="silverMinPoints" label="Points for Silver" validate={required()} />
+          <IntegerInput source="goldMinPoints" label="Points for Gold" validate={required()} />
         </Stack>
         <Box sx={{ width: '100%', minHeight: 50 }}>
           <PromotionPreview />

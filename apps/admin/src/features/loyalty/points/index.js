@@ -6,6 +6,6 @@ export const resources = [
     name: 'status-thresholds',
     icon: ThresholdIcon,
     list: StatusThresholdsPage,
-    options: { label: 'Status thresholds', menuGroup: 'Publishing', menuIndex: 80 },
+    options: { label: 'Status thresholds', menuGroup: 'Administration', menuIndex: 10 },
   },
 ];

@@ -6,6 +6,6 @@ export const resources = [
     name: 'redemptions',
     icon: RedemptionIcon,
     list: RedemptionList,
-    options: { label: 'Redemptions', menuGroup: 'Operations', menuIndex: 40 },
+    options: { label: 'Redemptions', menuGroup: 'Operations', menuIndex: 40, roles: ['service'] },
   },
 ];

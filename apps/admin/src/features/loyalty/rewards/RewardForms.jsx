@@ -1,6 +1,7 @@
 import { FormHelperText, Stack } from '@mui/material';
-import { NumberInput, required, SelectInput, TextInput } from 'react-admin';
+import { required, SelectInput, TextInput } from 'react-admin';
 import { CreatePage, EditPage } from '../../../components/FormPages';
+import { IntegerInput } from '../../../components/IntegerInput';
 import { PublicationInput } from '../../../components/Publication';
 import { RecordImageEditor } from '../../../components/RecordImage';
 import { STATUS_CHOICES } from '../../../components/StatusField';
@@ -11,7 +12,7 @@ function RewardInputs() {
       <TextInput source="title" validate={required()} />
       <TextInput source="description" multiline minRows={3} />
       <Stack direction="row" sx={{ width: '100%', gap: 2 }}>
-        <NumberInput source="costPoints" label="Cost in points" validate={required()} />
+        <IntegerInput source="costPoints" label="Cost in points" validate={required()} />
         <SelectInput
           source="minStatus"
           label="Minimum status"

@@ -9,6 +9,6 @@ export const resources = [
     list: RewardList,
     create: RewardCreate,
     edit: RewardEdit,
-    options: { label: 'Rewards', menuGroup: 'Publishing', menuIndex: 50 },
+    options: { label: 'Rewards', menuGroup: 'Publishing', menuIndex: 50, roles: ['editor'] },
   },
 ];

@@ -1,6 +1,7 @@
 import { Avatar, Box, Card, CardActionArea, Skeleton, Stack, Typography } from '@mui/material';
 import { LinkBase, useResourceDefinition } from 'react-admin';
 import { useApiQuery } from '../../../hooks/useApi';
+import { useRoleCheck } from '../../../hooks/useStaffRole';
 import { tones } from '../../../theme';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -16,7 +17,13 @@ const QUEUES = [
     resource: 'events',
     filter: { state: 'attendanceMissing' },
   },
-  { label: 'Failed mail', resource: 'failed-mails', filter: {}, tone: 'danger' },
+  {
+    label: 'Failed mail',
+    resource: 'failed-mails',
+    filter: {},
+    tone: 'danger',
+    staffRole: 'administrator',
+  },
 ];
 
 function QueueTile({ label, resource, filter, tone = 'primary' }) {
@@ -59,6 +66,9 @@ function QueueTile({ label, resource, filter, tone = 'primary' }) {
 }
 
 export function QueueTiles() {
+  const hasRole = useRoleCheck();
+  const queues = QUEUES.filter(({ staffRole = 'service' }) => hasRole(staffRole));
+
   return (
     <Box
       component="section"
@@ -70,7 +80,7 @@ export function QueueTiles() {
         gridTemplateColumns: 'repeat(auto-fit, minmax(160px, 1fr))',
       }}
     >
-      {QUEUES.map((queue) => (
+      {queues.map((queue) => (
         <QueueTile key={queue.resource} {...queue} />
       ))}
     </Box>

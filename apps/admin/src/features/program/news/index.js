@@ -9,6 +9,6 @@ export const resources = [
     list: NewsList,
     create: NewsCreate,
     edit: NewsEdit,
-    options: { label: 'News', menuGroup: 'Publishing', menuIndex: 10 },
+    options: { label: 'News', menuGroup: 'Publishing', menuIndex: 10, roles: ['editor'] },
   },
 ];

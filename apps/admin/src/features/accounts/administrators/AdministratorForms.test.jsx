@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react';
+import { expect, it } from 'vitest';
+import { clickText, renderPage } from '../../../../test/renderPage';
+import { resources } from '.';
+
+async function switchOffOwnAccess() {
+  const page = renderPage(resources, '/administrators/current', {
+    'GET /administrators/current': {
+      id: 'current',
+      name: 'Ada Admin',
+      role: 'administrator',
+      active: true,
+    },
+  });
+  await clickText('May sign in');
+  return page;
+}
+
+it('does not deactivate the current administrator without confirmation', async () => {
+  const page = await switchOffOwnAccess();
+
+  await clickText('Save');
+
+  expect(await screen.findByText('Confirm this to save')).toBeVisible();
+  expect(page.writes).toEqual([]);
+});
+
+it('deactivates the current administrator after confirmation', async () => {
+  const page = await switchOffOwnAccess();
+
+  await clickText('Give up my access');
+
+  expect((await page.submitForm()).body).toMatchObject({ active: false });
+});
