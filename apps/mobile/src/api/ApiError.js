@@ -15,6 +15,10 @@ export class ApiError extends Error {
     return this.status === null;
   }
 
+  get isUnavailable() {
+    return this.status === 403 || this.status === 404;
+  }
+
   get isRetryable() {
     return this.isUnreachable || this.status >= 500;
   }

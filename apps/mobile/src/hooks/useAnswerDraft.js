@@ -1,6 +1,5 @@
-import { useDraftStore } from '../offline/draftStore';
 import { answerFormSchema } from '../validation/answers.schemas';
-import { useDraft } from './useDraft';
+import { useHasDraft } from './useDraft';
 import { useDraftForm } from './useDraftForm';
 
 /**
@@ -13,8 +12,7 @@ function getDraftKey({ id, revision, lastAttemptAt }) {
 
 /** Returns whether the user has begun the quiz or survey and not submitted it. */
 export function useHasAnswerDraft(questionnaire) {
-  const draft = useDraft(getDraftKey(questionnaire));
-  return useDraftStore(() => draft.getValues() !== undefined);
+  return useHasDraft(getDraftKey(questionnaire));
 }
 
 /** `stepIndex` is the current question's index, or the question count during the review. */
@@ -27,7 +25,7 @@ export function useAnswerForm(questionnaire, { onSubmit, onSuccess }) {
       hasReachedReview: false,
     },
     schema: answerFormSchema,
-    onSubmit: ({ answers }, idempotencyKey) => onSubmit({ answers, idempotencyKey }),
+    onSubmit: ({ values, idempotencyKey }) => onSubmit({ answers: values.answers, idempotencyKey }),
     onSuccess,
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { deleteDraft, getDraft, updateDraft } from '../offline/draftStore';
+import { deleteDraft, getDraft, updateDraft, useDraftStore } from '../offline/draftStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 
 const SIGNED_OUT_USER_ID = 'signedOut';
@@ -24,17 +24,30 @@ async function submitDraft(userId, draftKey, sendRequest) {
   }
 }
 
-/** The current account's unsent write under `draftKey`: its values and its idempotency key. */
+function saveValues(userId, draftKey, values) {
+  if (Object.keys(values).length > 0) {
+    updateDraft(userId, draftKey, { values });
+  } else if (getDraft(userId, draftKey)) {
+    deleteDraft(userId, draftKey);
+  }
+}
+
+/** The current user's unsent write under `draftKey`: its changed values and its idempotency key. */
 export function useDraft(draftKey) {
   const userId = useCurrentUser()?.id ?? SIGNED_OUT_USER_ID;
 
   return useMemo(
     () => ({
       getValues: () => getDraft(userId, draftKey)?.values,
-      saveValues: (values) => updateDraft(userId, draftKey, { values }),
+      saveValues: (values) => saveValues(userId, draftKey, values),
       discardDraft: () => deleteDraft(userId, draftKey),
       submitDraft: (sendRequest) => submitDraft(userId, draftKey, sendRequest),
     }),
     [userId, draftKey],
   );
+}
+
+export function useHasDraft(draftKey) {
+  const draft = useDraft(draftKey);
+  return useDraftStore(() => draft.getValues() !== undefined);
 }

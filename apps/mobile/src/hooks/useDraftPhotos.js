@@ -1,8 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { subscribeToSignOut } from '../auth/sessionStore';
-import { getDraftPhotoDirectory, storeDraftPhoto } from '../offline/draftPhotos';
+import { storeDraftPhoto } from '../offline/draftPhotos';
 import { clearPickerOrigin, getPickerOrigin, savePickerOrigin } from '../offline/pickerOriginStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { useDevice } from '../providers/DeviceProvider';
@@ -66,15 +65,4 @@ export function useDraftPhotos(form, maxCount) {
     removePhoto,
     deleteFiles: () => Promise.all(photoPaths.map((path) => fileSystem.deleteFile(path))),
   };
-}
-
-/** Deletes a user's draft photos at sign-out, when the drafts are deleted too. */
-export function useDraftPhotoCleanup() {
-  const { fileSystem } = useDevice();
-
-  useEffect(
-    () =>
-      subscribeToSignOut((userId) => fileSystem.deleteDirectory(getDraftPhotoDirectory(userId))),
-    [fileSystem],
-  );
 }

@@ -6,7 +6,7 @@ import { useDevice } from '../providers/DeviceProvider';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as eventsService from '../services/events.service';
 import { createEventQuery, hasActiveFilter, hasSeat } from '../utils/eventRules';
-import { useDraft } from './useDraft';
+import { useIdempotentMutation } from './useIdempotentMutation';
 import { useLoyaltyRefetch } from './useLoyalty';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -44,19 +44,15 @@ export function useBookings(filters) {
   });
 }
 
-function useBookingDraft(eventId) {
-  return useDraft(`booking.${eventId}`);
-}
-
 /** Stays pending until the visible seats and bookings are current, also after a refusal. */
-function useSeatMutation(mutationOptions) {
+function useSeatMutation(mutationFn) {
   const queryClient = useQueryClient();
   const refetchLoyalty = useLoyaltyRefetch();
 
-  return useMutation({
-    ...mutationOptions,
+  return useIdempotentMutation({
+    mutationFn,
     async onSettled(result, error) {
-      // Without a response, the screen stays as it is, so that Retry repeats the same request.
+      // Without a response, Retry must not wait for the refetch that `QueryCacheProvider` starts.
       if (error?.isRetryable) {
         return;
       }
@@ -72,34 +68,24 @@ function useSeatMutation(mutationOptions) {
  * refetched `event` has their seats: the response was lost, or an owner booked them meanwhile.
  */
 export function useBookEvent(event, onBooked) {
-  const draft = useBookingDraft(event.id);
-  const mutation = useSeatMutation({
-    mutationFn: (userIds) =>
-      draft.submitDraft((idempotencyKey) =>
-        eventsService.bookEvent(event.id, userIds, idempotencyKey),
-      ),
-  });
+  const mutation = useSeatMutation((userIds, idempotencyKey) =>
+    eventsService.bookEvent(event.id, userIds, idempotencyKey),
+  );
   const isBooked =
     mutation.isSuccess ||
     (mutation.isError && mutation.variables.every((userId) => hasSeat(event, userId)));
 
   useEffect(() => {
     if (isBooked) {
-      draft.discardDraft();
       onBooked();
     }
-  }, [draft, isBooked, onBooked]);
+  }, [isBooked, onBooked]);
 
   return { ...mutation, isBooked };
 }
 
-export function useCancelBooking({ id, eventId }) {
-  const draft = useBookingDraft(eventId);
-  return useSeatMutation({
-    mutationFn: () => eventsService.cancelBooking(id),
-    // The key of a booking whose response was lost would return this booking instead of a new one.
-    onSuccess: draft.discardDraft,
-  });
+export function useCancelBooking({ id }) {
+  return useSeatMutation(() => eventsService.cancelBooking(id));
 }
 
 export function useAddToCalendar(bookingId) {

@@ -1,36 +1,40 @@
-import { useFormik } from 'formik';
+import isEqual from 'fast-deep-equal';
+import { getIn, useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { validateValues } from '../validation/validateValues';
 
 /**
- * Formik with a Joi `schema`. `onSubmit` receives the converted values. Its error becomes
- * `submitError`, and the server's `fieldErrors` mark the fields of the same name.
+ * Formik with a Joi `schema`. `onSubmit(parsedValues, typedValues)` sends it, and its error becomes
+ * `submitError`. Each of the server's `fieldErrors` marks its field until that field changes.
  */
 export function useForm({ initialValues, schema, onSubmit, onSuccess }) {
-  const [submitError, setSubmitError] = useState(null);
+  const [{ error, failedValues }, setFailure] = useState({});
   const isRequestPending = useRef(false);
 
-  async function submitValues(values, { setFieldError }) {
-    setSubmitError(null);
+  async function submitValues(values) {
+    setFailure({});
     try {
-      const result = await onSubmit(validateValues(schema, values).parsedValues);
+      const result = await onSubmit(validateValues(schema, values).parsedValues, values);
       onSuccess?.(result);
-    } catch (error) {
-      setSubmitError(error);
-      for (const fieldName of Object.keys(error.details?.fieldErrors ?? {})) {
-        const messageKey = `validation.rejected.${fieldName.split('.').at(-1)}`;
-        setFieldError(fieldName, { messageKey });
-      }
+    } catch (submitError) {
+      setFailure({ error: submitError, failedValues: values });
     }
   }
 
   const formik = useFormik({
     initialValues,
     validate: (values) => validateValues(schema, values).errors,
-    // Validating on blur would clear the server's field errors before the user changes anything.
     validateOnBlur: false,
     onSubmit: submitValues,
   });
+
+  function getFieldMeta(name) {
+    const meta = formik.getFieldMeta(name);
+    const isRejected =
+      error?.details?.fieldErrors?.[name] && isEqual(meta.value, getIn(failedValues, name));
+    const messageKey = `validation.rejected.${name.split('.').at(-1)}`;
+    return isRejected ? { ...meta, error: { messageKey } } : meta;
+  }
 
   async function submitForm() {
     if (isRequestPending.current) {
@@ -41,5 +45,7 @@ export function useForm({ initialValues, schema, onSubmit, onSuccess }) {
     isRequestPending.current = false;
   }
 
-  return { ...formik, submitForm, submitError };
+  // A refusal applies only to the values that were sent.
+  const isErrorCurrent = error?.isRetryable || isEqual(failedValues, formik.values);
+  return { ...formik, getFieldMeta, submitForm, submitError: isErrorCurrent ? error : null };
 }

@@ -1,10 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as loyaltyService from '../services/loyalty.service';
 import { groupByDay } from '../utils/groupByDay';
 import { companyKeys } from './useCompany';
-import { useDraft } from './useDraft';
+import { useIdempotentMutation } from './useIdempotentMutation';
 import { usePagedQuery } from './usePagedQuery';
 
 export const loyaltyKeys = {
@@ -100,16 +100,10 @@ export function useLoyaltyRefetch() {
 export function useRewardRedemption(rewardId) {
   const queryClient = useQueryClient();
   const refetchLoyalty = useLoyaltyRefetch();
-  const draft = useDraft(`redemption.${rewardId}`);
 
-  return useMutation({
-    mutationFn: (reward) =>
-      draft.submitDraft((idempotencyKey) => loyaltyService.redeemReward(reward, idempotencyKey)),
-    onSettled: (redemption, error) => {
-      // A refusal means that the screen is outdated, but a retry must repeat what was confirmed.
-      if (error?.isRetryable) {
-        return;
-      }
+  return useIdempotentMutation({
+    mutationFn: loyaltyService.redeemReward,
+    onSettled() {
       refetchLoyalty();
       queryClient.invalidateQueries({ queryKey: companyKeys.detail });
     },

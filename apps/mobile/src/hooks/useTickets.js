@@ -46,7 +46,7 @@ function useMessageForm({ draftKey, initialValues, schema, sendMessage, onSent }
   // An upload that outlived its screen would delete the draft and photos of the reopened form.
   useEffect(() => () => abortController.current?.abort(), []);
 
-  function submitMessage(values, idempotencyKey) {
+  function submitMessage({ values, idempotencyKey }) {
     setUploadFraction(0);
     abortController.current = new AbortController();
     const photoUris = photos.items.map((photo) => photo.uri);

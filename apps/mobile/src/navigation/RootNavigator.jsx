@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useDraftPhotoCleanup } from '../hooks/useDraftPhotos';
 import { useSession, useStateRestoration } from '../hooks/useSession';
+import { useSignOutCleanup } from '../hooks/useSignOutCleanup';
 import { BackgroundSynchronization } from '../offline/BackgroundSynchronization';
 import { getPickerOriginState } from '../offline/pickerOriginStore';
 import { CurrentUserProvider } from '../providers/CurrentUserProvider';
@@ -31,7 +31,7 @@ function AccountNavigator({ user, isSignedIn }) {
 export function RootNavigator() {
   const isRestored = useStateRestoration();
   const { user, isSignedIn } = useSession();
-  useDraftPhotoCleanup();
+  useSignOutCleanup();
 
   return isRestored ? (
     <AccountNavigator key={user?.id} user={user} isSignedIn={isSignedIn} />

@@ -1,4 +1,3 @@
-import { subscribeToSignOut } from '../auth/sessionStore';
 import { omitKey } from '../utils/omitKey';
 import { createPersistentStore } from './persistentStore';
 
@@ -25,8 +24,8 @@ export function deleteDraft(userId, draftKey) {
   updateUserDrafts(userId, (drafts) => omitKey(drafts, draftKey));
 }
 
-subscribeToSignOut((userId) => {
+export function deleteUserDrafts(userId) {
   useDraftStore.setState(({ draftsByAccount }) => ({
     draftsByAccount: omitKey(draftsByAccount, userId),
   }));
-});
+}

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { subscribeToSignOut, useSessionStore } from '../auth/sessionStore';
+import { useSessionStore } from '../auth/sessionStore';
 
 // One key for all accounts: `buster` is the user ID, so another account's cache is discarded.
 const STORAGE_KEY = 'fitterly.queryCache';
@@ -45,5 +45,3 @@ export function createQueryCachePersister(userId) {
 export function clearPersistedQueries() {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
-
-subscribeToSignOut(clearPersistedQueries);

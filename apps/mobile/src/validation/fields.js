@@ -17,6 +17,8 @@ export function createCodeSchema(pattern, messageKey) {
 
 // Joi's own e-mail rule rejects internationalized domains on Hermes. The server decides.
 export const emailSchema = createTextSchema(254)
+  .replace(/\p{Cf}/gu, '')
+  .replace(/^\s+|\s+$/g, '')
   .pattern(/^[^\s@]+@[^\s@]+\.[^\s@]+$/)
   .message('validation.email');
 

@@ -2,8 +2,14 @@ import Ajv from 'ajv/dist/2020';
 import addFormats from 'ajv-formats';
 import openApiDocument from '../../../../services/api/openapi.json';
 
-const ajv = addFormats(new Ajv({ strict: false, validateSchema: false }));
-ajv.addSchema(openApiDocument, 'openapi');
+function createValidator(options) {
+  const ajv = addFormats(new Ajv({ strict: false, validateSchema: false, ...options }));
+  return ajv.addSchema({ components: openApiDocument.components }, 'openapi');
+}
+
+const jsonValidator = createValidator();
+// Query parameters arrive as strings.
+const queryValidator = createValidator({ coerceTypes: true });
 
 // Paths without parameters come first, so that /products/lookup is not a material number.
 const paths = Object.keys(openApiDocument.paths).sort(
@@ -26,15 +32,39 @@ export function matchOperation(method, pathname) {
         route: `${method} ${path}`,
         params: Object.fromEntries(params),
         status: Number(status),
-        schema: response.content?.['application/json']?.schema,
+        parameters: operation.parameters,
+        requestSchema: operation.requestBody?.content['application/json']?.schema,
+        responseSchema: response.content?.['application/json']?.schema,
       };
     }
   }
   throw new Error(`${method} ${pathname} is not in openapi.json`);
 }
 
-export function validateResponse({ route, schema }, body) {
-  if (schema && !ajv.validate(`openapi${schema.$ref}`, body)) {
-    throw new Error(`Fake response of ${route} violates openapi.json: ${ajv.errorsText()}`);
+/** Compiles `schema` once per `description`. */
+function assertValid(validator, schema = {}, value, description) {
+  const schemaKey = encodeURIComponent(description);
+  if (!validator.getSchema(schemaKey)) {
+    const json = JSON.stringify(schema).replaceAll('"#/components/', '"openapi#/components/');
+    validator.addSchema(JSON.parse(json), schemaKey);
   }
+  if (!validator.validate(schemaKey, value)) {
+    throw new Error(`${description} violates openapi.json: ${validator.errorsText()}`);
+  }
+}
+
+export function validateRequest({ route, parameters, requestSchema }, { query, body }) {
+  const queryParameters = parameters.filter((parameter) => parameter.in === 'query');
+  const querySchema = {
+    type: 'object',
+    properties: Object.fromEntries(queryParameters.map(({ name, schema }) => [name, schema])),
+    required: queryParameters.filter(({ required }) => required).map(({ name }) => name),
+    additionalProperties: false,
+  };
+  assertValid(queryValidator, querySchema, { ...query }, `Query of ${route}`);
+  assertValid(jsonValidator, requestSchema, body ?? {}, `Request body of ${route}`);
+}
+
+export function validateResponse({ route, responseSchema }, body) {
+  assertValid(jsonValidator, responseSchema, body, `Fake response of ${route}`);
 }

@@ -4,7 +4,7 @@ import http from 'node:http';
 import path from 'node:path';
 import { testDevice } from '../testDevice';
 import { clearCollections } from './collections';
-import { matchOperation, validateResponse } from './contract';
+import { matchOperation, validateRequest, validateResponse } from './contract';
 import { FakeApiError } from './FakeApiError';
 import { findUserByAuthorization } from './routes/auth';
 
@@ -25,6 +25,7 @@ function sendResponse(response, status, body) {
 class FakeApi {
   requests = [];
   faults = [];
+  resultsByIdempotencyKey = new Map();
 
   /** Returns the server's URL. */
   async startServer() {
@@ -103,8 +104,22 @@ class FakeApi {
       response.destroy();
       return;
     }
+    validateRequest(operation, parsedRequest);
     this.requests.push(parsedRequest);
     this.answerRequest(operation, parsedRequest, response);
+  }
+
+  /** A repeated `Idempotency-Key` gets the first result, without running the handler again. */
+  runHandler(request) {
+    if (!handlers[request.route]) {
+      throw new Error(`The fake API has no handler for ${request.route}`);
+    }
+    const key = request.headers['idempotency-key'];
+    const result = this.resultsByIdempotencyKey.get(key) ?? handlers[request.route](request);
+    if (key) {
+      this.resultsByIdempotencyKey.set(key, result);
+    }
+    return result;
   }
 
   answerRequest(operation, parsedRequest, response) {
@@ -114,10 +129,7 @@ class FakeApi {
       if (fault.error) {
         throw fault.error;
       }
-      if (!handlers[route]) {
-        throw new Error(`The fake API has no handler for ${route}`);
-      }
-      const body = handlers[route](parsedRequest);
+      const body = this.runHandler(parsedRequest);
       validateResponse(operation, body);
       if (fault.writeResponse) {
         fault.writeResponse({ response, status, body });

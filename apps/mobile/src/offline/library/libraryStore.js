@@ -1,4 +1,3 @@
-import { subscribeToSignOut } from '../../auth/sessionStore';
 import { normalizeIdentifier } from '../../utils/normalizeIdentifier';
 import { omitKey } from '../../utils/omitKey';
 import { createPersistentStore } from '../persistentStore';
@@ -45,8 +44,8 @@ export function getRecentEntries(userId) {
   return useLibraryStore.getState().recentEntriesByAccount[userId] ?? [];
 }
 
-subscribeToSignOut((userId) => {
+export function deleteRecentEntries(userId) {
   useLibraryStore.setState(({ recentEntriesByAccount }) => ({
     recentEntriesByAccount: omitKey(recentEntriesByAccount, userId),
   }));
-});
+}

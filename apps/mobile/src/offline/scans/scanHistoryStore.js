@@ -1,4 +1,4 @@
-import { subscribeToSignOut, useSessionStore } from '../../auth/sessionStore';
+import { useSessionStore } from '../../auth/sessionStore';
 import * as scansService from '../../services/scans.service';
 import { omitKey } from '../../utils/omitKey';
 import { createPersistentStore } from '../persistentStore';
@@ -76,8 +76,8 @@ export async function refreshConfirmedScans(userId) {
   }
 }
 
-subscribeToSignOut((userId) => {
+export function deleteScanHistory(userId) {
   useScanHistoryStore.setState(({ historyByAccount }) => ({
     historyByAccount: omitKey(historyByAccount, userId),
   }));
-});
+}

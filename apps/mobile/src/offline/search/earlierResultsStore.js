@@ -1,4 +1,4 @@
-import { subscribeToSignOut, useSessionStore } from '../../auth/sessionStore';
+import { useSessionStore } from '../../auth/sessionStore';
 import { createPersistentStore } from '../persistentStore';
 import { mergeProducts, mergeSpareParts } from './offlineCatalog';
 
@@ -42,4 +42,6 @@ export function storeFoundProducts(userId, foundProducts) {
   storeResults(userId, { products: limitLength(products) });
 }
 
-subscribeToSignOut(() => useEarlierResultsStore.setState(EMPTY_RESULTS));
+export function deleteEarlierResults() {
+  useEarlierResultsStore.setState(EMPTY_RESULTS);
+}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button/Button';
 import { CompanyFields } from '../../components/accounts/CompanyFields/CompanyFields';
+import { DraftNotice } from '../../components/ui/DraftNotice/DraftNotice';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { FormSubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
-import { useUpdateCompany } from '../../hooks/useCompany';
+import { useCompany, useUpdateCompany } from '../../hooks/useCompany';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { companySchema } from '../../validation/company.schemas';
 
@@ -12,14 +13,15 @@ function createInitialValues({ name, vatId, street, postcode, city, country, for
 }
 
 export function CompanyFormScreen({ navigation, route }) {
-  const { company } = route.params;
+  const companyQuery = useCompany();
+  const company = companyQuery.data ?? route.params.company;
   const { t } = useTranslation();
   const update = useUpdateCompany();
   const form = useDraftForm({
     draftKey: `company:${company.id}`,
     initialValues: createInitialValues(company),
     schema: companySchema,
-    onSubmit: (values) => update.mutateAsync(values),
+    onSubmit: ({ changes }) => update.mutateAsync(changes),
     onSuccess: closeScreen,
   });
 
@@ -35,7 +37,8 @@ export function CompanyFormScreen({ navigation, route }) {
   }
 
   return (
-    <Screen>
+    <Screen query={companyQuery}>
+      <DraftNotice form={form} />
       <CompanyFields form={form} />
       <FormSubmitButton form={form} label={t('common.save')} />
       <Button label={t('company.discardChanges')} variant="text" onPress={discardChanges} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { DiscardDraftButton } from '../../components/ui/DiscardDraftButton/DiscardDraftButton';
 import { SendButton } from '../../components/after-sales/MessageForm/SendButton';
+import { DraftNotice } from '../../components/ui/DraftNotice/DraftNotice';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTicketForm } from '../../hooks/useTickets';
@@ -45,6 +46,7 @@ export function ContactServiceScreen({ navigation, route }) {
 
   return (
     <Screen>
+      <DraftNotice form={form} />
       <TicketFields form={form} />
       <SendButton form={form} />
       {!isOnline && (

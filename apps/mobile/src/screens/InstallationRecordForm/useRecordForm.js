@@ -21,7 +21,7 @@ export function useRecordForm({ record, serial, product }) {
   const [initialValues] = useState(() => createInitialValues(record, serial));
 
   /** The draft's idempotency key becomes the ID, so that one draft never creates two records. */
-  function saveRecord(fields, idempotencyKey) {
+  function saveRecord({ values: fields, idempotencyKey }) {
     if (record) {
       correctRecord(record, fields);
       return record.id;
@@ -49,7 +49,6 @@ export function useRecordForm({ record, serial, product }) {
 
   return {
     ...form,
-    hasDraft: Object.entries(initialValues).some(([name, value]) => form.values[name] !== value),
     // Saving is instant, so the second tap of a double tap arrives while the screen closes.
     submitForm: () => navigation.isFocused() && form.submitForm(),
   };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { CompanyFields } from '../../components/accounts/CompanyFields/CompanyFields';
+import { DraftNotice } from '../../components/ui/DraftNotice/DraftNotice';
 import { CODE_INPUT_PROPS, TextField } from '../../components/ui/Field/TextField';
 import { LegalLinks } from '../../components/accounts/LegalLinks/LegalLinks';
 import { Notice } from '../../components/ui/Notice/Notice';
@@ -34,7 +35,7 @@ export function RegistrationScreen({ navigation, route }) {
     draftKey: `registration:${email.toLowerCase()}`,
     initialValues: createInitialValues(),
     schema: registrationSchema,
-    onSubmit: ({ name, inviteCode, company }) =>
+    onSubmit: ({ values: { name, inviteCode, company } }) =>
       registerUser({ registrationToken, name, inviteCode, company }),
   });
   const isJoining = form.values.mode === 'join';
@@ -42,6 +43,7 @@ export function RegistrationScreen({ navigation, route }) {
 
   return (
     <Screen>
+      <DraftNotice form={form} />
       <AppText variant="section" role="heading">
         {t('register.headline')}
       </AppText>

@@ -4,6 +4,7 @@ import { useQueryRefresh } from '../../../hooks/useQueryRefresh';
 import { useColors } from '../../../theme';
 import { Button } from '../Button/Button';
 import { QueryFallback } from '../QueryFallback/QueryFallback';
+import { RefreshFailureBanner } from '../RefreshFailureBanner/RefreshFailureBanner';
 import { useStyles } from './PagedList.styles';
 
 function NextPageStatus({ query }) {
@@ -36,18 +37,21 @@ export function PagedList({
   }
 
   return (
-    <FlatList
-      data={query.data?.items}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      keyExtractor={getItemKey}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
-      ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <RefreshFailureBanner query={query} />
+      <FlatList
+        data={query.data?.items}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        keyExtractor={getItemKey}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+        ListFooterComponent={<NextPageStatus query={query} />}
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }

@@ -22,6 +22,16 @@ export function QueryFallback({ query }) {
       />
     );
   }
+  if (query.error.isUnavailable) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title={t('common.unavailable')}
+        message={errorMessage}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={query.error.isUnreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}

@@ -9,6 +9,7 @@ export function QueryScreen({ query, renderFooter, children, ...screenProps }) {
 
   return (
     <Screen
+      query={query}
       refreshControl={refreshControl}
       footer={hasData && renderFooter?.(query.data)}
       {...screenProps}

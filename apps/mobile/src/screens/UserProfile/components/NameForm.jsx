@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { DraftNotice } from '../../../components/ui/DraftNotice/DraftNotice';
 import { TextField } from '../../../components/ui/Field/TextField';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { FormSubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
@@ -14,13 +15,14 @@ export function NameForm({ name }) {
     draftKey: 'profile',
     initialValues: { name },
     schema: profileSchema,
-    onSubmit: (values) => update.mutateAsync(values),
+    onSubmit: ({ changes }) => update.mutateAsync(changes),
     onSuccess: () => Keyboard.dismiss(),
   });
   const hasChanged = form.values.name.trim() !== name;
 
   return (
     <>
+      <DraftNotice form={form} />
       <TextField
         form={form}
         name="name"

@@ -3,18 +3,21 @@ import { AppText } from '../../../components/ui/AppText/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
 import { EMAIL_INPUT_PROPS, TextField } from '../../../components/ui/Field/TextField';
 import { FormSubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
-import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useForm } from '../../../hooks/useForm';
+import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
 import { useWarrantyActions } from '../../../hooks/useWarranties';
 import { resendSchema } from '../../../validation/warranty.schemas';
 
 export function ResendSheet({ warranty, onClose }) {
   const { t } = useTranslation();
   const { resendConfirmation } = useWarrantyActions();
-  const form = useDraftForm({
-    draftKey: `warrantyResend.${warranty.id}`,
+  const resend = useIdempotentMutation({
+    mutationFn: (values, idempotencyKey) => resendConfirmation(warranty.id, values, idempotencyKey),
+  });
+  const form = useForm({
     initialValues: { consumerEmail: warranty.consumerEmail },
     schema: resendSchema,
-    onSubmit: (values, idempotencyKey) => resendConfirmation(warranty.id, values, idempotencyKey),
+    onSubmit: (values) => resend.mutateAsync(values),
     onSuccess: onClose,
   });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { ConsumerFields } from '../../../components/after-sales/ConsumerFields/ConsumerFields';
 import { DiscardDraftButton } from '../../../components/ui/DiscardDraftButton/DiscardDraftButton';
+import { DraftNotice } from '../../../components/ui/DraftNotice/DraftNotice';
 import { DateField } from '../../../components/ui/Field/DateField';
 import { SerialField } from '../../../components/catalog/SerialField/SerialField';
 import { useDraftForm } from '../../../hooks/useDraftForm';
@@ -29,12 +30,9 @@ export function WarrantyForm({ draftKey, initialValues }) {
     draftKey,
     initialValues,
     schema: warrantySchema,
-    onSubmit: grantWarranty,
+    onSubmit: ({ values, idempotencyKey }) => grantWarranty(values, idempotencyKey),
     onSuccess: showWarranty,
   });
-  const hasDraft = Object.entries(initialValues).some(
-    ([name, value]) => form.values[name] !== value,
-  );
 
   function showWarranty({ id }) {
     haptics.signalSuccess();
@@ -45,6 +43,7 @@ export function WarrantyForm({ draftKey, initialValues }) {
 
   return (
     <>
+      <DraftNotice form={form} />
       {allowance && <AllowanceNotice allowance={allowance} />}
       <SerialField form={form} getLookupOptions={getWarrantySerialLookupOptions} />
       <DateField
@@ -65,7 +64,7 @@ export function WarrantyForm({ draftKey, initialValues }) {
           {t('warrantyForm.offlineHint')}
         </AppText>
       )}
-      {hasDraft && !form.isSubmitting && (
+      {form.hasDraft && !form.isSubmitting && (
         <DiscardDraftButton form={form} message={t('warrantyForm.discardMessage')} />
       )}
     </>

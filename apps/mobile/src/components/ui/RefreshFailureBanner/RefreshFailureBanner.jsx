@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { AppText } from '../AppText/AppText';
+import { Touchable } from '../Touchable/Touchable';
+import { useStyles } from './RefreshFailureBanner.styles';
+
+/** Says that `query` shows stored data because its refresh failed. Offline, `OfflineBanner` does. */
+export function RefreshFailureBanner({ query }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+
+  if (!query.isRefetchError || query.isFetching || !isOnline) {
+    return null;
+  }
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      <AppText variant="metadata" color="warning" style={styles.message}>
+        {t('common.refreshFailed')}
+      </AppText>
+      <Touchable onPress={() => query.refetch()} style={styles.button}>
+        <AppText variant="label" color="warning">
+          {t('common.retry')}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
