@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const COLUMNS = 'id, name, email, role, active, created_at';
 const SORT_COLUMNS = {
@@ -15,9 +16,9 @@ export class AdministratorsRepository {
   listAdministrators(executor, query) {
     return queryAdminList(executor, {
       sql: `SELECT ${COLUMNS} FROM administrators
-            WHERE ($1::text IS NULL OR name ILIKE $1 OR email ILIKE $1)
+            WHERE ($1::text IS NULL OR name ~* $1 OR email ~* $1)
               AND ($2::boolean IS NULL OR active = $2)`,
-      values: [createContainsPattern(query.q), query.active],
+      values: [createSearchPattern(query.q), query.active],
       orderColumns: [SORT_COLUMNS[query.sort], 'id'],
       query,
     });

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const SELECT_COMPANIES = `
   SELECT id, name, vat_id, street, postcode, city, country, phone, points, created_at, closed_at,
@@ -22,10 +23,10 @@ function createFilteredSelect({ q, status, isClosed }, currentYear) {
   return {
     sql: `${SELECT_COMPANIES}
       WHERE ($2::text IS NULL
-          OR name ILIKE $2 OR city ILIKE $2 OR postcode ILIKE $2 OR vat_id ILIKE replace($2, ' ', ''))
+          OR name ~* $2 OR city ~* $2 OR postcode ~* $2 OR vat_id ~* replace($2, ' ', ''))
         AND ($3::company_status IS NULL OR get_company_status(companies, $1) = $3)
         AND ($4::boolean IS NULL OR (closed_at IS NOT NULL) = $4)`,
-    values: [currentYear, createContainsPattern(q), status, isClosed],
+    values: [currentYear, createSearchPattern(q), status, isClosed],
   };
 }
 

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const USER_STATE = `CASE
   WHEN users.active THEN 'active'
@@ -28,10 +29,10 @@ export class AdminUsersRepository {
                   AND owners.active AND owners.role = 'owner'
               ) AS is_last_owner
             FROM users LEFT JOIN companies ON companies.id = company_id
-            WHERE ($1::text IS NULL OR users.name ILIKE $1 OR email ILIKE $1)
+            WHERE ($1::text IS NULL OR users.name ~* $1 OR email ~* $1)
               AND ($2::uuid IS NULL OR company_id = $2)
               AND ($3::text IS NULL OR ${USER_STATE} = $3)`,
-      values: [createContainsPattern(query.q), query.companyId, query.state],
+      values: [createSearchPattern(query.q), query.companyId, query.state],
       orderColumns: [SORT_COLUMNS[query.sort], 'users.id'],
       query,
     });

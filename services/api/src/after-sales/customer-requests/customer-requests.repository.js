@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 import { REQUEST_STATE } from './customer-requests.sql.js';
 
 const SELECT_REQUESTS = `
@@ -56,12 +57,12 @@ export class CustomerRequestsRepository {
   listRequests(executor, query, currentTime) {
     return queryAdminList(executor, {
       sql: `${SELECT_REQUESTS}
-            WHERE ($2::text IS NULL OR postcode ILIKE $2 OR description ILIKE $2
-                OR consumer_contact ->> 'name' ILIKE $2 OR consumer_contact ->> 'email' ILIKE $2
-                OR assigned_company_name ILIKE $2)
+            WHERE ($2::text IS NULL OR postcode ~* $2 OR description ~* $2
+                OR consumer_contact ->> 'name' ~* $2 OR consumer_contact ->> 'email' ~* $2
+                OR assigned_company_name ~* $2)
               AND ($3::text IS NULL OR state = $3)
               AND ($4::text IS NULL OR source = $4)`,
-      values: [currentTime, createContainsPattern(query.q), query.state, query.source],
+      values: [currentTime, createSearchPattern(query.q), query.state, query.source],
       orderColumns: [...SORT_COLUMNS[query.sort], 'id'],
       query,
     });

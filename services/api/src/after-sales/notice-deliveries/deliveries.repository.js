@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
 import {
   INSTALLATIONS,
   IS_SERIAL_AFFECTED,
 } from '../../catalog/safety-notices/safety-notices.sql.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const SORT_COLUMNS = { companyName: 'companies.name', serial: 'serial', notifiedAt: 'notified_at' };
 
@@ -86,8 +87,8 @@ export class DeliveriesRepository {
             FROM safety_notice_deliveries LEFT JOIN companies ON companies.id = company_id
             LEFT JOIN serials USING (serial)
             WHERE notice_id = $1
-              AND ($2::text IS NULL OR companies.name ILIKE $2 OR serial ILIKE $2)`,
-      values: [query.noticeId, createContainsPattern(query.q)],
+              AND ($2::text IS NULL OR companies.name ~* $2 OR serial ~* $2)`,
+      values: [query.noticeId, createSearchPattern(query.q)],
       orderColumns: [SORT_COLUMNS[query.sort], 'company_id', 'serial'],
       query,
     });

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
 import { PRODUCT_SUMMARY_JSON } from '../../catalog/products/products.sql.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 import { GRANT_PERIOD_DAYS } from '../warranties/install-date.js';
 
 // In these fragments $1 is the current date, and $2 and $3 come from `createSearchPatterns`.
@@ -11,8 +12,8 @@ const FROM_WARRANTY = `FROM warranty_extensions warranty
   WHERE warranty.serial = record.serial AND voided_at IS NULL`;
 const IS_EXTENDABLE = `${IS_IN_GRANT_PERIOD} AND NOT EXISTS (SELECT ${FROM_WARRANTY})
   AND record.consumer_name IS NOT NULL`;
-const MATCHES_SEARCH = `$2::text IS NULL OR record.consumer_name ILIKE $2
-  OR record.consumer_email ILIKE $2 OR record.serial LIKE $3`;
+const MATCHES_SEARCH = `$2::text IS NULL OR record.consumer_name ~* $2
+  OR record.consumer_email ~* $2 OR record.serial LIKE $3`;
 const SELECT_RECORDS = `
   SELECT record.id, record.company_id, companies.name AS company_name, user_id,
     users.name AS user_name, record.serial, ${PRODUCT_SUMMARY_JSON} AS product, record.install_date,
@@ -43,7 +44,7 @@ const IS_REMINDER_DUE = `${IS_EXTENDABLE} AND reminded_at IS NULL
   AND record.install_date <= $1::date - ${REMINDER_DAY}`;
 
 function createSearchPatterns(text) {
-  return [createContainsPattern(text), createContainsPattern(text && normalizeIdentifier(text))];
+  return [createSearchPattern(text), createContainsPattern(text && normalizeIdentifier(text))];
 }
 
 function listFieldValues({ id, serial, installDate, consumerName, consumerEmail, note }) {
@@ -92,7 +93,7 @@ export class InstallationRecordsRepository {
     return queryAdminList(executor, {
       sql: `${SELECT_RECORDS}
             WHERE (${MATCHES_SEARCH}
-                OR record.company_id = ANY(ARRAY(SELECT id FROM companies WHERE name ILIKE $2)))
+                OR record.company_id = ANY(ARRAY(SELECT id FROM companies WHERE name ~* $2)))
               AND ($4::uuid IS NULL OR record.company_id = $4)`,
       values: [currentDate, ...createSearchPatterns(query.q), query.companyId],
       orderColumns: [SORT_COLUMNS[query.sort], 'record.id'],

@@ -3,6 +3,7 @@ import { createContainsPattern, queryAdminList } from '../../infrastructure/comm
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
 import { NEWEST_FIRST_CURSOR } from '../../infrastructure/common/pagination.js';
 import { PRODUCT_SUMMARY_JSON } from '../../catalog/products/products.sql.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const STATE = `CASE WHEN voided_at IS NULL THEN 'granted' ELSE 'voided' END`;
 const SELECT_WARRANTIES = `
@@ -101,12 +102,12 @@ export class WarrantiesRepository {
     const { q, state, companyId } = query;
     return queryAdminList(executor, {
       sql: `${SELECT_WARRANTIES}
-            WHERE ($1::text IS NULL OR consumer_name ILIKE $1 OR consumer_email ILIKE $1
+            WHERE ($1::text IS NULL OR consumer_name ~* $1 OR consumer_email ~* $1
                 OR warranty.serial LIKE $2)
               AND ($3::text IS NULL OR ${STATE} = $3)
               AND ($4::uuid IS NULL OR company_id = $4)`,
       values: [
-        createContainsPattern(q),
+        createSearchPattern(q),
         createContainsPattern(q && normalizeIdentifier(q)),
         state,
         companyId,

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 import {
   createSearchCondition,
   createSearchConditionValues,
@@ -42,8 +43,8 @@ export class AdminProductsRepository {
 
   listCategories(executor, query) {
     return queryAdminList(executor, {
-      sql: `SELECT name AS id, name FROM product_categories WHERE name ILIKE coalesce($1, '%')`,
-      values: [createContainsPattern(query.q)],
+      sql: `SELECT name AS id, name FROM product_categories WHERE name ~* coalesce($1, '')`,
+      values: [createSearchPattern(query.q)],
       orderColumns: ['name'],
       query,
     });

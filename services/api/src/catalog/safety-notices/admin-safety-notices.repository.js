@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 import { INSTALLATIONS, IS_SERIAL_AFFECTED } from './safety-notices.sql.js';
 
 const SORT_COLUMNS = {
@@ -27,10 +28,10 @@ export class AdminSafetyNoticesRepository {
   listNotices(executor, query) {
     return queryAdminList(executor, {
       sql: `${SELECT_NOTICES}
-            WHERE ($1::text IS NULL OR title ILIKE $1 OR products.name ILIKE $1 OR material_key LIKE $2)
+            WHERE ($1::text IS NULL OR title ~* $1 OR products.name ~* $1 OR material_key LIKE $2)
               AND ($3::text IS NULL OR state = $3)`,
       values: [
-        createContainsPattern(query.q),
+        createSearchPattern(query.q),
         createContainsPattern(query.q && normalizeIdentifier(query.q)),
         query.state,
       ],

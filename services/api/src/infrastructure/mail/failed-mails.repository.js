@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../common/admin-list.js';
+import { queryAdminList } from '../common/admin-list.js';
+import { createSearchPattern } from '../common/search-pattern.js';
 
 const IS_FAILED_MAIL = 'failure_count > 0';
 
@@ -14,8 +15,8 @@ export class FailedMailsRepository {
   listFailedMails(executor, query) {
     return queryAdminList(executor, {
       sql: `SELECT id, recipient, content ->> 'subject' AS subject, failure_count, last_error, created_at
-            FROM outgoing_mails WHERE ${IS_FAILED_MAIL} AND ($1::text IS NULL OR recipient ILIKE $1)`,
-      values: [createContainsPattern(query.q)],
+            FROM outgoing_mails WHERE ${IS_FAILED_MAIL} AND ($1::text IS NULL OR recipient ~* $1)`,
+      values: [createSearchPattern(query.q)],
       orderColumns: [SORT_COLUMNS[query.sort], 'id'],
       query,
     });

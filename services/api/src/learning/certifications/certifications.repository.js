@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 // $1 is the current date.
 const STATE = `CASE WHEN valid_until < $1 THEN 'expired' ELSE certifications.state END`;
@@ -83,10 +84,10 @@ export class CertificationsRepository {
       sql: `${SELECT_CERTIFICATIONS}
             WHERE ${STATE_CONDITIONS[query.state] ?? 'true'}
               AND ($2::uuid IS NULL OR product_line_id = $2)
-              AND ($3::text IS NULL OR users.name ILIKE $3 OR users.email ILIKE $3
-                OR companies.name ILIKE $3 OR number::text LIKE $3)
+              AND ($3::text IS NULL OR users.name ~* $3 OR users.email ~* $3
+                OR companies.name ~* $3 OR number::text ~* $3)
               AND ($4::uuid IS NULL OR user_id = $4)`,
-      values: [currentDate, query.productLineId, createContainsPattern(query.q), query.userId],
+      values: [currentDate, query.productLineId, createSearchPattern(query.q), query.userId],
       orderColumns: [SORT_COLUMNS[query.sort], 'certifications.id'],
       query,
     });

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const COLUMNS = `id, name, description,
   (SELECT count(*) FROM questionnaires WHERE product_line_id = product_lines.id) AS quiz_count`;
@@ -9,8 +10,8 @@ const SORT_COLUMNS = { name: 'name', quizCount: 'quiz_count' };
 export class ProductLinesRepository {
   listProductLines(executor, query) {
     return queryAdminList(executor, {
-      sql: `SELECT ${COLUMNS} FROM product_lines WHERE $1::text IS NULL OR name ILIKE $1`,
-      values: [createContainsPattern(query.q)],
+      sql: `SELECT ${COLUMNS} FROM product_lines WHERE $1::text IS NULL OR name ~* $1`,
+      values: [createSearchPattern(query.q)],
       orderColumns: [SORT_COLUMNS[query.sort], 'id'],
       query,
     });

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 @Injectable()
 export class AttemptsRepository {
@@ -48,8 +49,8 @@ export class AttemptsRepository {
     return queryAdminList(executor, {
       sql: `SELECT id, at, answers ->> $2::integer AS text FROM attempts
             WHERE questionnaire_id = $1 AND jsonb_typeof(answers -> $2::integer) = 'string'
-              AND ($3::text IS NULL OR answers ->> $2::integer ILIKE $3)`,
-      values: [query.surveyId, query.questionIndex, createContainsPattern(query.q)],
+              AND ($3::text IS NULL OR answers ->> $2::integer ~* $3)`,
+      values: [query.surveyId, query.questionIndex, createSearchPattern(query.q)],
       orderColumns: ['at', 'id'],
       query,
     });

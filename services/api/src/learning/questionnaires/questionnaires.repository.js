@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { NEWEST_FIRST_CURSOR } from '../../infrastructure/common/pagination.js';
 import {
   selectPublicationColumns,
   selectPublicationState,
 } from '../../infrastructure/common/publication.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const COLUMNS = `id, kind, title, description, points, pass_mark, revision, product_line_id,
   jsonb_array_length(questions) AS question_count,
@@ -78,13 +79,13 @@ export class QuestionnairesRepository {
   listForAdministrator(executor, kind, currentTime, query) {
     return queryAdminList(executor, {
       sql: `${SELECT_FOR_ADMINISTRATOR}
-              AND ($3::text IS NULL OR title ILIKE $3)
+              AND ($3::text IS NULL OR title ~* $3)
               AND ($4::text IS NULL OR ${selectPublicationState('$2')} = $4)
               AND ($5::uuid IS NULL OR product_line_id = $5)`,
       values: [
         kind,
         currentTime,
-        createContainsPattern(query.q),
+        createSearchPattern(query.q),
         query.publicationState,
         query.productLineId,
       ],

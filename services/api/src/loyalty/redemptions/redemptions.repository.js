@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { NEWEST_FIRST_CURSOR } from '../../infrastructure/common/pagination.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const SELECT_REDEMPTIONS = `
   SELECT redemptions.id, reward_id, reward_title, rewards.image_url, redemptions.cost_points, state,
@@ -22,9 +23,9 @@ const SORT_COLUMNS = {
 function createSearchStatement({ q, state }) {
   return {
     sql: `${SELECT_REDEMPTIONS}
-          WHERE ($1::text IS NULL OR reward_title ILIKE $1 OR companies.name ILIKE $1)
+          WHERE ($1::text IS NULL OR reward_title ~* $1 OR companies.name ~* $1)
             AND ($2::text IS NULL OR state = $2)`,
-    values: [createContainsPattern(q), state],
+    values: [createSearchPattern(q), state],
   };
 }
 

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
 import {
   selectPublicationColumns,
   selectPublicationState,
 } from '../../infrastructure/common/publication.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 // Each statement that selects these columns passes the current time as $1.
 const COLUMNS = `id, title, description, image_url, cost_points, min_status,
@@ -29,15 +30,10 @@ export class RewardsRepository {
   listRewards(executor, query, currentTime) {
     return queryAdminList(executor, {
       sql: `SELECT ${COLUMNS} FROM rewards
-            WHERE ($2::text IS NULL OR title ILIKE $2)
+            WHERE ($2::text IS NULL OR title ~* $2)
               AND ($3::company_status IS NULL OR min_status = $3)
               AND ($4::text IS NULL OR ${selectPublicationState('$1')} = $4)`,
-      values: [
-        currentTime,
-        createContainsPattern(query.q),
-        query.minStatus,
-        query.publicationState,
-      ],
+      values: [currentTime, createSearchPattern(query.q), query.minStatus, query.publicationState],
       orderColumns: [SORT_COLUMNS[query.sort], 'id'],
       query,
     });

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { MAX_PAGE_SIZE, NEWEST_FIRST_CURSOR } from '../../infrastructure/common/pagination.js';
 import {
   selectPublicationColumns,
   selectPublicationState,
 } from '../../infrastructure/common/publication.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const PREVIEW_COLUMNS = 'id, title, summary, tags, image_url';
 // Each statement that selects these columns passes the current time as $1.
@@ -26,10 +27,10 @@ export class NewsRepository {
   listNews(executor, query, currentTime) {
     return queryAdminList(executor, {
       sql: `SELECT ${COLUMNS} FROM news_items
-            WHERE ($2::text IS NULL OR title ILIKE $2 OR summary ILIKE $2)
+            WHERE ($2::text IS NULL OR title ~* $2 OR summary ~* $2)
               AND ($3::text IS NULL OR tags @> ARRAY[$3])
               AND ($4::text IS NULL OR ${selectPublicationState('$1')} = $4)`,
-      values: [currentTime, createContainsPattern(query.q), query.tag, query.publicationState],
+      values: [currentTime, createSearchPattern(query.q), query.tag, query.publicationState],
       orderColumns: [SORT_COLUMNS[query.sort], 'id'],
       query,
     });
