@@ -11,6 +11,7 @@ export function createEventInput({
   return {
     title: 'Thermostat service',
     mode: 'online',
+    location: fields.mode === 'onsite' ? 'Training center, Bonn' : null,
     startsAt,
     endsAt: addHours(startsAt, 2).toISOString(),
     capacity: 10,

@@ -68,9 +68,21 @@ export class AdminEventsService {
       validateEvent(event, this.clock.getCurrentTime());
 
       await this.eventsRepository.updateEvent(transaction, event);
+      if (event.startsAt !== previousEvent.startsAt) {
+        await this.bookingsRepository.markRescheduled(
+          transaction,
+          eventId,
+          this.clock.getCurrentTime(),
+        );
+      }
       if (hasScheduleChanged(previousEvent, event)) {
-        const bookings = await this.bookingsRepository.listOpenBookings(transaction, eventId);
-        await this.messagesService.notifyParticipants(transaction, 'eventChanged', event, bookings);
+        const bookings = await this.bookingsRepository.listParticipants(transaction, eventId);
+        await this.messagesService.announceStaffChange(
+          transaction,
+          'eventChanged',
+          event,
+          bookings,
+        );
       }
       return this.getEvent(eventId, transaction);
     });
@@ -85,12 +97,14 @@ export class AdminEventsService {
 
       const cancelledAt = this.clock.getCurrentTime();
       await this.eventsRepository.markEventCancelled(transaction, eventId, reason, cancelledAt);
-      const bookings = await this.bookingsRepository.listOpenBookings(transaction, eventId);
-      await this.messagesService.notifyParticipants(
+      const bookings = await this.bookingsRepository.listParticipants(transaction, eventId);
+      const openBookings = bookings.filter((booking) => booking.state === 'booked');
+      await this.seatsService.releaseSeats(transaction, event, openBookings);
+      await this.messagesService.announceStaffChange(
         transaction,
         'eventCancelled',
-        { ...event, cancellationReason: reason },
-        await this.seatsService.releaseSeats(transaction, event, bookings),
+        { ...event, cancelledAt, cancellationReason: reason },
+        bookings,
       );
       return this.getEvent(eventId, transaction);
     });

@@ -83,7 +83,7 @@ export class AttendanceService {
       await this.recordAttendance(transaction, event, [booking]);
     } else if (state === 'cancelled') {
       const bookings = await this.seatsService.releaseSeats(transaction, event, [booking]);
-      await this.messagesService.notifyParticipants(
+      await this.messagesService.announceStaffChange(
         transaction,
         'bookingCancelled',
         event,
@@ -111,21 +111,26 @@ export class AttendanceService {
   }
 
   async recordAttendance(transaction, event, bookings) {
-    const rewardedBookings = bookings.filter((booking) => !booking.isCompanyClosed);
-    const unrewardedBookings = bookings.filter((booking) => booking.isCompanyClosed);
+    const rewardedUserIds = await this.bookingsRepository.listRewardedUserIds(
+      transaction,
+      event.id,
+    );
+    const rewardedBookings = bookings.filter(
+      ({ isCompanyClosed, pointsAwarded, userId }) =>
+        !isCompanyClosed && pointsAwarded === null && !rewardedUserIds.includes(userId),
+    );
     await this.bookingsRepository.updateStates(
       transaction,
       rewardedBookings,
       'attended',
       event.points,
     );
-    await this.bookingsRepository.updateStates(transaction, unrewardedBookings, 'attended', 0);
+    await this.bookingsRepository.updateStates(transaction, bookings, 'attended', 0);
     if (event.points === 0) {
       return;
     }
 
-    const firstAttendances = rewardedBookings.filter((booking) => booking.pointsAwarded === null);
-    for (const { companyId, userId } of firstAttendances) {
+    for (const { companyId, userId } of rewardedBookings) {
       await this.pointsLedgerService.addPointsEntry(transaction, {
         companyId,
         userId,
@@ -136,7 +141,7 @@ export class AttendanceService {
     }
     await this.notificationsService.notifyUsers(
       transaction,
-      firstAttendances.filter((booking) => booking.isUserActive).map((booking) => booking.userId),
+      rewardedBookings.filter((booking) => booking.isUserActive).map((booking) => booking.userId),
       { type: 'attendanceRecorded', params: { eventTitle: event.title, count: event.points } },
     );
   }

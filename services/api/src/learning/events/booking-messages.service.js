@@ -3,8 +3,8 @@ import { Clock } from '../../infrastructure/common/clock.js';
 import { CONFIG } from '../../infrastructure/config/config.js';
 import { MailService } from '../../infrastructure/mail/mail.service.js';
 import { NotificationsService } from '../../infrastructure/notifications/notifications.service.js';
-import { createBookingMail } from './bookings.mails.js';
-import { CALENDAR_CONTENT_TYPE, createCalendarEntry } from './calendar-entry.js';
+import { createBookerMail, createBookingMail } from './bookings.mails.js';
+import { createCalendarEntry } from './calendar-entry.js';
 
 @Injectable()
 @Dependencies(CONFIG, Clock, MailService, NotificationsService)
@@ -21,7 +21,7 @@ export class BookingMessagesService {
    * has ended only corrects the records, and sends nothing.
    */
   async notifyParticipants(transaction, type, event, bookings, actorId) {
-    if (new Date(event.endsAt) <= this.clock.getCurrentTime()) {
+    if (this.hasEnded(event)) {
       return;
     }
     const recipientBookings = bookings.filter((booking) => booking.isUserActive);
@@ -35,13 +35,42 @@ export class BookingMessagesService {
     }
   }
 
+  /** Also tells each owner who booked one of `bookings` for a colleague, and has none of them. */
+  async announceStaffChange(transaction, type, event, bookings) {
+    if (this.hasEnded(event)) {
+      return;
+    }
+    await this.notifyParticipants(transaction, type, event, bookings);
+    const participantIds = new Set(bookings.map((booking) => booking.userId));
+    const bookerIds = bookings
+      .filter(({ bookedBy, isBookerActive }) => isBookerActive && !participantIds.has(bookedBy))
+      .map((booking) => booking.bookedBy);
+    await this.notificationsService.notifyUsers(transaction, bookerIds, {
+      type,
+      subjectId: event.id,
+      params: { eventTitle: event.title, context: 'team' },
+      mail: createBookerMail(type, event, this.config.programTimeZone),
+    });
+  }
+
+  hasEnded(event) {
+    return new Date(event.endsAt) <= this.clock.getCurrentTime();
+  }
+
+  createCalendarFile(event, booking, method) {
+    const { mailFrom } = this.config;
+    return createCalendarEntry(event, booking, {
+      method,
+      mailFrom,
+      currentTime: this.clock.getCurrentTime(),
+    });
+  }
+
   createMail(type, event, booking) {
     const currentTime = this.clock.getCurrentTime();
     const timeZone = this.config.programTimeZone;
-    const calendarFile = {
-      contentType: CALENDAR_CONTENT_TYPE,
-      content: Buffer.from(createCalendarEntry(event, booking, currentTime)).toString('base64'),
-    };
+    const { contentType, text } = this.createCalendarFile(event, booking, 'REQUEST');
+    const calendarFile = { contentType, content: Buffer.from(text).toString('base64') };
     return {
       recipient: booking.userEmail,
       userId: booking.userId,

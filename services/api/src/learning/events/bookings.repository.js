@@ -1,19 +1,27 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
-const CANCELLATION_DEADLINE_HOURS = 24;
+const CANCELLATION_PERIOD = "interval '24 hours'";
+
+// After staff move an event, a participant has the same period to cancel, at most until its start.
+const CANCELLATION_DEADLINE = `least(
+  starts_at, greatest(starts_at - ${CANCELLATION_PERIOD}, rescheduled_at + ${CANCELLATION_PERIOD})
+)`;
 
 const SELECT_BOOKINGS = `
   SELECT bookings.id, event_id, title AS event_title, mode, starts_at, ends_at, location,
-    starts_at - interval '${CANCELLATION_DEADLINE_HOURS} hours' AS cancellation_deadline,
+    ${CANCELLATION_DEADLINE} AS cancellation_deadline,
     user_id, users.name AS user_name, users.email AS user_email, users.language AS user_language,
     users.active AND users.company_id = bookings.company_id AS is_user_active,
     bookings.company_id, companies.name AS company_name,
-    closed_at IS NOT NULL AS is_company_closed, booked_by, booked_at, state, points_awarded
+    closed_at IS NOT NULL AS is_company_closed, booked_by, booked_at, state, points_awarded,
+    booker.active AND booker.company_id = bookings.company_id AS is_booker_active
   FROM bookings
     JOIN events ON events.id = event_id
     LEFT JOIN companies ON companies.id = bookings.company_id
-    LEFT JOIN users ON users.id = user_id`;
+    LEFT JOIN users ON users.id = user_id
+    LEFT JOIN users AS booker ON booker.id = booked_by`;
 
 const SORT_COLUMNS = {
   userName: 'lower(users.name)',
@@ -60,7 +68,8 @@ export class BookingsRepository {
       `WITH matches AS MATERIALIZED (
          SELECT bookings.id, starts_at FROM bookings JOIN events ON events.id = event_id
          WHERE company_id = $1 AND ($2::uuid IS NULL OR user_id = $2)
-           AND ($3::text IS NULL OR (state = 'booked' AND ends_at > $4) = ($3 = 'upcoming'))
+           AND ($3::text IS NULL OR ($3 = 'upcoming')
+             = (state IN ('booked', 'attended') AND cancelled_at IS NULL AND ends_at > $4))
            AND ($5::timestamptz IS NULL OR (starts_at, bookings.id) ${comparison} ($5, $6))
        ), page AS (SELECT id FROM matches ORDER BY starts_at ${order}, id ${order} LIMIT $7)
        ${SELECT_BOOKINGS}
@@ -74,8 +83,8 @@ export class BookingsRepository {
     return queryAdminList(executor, {
       sql: `${SELECT_BOOKINGS}
         WHERE ($1::uuid IS NULL OR event_id = $1) AND ($2::text IS NULL OR state = $2)
-          AND ($3::text IS NULL OR users.name ILIKE $3 OR companies.name ILIKE $3)`,
-      values: [query.eventId, query.state, createContainsPattern(query.q)],
+          AND ($3::text IS NULL OR users.name ~* $3 OR companies.name ~* $3)`,
+      values: [query.eventId, query.state, createSearchPattern(query.q)],
       orderColumns: [SORT_COLUMNS[query.sort], 'bookings.id'],
       query,
     });
@@ -100,6 +109,22 @@ export class BookingsRepository {
       [eventId, companyId, userIds, bookedBy, bookedAt],
     );
     return rows.map((row) => row.id);
+  }
+
+  /** Returns the IDs of the users who have earned the event's points, with whichever booking. */
+  async listRewardedUserIds(executor, eventId) {
+    const rows = await executor.queryRows(
+      'SELECT user_id FROM bookings WHERE event_id = $1 AND points_awarded > 0 AND user_id IS NOT NULL',
+      [eventId],
+    );
+    return rows.map((row) => row.userId);
+  }
+
+  markRescheduled(transaction, eventId, rescheduledAt) {
+    return transaction.executeStatement(
+      'UPDATE bookings SET rescheduled_at = $2 WHERE event_id = $1',
+      [eventId, rescheduledAt],
+    );
   }
 
   /** Stores `pointsAwarded` only for a booking that has none yet. */

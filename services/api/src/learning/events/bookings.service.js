@@ -7,7 +7,6 @@ import { Database } from '../../infrastructure/database/database.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { BookingMessagesService } from './booking-messages.service.js';
 import { BookingsRepository } from './bookings.repository.js';
-import { CALENDAR_CONTENT_TYPE, createCalendarEntry } from './calendar-entry.js';
 import { assertBookable, assertCancellable, canAccessBooking } from './event-rules.js';
 import { EventsService } from './events.service.js';
 import { SeatsService } from './seats.service.js';
@@ -58,9 +57,9 @@ export class BookingsService {
     return createPage(bookings, query.limit, ({ startsAt, id }) => ({ at: startsAt, id }));
   }
 
-  /** Returns the user's own next `limit` bookings, including one whose event is in progress. */
+  /** Returns the next `limit` bookings whose event has not ended, for an owner of the whole team. */
   async listUpcomingBookings(user, limit) {
-    const { items } = await this.listBookings(user, { scope: 'own', period: 'upcoming', limit });
+    const { items } = await this.listBookings(user, { period: 'upcoming', limit });
     return items;
   }
 
@@ -138,8 +137,12 @@ export class BookingsService {
   async getCalendarFile(user, bookingId) {
     const booking = await this.getAccessibleBooking(this.database, user, bookingId);
     const event = await this.eventsService.getEvent(user, booking.eventId);
-    const calendarEntry = createCalendarEntry(event, booking, this.clock.getCurrentTime());
-    return new StreamableFile(Buffer.from(calendarEntry), { type: CALENDAR_CONTENT_TYPE });
+    const { contentType, text } = this.messagesService.createCalendarFile(
+      event,
+      booking,
+      'PUBLISH',
+    );
+    return new StreamableFile(Buffer.from(text), { type: contentType });
   }
 
   async getAccessibleBooking(executor, user, bookingId) {

@@ -41,10 +41,13 @@ export function assertCancellable(booking, currentTime) {
 
 /** Checks the rules that span several fields, after changes were merged into the stored event. */
 export function validateEvent(event, currentTime) {
-  const { startsAt, endsAt, capacity, publishedAt, seatsTaken = 0 } = event;
+  const { mode, location, startsAt, endsAt, capacity, publishedAt, seatsTaken = 0 } = event;
   const fieldErrors = {};
   if (new Date(endsAt) <= new Date(startsAt)) {
     fieldErrors.endsAt = 'Must be after the start';
+  }
+  if (mode === 'onsite' && !location) {
+    fieldErrors.location = 'Required for an on-site training';
   }
   if (capacity < seatsTaken) {
     fieldErrors.capacity = `Must be at least ${seatsTaken}, the number of seats taken`;

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { queryAdminList } from '../../infrastructure/common/admin-list.js';
 import {
   selectPublicationColumns,
   selectPublicationState,
 } from '../../infrastructure/common/publication.js';
+import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 // In both fragments, $1 is the current time.
 const STATE = `CASE
@@ -85,11 +86,11 @@ export class EventsRepository {
     const { q, mode, state, publicationState } = query;
     return queryAdminList(executor, {
       sql: `SELECT ${COLUMNS} FROM events
-        WHERE ($2::text IS NULL OR title ILIKE $2 OR location ILIKE $2)
+        WHERE ($2::text IS NULL OR title ~* $2 OR location ~* $2)
           AND ($3::text IS NULL OR mode = $3)
           AND ($4::text IS NULL OR ${STATE} = $4)
           AND ($5::text IS NULL OR ${selectPublicationState('$1')} = $5)`,
-      values: [currentTime, createContainsPattern(q), mode, state, publicationState],
+      values: [currentTime, createSearchPattern(q), mode, state, publicationState],
       orderColumns: [SORT_COLUMNS[query.sort], 'id'],
       query,
     });

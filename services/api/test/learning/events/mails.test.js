@@ -17,7 +17,10 @@ beforeEach(() => {
 async function receiveLatestMail(user) {
   await runQueuedJobs();
   const mail = testServer.inbox.listMails(user.email).at(-1);
-  return { ...mail, calendarLines: mail.attachments[0].content.toString().split(/\r?\n/) };
+  return {
+    ...mail,
+    calendarLines: mail.attachments[0].content.toString().replaceAll('\r\n ', '').split(/\r?\n/),
+  };
 }
 
 it.each([
@@ -76,4 +79,23 @@ it('keeps markup and line breaks of a title as text', async () => {
   const mail = await receiveLatestMail(user);
   expect(mail.html).toContain('&lt;b&gt;Łódź&lt;/b&gt;');
   expect(mail.calendarLines).toContain('SUMMARY:<b>Łódź</b>\\; A\\nSTATUS:X');
+});
+
+it.each([
+  ['REQUEST', () => {}],
+  ['CANCEL', cancelBooking],
+])('sends %s with an organizer, an attendee and the MIME method', async (method, changeBooking) => {
+  const user = await createUser();
+
+  await changeBooking(user, await createBooking(user, await createEvent()));
+
+  const { attachments, calendarLines } = await receiveLatestMail(user);
+  expect(attachments[0].headers.get('content-type').params.method).toBe(method);
+  expect(calendarLines).toEqual(
+    expect.arrayContaining([
+      `METHOD:${method}`,
+      expect.stringMatching(/^ORGANIZER.*:mailto:service@manufacturer.example$/i),
+      expect.stringMatching(new RegExp(`^ATTENDEE.*:mailto:${user.email}$`, 'i')),
+    ]),
+  );
 });
