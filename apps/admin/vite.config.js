@@ -1,15 +1,7 @@
-import { createRequire } from 'node:module';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
 const API_URL = process.env.API_URL ?? 'http://127.0.0.1:3000';
-
-// Node loads react-admin as CommonJS, so tests must load these packages' React contexts likewise.
-const require = createRequire(import.meta.url);
-const TEST_ALIASES = ['@tanstack/react-query', '@tiptap/react', 'react-hook-form'].map((name) => ({
-  find: name,
-  replacement: require.resolve(name),
-}));
 
 // In production the API server serves the build, so the development server imitates its paths.
 export default defineConfig({
@@ -18,7 +10,6 @@ export default defineConfig({
   server: { proxy: { '^/(admin|files|private-files)/': API_URL } },
   build: { chunkSizeWarningLimit: 3000, reportCompressedSize: false },
   test: {
-    alias: TEST_ALIASES,
     environment: 'jsdom',
     setupFiles: 'test/setupTests.js',
     // One worker loads react-admin and MUI once.

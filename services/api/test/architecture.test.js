@@ -48,5 +48,5 @@ it('has no two features that import each other', () => {
     dependencyNames.has(`${imported} → ${importer}`),
   );
 
-  expect(mutualDependencies).toEqual([]);
+  expect(new Set(mutualDependencies.map(String))).toEqual(new Set());
 });

@@ -112,11 +112,13 @@ export class AdminTicketsService {
     return requireFound(ticket, `ticketId ${ticketId}`);
   }
 
-  notifyAuthor(transaction, { id, number, userId }, notification) {
-    return this.notificationsService.notifyUsers(transaction, [userId], {
-      ...notification,
-      subjectId: id,
-      params: { number },
-    });
+  async notifyAuthor(transaction, { id, number, userId, isVisibleToAuthor }, notification) {
+    if (isVisibleToAuthor) {
+      await this.notificationsService.notifyUsers(transaction, [userId], {
+        ...notification,
+        subjectId: id,
+        params: { number },
+      });
+    }
   }
 }

@@ -4,28 +4,29 @@ import { TICKET_SUMMARY_COLUMNS } from './tickets.sql.js';
 
 @Injectable()
 export class TicketsRepository {
-  listTickets(executor, userId, { limit, cursor = NEWEST_FIRST_CURSOR }) {
+  listTickets(executor, user, { limit, cursor = NEWEST_FIRST_CURSOR }) {
     return executor.queryRows(
       `SELECT ${TICKET_SUMMARY_COLUMNS} FROM tickets
-       WHERE user_id = $1 AND (updated_at, id) < ($2, $3)
-       ORDER BY updated_at DESC, id DESC LIMIT $4`,
-      [userId, cursor.at, cursor.id, limit + 1],
+       WHERE user_id = $1 AND company_id = $2 AND (updated_at, id) < ($3, $4)
+       ORDER BY updated_at DESC, id DESC LIMIT $5`,
+      [user.id, user.companyId, cursor.at, cursor.id, limit + 1],
     );
   }
 
-  findTicket(executor, userId, ticketId) {
+  findTicket(executor, user, ticketId) {
     return executor.queryRow(
-      `SELECT ${TICKET_SUMMARY_COLUMNS} FROM tickets WHERE user_id = $1 AND id = $2`,
-      [userId, ticketId],
+      `SELECT ${TICKET_SUMMARY_COLUMNS} FROM tickets
+       WHERE user_id = $1 AND company_id = $2 AND id = $3`,
+      [user.id, user.companyId, ticketId],
     );
   }
 
-  insertTicket(executor, { userId, topic, productId, scannedCode }, createdAt) {
+  insertTicket(executor, user, { topic, productId, scannedCode, serial, partNumber }, createdAt) {
     return executor.queryRow(
-      `INSERT INTO tickets (user_id, topic, product_id, scanned_code, created_at, updated_at,
-         waiting_since)
-       VALUES ($1, $2, $3, $4, $5, $5, $5) RETURNING id`,
-      [userId, topic, productId, scannedCode, createdAt],
+      `INSERT INTO tickets (user_id, company_id, topic, product_id, scanned_code, serial,
+         part_number, created_at, updated_at, waiting_since)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8, $8) RETURNING id, number`,
+      [user.id, user.companyId, topic, productId, scannedCode, serial, partNumber, createdAt],
     );
   }
 

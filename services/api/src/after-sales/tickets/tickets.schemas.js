@@ -43,6 +43,8 @@ export const ticketInputSchema = z.object({
   text: createMessageTextSchema(10),
   materialNumber: createOptionalTextSchema(100),
   scannedCode: scannedCodeSchema.shape.code,
+  serial: createOptionalTextSchema(100),
+  partNumber: createOptionalTextSchema(100),
 });
 
 export const replyInputSchema = z.object({
@@ -92,6 +94,8 @@ const ticketSummarySchema = z
     materialNumber: z.string().nullable(),
     product: productSummarySchema.nullable(),
     scannedCode: z.string().nullable(),
+    serial: z.string().nullable(),
+    partNumber: z.string().nullable(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })

@@ -8,6 +8,7 @@ import { Database } from '../../infrastructure/database/database.js';
 import { encodeImage } from '../../infrastructure/files/image-encoder.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { ProductsService } from '../../catalog/products/products.service.js';
+import { ServiceAlertsService } from './service-alerts.service.js';
 import { TicketMessagesService } from './ticket-messages.service.js';
 import { TicketsRepository } from './tickets.repository.js';
 
@@ -19,6 +20,7 @@ const MAX_PHOTO_EDGE_PIXELS = 2560;
   Database,
   IdempotencyService,
   ProductsService,
+  ServiceAlertsService,
   TicketMessagesService,
   TicketsRepository,
 )
@@ -28,6 +30,7 @@ export class TicketsService {
     database,
     idempotencyService,
     productsService,
+    serviceAlertsService,
     ticketMessagesService,
     ticketsRepository,
   ) {
@@ -35,46 +38,48 @@ export class TicketsService {
     this.database = database;
     this.idempotencyService = idempotencyService;
     this.productsService = productsService;
+    this.serviceAlertsService = serviceAlertsService;
     this.ticketMessagesService = ticketMessagesService;
     this.ticketsRepository = ticketsRepository;
   }
 
-  async listTickets(userId, query) {
-    const tickets = await this.ticketsRepository.listTickets(this.database, userId, query);
+  async listTickets(user, query) {
+    const tickets = await this.ticketsRepository.listTickets(this.database, user, query);
     return createPage(tickets, query.limit, ({ updatedAt, id }) => ({ at: updatedAt, id }));
   }
 
-  async getTicket(userId, ticketId) {
-    const ticket = await this.getTicketSummary(this.database, userId, ticketId);
+  async getTicket(user, ticketId) {
+    const ticket = await this.getTicketSummary(this.database, user, ticketId);
     const messages = await this.ticketMessagesService.listMessages(this.database, ticketId);
     return { ...ticket, messages };
   }
 
-  createTicket(userId, { fields, uploads, idempotencyKey }) {
-    const { topic, materialNumber, scannedCode } = fields;
-    return this.submitMessage(userId, { fields, uploads, idempotencyKey }, async (transaction) => {
+  createTicket(user, { fields, uploads, idempotencyKey }) {
+    const { materialNumber } = fields;
+    return this.submitMessage(user, { fields, uploads, idempotencyKey }, async (transaction) => {
       const productId = materialNumber
         ? await this.productsService.getProductId(transaction, normalizeIdentifier(materialNumber))
         : null;
       return this.ticketsRepository.insertTicket(
         transaction,
-        { userId, topic, productId, scannedCode },
+        user,
+        { ...fields, productId },
         this.clock.getCurrentTime(),
       );
     });
   }
 
-  addReply(userId, ticketId, { fields, uploads, idempotencyKey }) {
+  addReply(user, ticketId, { fields, uploads, idempotencyKey }) {
     if (!fields.text && uploads.length === 0) {
       throw new ValidationError({ text: 'Required for a message without photos' });
     }
-    return this.submitMessage(userId, { fields, uploads, idempotencyKey }, (transaction) =>
-      this.getTicketSummary(transaction, userId, ticketId),
+    return this.submitMessage(user, { fields, uploads, idempotencyKey }, (transaction) =>
+      this.getTicketSummary(transaction, user, ticketId),
     );
   }
 
   /** Adds the message to the ticket that `resolveTicket(transaction)` returns, once per key. */
-  async submitMessage(userId, { fields, uploads, idempotencyKey }, resolveTicket) {
+  async submitMessage(user, { fields, uploads, idempotencyKey }, resolveTicket) {
     // Encoding can wait for other uploads, so it must not hold a database connection.
     const photos = await Promise.all(
       uploads.map((upload) => encodeImage(upload, MAX_PHOTO_EDGE_PIXELS)),
@@ -83,16 +88,17 @@ export class TicketsService {
       idempotencyKey,
       { ...fields, photoHashes: photos.map((photo) => hash('sha256', photo)) },
       async (transaction) => {
-        const { id } = await resolveTicket(transaction);
+        const { id, number } = await resolveTicket(transaction);
+        await this.serviceAlertsService.announceMessage(transaction, number);
         await this.ticketMessagesService.addMessage(transaction, id, { text: fields.text, photos });
         return id;
       },
     );
-    return this.getTicket(userId, ticketId);
+    return this.getTicket(user, ticketId);
   }
 
-  async getTicketSummary(executor, userId, ticketId) {
-    const ticket = await this.ticketsRepository.findTicket(executor, userId, ticketId);
+  async getTicketSummary(executor, user, ticketId) {
+    const ticket = await this.ticketsRepository.findTicket(executor, user, ticketId);
     return requireFound(ticket, `ticketId ${ticketId}`);
   }
 }

@@ -1,15 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
+import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
 import { ProductsRepository } from './products.repository.js';
 import { ProductsService } from './products.service.js';
 
 /** Runs every write to the catalog, and advances the `updatedAt` by which phones refresh. */
 @Injectable()
-@Dependencies(Clock, IdempotencyService, ProductsRepository, ProductsService)
+@Dependencies(Clock, DomainEvents, IdempotencyService, ProductsRepository, ProductsService)
 export class CatalogChanges {
-  constructor(clock, idempotencyService, productsRepository, productsService) {
+  constructor(clock, domainEvents, idempotencyService, productsRepository, productsService) {
     this.clock = clock;
+    this.domainEvents = domainEvents;
     this.idempotencyService = idempotencyService;
     this.productsRepository = productsRepository;
     this.productsService = productsService;
@@ -27,7 +29,9 @@ export class CatalogChanges {
       payload,
       async (transaction) => {
         await transaction.acquireAdvisoryLock('catalog');
-        return applyChange(transaction);
+        const result = await applyChange(transaction);
+        await this.domainEvents.publishEvent(transaction, DomainEvent.CATALOG_CHANGED);
+        return result;
       },
     );
   }

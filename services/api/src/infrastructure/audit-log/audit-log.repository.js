@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { createContainsPattern, queryAdminList } from '../common/admin-list.js';
+import { queryAdminList } from '../common/admin-list.js';
+import { createSearchPattern } from '../common/search-pattern.js';
 
 const SORT_COLUMNS = { at: 'entry.id', administratorName: 'administrator.name' };
 
@@ -17,9 +18,7 @@ export class AuditLogRepository {
   insertEntry(executor, { administratorId, action, resource, subjectName, attemptHash, at }) {
     return executor.queryRow(
       `INSERT INTO audit_entries (administrator_id, action, resource, subject_name, attempt_hash, at)
-       VALUES ($1, $2, $3, $4, $5, $6)
-       RETURNING id,
-         EXISTS (SELECT FROM audit_entries WHERE administrator_id = $1 AND attempt_hash = $5) AS is_retry`,
+       VALUES ($1, $2, $3, $4, $5, $6) RETURNING id, attempt_hash`,
       [administratorId, action, resource, subjectName, attemptHash, at],
     );
   }
@@ -28,6 +27,17 @@ export class AuditLogRepository {
     return executor.executeStatement(
       'UPDATE audit_entries SET subject_name = $2, changes = $3, is_confirmed = true WHERE id = $1',
       [entryId, subjectName, JSON.stringify(changes)],
+    );
+  }
+
+  /** Of the confirmed entries of one attempt, keeps the one that recorded the changes. */
+  deleteRepeatedEntries(executor, attemptHash) {
+    return executor.executeStatement(
+      `DELETE FROM audit_entries WHERE id IN (
+         SELECT id FROM audit_entries WHERE attempt_hash = $1 AND is_confirmed
+         ORDER BY json_array_length(changes) DESC, id OFFSET 1
+       )`,
+      [attemptHash],
     );
   }
 
@@ -47,10 +57,10 @@ export class AuditLogRepository {
       sql: `SELECT entry.*, administrator.name AS administrator_name
             FROM audit_entries entry
             LEFT JOIN administrators administrator ON administrator.id = administrator_id
-            WHERE ($1::text IS NULL OR subject_name ILIKE $1)
+            WHERE ($1::text IS NULL OR subject_name ~* $1)
               AND ($2::uuid IS NULL OR administrator_id = $2)
               AND ($3::text IS NULL OR resource = $3)`,
-      values: [createContainsPattern(query.q), query.administratorId, query.resource],
+      values: [createSearchPattern(query.q), query.administratorId, query.resource],
       orderColumns: [SORT_COLUMNS[query.sort], 'entry.id'],
       query,
     });

@@ -24,9 +24,9 @@ import { AuditLogService } from './audit-log.service.js';
 const AUDIT_DECLARATION = Symbol('AUDIT_DECLARATION');
 
 /** Identifies a request and its retries. Returns null without an `Idempotency-Key` header. */
-function hashAttempt({ headers, method, url, body }) {
+function hashAttempt({ administrator, headers, method, url, body }) {
   const key = headers['idempotency-key'];
-  return key ? hashText(JSON.stringify([key, method, url, body])) : null;
+  return key ? hashText(JSON.stringify([administrator.id, key, method, url, body])) : null;
 }
 
 @Injectable()

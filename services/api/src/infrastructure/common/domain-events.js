@@ -11,6 +11,8 @@ export const DomainEvent = Object.freeze({
   COMPANY_RELOCATED: 'companyRelocated',
   /** `{companyId}`: the company has extended a warranty or saved an installation record. */
   SERIAL_INSTALLED: 'serialInstalled',
+  /** Ends every write to the catalog, while its lock is still held. */
+  CATALOG_CHANGED: 'catalogChanged',
   /** The product or the production date of existing serials has changed. */
   SERIALS_UPDATED: 'serialsUpdated',
   /** `{noticeId}`: a safety notice was published, corrected or withdrawn. */

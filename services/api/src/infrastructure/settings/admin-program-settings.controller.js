@@ -2,7 +2,10 @@ import { Bind, Body, Controller, Dependencies, Get, Patch, Put } from '@nestjs/c
 import { RequireAdministrator } from '../access/access-policy.js';
 import { Audit } from '../audit-log/audit.js';
 import { ResponseSchema } from '../http/route-decorators.js';
-import { programSettingsInputSchema, programSettingsSchema } from './program-settings.schemas.js';
+import {
+  programSettingsInputSchema,
+  adminProgramSettingsSchema,
+} from './program-settings.schemas.js';
 import { ProgramSettingsService } from './program-settings.service.js';
 
 const SETTINGS_SUBJECT = {
@@ -20,7 +23,7 @@ export class AdminProgramSettingsController {
 
   @Get()
   @RequireAdministrator()
-  @ResponseSchema(200, programSettingsSchema)
+  @ResponseSchema(200, adminProgramSettingsSchema)
   getSettings() {
     return this.settingsService.getSettings();
   }
@@ -28,7 +31,7 @@ export class AdminProgramSettingsController {
   @Put()
   @RequireAdministrator()
   @Audit('replaceSettings', SETTINGS_SUBJECT)
-  @ResponseSchema(200, programSettingsSchema)
+  @ResponseSchema(200, adminProgramSettingsSchema)
   @Bind(Body({ schema: programSettingsInputSchema }))
   replaceSettings(settings) {
     return this.settingsService.replaceSettings(settings);
@@ -37,7 +40,7 @@ export class AdminProgramSettingsController {
   @Patch()
   @RequireAdministrator()
   @Audit('updateSettings', SETTINGS_SUBJECT)
-  @ResponseSchema(200, programSettingsSchema)
+  @ResponseSchema(200, adminProgramSettingsSchema)
   @Bind(Body({ schema: programSettingsInputSchema }))
   updateSettings(changes) {
     return this.settingsService.updateSettings(changes);

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
-const COLUMNS = 'service_phone, app_download_url, privacy_notice_url, terms_url, imprint_url';
+const COLUMNS = `service_phone, app_download_url, privacy_notice_url, terms_url, imprint_url,
+  service_email, guarantor_address, warranty_terms`;
 
 @Injectable()
 export class ProgramSettingsRepository {
@@ -13,10 +14,18 @@ export class ProgramSettingsRepository {
   }
 
   updateSettings(executor, settings) {
-    const { servicePhone, appDownloadUrl, privacyNoticeUrl, termsUrl, imprintUrl } = settings;
     return executor.executeStatement(
-      `UPDATE program_settings SET (${COLUMNS}) = ($1, $2, $3, $4, $5)`,
-      [servicePhone, appDownloadUrl, privacyNoticeUrl, termsUrl, imprintUrl],
+      `UPDATE program_settings SET (${COLUMNS}) = ($1, $2, $3, $4, $5, $6, $7, $8)`,
+      [
+        settings.servicePhone,
+        settings.appDownloadUrl,
+        settings.privacyNoticeUrl,
+        settings.termsUrl,
+        settings.imprintUrl,
+        settings.serviceEmail,
+        settings.guarantorAddress,
+        settings.warrantyTerms,
+      ],
     );
   }
 }

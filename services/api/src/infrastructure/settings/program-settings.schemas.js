@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createOptionalTextSchema } from '../common/schemas.js';
+import { cleanPastedText } from '../common/pasted-text.js';
+import { createOptionalTextSchema, emailInputSchema } from '../common/schemas.js';
 import { normalizePhoneNumber } from '../contact-details/phone-number.js';
 
 const linkSchema = createOptionalTextSchema(2000).pipe(
@@ -16,7 +17,9 @@ const linkSchema = createOptionalTextSchema(2000).pipe(
 const servicePhoneSchema = createOptionalTextSchema(40).pipe(
   z
     .string()
-    .transform((phoneNumber) => normalizePhoneNumber(phoneNumber.replace(/^00/, '+')))
+    .transform((phoneNumber) =>
+      normalizePhoneNumber(cleanPastedText(phoneNumber).replace(/^00/, '+')),
+    )
     .refine(Boolean, 'Must be a phone number with its country code, such as +49 30 1234567')
     .nullish(),
 );
@@ -27,10 +30,14 @@ export const programSettingsInputSchema = z.object({
   privacyNoticeUrl: linkSchema,
   termsUrl: linkSchema,
   imprintUrl: linkSchema,
+  serviceEmail: createOptionalTextSchema(254).pipe(emailInputSchema.nullish()),
+  guarantorAddress: createOptionalTextSchema(300),
+  warrantyTerms: createOptionalTextSchema(5000),
 });
 
 export const programSettingsSchema = z
   .object({
+    manufacturerName: z.string(),
     servicePhone: z.string().nullable(),
     appDownloadUrl: z.string().nullable(),
     privacyNoticeUrl: z.string().nullable(),
@@ -38,3 +45,11 @@ export const programSettingsSchema = z
     imprintUrl: z.string().nullable(),
   })
   .meta({ id: 'ProgramSettings' });
+
+export const adminProgramSettingsSchema = programSettingsSchema
+  .extend({
+    serviceEmail: z.string().nullable(),
+    guarantorAddress: z.string().nullable(),
+    warrantyTerms: z.string().nullable(),
+  })
+  .meta({ id: 'AdminProgramSettings' });

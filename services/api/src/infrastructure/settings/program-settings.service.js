@@ -1,19 +1,25 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { CONFIG } from '../config/config.js';
 import { formatPhoneNumber } from '../contact-details/phone-number.js';
 import { Database } from '../database/database.js';
 import { ProgramSettingsRepository } from './program-settings.repository.js';
 
 @Injectable()
-@Dependencies(Database, ProgramSettingsRepository)
+@Dependencies(CONFIG, Database, ProgramSettingsRepository)
 export class ProgramSettingsService {
-  constructor(database, settingsRepository) {
+  constructor(config, database, settingsRepository) {
+    this.config = config;
     this.database = database;
     this.settingsRepository = settingsRepository;
   }
 
-  async getSettings() {
-    const { servicePhone, ...links } = await this.settingsRepository.getSettings(this.database);
-    return { servicePhone: servicePhone && formatPhoneNumber(servicePhone), ...links };
+  async getSettings(executor = this.database) {
+    const settings = await this.settingsRepository.getSettings(executor);
+    return {
+      ...settings,
+      manufacturerName: this.config.manufacturerName,
+      servicePhone: settings.servicePhone && formatPhoneNumber(settings.servicePhone),
+    };
   }
 
   async replaceSettings(settings) {
