@@ -1,4 +1,5 @@
 export const PROGRAM_SETTINGS = {
+  manufacturerName: 'Aquellia',
   servicePhone: '+49 30 23125000',
   appDownloadUrl: 'https://manufacturer.example/app',
   privacyNoticeUrl: 'https://manufacturer.example/privacy',

@@ -24,6 +24,8 @@ export function addTicket({ messages = [createMessage()], ...fields } = {}) {
     materialNumber: null,
     product: null,
     scannedCode: null,
+    serial: null,
+    partNumber: null,
     createdAt: messages[0].at,
     updatedAt: messages[0].at,
     messages,

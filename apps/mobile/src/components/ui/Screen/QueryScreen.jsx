@@ -2,8 +2,8 @@ import { useQueryRefresh } from '../../../hooks/useQueryRefresh';
 import { QueryFallback } from '../QueryFallback/QueryFallback';
 import { Screen } from './Screen';
 
-/** A Screen for one query. `children(data)` and `renderFooter(data)` run once there is data. */
-export function QueryScreen({ query, renderFooter, children, ...screenProps }) {
+/** A Screen for one query. `children`, `getTitle` and `renderFooter` are functions of its data. */
+export function QueryScreen({ query, getTitle, renderFooter, children, ...screenProps }) {
   const refreshControl = useQueryRefresh(query);
   const hasData = query.data !== undefined;
 
@@ -11,6 +11,7 @@ export function QueryScreen({ query, renderFooter, children, ...screenProps }) {
     <Screen
       query={query}
       refreshControl={refreshControl}
+      scrolledTitle={hasData && getTitle?.(query.data)}
       footer={hasData && renderFooter?.(query.data)}
       {...screenProps}
     >
