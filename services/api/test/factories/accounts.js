@@ -12,14 +12,16 @@ export function createCompany({
   points = 0,
   postcode = '10115',
   country = 'DE',
+  isVerified = true,
 } = {}) {
   const { clock, database } = testServer;
   return database.queryRow(
     `INSERT INTO companies (name, street, postcode, city, country, phone, points, highest_status,
-       status_year, created_at)
-     VALUES ($1, 'Werkstr. 1', $2, 'Berlin', $3, '+49301234567', $4, get_status_for_points($4), $5, $6)
+       status_year, created_at, verified_at)
+     VALUES ($1, 'Werkstr. 1', $2, 'Berlin', $3, '+49301234567', $4, get_status_for_points($4), $5, $6,
+       CASE WHEN $7 THEN $6::timestamptz END)
      RETURNING id, name, points`,
-    [name, postcode, country, points, clock.getCurrentYear(), clock.getCurrentTime()],
+    [name, postcode, country, points, clock.getCurrentYear(), clock.getCurrentTime(), isVerified],
   );
 }
 

@@ -17,6 +17,8 @@ export function getCompany() {
       formattedPhone: '+49 30 1234567',
       status: 'Bronze',
       points: 0,
+      isVerified: true,
+      isSuspended: false,
       createdAt: '2026-01-15T09:00:00.000Z',
     })
   );

@@ -12,7 +12,7 @@ const BENEFITS = [
 
 /** Returns the status summary of `getCompany()`, whose status must be the one that its points earn. */
 export function getStatusSummary() {
-  const { points, status } = getCompany();
+  const { points, status, isVerified, isSuspended } = getCompany();
   const nextStatus = NEXT_STATUSES[status];
   return {
     points,
@@ -23,9 +23,12 @@ export function getStatusSummary() {
     missingPoints: nextStatus ? MIN_POINTS[nextStatus] - points : 0,
     nextYearStatus: status,
     renewalMissingPoints: 0,
+    isVerified,
+    isVerificationPending: status === 'Gold' && !isVerified && !isSuspended,
+    isSuspended,
     benefits: BENEFITS.map((benefit) => {
       const missingPoints = Math.max(MIN_POINTS[benefit.minStatus] - points, 0);
-      return { ...benefit, missingPoints, isUnlocked: missingPoints === 0 };
+      return { ...benefit, missingPoints, isUnlocked: missingPoints === 0 && !isSuspended };
     }),
   };
 }

@@ -5,6 +5,8 @@ import { createSearchPattern } from '../../infrastructure/common/search-pattern.
 const SELECT_COMPANIES = `
   SELECT id, name, vat_id, street, postcode, city, country, phone, points, created_at, closed_at,
     closed_at IS NOT NULL AS is_closed, get_company_status(companies, $1) AS status,
+    verified_at, verified_at IS NOT NULL AS is_verified,
+    suspended_at, suspended_at IS NOT NULL AS is_suspended,
     (SELECT count(*) FROM users WHERE company_id = companies.id AND active) AS user_count
   FROM companies`;
 

@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 
 const SELECT_COMPANY = `
   SELECT id, name, vat_id, street, postcode, city, country, phone, points, created_at, closed_at,
-    get_company_status(companies, $2) AS status
+    get_company_status(companies, $2) AS status, verified_at IS NOT NULL AS is_verified,
+    suspended_at IS NOT NULL AS is_suspended
   FROM companies WHERE id = $1`;
 
 @Injectable()

@@ -38,6 +38,8 @@ export const companySchema = z
     formattedPhone: z.string(),
     status: statusSchema,
     points: z.int(),
+    isVerified: z.boolean(),
+    isSuspended: z.boolean(),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Company' });

@@ -9,6 +9,14 @@ export const DomainEvent = Object.freeze({
   COMPANY_STATUS_CHANGED: 'companyStatusChanged',
   /** `{companyId}`: the postcode or the country has changed. */
   COMPANY_RELOCATED: 'companyRelocated',
+  /** `{companyId}`: staff have verified the company. */
+  COMPANY_VERIFIED: 'companyVerified',
+  /** `{companyId}`: the company has lost its benefits and the contacts of its customer requests. */
+  COMPANY_SUSPENDED: 'companySuspended',
+  /** `{companyId}`: staff have ended the suspension. */
+  COMPANY_REINSTATED: 'companyReinstated',
+  /** `{requestId, companyId}`: staff have unassigned the company that had accepted the request. */
+  CUSTOMER_REQUEST_REOPENED: 'customerRequestReopened',
   /** `{companyId}`: the company has extended a warranty or saved an installation record. */
   SERIAL_INSTALLED: 'serialInstalled',
   /** Ends every write to the catalog, while its lock is still held. */
@@ -19,7 +27,7 @@ export const DomainEvent = Object.freeze({
   SAFETY_NOTICE_ISSUED: 'safetyNoticeIssued',
   /** `{userId, email, requestedAt}`; precedes the deletion of the `users` row, which cascades. */
   USER_ERASING: 'userErasing',
-  /** `{email}` */
+  /** `{email}`. A handler returns what it has erased as counts, such as `{projectCount: 2}`. */
   CONSUMER_ERASING: 'consumerErasing',
   /** `{companyId, serial}` of each warranty extension that `CONSUMER_ERASING` has matched. */
   WARRANTY_CONSUMER_ERASED: 'warrantyConsumerErased',
@@ -34,9 +42,12 @@ export class DomainEvents {
     this.handlersByEvent.get(eventName).push(handler);
   }
 
+  /** Returns the result of each handler. */
   async publishEvent(transaction, eventName, payload) {
+    const results = [];
     for (const handler of this.handlersByEvent.get(eventName)) {
-      await handler(transaction, payload);
+      results.push(await handler(transaction, payload));
     }
+    return results;
   }
 }

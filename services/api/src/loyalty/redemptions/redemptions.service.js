@@ -5,12 +5,13 @@ import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
-import { isStatusAtLeast } from '../status/status-benefits.js';
+import { assertNotSuspended, isStatusAtLeast } from '../status/status-benefits.js';
 import { PointsLedgerService } from '../points/points-ledger.service.js';
 import { RewardsService } from '../rewards/rewards.service.js';
 import { RedemptionsRepository } from './redemptions.repository.js';
 
 function assertRedeemable(reward, company, { expectedCostPoints = reward.costPoints }) {
+  assertNotSuspended(company);
   if (!isStatusAtLeast(company.status, reward.minStatus)) {
     throw new ConflictError(
       'INSUFFICIENT_STATUS',

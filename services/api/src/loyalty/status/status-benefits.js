@@ -1,3 +1,4 @@
+import { ConflictError } from '../../infrastructure/common/errors.js';
 import { statusSchema } from '../../infrastructure/common/schemas.js';
 
 /** In ascending order. */
@@ -11,6 +12,17 @@ export const STATUS_BENEFITS = Object.freeze({
 
 export function isStatusAtLeast(status, minStatus) {
   return STATUSES.indexOf(status) >= STATUSES.indexOf(minStatus);
+}
+
+/** Call it under the company lock, before a warranty grant, a redemption or an accepted offer. */
+export function assertNotSuspended({ id, isSuspended }) {
+  if (isSuspended) {
+    throw new ConflictError('COMPANY_SUSPENDED', `companyId ${id} is suspended`);
+  }
+}
+
+export function isVerificationPending({ status, isVerified, isSuspended }) {
+  return STATUS_BENEFITS[status].receivesCustomerRequests && !isVerified && !isSuspended;
 }
 
 /** Returns `STATUS_BENEFITS` as `{type, minStatus}` items, lowest status first. */

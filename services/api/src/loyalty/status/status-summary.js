@@ -1,7 +1,12 @@
-import { isStatusAtLeast, listBenefits, STATUSES } from './status-benefits.js';
+import {
+  isStatusAtLeast,
+  isVerificationPending,
+  listBenefits,
+  STATUSES,
+} from './status-benefits.js';
 
 export function createStatusSummary({ silverMinPoints, goldMinPoints, ...statusSummary }) {
-  const { points, status } = statusSummary;
+  const { points, status, isSuspended } = statusSummary;
   const minPointsByStatus = { Bronze: 0, Silver: silverMinPoints, Gold: goldMinPoints };
   const nextStatus = STATUSES[STATUSES.indexOf(status) + 1] ?? null;
 
@@ -15,12 +20,13 @@ export function createStatusSummary({ silverMinPoints, goldMinPoints, ...statusS
     nextStatus,
     missingPoints: nextStatus ? countMissingPoints(nextStatus) : 0,
     renewalMissingPoints: countMissingPoints(status),
+    isVerificationPending: isVerificationPending(statusSummary),
     benefits: listBenefits().map((benefit) => {
-      const isUnlocked = isStatusAtLeast(status, benefit.minStatus);
+      const hasMinStatus = isStatusAtLeast(status, benefit.minStatus);
       return {
         ...benefit,
-        isUnlocked,
-        missingPoints: isUnlocked ? 0 : countMissingPoints(benefit.minStatus),
+        isUnlocked: hasMinStatus && !isSuspended,
+        missingPoints: hasMinStatus ? 0 : countMissingPoints(benefit.minStatus),
       };
     }),
   };

@@ -25,6 +25,11 @@ export const statusSummarySchema = z
     missingPoints: z.int().describe('Points missing for nextStatus'),
     nextYearStatus: statusSchema.describe('The status that the balance earns on 1 January'),
     renewalMissingPoints: z.int().describe('Points missing to keep the status on 1 January'),
+    isVerified: z.boolean(),
+    isVerificationPending: z
+      .boolean()
+      .describe('Only verification is missing for customer requests'),
+    isSuspended: z.boolean().describe('No benefit is unlocked, whatever the status'),
     benefits: z.array(benefitSchema),
   })
   .meta({ id: 'StatusSummary' });

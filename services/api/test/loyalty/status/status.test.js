@@ -23,6 +23,9 @@ it('summarizes the status summary for an employee', async () => {
     missingPoints: 1150,
     nextYearStatus: 'Silver',
     renewalMissingPoints: 0,
+    isVerified: true,
+    isVerificationPending: false,
+    isSuspended: false,
     benefits: [
       {
         type: 'warrantyExtensions',
