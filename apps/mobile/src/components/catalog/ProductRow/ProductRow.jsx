@@ -1,13 +1,18 @@
+import { formatProductTitle, getDistinctFinish } from '../../../utils/productNames';
+import { summarizeProduct } from '../../../utils/summarizeProduct';
 import { ListRow } from '../../ui/ListRow/ListRow';
 import { Thumbnail } from '../../ui/Thumbnail/Thumbnail';
 
-/** A `ListRow` for a product or a product summary. */
-export function ProductRow({ product, ...rowProps }) {
+/**
+ * A `ListRow` for a product or a product summary. The finish precedes `subtitle`, because a long
+ * title is truncated.
+ */
+export function ProductRow({ product, subtitle = product.materialNumber, ...rowProps }) {
   return (
     <ListRow
-      title={product.name}
-      subtitle={product.materialNumber}
-      leading={<Thumbnail url={product.imageUrl ?? product.imageUrls?.[0]} />}
+      title={formatProductTitle(product)}
+      subtitle={[getDistinctFinish(product), subtitle].filter(Boolean).join(' · ')}
+      leading={<Thumbnail url={summarizeProduct(product).imageUrl} />}
       {...rowProps}
     />
   );
