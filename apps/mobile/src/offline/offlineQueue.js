@@ -54,6 +54,19 @@ export class OfflineQueue {
     this.setItems(userId, [...this.getItems(userId), item]);
   }
 
+  /** Replaces the item with the ID of `item`, or else appends it. */
+  saveItem(userId, item) {
+    const items = this.getItems(userId);
+    if (items.some(({ id }) => id === item.id)) {
+      this.setItems(
+        userId,
+        items.map((storedItem) => (storedItem.id === item.id ? item : storedItem)),
+      );
+    } else {
+      this.addItem(userId, item);
+    }
+  }
+
   updateItem(userId, itemId, changes) {
     this.setItems(
       userId,
@@ -116,11 +129,12 @@ export class OfflineQueue {
       return false;
     }
     batch.forEach((item) => attemptedIds.add(item.id));
-    await this.applyResults(user.id, await this.sendItems(batch, user.id));
+    await this.applyResults(user.id, batch, await this.sendItems(batch, user.id));
     return true;
   }
 
-  async applyResults(userId, results) {
+  /** An item that was changed during the request stays pending, whatever its result. */
+  async applyResults(userId, sentItems, results) {
     await this.onAccepted?.(
       results.filter((result) => !result.errorCode),
       userId,
@@ -130,7 +144,7 @@ export class OfflineQueue {
       userId,
       this.getItems(userId).flatMap((item) => {
         const result = resultsById.get(item.id);
-        if (!result) {
+        if (!result || !sentItems.includes(item)) {
           return [item];
         }
         return result.errorCode ? [{ ...item, errorCode: result.errorCode }] : [];
