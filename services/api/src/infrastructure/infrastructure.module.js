@@ -7,8 +7,7 @@ import { Clock } from './common/clock.js';
 import { DomainEvents } from './common/domain-events.js';
 import { LOGGER } from './common/logger.js';
 import { CONFIG } from './config/config.js';
-import { Database } from './database/database.js';
-import { createPool } from './database/pool.js';
+import { createDatabase, Database } from './database/database.js';
 import { FileStorage, UPLOAD_DIRECTORY_NAME } from './files/file-storage.js';
 import { FilesController } from './files/files.controller.js';
 import { HealthController } from './health/health.controller.js';
@@ -20,6 +19,8 @@ import { FailedMailsModule } from './mail/failed-mails.module.js';
 import { MailRepository } from './mail/mail.repository.js';
 import { MailService } from './mail/mail.service.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { DailyQuotas } from './quotas/daily-quotas.js';
+import { DailyQuotasRepository } from './quotas/daily-quotas.repository.js';
 import { ProgramSettingsModule } from './settings/program-settings.module.js';
 
 const MAX_MULTIPART_FIELD_COUNT = 20;
@@ -40,11 +41,8 @@ export class InfrastructureModule {
       { provide: CONFIG, useFactory: () => config },
       { provide: LOGGER, useFactory: () => logger },
       { provide: Clock, useFactory: () => clock },
-      {
-        provide: Database,
-        useFactory: () =>
-          new Database(createPool(config.databaseUrl, logger, { max: config.databasePoolSize })),
-      },
+      { provide: Database, useFactory: () => createDatabase(config, logger) },
+      DailyQuotas,
       DomainEvents,
       FileStorage,
       IdempotencyService,
@@ -62,7 +60,13 @@ export class InfrastructureModule {
         ProgramSettingsModule,
       ],
       controllers: [FilesController, HealthController],
-      providers: [...sharedProviders, IdempotencyRepository, JobRecovery, MailRepository],
+      providers: [
+        ...sharedProviders,
+        DailyQuotasRepository,
+        IdempotencyRepository,
+        JobRecovery,
+        MailRepository,
+      ],
       exports: [...sharedProviders, multipartModule],
     };
   }

@@ -16,9 +16,9 @@ beforeEach(() => testServer.database.executeStatement('DELETE FROM graphile_work
 /** Queues a mail, and keeps its job running on an instance until the test calls `resumeJob`. */
 async function startMailJob() {
   const recipient = createEmailAddress();
-  const pausedConnection = testServer.inbox.pauseNextConnection();
+  const pausedMail = testServer.inbox.pauseNextMail();
   await enqueueMail(testServer.database, recipient);
-  return { recipient, resumeJob: await pausedConnection };
+  return { recipient, resumeJob: await pausedMail };
 }
 
 function stopAllInstances(signal) {

@@ -23,6 +23,8 @@ async function executeOnServer(sql) {
 export async function createDatabase(templateName = 'template0') {
   const databaseName = `fitterly_test_${randomBytes(6).toString('hex')}`;
   await executeOnServer(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName} ENCODING 'UTF8'`);
+  // No test restarts PostgreSQL, so a commit need not wait for the disk.
+  await executeOnServer(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
   return databaseName;
 }
 

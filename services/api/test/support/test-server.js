@@ -62,7 +62,7 @@ export function useTestServer(environment = {}) {
   beforeAll(() => startTestServer(environment));
   afterEach(() => {
     testServer.clock.resetTime();
-    testServer.inbox.isAvailable = true;
+    testServer.inbox.clearFaults();
   });
   afterAll(stopTestServer);
 }

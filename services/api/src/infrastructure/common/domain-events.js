@@ -31,6 +31,10 @@ export const DomainEvent = Object.freeze({
   CONSUMER_ERASING: 'consumerErasing',
   /** `{companyId, serial}` of each warranty extension that `CONSUMER_ERASING` has matched. */
   WARRANTY_CONSUMER_ERASED: 'warrantyConsumerErased',
+  /** `{mailId}`: SMTP has accepted a queued mail. */
+  MAIL_DELIVERED: 'mailDelivered',
+  /** `{mailId}`: staff have discarded a mail whose delivery failed. */
+  MAIL_DISCARDED: 'mailDiscarded',
 });
 
 /** Lets a feature react to another feature's change, in the transaction of that change. */

@@ -1,4 +1,6 @@
 import path from 'node:path';
+import { secondsToMilliseconds } from 'date-fns';
+import { secondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -25,6 +27,7 @@ function isTimeZone(timeZone) {
 }
 
 const directorySchema = z.string().transform((directory) => path.resolve(directory));
+const secondsSchema = z.coerce.number().min(0.1).max(secondsInHour);
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
   'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
@@ -33,6 +36,7 @@ const proxySchema = z.union(
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_TIMEOUT_SECONDS: secondsSchema.default(10),
   SMTP_URL: z.string().regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
   MAIL_FROM: z.string().includes('@'),
   STORAGE_DIRECTORY: directorySchema,
@@ -72,6 +76,7 @@ export function loadConfig(environment) {
   return {
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: secondsToMilliseconds(values.DATABASE_TIMEOUT_SECONDS),
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     storageDirectory: values.STORAGE_DIRECTORY,

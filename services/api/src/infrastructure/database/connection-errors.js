@@ -4,6 +4,13 @@ import { ServiceUnavailableError } from '../common/errors.js';
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
+export class DatabaseUnavailableError extends ServiceUnavailableError {
+  constructor(cause) {
+    super('Database is unavailable');
+    this.cause = cause;
+  }
+}
+
 function isConnectionError(error) {
   if (error instanceof pg.DatabaseError) {
     return error.severity === 'FATAL' || UNAVAILABLE_SQLSTATE_PATTERN.test(error.code);
@@ -12,10 +19,12 @@ function isConnectionError(error) {
   return !(error instanceof TypeError);
 }
 
+/** Whether `error` comes from a query that PostgreSQL never answered. */
+export function isUnansweredQueryError(error) {
+  return error instanceof DatabaseUnavailableError && !(error.cause instanceof pg.DatabaseError);
+}
+
 /** Returns a 503 error for a driver error that a retry can resolve, and any other one unchanged. */
 export function translateConnectionError(error) {
-  if (!isConnectionError(error)) {
-    return error;
-  }
-  return Object.assign(new ServiceUnavailableError('Database is unavailable'), { cause: error });
+  return isConnectionError(error) ? new DatabaseUnavailableError(error) : error;
 }

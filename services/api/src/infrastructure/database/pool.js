@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -16,6 +17,7 @@ export function createPool(databaseUrl, logger, poolOptions) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'fitterly',
     options: '-c timezone=UTC -c jit=off',
     types,

@@ -36,8 +36,10 @@ function mapRows({ fields, rows }) {
  * Each distinct SQL text becomes a prepared statement, so input belongs in `values` only.
  */
 export class QueryExecutor {
-  constructor(client) {
+  /** A query fails with 503 if PostgreSQL has not answered it after `readTimeoutMs`. */
+  constructor(client, readTimeoutMs) {
     this.client = client;
+    this.readTimeoutMs = readTimeoutMs;
   }
 
   async queryRows(sql, values = []) {
@@ -63,7 +65,13 @@ export class QueryExecutor {
 
   async sendQuery(text, values, name) {
     try {
-      return await this.client.query({ name, text, values, rowMode: 'array' });
+      return await this.client.query({
+        name,
+        text,
+        values,
+        rowMode: 'array',
+        query_timeout: this.readTimeoutMs,
+      });
     } catch (error) {
       throw translateConnectionError(error);
     }

@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import nodemailer from 'nodemailer';
 import { Clock } from '../common/clock.js';
 import { DomainEvent, DomainEvents } from '../common/domain-events.js';
 import { CONFIG } from '../config/config.js';
@@ -7,8 +6,7 @@ import { Database } from '../database/database.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { renderMail } from './mail-layout.js';
 import { MailRepository } from './mail.repository.js';
-
-const SMTP_TIMEOUT_MS = 10_000;
+import { createSmtpTransport } from './smtp-transport.js';
 
 /**
  * @typedef {object} Mail
@@ -18,6 +16,7 @@ const SMTP_TIMEOUT_MS = 10_000;
  * @property {string} subject
  * @property {string[]} paragraphs Plain text.
  * @property {{filename: string, contentType: string, content: string}[]} [attachments] In base64.
+ * @property {number} [priority] `JobPriority.BULK` for one of many mails, which others overtake.
  */
 
 @Injectable()
@@ -30,12 +29,7 @@ export class MailService {
     this.domainEvents = domainEvents;
     this.jobQueue = jobQueue;
     this.mailRepository = mailRepository;
-    this.transport = nodemailer.createTransport({
-      url: config.smtpUrl,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: 3 * SMTP_TIMEOUT_MS,
-    });
+    this.transport = createSmtpTransport(config.smtpUrl);
   }
 
   onModuleInit() {
@@ -46,9 +40,16 @@ export class MailService {
     this.domainEvents.subscribeToEvent(DomainEvent.USER_ERASING, (transaction, { userId }) =>
       this.mailRepository.deleteUserMails(transaction, [userId]),
     );
-    this.domainEvents.subscribeToEvent(DomainEvent.CONSUMER_ERASING, (transaction, { email }) =>
-      this.mailRepository.deleteConsumerMails(transaction, email),
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.CONSUMER_ERASING,
+      async (transaction, { email }) => ({
+        mailCount: await this.mailRepository.deleteConsumerMails(transaction, email),
+      }),
     );
+  }
+
+  onApplicationShutdown() {
+    this.transport.close();
   }
 
   /**
@@ -66,10 +67,11 @@ export class MailService {
   }
 
   /**
-   * Sends after `transaction` commits, and retries while SMTP is down. Returns the mail's ID.
+   * Sends after `transaction` commits, and retries while SMTP is down. Returns the mail's ID, which
+   * `MAIL_DELIVERED` or `MAIL_DISCARDED` names later.
    * @param {Mail} mail
    */
-  async enqueueMail(transaction, { recipient, userId = null, ...content }) {
+  async enqueueMail(transaction, { recipient, userId = null, priority, ...content }) {
     const createdAt = this.clock.getCurrentTime();
     const { id } = await this.mailRepository.insertMail(transaction, {
       userId,
@@ -77,7 +79,7 @@ export class MailService {
       content,
       createdAt,
     });
-    await this.scheduleDelivery(transaction, id);
+    await this.scheduleDeliveries(transaction, [id], priority);
     return id;
   }
 
@@ -86,8 +88,9 @@ export class MailService {
     return this.mailRepository.deleteMail(transaction, mailId);
   }
 
-  scheduleDelivery(transaction, mailId) {
-    return this.jobQueue.enqueueJob(transaction, 'deliverMail', { mailId }, { jobKey: mailId });
+  scheduleDeliveries(executor, mailIds, priority) {
+    const jobs = mailIds.map((mailId) => ({ payload: { mailId }, jobKey: mailId }));
+    return this.jobQueue.enqueueJobs(executor, 'deliverMail', jobs, { priority });
   }
 
   async deliverQueuedMail(mailId) {
@@ -102,6 +105,9 @@ export class MailService {
       // The SMTP message can quote the recipient, so it stays out of the job table and the log.
       throw new Error(`SMTP delivery failed with ${error.code} for mailId ${mailId}`);
     }
-    await this.mailRepository.deleteMail(this.database, mailId);
+    await this.database.runInTransaction(async (transaction) => {
+      await this.mailRepository.deleteMail(transaction, mailId);
+      await this.domainEvents.publishEvent(transaction, DomainEvent.MAIL_DELIVERED, { mailId });
+    });
   }
 }

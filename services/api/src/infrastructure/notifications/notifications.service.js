@@ -9,6 +9,7 @@ import { NotificationsRepository } from './notifications.repository.js';
  * @property {string} [subjectId] The record that the notification opens.
  * @property {object} [params] Values for the app's text. Never a person's name or contact details.
  * @property {{en: object, de: object}} [mail] `{subject, paragraphs, attachments}` per language.
+ * @property {number} [mailPriority] `JobPriority.BULK` if many companies receive the notification.
  */
 
 @Injectable()
@@ -51,6 +52,7 @@ export class NotificationsService {
         recipient: email,
         userId: id,
         language,
+        priority: notification.mailPriority,
         ...notification.mail[language],
       });
     }

@@ -1,5 +1,5 @@
-import { expect, it, vi } from 'vitest';
-import { JobQueue } from '../../../src/infrastructure/jobs/job-queue.js';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { JobQueue, WORKER_COUNT } from '../../../src/infrastructure/jobs/job-queue.js';
 import {
   runQueuedJobs,
   runScheduledTask,
@@ -9,11 +9,41 @@ import {
 
 useTestServer();
 
-async function enqueueTask(taskName, handler) {
+async function enqueueTask(taskName, handler, options) {
   const jobQueue = testServer.application.get(JobQueue);
   jobQueue.registerTask(taskName, handler);
-  await jobQueue.enqueueJob(testServer.database, taskName, {});
+  await jobQueue.enqueueJob(testServer.database, taskName, {}, options);
 }
+
+it('runs a job while slow jobs occupy all of their workers', async () => {
+  const jobQueue = testServer.application.get(JobQueue);
+  let endSlowJobs;
+  const slowResult = new Promise((resolve) => {
+    endSlowJobs = resolve;
+  });
+  const slowHandler = vi.fn(() => slowResult);
+  const handler = vi.fn();
+  jobQueue.registerSlowTask('waitForHost', slowHandler);
+  jobQueue.registerTask('runAtOnce', handler);
+  await jobQueue.enqueueJobs(testServer.database, 'waitForHost', Array(10).fill({ payload: {} }));
+  await jobQueue.startWorker();
+  onTestFinished(() => Promise.all([jobQueue.stopWorker(), endSlowJobs()]));
+  await expect.poll(() => slowHandler).toHaveBeenCalledTimes(WORKER_COUNT);
+
+  await jobQueue.enqueueJob(testServer.database, 'runAtOnce', {});
+
+  await expect.poll(() => handler).toHaveBeenCalledOnce();
+});
+
+it('tells the handler which attempt is the last', async () => {
+  const handler = vi.fn().mockRejectedValue(new Error('Attempt failed'));
+  await enqueueTask('failAlways', handler, { maxAttempts: 2 });
+
+  await runQueuedJobs();
+  await runQueuedJobs();
+
+  expect(handler.mock.calls.map(([, attempt]) => attempt.isLastAttempt)).toEqual([false, true]);
+});
 
 it('retries a failed job in the next run when the database stores the failure slowly', async () => {
   await testServer.database.sendQuery(

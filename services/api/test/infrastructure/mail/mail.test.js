@@ -1,8 +1,11 @@
 import { expect, it } from 'vitest';
+import { DomainEvent } from '../../../src/infrastructure/common/domain-events.js';
+import { JobPriority } from '../../../src/infrastructure/jobs/job-queue.js';
 import { createEmailAddress } from '../../factories/accounts.js';
 import { enqueueMail } from '../../factories/mails.js';
 import { createTeam } from '../../factories/memberships.js';
 import { removeUser } from '../../accounts/memberships/membership-requests.js';
+import { recordDomainEvents } from '../../support/domain-events.js';
 import { runQueuedJobs, testServer, useTestServer } from '../../support/test-server.js';
 
 useTestServer();
@@ -18,6 +21,29 @@ it('delivers a queued mail once after an SMTP outage', async () => {
   await runQueuedJobs();
 
   expect(testServer.inbox.listMails(recipient)).toHaveLength(1);
+});
+
+it('publishes the delivery of a queued mail', async () => {
+  const mailId = await enqueueMail(testServer.database, createEmailAddress());
+  const listEvents = recordDomainEvents();
+
+  await runQueuedJobs();
+
+  expect(listEvents()).toEqual([[DomainEvent.MAIL_DELIVERED, { mailId }]]);
+});
+
+it('sends a mail before bulk mail that was queued earlier', async () => {
+  const recipient = createEmailAddress();
+  await enqueueMail(testServer.database, recipient, {
+    subject: 'Bulk',
+    priority: JobPriority.BULK,
+  });
+  await enqueueMail(testServer.database, recipient, { subject: 'Normal' });
+
+  await runQueuedJobs();
+
+  const subjects = testServer.inbox.listMails(recipient).map(({ subject }) => subject);
+  expect(subjects).toEqual(['Normal', 'Bulk']);
 });
 
 it('sends nothing when the transaction rolls back', async () => {
