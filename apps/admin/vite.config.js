@@ -7,7 +7,7 @@ const API_URL = process.env.API_URL ?? 'http://127.0.0.1:3000';
 export default defineConfig({
   base: '/back-office/',
   plugins: [react()],
-  server: { proxy: { '^/(admin|files|private-files)/': API_URL } },
+  server: { proxy: { '^/(admin|files|private-files|thumbnails)/': API_URL } },
   build: { chunkSizeWarningLimit: 3000, reportCompressedSize: false },
   test: {
     environment: 'jsdom',

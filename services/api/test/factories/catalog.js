@@ -11,13 +11,17 @@ function createIdentifier(prefix) {
 export function createProduct({
   materialNumber = createIdentifier('M'),
   name = 'Basin mixer',
+  series = null,
+  finish = null,
+  modelNumber = null,
   ean = null,
   category = null,
   specs = {},
 } = {}) {
   return testServer.database.queryRow(
-    `INSERT INTO products (material_number, material_key, name, ean, category, specs, updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING id, material_number, name, ean`,
+    `INSERT INTO products (material_number, material_key, name, ean, category, specs, updated_at,
+       series, finish, model_number)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) RETURNING id, material_number, name, ean`,
     [
       materialNumber,
       normalizeIdentifier(materialNumber),
@@ -26,6 +30,9 @@ export function createProduct({
       category,
       specs,
       testServer.clock.getCurrentTime(),
+      series,
+      finish,
+      modelNumber,
     ],
   );
 }
@@ -48,6 +55,8 @@ export async function createSparePart({
   name = 'Cartridge',
   products = [],
   position = null,
+  validFrom = null,
+  validTo = null,
   successor,
 } = {}) {
   const { database } = testServer;
@@ -57,9 +66,9 @@ export async function createSparePart({
     [partNumber, normalizeIdentifier(partNumber), name, successor?.id],
   );
   await database.executeStatement(
-    `INSERT INTO product_spare_parts (product_id, spare_part_id, position)
-     SELECT unnest($1::integer[]), $2, $3`,
-    [products.map((product) => product.id), sparePart.id, position],
+    `INSERT INTO product_spare_parts (product_id, spare_part_id, position, valid_from, valid_to)
+     SELECT unnest($1::integer[]), $2, $3, $4, $5`,
+    [products.map((product) => product.id), sparePart.id, position, validFrom, validTo],
   );
   return sparePart;
 }

@@ -1,10 +1,21 @@
 import { createPage, getCollection } from '../collections';
 import { FakeApiError } from '../FakeApiError';
+import { getThumbnailUrl } from './library';
 import { summarizeProduct } from './products';
 
+function addImageUrls(part) {
+  return { imageUrl: null, thumbnailUrl: getThumbnailUrl(part.imageUrl), ...part };
+}
+
 /** Returns an entry for the `spareParts` of `addProduct`. */
-export function createSparePart(fields) {
-  return { imageUrl: null, position: null, successor: null, ...fields };
+export function createSparePart({ successor = null, ...fields }) {
+  return addImageUrls({
+    position: null,
+    validFrom: null,
+    validTo: null,
+    successor: successor && addImageUrls(successor),
+    ...fields,
+  });
 }
 
 function listFittingProducts(partNumber) {
@@ -16,21 +27,24 @@ function listFittingProducts(partNumber) {
 function listSpareParts() {
   const parts = getCollection('products').flatMap((product) => product.spareParts);
   const partsByNumber = new Map(parts.map((part) => [part.partNumber, part]));
-  return [...partsByNumber.values()].map(({ partNumber, name, imageUrl, successor }) => {
-    const products = listFittingProducts(partNumber);
-    const fitsProducts = products
-      .slice(0, 5)
-      .map((product) => ({ materialNumber: product.materialNumber, name: product.name }));
-    return {
-      partNumber,
-      name,
-      imageUrl,
-      successor,
-      fitsProducts,
-      fitsMaterialNumbers: fitsProducts.map((product) => product.materialNumber),
-      fitsProductCount: products.length,
-    };
-  });
+  return [...partsByNumber.values()].map(
+    ({ partNumber, name, imageUrl, thumbnailUrl, successor }) => {
+      const products = listFittingProducts(partNumber);
+      const fitsProducts = products
+        .slice(0, 5)
+        .map((product) => ({ materialNumber: product.materialNumber, name: product.name }));
+      return {
+        partNumber,
+        name,
+        imageUrl,
+        thumbnailUrl,
+        successor,
+        fitsProducts,
+        fitsMaterialNumbers: fitsProducts.map((product) => product.materialNumber),
+        fitsProductCount: products.length,
+      };
+    },
+  );
 }
 
 function searchByName(records, query) {

@@ -9,6 +9,10 @@ export function addFile(extension, sizeBytes = 4000) {
   return `/files/${fileName}`;
 }
 
+export function getThumbnailUrl(imageUrl) {
+  return imageUrl?.replace('/files/', '/thumbnails/') ?? null;
+}
+
 /** Returns the signed URL of a new private file. */
 export function addPrivateFile(extension) {
   return `${addFile(extension).replace('/files/', '/private-files/')}?expires=1&signature=a1`;
@@ -28,6 +32,7 @@ function getFileContent({ params }) {
 
 export const handlers = {
   'GET /files/{fileName}': getFileContent,
+  'GET /thumbnails/{fileName}': getFileContent,
   'GET /private-files/{fileName}': getFileContent,
   'POST /products/versions': ({ body }) => ({
     items: getCollection('products')

@@ -1,18 +1,26 @@
 import { addRecord, getCollection } from '../collections';
 import { FakeApiError } from '../FakeApiError';
+import { getThumbnailUrl } from './library';
 
-export function addProduct(fields) {
+export function addProduct(fields = {}) {
   return addRecord('products', {
     materialNumber: `410.${100 + getCollection('products').length}.00.1`,
     ean: null,
     name: 'Basin mixer',
+    series: null,
+    finish: null,
+    modelNumber: null,
+    otherFinishes: [],
     category: null,
     specs: {},
+    specLabels: Object.keys(fields.specs ?? {}),
     safetyNotices: [],
     imageUrls: [],
+    thumbnailUrl: getThumbnailUrl(fields.imageUrls?.[0]),
     imagesSizeBytes: 0,
     updatedAt: '2026-01-15T09:00:00.000Z',
     media: [],
+    explodedDrawings: [],
     explodedDrawing: null,
     spareParts: [],
     ...fields,
@@ -23,8 +31,8 @@ export function addSerial({ materialNumber }, serial, productionDate = '2026-05-
   return addRecord('serials', { serial, materialNumber, productionDate });
 }
 
-export function summarizeProduct({ materialNumber, name, category, imageUrls }) {
-  return { materialNumber, name, category, imageUrl: imageUrls[0] ?? null };
+export function summarizeProduct({ materialNumber, name, series, finish, category, thumbnailUrl }) {
+  return { materialNumber, name, series, finish, category, imageUrl: thumbnailUrl };
 }
 
 /** Returns the products that a lookup matches, with the serial record if there is one. */

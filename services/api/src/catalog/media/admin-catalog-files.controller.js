@@ -17,7 +17,7 @@ import { MAX_IMAGE_MEGABYTES } from '../../infrastructure/files/image-encoder.js
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { MaterialKey, PartKey } from '../products/catalog-params.js';
 import { PRODUCT_SUBJECT } from '../products/products.audit.js';
-import { mediaAssetSchema } from '../products/products.schemas.js';
+import { mediaAssetSchema, productImageSchema } from '../products/products.schemas.js';
 import { SPARE_PART_SUBJECT } from '../spare-parts/spare-parts.audit.js';
 import {
   mediaAssetListSchema,
@@ -25,7 +25,6 @@ import {
   mediaInputSchema,
   orderInputSchema,
   productImageListSchema,
-  productImageSchema,
   sparePartImageSchema,
 } from './catalog-files.schemas.js';
 import { CatalogFilesService } from './catalog-files.service.js';

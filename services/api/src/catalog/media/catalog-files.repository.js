@@ -42,6 +42,14 @@ export class CatalogFilesRepository {
     );
   }
 
+  findImage(executor, url) {
+    return executor.queryRow(
+      `SELECT url FROM product_images WHERE url = $1
+       UNION ALL SELECT image_url FROM spare_parts WHERE image_url = $1 LIMIT 1`,
+      [url],
+    );
+  }
+
   listFiles(executor, collection, productId) {
     return executor.queryRowsUnprepared(
       `SELECT * FROM ${TABLE_NAMES[collection]} WHERE product_id = $1 ORDER BY sort_index`,

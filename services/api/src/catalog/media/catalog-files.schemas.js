@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../infrastructure/common/schemas.js';
-import { mediaAssetSchema, mediaKindSchema } from '../products/products.schemas.js';
+import {
+  mediaAssetSchema,
+  mediaKindSchema,
+  productImageSchema,
+} from '../products/products.schemas.js';
 
 export const MAX_MEDIA_TITLE_LENGTH = 200;
 export const VIDEO_EXTENSIONS = ['.mp4', '.m4v', '.mov', '.webm'];
@@ -13,10 +17,6 @@ export const mediaInputSchema = z.object({
 export const mediaChangesSchema = mediaInputSchema.partial();
 
 export const orderInputSchema = z.object({ ids: z.array(idSchema) });
-
-export const productImageSchema = z
-  .object({ id: idSchema, url: z.string(), sizeBytes: z.int() })
-  .meta({ id: 'ProductImage' });
 
 export const productImageListSchema = z
   .object({ items: z.array(productImageSchema) })

@@ -32,9 +32,9 @@ export class ExplodedDrawingsRepository {
   }
 
   updateMarkers(executor, mediaAssetId, markers) {
-    return executor.executeStatement('UPDATE media_assets SET markers = $2 WHERE id = $1', [
-      mediaAssetId,
-      JSON.stringify(markers),
-    ]);
+    return executor.executeStatement(
+      'UPDATE media_assets SET markers = $2, is_exploded_drawing = true WHERE id = $1',
+      [mediaAssetId, JSON.stringify(markers)],
+    );
   }
 }

@@ -9,6 +9,8 @@ import { ExplodedDrawingsRepository } from './exploded-drawings.repository.js';
 import { ExplodedDrawingsService } from './exploded-drawings.service.js';
 import { FileMatchesRepository } from './file-matches.repository.js';
 import { FileMatchesService } from './file-matches.service.js';
+import { ThumbnailsController } from './thumbnails.controller.js';
+import { ThumbnailsService } from './thumbnails.service.js';
 
 @Module({
   imports: [ProductsModule],
@@ -16,6 +18,7 @@ import { FileMatchesService } from './file-matches.service.js';
     AdminCatalogFilesController,
     AdminExplodedDrawingsController,
     AdminFileMatchesController,
+    ThumbnailsController,
   ],
   providers: [
     CatalogFilesService,
@@ -24,6 +27,7 @@ import { FileMatchesService } from './file-matches.service.js';
     ExplodedDrawingsRepository,
     FileMatchesService,
     FileMatchesRepository,
+    ThumbnailsService,
   ],
 })
 export class MediaModule {}

@@ -17,10 +17,17 @@ const SORT_COLUMNS = {
 };
 
 const SUMMARY_COLUMNS = `
-  material_number AS id, material_number, name, ean, category, updated_at,
-  ${PRODUCT_IMAGE_URL} AS image_url,
+  material_number AS id, material_number, name, series, finish, model_number, ean, category,
+  updated_at,  ${PRODUCT_IMAGE_URL} AS image_url,
   (SELECT count(*) FROM media_assets WHERE product_id = products.id) AS media_count,
-  (SELECT count(*) FROM product_spare_parts WHERE product_id = products.id) AS spare_part_count`;
+  (SELECT count(DISTINCT spare_part_id) FROM product_spare_parts WHERE product_id = products.id)
+    AS spare_part_count`;
+
+const EDITABLE_COLUMNS = 'name, series, finish, model_number, ean, category';
+
+function listEditableValues({ name, series, finish, modelNumber, ean, category }) {
+  return [name, series, finish, modelNumber, ean, category];
+}
 
 @Injectable()
 export class AdminProductsRepository {
@@ -52,7 +59,7 @@ export class AdminProductsRepository {
 
   findProduct(executor, productId) {
     return executor.queryRow(
-      `SELECT ${SUMMARY_COLUMNS}, specs,
+      `SELECT ${SUMMARY_COLUMNS}, specs, ARRAY(SELECT json_object_keys(specs)) AS spec_labels,
          (SELECT count(*) FROM serials WHERE product_id = products.id) AS serial_count,
          array_to_json(ARRAY(
            SELECT json_build_object('id', id, 'url', url, 'sizeBytes', size_bytes)
@@ -68,18 +75,21 @@ export class AdminProductsRepository {
   }
 
   /** Returns null if a product has this material number. */
-  insertProduct(executor, { materialNumber, name, ean, category, specs = {} }, updatedAt) {
+  insertProduct(executor, { materialNumber, specs = {}, ...fields }, updatedAt) {
     return executor.queryRow(
-      `INSERT INTO products (material_number, material_key, name, ean, category, specs, updated_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (material_key) DO NOTHING RETURNING id`,
-      [materialNumber.text, materialNumber.key, name, ean, category, specs, updatedAt],
+      `INSERT INTO products (${EDITABLE_COLUMNS}, specs, material_number, material_key, updated_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       ON CONFLICT (material_key) DO NOTHING RETURNING id`,
+      [...listEditableValues(fields), specs, materialNumber.text, materialNumber.key, updatedAt],
     );
   }
 
-  updateProduct(executor, productId, { name, ean, category, specs }) {
+  /** Keeps the stored specifications if `specs` is undefined. */
+  updateProduct(executor, productId, fields, specs) {
     return executor.executeStatement(
-      'UPDATE products SET name = $2, ean = $3, category = $4, specs = $5 WHERE id = $1',
-      [productId, name, ean, category, specs],
+      `UPDATE products SET (${EDITABLE_COLUMNS}) = ($1, $2, $3, $4, $5, $6), specs = coalesce($7, specs)
+       WHERE id = $8`,
+      [...listEditableValues(fields), specs, productId],
     );
   }
 

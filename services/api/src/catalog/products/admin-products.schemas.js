@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { cleanCell } from '../../infrastructure/spreadsheets/cells.js';
-import { productImageSchema } from '../media/catalog-files.schemas.js';
 import {
   createAdminListQuerySchema,
   createAdminListSchema,
@@ -13,7 +12,13 @@ import {
   createTextParser,
   nameInputSchema,
 } from './catalog-inputs.js';
-import { CATALOG_TEXT_LIMITS, mediaAssetSchema, productSummarySchema } from './products.schemas.js';
+import {
+  CATALOG_TEXT_LIMITS,
+  mediaAssetSchema,
+  productImageSchema,
+  productSummarySchema,
+  specFields,
+} from './products.schemas.js';
 
 /** Refuses labels that a later import could not tell apart; see `merge_specs`. */
 function cleanSpecLabels(specs, context) {
@@ -39,6 +44,12 @@ const specValueSchema = createRequiredCellSchema(
 export const productInputSchema = z.object({
   materialNumber: createRequiredCellSchema('materialNumber', parseIdentifier),
   name: nameInputSchema,
+  series: createOptionalCellSchema('series', createTextParser(CATALOG_TEXT_LIMITS.series)),
+  finish: createOptionalCellSchema('finish', createTextParser(CATALOG_TEXT_LIMITS.finish)),
+  modelNumber: createOptionalCellSchema(
+    'modelNumber',
+    createTextParser(CATALOG_TEXT_LIMITS.identifier),
+  ),
   ean: createOptionalCellSchema('ean', parseEan),
   category: createOptionalCellSchema('category', createTextParser(CATALOG_TEXT_LIMITS.category)),
   specs: z.record(z.string(), specValueSchema).transform(cleanSpecLabels).optional(),
@@ -59,6 +70,7 @@ const adminProductSummarySchema = productSummarySchema
   .extend({
     id: z.string().meta({ description: 'The material number' }),
     ean: z.string().nullable(),
+    modelNumber: z.string().nullable(),
     mediaCount: z.int(),
     sparePartCount: z.int(),
     updatedAt: timestampSchema,
@@ -67,7 +79,7 @@ const adminProductSummarySchema = productSummarySchema
 
 export const adminProductSchema = adminProductSummarySchema
   .extend({
-    specs: z.record(z.string(), z.string()),
+    ...specFields,
     images: z.array(productImageSchema),
     media: z.array(mediaAssetSchema),
     serialCount: z.int(),

@@ -55,9 +55,9 @@ export class AdminProductsService {
   updateProduct(materialKey, changes) {
     return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
       const product = await this.repository.findProduct(transaction, productId);
-      const changedProduct = { ...product, ...changes };
-      await this.repository.updateProduct(transaction, productId, changedProduct);
-      return changedProduct;
+      const fields = { ...product, ...changes };
+      await this.repository.updateProduct(transaction, productId, fields, changes.specs);
+      return this.repository.findProduct(transaction, productId);
     });
   }
 

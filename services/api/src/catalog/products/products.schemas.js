@@ -14,6 +14,8 @@ export const CATALOG_TEXT_LIMITS = {
   identifier: 60,
   name: 300,
   category: 200,
+  series: 200,
+  finish: 200,
   specValue: 2000,
   position: 20,
 };
@@ -44,13 +46,25 @@ const sparePartReferenceSchema = z.object({
   partNumber: z.string(),
   name: z.string(),
   imageUrl: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+});
+
+/** Where a part is in a product, and the production dates of the units that have it there. */
+export const placementSchema = z.object({
+  position: z.string().nullable(),
+  validFrom: dateSchema.nullable().meta({ description: 'Inclusive; null is unbounded' }),
+  validTo: dateSchema.nullable().meta({ description: 'Exclusive; null is unbounded' }),
 });
 
 export const successorSchema = sparePartReferenceSchema.meta({ id: 'SparePartSuccessor' });
 
 const productSparePartSchema = sparePartReferenceSchema
-  .extend({ position: z.string().nullable(), successor: successorSchema.nullable() })
+  .extend({ ...placementSchema.shape, successor: successorSchema.nullable() })
   .meta({ id: 'ProductSparePart' });
+
+export const productImageSchema = z
+  .object({ id: idSchema, url: z.string(), sizeBytes: z.int() })
+  .meta({ id: 'ProductImage' });
 
 export const mediaAssetSchema = z
   .object({
@@ -79,36 +93,63 @@ export const drawingMarkerSchema = z
   .meta({ id: 'DrawingMarker', description: "x and y are fractions of the drawing's size" });
 
 const explodedDrawingSchema = z
-  .object({ url: z.string(), markers: z.array(drawingMarkerSchema) })
+  .object({
+    id: idSchema,
+    title: z.string(),
+    url: z.string(),
+    markers: z.array(drawingMarkerSchema),
+  })
   .meta({ id: 'ExplodedDrawing', description: "url is that of one of the product's media" });
 
 export const productSummarySchema = z
   .object({
     materialNumber: z.string(),
     name: z.string(),
+    series: z.string().nullable(),
+    finish: z.string().nullable(),
     category: z.string().nullable(),
-    imageUrl: z.string().nullable(),
+    imageUrl: z.string().nullable().meta({ description: 'The thumbnail of the first picture' }),
   })
   .meta({ id: 'ProductSummary' });
+
+export const specFields = {
+  specs: z.record(z.string(), z.string()),
+  specLabels: z
+    .array(z.string())
+    .meta({ description: 'The keys of specs in order, since JavaScript sorts numeric keys first' }),
+};
 
 export const productSchema = z
   .object({
     materialNumber: z.string(),
     ean: z.string().nullable(),
     name: z.string(),
+    series: z.string().nullable(),
+    finish: z.string().nullable(),
+    modelNumber: z.string().nullable(),
+    otherFinishes: z
+      .array(productSummarySchema)
+      .meta({ description: 'The other products with this modelNumber' }),
     category: z.string().nullable(),
-    specs: z.record(z.string(), z.string()),
+    ...specFields,
     safetyNotices: z
       .array(safetyNoticeSchema)
       .meta({ description: 'Every published notice, whichever serial was looked up' }),
     imageUrls: z.array(z.string()),
+    thumbnailUrl: z.string().nullable(),
     imagesSizeBytes: z
       .int()
       .meta({ description: 'Size of all images of the product and its parts' }),
     updatedAt: timestampSchema,
     media: z.array(mediaAssetSchema),
-    explodedDrawing: explodedDrawingSchema.nullable(),
-    spareParts: z.array(productSparePartSchema),
+    explodedDrawings: z.array(explodedDrawingSchema),
+    explodedDrawing: explodedDrawingSchema
+      .pick({ url: true, markers: true })
+      .nullable()
+      .meta({ deprecated: true, description: 'The first of explodedDrawings that has markers' }),
+    spareParts: z
+      .array(productSparePartSchema)
+      .meta({ description: 'A part has one item for each of its positions and periods' }),
   })
   .meta({ id: 'Product' });
 

@@ -22,6 +22,12 @@ function requireProduct(product, description) {
   return product;
 }
 
+/** Installed apps of version 1.0 read `explodedDrawing`. */
+function addMarkedDrawing(product) {
+  const markedDrawing = product.explodedDrawings.find(({ markers }) => markers.length > 0);
+  return { ...product, explodedDrawing: markedDrawing ?? null };
+}
+
 @Injectable()
 @Dependencies(Database, ProductsRepository)
 export class ProductsService {
@@ -40,7 +46,7 @@ export class ProductsService {
       'this code, gtin and serial',
     );
     return {
-      product: match,
+      product: addMarkedDrawing(match),
       serialRecord: serial ? { serial, materialNumber, productionDate } : null,
       alternativeProducts,
     };
@@ -53,7 +59,7 @@ export class ProductsService {
 
   async getProduct(materialKey) {
     const product = await this.productsRepository.findProduct(this.database, materialKey);
-    return requireProduct(product, `materialNumber ${materialKey}`);
+    return addMarkedDrawing(requireProduct(product, `materialNumber ${materialKey}`));
   }
 
   async getProductId(executor, materialKey) {

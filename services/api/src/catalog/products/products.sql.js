@@ -2,13 +2,16 @@ import { PRODUCT_SAFETY_NOTICES } from '../safety-notices/safety-notices.sql.js'
 
 // SQL fragments that describe the row of `products` in scope.
 
+/** The thumbnail of the first picture. */
 export const PRODUCT_IMAGE_URL = `(
-  SELECT url FROM product_images WHERE product_id = products.id ORDER BY sort_index LIMIT 1
+  SELECT get_thumbnail_url(url) FROM product_images
+  WHERE product_id = products.id ORDER BY sort_index LIMIT 1
 )`;
 
 /** Matches `productSummarySchema`. */
 export const PRODUCT_SUMMARY_JSON = `json_build_object(
   'materialNumber', products.material_number, 'name', products.name,
+  'series', products.series, 'finish', products.finish,
   'category', products.category, 'imageUrl', ${PRODUCT_IMAGE_URL}
 )`;
 
@@ -17,13 +20,26 @@ export const MEDIA_ASSET_JSON = `json_build_object(
   'id', id, 'kind', kind, 'title', title, 'url', url, 'sizeBytes', size_bytes
 )`;
 
+const MAX_OTHER_FINISH_COUNT = 50;
+
+const OTHER_FINISHES = `(
+  SELECT array_to_json(ARRAY(
+    SELECT ${PRODUCT_SUMMARY_JSON} FROM products
+    WHERE model_number = model.model_number AND id <> model.id
+    ORDER BY material_key LIMIT ${MAX_OTHER_FINISH_COUNT}
+  ))
+  FROM (SELECT products.id, products.model_number) AS model
+)`;
+
 /** Matches `productSchema`, and needs `PRODUCT_DETAIL_JOINS`. */
 export const PRODUCT_DETAIL_COLUMNS = `
-  material_number, ean, name, category, specs, updated_at,
+  material_number, ean, name, series, finish, model_number, category, specs, updated_at,
+  array_to_json(ARRAY(SELECT json_object_keys(specs))) AS spec_labels,
+  ${OTHER_FINISHES} AS other_finishes,
   ${PRODUCT_SAFETY_NOTICES} AS safety_notices,
-  coalesce(images.urls, '[]') AS image_urls,
+  coalesce(images.urls, '[]') AS image_urls, get_thumbnail_url(images.urls ->> 0) AS thumbnail_url,
   coalesce(images.size_bytes, 0) + coalesce(parts.size_bytes, 0) AS images_size_bytes,
-  coalesce(media.items, '[]') AS media, media.exploded_drawing,
+  coalesce(media.items, '[]') AS media, coalesce(media.drawings, '[]') AS exploded_drawings,
   coalesce(parts.items, '[]') AS spare_parts`;
 
 export const PRODUCT_DETAIL_JOINS = `
@@ -33,15 +49,18 @@ export const PRODUCT_DETAIL_JOINS = `
   ) AS images
   CROSS JOIN LATERAL (
     SELECT json_agg(${MEDIA_ASSET_JSON} ORDER BY sort_index) AS items,
-      json_agg(json_build_object('url', url, 'markers', markers))
-        FILTER (WHERE markers IS NOT NULL) -> 0 AS exploded_drawing
+      json_agg(json_build_object(
+        'id', id, 'title', title, 'url', url, 'markers', coalesce(markers, '[]')
+      ) ORDER BY sort_index) FILTER (WHERE is_exploded_drawing) AS drawings
     FROM media_assets WHERE product_id = products.id
   ) AS media
   CROSS JOIN LATERAL (
     SELECT sum(part.image_size_bytes) AS size_bytes, json_agg(json_build_object(
       'partNumber', part.part_number, 'name', part.name, 'imageUrl', part.image_url,
-      'position', fit.position, 'successor', get_current_successor(part.successor_id)
-    ) ORDER BY part.part_key) AS items
+      'thumbnailUrl', get_thumbnail_url(part.image_url), 'position', fit.position,
+      'validFrom', fit.valid_from, 'validTo', fit.valid_to,
+      'successor', get_current_successor(part.successor_id)
+    ) ORDER BY part.part_key, fit.position, fit.valid_from NULLS FIRST) AS items
     FROM product_spare_parts fit JOIN spare_parts part ON part.id = fit.spare_part_id
     WHERE fit.product_id = products.id
   ) AS parts`;

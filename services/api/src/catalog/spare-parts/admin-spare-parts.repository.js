@@ -10,8 +10,10 @@ const SORT_COLUMNS = { partNumber: ['part_key'], name: ['search_text', 'id'] };
 
 const SELECT_SPARE_PARTS = `
   SELECT part_number AS id, id AS spare_part_id, part_number, name, image_url, successor_id,
+    get_thumbnail_url(image_url) AS thumbnail_url,
     (SELECT part_number FROM spare_parts WHERE id = part.successor_id) AS successor_part_number,
-    (SELECT count(*) FROM product_spare_parts WHERE spare_part_id = part.id) AS fits_product_count
+    (SELECT count(DISTINCT product_id) FROM product_spare_parts WHERE spare_part_id = part.id)
+      AS fits_product_count
   FROM spare_parts part`;
 
 @Injectable()

@@ -29,9 +29,9 @@ export class SparePartFitsRepository {
   }
 
   async upsertFit(executor, productId, sparePartId, position) {
+    await this.deleteFit(executor, productId, sparePartId);
     await executor.executeStatement(
-      `INSERT INTO product_spare_parts (product_id, spare_part_id, position) VALUES ($1, $2, $3)
-       ON CONFLICT (product_id, spare_part_id) DO UPDATE SET position = excluded.position`,
+      'INSERT INTO product_spare_parts (product_id, spare_part_id, position) VALUES ($1, $2, $3)',
       [productId, sparePartId, position],
     );
     return executor.queryRow(`${SELECT_FITS} WHERE product_id = $1 AND spare_part_id = $2`, [

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { PRODUCT_SUMMARY_COLUMNS, SPARE_PART_COLUMNS } from './spare-parts.sql.js';
 
-const FITTING_PRODUCTS = 'product_spare_parts JOIN products ON products.id = product_id';
+const FITTING_PRODUCTS = 'list_fitting_product_ids($1) JOIN products ON products.id = product_id';
 
 @Injectable()
 export class SparePartsRepository {
@@ -14,8 +14,7 @@ export class SparePartsRepository {
 
   async listMaterialNumbers(executor, sparePartId) {
     const rows = await executor.queryRows(
-      `SELECT material_number FROM ${FITTING_PRODUCTS}
-       WHERE spare_part_id = $1 ORDER BY material_key`,
+      `SELECT material_number FROM ${FITTING_PRODUCTS} ORDER BY material_key`,
       [sparePartId],
     );
     return rows.map((row) => row.materialNumber);
@@ -24,7 +23,7 @@ export class SparePartsRepository {
   listFittingProducts(executor, sparePartId, rowLimit, afterMaterialKey = '') {
     return executor.queryRows(
       `SELECT material_key, ${PRODUCT_SUMMARY_COLUMNS} FROM ${FITTING_PRODUCTS}
-       WHERE spare_part_id = $1 AND material_key > $2 ORDER BY material_key LIMIT $3`,
+       WHERE material_key > $2 ORDER BY material_key LIMIT $3`,
       [sparePartId, afterMaterialKey, rowLimit],
     );
   }

@@ -4,8 +4,9 @@ import { PRODUCT_IMAGE_URL } from '../products/products.sql.js';
 export const MAX_LISTED_PRODUCTS = 5;
 
 export const SPARE_PART_COLUMNS = `
-  part_number, name, image_url, get_current_successor(successor_id) AS successor`;
+  part_number, name, image_url, get_thumbnail_url(image_url) AS thumbnail_url,
+  get_current_successor(successor_id) AS successor`;
 
 /** Matches `productSummarySchema`. */
 export const PRODUCT_SUMMARY_COLUMNS = `
-  material_number, name, category, ${PRODUCT_IMAGE_URL} AS image_url`;
+  material_number, name, series, finish, category, ${PRODUCT_IMAGE_URL} AS image_url`;

@@ -44,8 +44,8 @@ async function uploadProductFile({ administrator, materialNumber }, collection) 
     .post(`/admin/products/${materialNumber}/${collection}`)
     .field({ kind: 'drawing', title: 'Dimensions' })
     .attach('file', await createPhoto().toBuffer(), 'front.jpg');
-  const { id } = body[collection]?.[0] ?? body;
-  return { id, ids: [id], kind: 'drawing' };
+  const { id, url } = body[collection]?.[0] ?? body;
+  return { id, ids: [id], kind: 'drawing', fileName: url.split('/').at(-1) };
 }
 
 async function createStartedEvent({ owner }) {
@@ -168,6 +168,8 @@ const ROUTE_FIXTURES = {
     const { id, revision } = await questionnaires.createSurvey();
     return { id, revision, answers: [0, 4, 'More videos'] };
   },
+  '/thumbnails': async ({ administrator }) =>
+    uploadProductFile({ administrator, ...(await createProduct()) }, 'images'),
   '/tickets': async ({ owner, administrator }) => ({
     ...(await selectId(createTicket(owner))),
     materialNumber: (await createProduct()).materialNumber,

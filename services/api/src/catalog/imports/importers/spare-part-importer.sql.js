@@ -64,11 +64,16 @@ export const UPDATE_CHANGED_SUCCESSORS = `
   RETURNING spare_parts.id AS spare_part_id`;
 
 export const UPSERT_CHANGED_FITS = `
-  INSERT INTO product_spare_parts AS fit (product_id, spare_part_id, position)
-  SELECT products.id, spare_parts.id, position
-  FROM staged JOIN products USING (material_key) JOIN spare_parts USING (part_key)
-  ON CONFLICT (product_id, spare_part_id) DO UPDATE SET position = excluded.position
-  WHERE excluded.position IS NOT NULL AND fit.position IS DISTINCT FROM excluded.position
+  WITH fits AS (
+    SELECT products.id AS product_id, spare_parts.id AS spare_part_id, position
+    FROM staged JOIN products USING (material_key) JOIN spare_parts USING (part_key)
+  )
+  INSERT INTO product_spare_parts (product_id, spare_part_id, position)
+  SELECT * FROM fits WHERE position IS NOT NULL OR NOT EXISTS (
+    SELECT FROM product_spare_parts
+    WHERE (product_id, spare_part_id) = (fits.product_id, fits.spare_part_id)
+  )
+  ON CONFLICT DO NOTHING
   RETURNING spare_part_id`;
 
 export const COUNT_PARTS = 'SELECT count(DISTINCT part_key) AS record_count FROM staged';
