@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../AppText/AppText';
+import { LiveRegion } from '../LiveRegion/LiveRegion';
 import { useStyles } from './Field.styles';
 
 /** Returns the error of a Formik field once the user has left it or has submitted the form. */
@@ -30,9 +31,11 @@ export function Field({ label, isOptional = false, hint, error, style, children 
       </AppText>
       {children}
       {Boolean(error) && (
-        <AppText role="alert" variant="metadata" color="danger">
-          {error}
-        </AppText>
+        <LiveRegion message={`${label}: ${error}`}>
+          <AppText role="alert" variant="metadata" color="danger">
+            {error}
+          </AppText>
+        </LiveRegion>
       )}
       {Boolean(hint) && !error && (
         <AppText variant="metadata" color="muted">

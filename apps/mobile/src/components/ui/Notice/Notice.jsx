@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { tones, useColors } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
+import { LiveRegion } from '../LiveRegion/LiveRegion';
 import { useStyles } from './Notice.styles';
 
 const ICONS_BY_TONE = {
@@ -11,6 +12,7 @@ const ICONS_BY_TONE = {
   warning: 'warning-outline',
   danger: 'alert-circle-outline',
 };
+const ANNOUNCED_TONES = ['success', 'warning', 'danger'];
 
 export function Notice({ title, message, tone = 'primary', icon = ICONS_BY_TONE[tone] }) {
   const styles = useStyles();
@@ -18,10 +20,10 @@ export function Notice({ title, message, tone = 'primary', icon = ICONS_BY_TONE[
   const { foreground, background } = tones[tone];
 
   return (
-    <View
+    <LiveRegion
       accessible
       role="alert"
-      aria-live="polite"
+      message={ANNOUNCED_TONES.includes(tone) && [title, message].filter(Boolean).join('. ')}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={foreground} />
@@ -33,6 +35,6 @@ export function Notice({ title, message, tone = 'primary', icon = ICONS_BY_TONE[
         )}
         {Boolean(message) && <AppText color={foreground}>{message}</AppText>}
       </View>
-    </View>
+    </LiveRegion>
   );
 }

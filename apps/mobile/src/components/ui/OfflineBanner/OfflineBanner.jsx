@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
+import { LiveRegion } from '../LiveRegion/LiveRegion';
 import { useStyles } from './OfflineBanner.styles';
 
 export function OfflineBanner() {
@@ -14,11 +14,11 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <LiveRegion message={t('common.offline')} style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="warning" />
       <AppText variant="label" color="warning">
         {t('common.offline')}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useColors } from '../../../theme';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { useAnnouncement } from '../LiveRegion/announcements';
 import { useStyles } from './QueryFallback.styles';
 
 /** The loading state, or the error with Retry, of a query that has no data to show. */
@@ -11,6 +12,7 @@ export function QueryFallback({ query }) {
   const styles = useStyles();
   const colors = useColors();
   const errorMessage = useErrorMessage(query.error);
+  useAnnouncement(!query.isFetching && errorMessage);
 
   if (!query.error || query.isFetching) {
     return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { AppText } from '../AppText/AppText';
+import { LiveRegion } from '../LiveRegion/LiveRegion';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './RefreshFailureBanner.styles';
 
@@ -15,7 +15,7 @@ export function RefreshFailureBanner({ query }) {
     return null;
   }
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <LiveRegion message={t('common.refreshFailed')} style={styles.banner}>
       <AppText variant="metadata" color="warning" style={styles.message}>
         {t('common.refreshFailed')}
       </AppText>
@@ -24,6 +24,6 @@ export function RefreshFailureBanner({ query }) {
           {t('common.retry')}
         </AppText>
       </Touchable>
-    </View>
+    </LiveRegion>
   );
 }
