@@ -2,8 +2,8 @@ import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { HERMES_RESTRICTIONS } from './dev/hermesRestrictions.js';
 
-const MISSING_ON_HERMES = 'Hermes does not implement this.';
 const DOMAINS = ['accounts', 'catalog', 'loyalty', 'learning', 'after-sales', 'program'];
 // The hooks that know no domain, and that `components/ui` may therefore import.
 const UI_HOOKS = [
@@ -82,19 +82,11 @@ export default defineConfig([
   {
     files: ['apps/mobile/src/**/*.{js,jsx}'],
     rules: {
-      'no-restricted-properties': [
-        'error',
-        { property: 'toSorted', message: MISSING_ON_HERMES },
-        { object: 'Object', property: 'groupBy', message: MISSING_ON_HERMES },
-        { object: 'Map', property: 'groupBy', message: MISSING_ON_HERMES },
-        {
-          object: 'Intl',
-          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
-          message: MISSING_ON_HERMES,
-        },
-      ],
+      'no-restricted-globals': ['error', ...HERMES_RESTRICTIONS.globals],
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS.properties],
       'no-restricted-syntax': [
         'error',
+        ...HERMES_RESTRICTIONS.syntax,
         {
           selector: "ImportDeclaration[source.value='date-fns']",
           message: 'Import from date-fns/<function>: Metro bundles every module of the index.',
