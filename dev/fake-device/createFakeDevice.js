@@ -19,7 +19,7 @@ const DEFAULT_STATE = {
  */
 export function createFakeDevice(host) {
   const store = createStore(() => ({ ...DEFAULT_STATE, ...host.initialState }));
-  const { barcodeScanner, emitBarcode, isCameraActive } = createFakeBarcodeScanner(store);
+  const { barcodeScanner, ...cameraControls } = createFakeBarcodeScanner(store);
   const { fileSystem, files } = createFakeFileSystem(store, host);
   const events = [];
 
@@ -68,8 +68,7 @@ export function createFakeDevice(host) {
     controls: {
       store,
       files,
-      emitBarcode,
-      isCameraActive,
+      ...cameraControls,
       isAirplaneMode: () => store.getState().isAirplaneMode,
       setAirplaneMode: (isAirplaneMode) => store.setState({ isAirplaneMode }),
       setCameraPermission: (cameraPermission) => store.setState({ cameraPermission }),

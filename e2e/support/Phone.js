@@ -47,9 +47,10 @@ export class Phone {
     await this.page.getByRole('tablist').last().waitFor();
   }
 
-  async scanCode(code) {
+  /** Points the camera at one label that carries all `codes`. */
+  async scanCode(...codes) {
     await this.page.waitForFunction(() => window.phone.isCameraActive());
-    await this.page.evaluate((value) => window.phone.emitBarcode(value), code);
+    await this.page.evaluate((values) => window.phone.showLabel(values), codes);
   }
 
   /** Also blocks pictures, which the preview's own airplane mode lets through. */

@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { COLLECTION_DURATION_MS } from '../src/components/catalog/BarcodeCamera/LabelCollector';
 import { testDevice } from './testDevice';
 
 export async function pressElement(role, name) {
@@ -19,10 +21,13 @@ export async function typeText(label, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
-/** Delivers one camera callback per argument. */
+/** Delivers one camera callback per argument, and waits until they are merged into a scan. */
 export async function scanCode(...codes) {
   await waitFor(() => expect(testDevice.controls.isCameraActive()).toBe(true));
-  await act(async () => codes.forEach((code) => testDevice.controls.emitBarcode(code)));
+  await act(async () => {
+    codes.forEach((code) => testDevice.controls.emitBarcode(code));
+    await sleep(COLLECTION_DURATION_MS + 1);
+  });
 }
 
 export function setAirplaneMode(isEnabled) {

@@ -1,4 +1,4 @@
 /** Returns the key by which the server compares a serial, material number or part number. */
 export function normalizeIdentifier(identifier) {
-  return identifier.replace(/[\s.\-\u00ad\u200b-\u2015\u2212]/g, '').toUpperCase();
+  return identifier.replace(/[\s.\p{Dash}\p{Cf}]/gu, '').toUpperCase();
 }

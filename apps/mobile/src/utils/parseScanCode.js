@@ -4,7 +4,19 @@ const GTIN_IDENTIFIER = '01';
 const SERIAL_IDENTIFIER = '21';
 const GROUP_SEPARATOR = '\x1d';
 const SYMBOLOGY_PREFIX_PATTERN = /^\][A-Za-z]\d/;
-const GTIN_PATTERN = /^\d{12,14}$/;
+const PRINTED_ELEMENT_PATTERN = /^\(\s*\d{2,4}\s*\)/;
+const GTIN_PATTERN = /^(\d{8}|\d{12,14})$/;
+// Most 8-digit codes are material numbers, which have no check digit.
+const LONG_GTIN_PATTERN = /^\d{12,14}$/;
+// The server's limit. A QR code can hold 7,000 characters.
+const MAX_CODE_LENGTH = 1000;
+
+/** Removes what a scanner adds before the data, and the spaces of a printed element string. */
+function cleanCode(text) {
+  const data = text.trim().replace(SYMBOLOGY_PREFIX_PATTERN, '');
+  const code = (data.startsWith(GROUP_SEPARATOR) ? data.slice(1) : data).trim();
+  return PRINTED_ELEMENT_PATTERN.test(code) ? code.replace(/\s/g, '') : code;
+}
 
 /** Returns `text` as 14 digits if it is a GTIN with a valid check digit, and null otherwise. */
 function parseGtin(text) {
@@ -34,8 +46,7 @@ function parseDigitalLink(code) {
 }
 
 function parseElementString(code) {
-  const elementString = code.startsWith(GROUP_SEPARATOR) ? code.slice(1) : code;
-  return new Map(parseBarcode(elementString).parsedCodeItems.map(({ ai, data }) => [ai, data]));
+  return new Map(parseBarcode(code).parsedCodeItems.map(({ ai, data }) => [ai, data]));
 }
 
 /** Returns the values by GS1 application identifier; none if `code` is not a GS1 code. */
@@ -53,10 +64,18 @@ function parseElements(code) {
 /**
  * Extracts the GTIN and serial of a bare GTIN, a GS1 element string or a GS1 Digital Link.
  * GS1 defines a serial only together with a GTIN, so a plain text that starts with 21 has none.
- * @returns {{gtin: string | null, serial: string | null}}
+ * `code` is `text` as it is sent to the server.
+ * @returns {{code: string, gtin: string | null, serial: string | null, hasInvalidCheckDigit: boolean}}
  */
-export function parseScanCode(code) {
-  const elements = parseElements(code.trim().replace(SYMBOLOGY_PREFIX_PATTERN, ''));
-  const gtin = parseGtin(elements.get(GTIN_IDENTIFIER));
-  return { gtin, serial: (gtin && elements.get(SERIAL_IDENTIFIER)) || null };
+export function parseScanCode(text) {
+  const code = cleanCode(text).slice(0, MAX_CODE_LENGTH);
+  const elements = parseElements(code);
+  const gtinText = elements.get(GTIN_IDENTIFIER);
+  const gtin = parseGtin(gtinText);
+  return {
+    code,
+    gtin,
+    serial: (gtin && elements.get(SERIAL_IDENTIFIER)) || null,
+    hasInvalidCheckDigit: !gtin && LONG_GTIN_PATTERN.test(gtinText),
+  };
 }

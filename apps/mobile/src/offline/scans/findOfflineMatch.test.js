@@ -11,7 +11,7 @@ const CISTERN_SET = { materialNumber: '450.100.00.2', ean: CISTERN.ean };
 const SERIAL_RECORD = { serial: 'AB123456', materialNumber: CISTERN_SET.materialNumber };
 
 function matchCode(code, userId = ACCOUNT_ID) {
-  return findOfflineMatch(userId, { code, ...parseScanCode(code) });
+  return findOfflineMatch(userId, parseScanCode(code));
 }
 
 beforeAll(async () => {

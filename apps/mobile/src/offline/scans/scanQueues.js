@@ -1,11 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import * as scansService from '../../services/scans.service';
-import { parseScanCode } from '../../utils/parseScanCode';
 import { isPendingItem, OfflineQueue } from '../offlineQueue';
 import { addConfirmedScans, removeConfirmedScan } from './scanHistoryStore';
-
-// The server's limit. A QR code can hold 7,000 characters.
-const MAX_CODE_LENGTH = 1000;
 
 async function sendScans(scans) {
   const { items } = await scansService.recordScans(
@@ -64,15 +60,10 @@ export const scanQueue = new OfflineQueue({
   onSynchronized: () => scanDeletionQueue.synchronizeItems(),
 });
 
-export function enqueueScan(userId, scannedText) {
-  const code = scannedText.slice(0, MAX_CODE_LENGTH);
-  const scan = {
-    id: randomUUID(),
-    code,
-    ...parseScanCode(code),
-    at: new Date().toISOString(),
-    pendingSync: true,
-  };
+/** Replaces an unsent scan with the same `id`. Returns the queued item. */
+export function enqueueScan(userId, { id = randomUUID(), code, gtin, serial }) {
+  const scan = { id, code, gtin, serial, at: new Date().toISOString(), pendingSync: true };
+  scanQueue.removeItem(userId, id);
   scanQueue.addItem(userId, scan);
   return scan;
 }

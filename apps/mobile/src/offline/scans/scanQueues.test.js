@@ -40,14 +40,14 @@ beforeEach(async () => {
 
 describe('sending scans', () => {
   it('stores a scan on the phone without a request', async () => {
-    const scan = enqueueScan(user.id, 'CODE01');
+    const scan = enqueueScan(user.id, { code: 'CODE01' });
 
     expect(await AsyncStorage.getItem('fitterly.scanQueue')).toContain(scan.id);
     expect(listBatchSizes()).toEqual([]);
   });
 
   it('sends 150 pending scans in two batches, and keeps 100 in the history', async () => {
-    Array.from({ length: 150 }, (value, index) => enqueueScan(user.id, `CODE${index}`));
+    Array.from({ length: 150 }, (value, index) => enqueueScan(user.id, { code: `CODE${index}` }));
 
     await Promise.all([scanQueue.synchronizeItems(), scanQueue.synchronizeItems()]);
 
@@ -61,7 +61,7 @@ describe('sending scans', () => {
     ['hangs', () => fakeApi.delayNextResponse(BATCH_ROUTE)],
     ['is lost', () => fakeApi.dropNextResponse(BATCH_ROUTE)],
   ])('repeats a scan under its ID if the response %s', async (description, injectFault) => {
-    const { id } = enqueueScan(user.id, 'CODE01');
+    const { id } = enqueueScan(user.id, { code: 'CODE01' });
     injectFault();
     const shortTimeout = jest.replaceProperty(apiClient.defaults, 'timeout', 300);
     await scanQueue.synchronizeItems();
@@ -75,7 +75,7 @@ describe('sending scans', () => {
   });
 
   it('keeps a rejected scan with its reason, and does not send it again', async () => {
-    ['CODE01', REJECTED_CODE, 'CODE03'].forEach((code) => enqueueScan(user.id, code));
+    ['CODE01', REJECTED_CODE, 'CODE03'].forEach((code) => enqueueScan(user.id, { code }));
 
     await scanQueue.synchronizeItems();
     await scanQueue.synchronizeItems();
@@ -88,7 +88,7 @@ describe('sending scans', () => {
   });
 
   it('keeps a scan for which the response has no result', async () => {
-    const scan = enqueueScan(user.id, 'CODE01');
+    const scan = enqueueScan(user.id, { code: 'CODE01' });
     fakeApi.interceptNextResponse(BATCH_ROUTE, ({ response }) => response.end('{"items":[]}'));
 
     await scanQueue.synchronizeItems();
@@ -97,12 +97,12 @@ describe('sending scans', () => {
   });
 
   it('also sends a scan that is made during a synchronization', async () => {
-    enqueueScan(user.id, 'CODE01');
+    enqueueScan(user.id, { code: 'CODE01' });
     const releaseResponse = fakeApi.delayNextResponse(BATCH_ROUTE);
     const synchronization = scanQueue.synchronizeItems();
     await waitForRequest(BATCH_ROUTE);
 
-    enqueueScan(user.id, 'CODE02');
+    enqueueScan(user.id, { code: 'CODE02' });
     releaseResponse();
     await synchronization;
 
@@ -112,10 +112,10 @@ describe('sending scans', () => {
 
 describe('changing accounts', () => {
   it('sends a pending scan only under the account that made it', async () => {
-    enqueueScan(user.id, 'FIRST1');
+    enqueueScan(user.id, { code: 'FIRST1' });
     endSession();
     const otherUser = signInUser(addUser());
-    enqueueScan(otherUser.id, 'SECOND');
+    enqueueScan(otherUser.id, { code: 'SECOND' });
     await scanQueue.synchronizeItems();
 
     endSession();
@@ -127,7 +127,7 @@ describe('changing accounts', () => {
   });
 
   it('keeps a pending scan when the session expires', async () => {
-    const scan = enqueueScan(user.id, 'CODE01');
+    const scan = enqueueScan(user.id, { code: 'CODE01' });
     fakeApi.refuseNextRequest(BATCH_ROUTE, 401, { code: 'UNAUTHENTICATED' });
 
     await scanQueue.synchronizeItems();
@@ -137,7 +137,7 @@ describe('changing accounts', () => {
 
   it('clears the history on sign-out, and a late response does not restore it', async () => {
     await refreshConfirmedScans(user.id);
-    enqueueScan(user.id, 'CODE01');
+    enqueueScan(user.id, { code: 'CODE01' });
     const releaseResponse = fakeApi.delayNextResponse(BATCH_ROUTE);
     const synchronization = scanQueue.synchronizeItems();
     await waitForRequest(BATCH_ROUTE);
@@ -152,7 +152,7 @@ describe('changing accounts', () => {
 
 describe('deleting scans', () => {
   it('sends a deleted pending scan before its deletion', async () => {
-    const scan = enqueueScan(user.id, 'CODE01');
+    const scan = enqueueScan(user.id, { code: 'CODE01' });
     await deleteScan(scan);
 
     await scanQueue.synchronizeItems();
@@ -163,7 +163,7 @@ describe('deleting scans', () => {
   });
 
   it('deletes a rejected scan', async () => {
-    const scan = enqueueScan(user.id, REJECTED_CODE);
+    const scan = enqueueScan(user.id, { code: REJECTED_CODE });
     await scanQueue.synchronizeItems();
 
     await deleteScan(scan);

@@ -1,28 +1,39 @@
 import { BarcodeCamera } from '../../components/catalog/BarcodeCamera/BarcodeCamera';
+import { ProductChoiceSheet } from '../../components/catalog/ProductChoiceSheet/ProductChoiceSheet';
 import { Screen } from '../../components/ui/Screen/Screen';
-import { ProductChoiceSheet } from './components/ProductChoiceSheet';
+import { formatScanCode } from '../../utils/formatScanCode';
+import { CodeEntry } from './components/CodeEntry';
 import { ScanHeader } from './components/ScanHeader';
 import { ScanStatus } from './components/ScanStatus';
-import { SerialEntry } from './components/SerialEntry';
+import { useCodeEntry } from './useCodeEntry';
 import { useScanHandler } from './useScanHandler';
 
 export function ScanScreen({ navigation }) {
   const { scan, ambiguousScan, ...actions } = useScanHandler();
+  const codeEntry = useCodeEntry(actions.handleScan);
+
+  function handleLabel(labelScan) {
+    codeEntry.clearError();
+    actions.handleScan(labelScan);
+  }
 
   return (
     <Screen>
       <ScanHeader onOpenHistory={() => navigation.navigate('ScanHistory')} />
-      <BarcodeCamera onCodeScanned={(code) => !ambiguousScan && actions.handleCode(code)} />
+      <BarcodeCamera onLabelScanned={handleLabel} isPaused={Boolean(ambiguousScan)} />
       {scan && (
         <ScanStatus
+          key={scan.id}
           scan={scan}
           onRetry={actions.retryScan}
           onDismiss={actions.dismissScan}
-          onOpenProduct={() => actions.openProduct(scan.product, scan.serialRecord)}
-          onContactService={() => navigation.navigate('ContactService', { scannedCode: scan.code })}
+          onOpenProduct={() => actions.openProduct(scan)}
+          onContactService={() =>
+            navigation.navigate('ContactService', { scannedCode: formatScanCode(scan) })
+          }
         />
       )}
-      <SerialEntry onSubmit={actions.handleCode} />
+      <CodeEntry form={codeEntry.form} onSubmit={codeEntry.submitCode} />
       {ambiguousScan && (
         <ProductChoiceSheet
           products={[ambiguousScan.product, ...ambiguousScan.alternativeProducts]}

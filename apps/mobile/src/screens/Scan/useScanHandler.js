@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useCodeLookup, useScanActions, useStoredScans } from '../../hooks/useScans';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announceMessage } from '../../components/ui/LiveRegion/announcements';
+import { useCodeLookup } from '../../hooks/useCodeLookup';
+import { useScanActions, useStoredScans } from '../../hooks/useScans';
 import { useDevice } from '../../providers/DeviceProvider';
-import { parseScanCode } from '../../utils/parseScanCode';
 
 /** Replaces `unreachable` once the background synchronization has the server's answer. */
 function applyStoredResult(scan, storedScans) {
@@ -11,14 +13,15 @@ function applyStoredResult(scan, storedScans) {
   if (!storedScan || (storedScan.pendingSync && !storedScan.errorCode)) {
     return scan;
   }
-  return { ...storedScan, outcome: storedScan.product ? 'resolved' : 'unknown' };
+  return { ...scan, ...storedScan, outcome: storedScan.product ? 'resolved' : 'unknown' };
 }
 
 /**
- * Looks codes up concurrently, so that a courier label does not delay the product's own code.
+ * Looks scans up concurrently, so that a parcel label does not delay the product's own label.
  * `scan` is the latest one without an open product, and `ambiguousScan` awaits the user's choice.
  */
 export function useScanHandler() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const lookUpCode = useCodeLookup();
@@ -26,40 +29,51 @@ export function useScanHandler() {
   const storedScans = useStoredScans().items;
   const [scan, setScan] = useState(null);
   const [ambiguousScan, setAmbiguousScan] = useState(null);
+  const latestRequest = useRef(null);
 
-  function openProduct({ materialNumber }, serialRecord = null, code = '') {
+  function openProduct({ product, serialRecord, serial }) {
     setScan(null);
     setAmbiguousScan(null);
     navigation.navigate('ProductDetail', {
-      materialNumber,
+      materialNumber: product.materialNumber,
       serialRecord,
-      scannedSerial: parseScanCode(code).serial,
+      scannedSerial: serial,
     });
   }
 
   function presentResult(result) {
-    if (result.outcome !== 'found') {
+    const { product, sparePart, alternativeProducts } = result;
+    if (!product && !sparePart) {
       haptics.signalWarning();
       return;
     }
     haptics.signalSuccess();
-    if (result.alternativeProducts.length > 0) {
+    if (alternativeProducts?.length > 0) {
       setAmbiguousScan(result);
+      return;
+    }
+    announceMessage(t('scan.found', { name: (product ?? sparePart).name }));
+    if (sparePart) {
+      navigation.navigate('SparePartDetail', { partNumber: sparePart.partNumber });
     } else {
-      openProduct(result.product, result.serialRecord, result.code);
+      openProduct(result);
     }
   }
 
-  async function lookUpScan({ id, code }) {
-    setScan({ id, code, outcome: 'loading' });
-    const result = { id, ...(await lookUpCode(code)) };
-    const isFound = result.outcome === 'found';
-    const isAmbiguous = isFound && result.alternativeProducts.length > 0;
+  async function lookUpScan(request) {
+    latestRequest.current = request;
+    setScan({ ...request, outcome: 'loading' });
+    const result = await lookUpCode(request);
+    if (latestRequest.current !== request && latestRequest.current.id === request.id) {
+      // The camera has read the serial of the same label in the meantime.
+      return result.outcome;
+    }
 
-    const nextScan = isFound ? null : result;
-    setScan((latestScan) => (latestScan?.id === id ? nextScan : latestScan));
-    if (isFound && !isAmbiguous) {
-      identifyScan(id, result.product, result.serialRecord);
+    const nextScan = result.product || result.sparePart ? null : result;
+    setScan((latestScan) => (latestScan?.id === request.id ? nextScan : latestScan));
+    const isAmbiguous = result.alternativeProducts?.length > 0;
+    if (result.product && !isAmbiguous) {
+      identifyScan(request.id, result.product, result.serialRecord);
     }
     if (!isAmbiguous) {
       synchronizeScans();
@@ -78,14 +92,14 @@ export function useScanHandler() {
   function chooseProduct(product) {
     identifyScan(ambiguousScan.id, product, null);
     closeChoice();
-    openProduct(product, null, ambiguousScan.code);
+    openProduct({ ...ambiguousScan, product });
   }
 
   return {
     scan: applyStoredResult(scan, storedScans),
     ambiguousScan,
-    handleCode: (code) => lookUpScan(recordScan(code)),
-    retryScan: () => lookUpScan(scan),
+    handleScan: (newScan) => lookUpScan({ ...newScan, ...recordScan(newScan) }),
+    retryScan: () => lookUpScan(latestRequest.current),
     dismissScan: () => setScan(null),
     openProduct,
     chooseProduct,

@@ -1,71 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCameraPermission } from '../../../hooks/useCameraPermission';
 import { useDevice } from '../../../providers/DeviceProvider';
-import { AppText } from '../../ui/AppText/AppText';
 import { EmptyState } from '../../ui/EmptyState/EmptyState';
-import { Icon } from '../../ui/Icon/Icon';
-import { Touchable } from '../../ui/Touchable/Touchable';
 import { useStyles } from './BarcodeCamera.styles';
-import { useRepeatFilter } from './useRepeatFilter';
+import { useLabelCollector } from './useLabelCollector';
+import { Viewfinder } from './Viewfinder';
 
-const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
-
-function TorchButton({ isOn, onPress }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const color = isOn ? 'brand' : 'onBrand';
-
-  return (
-    <Touchable
-      aria-label={t(isOn ? 'scan.torchOff' : 'scan.torchOn')}
-      onPress={onPress}
-      style={[styles.torchButton, isOn && styles.activeTorchButton]}
-    >
-      <Icon name={isOn ? 'flashlight' : 'flashlight-outline'} color={color} />
-      <AppText variant="label" color={color}>
-        {t('scan.torch')}
-      </AppText>
-    </Touchable>
-  );
-}
-
-function Viewfinder({ onCodeScanned }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { ScannerView } = useDevice().barcodeScanner;
-  const [isTorchOn, setIsTorchOn] = useState(false);
-
-  return (
-    <>
-      <ScannerView
-        isTorchOn={isTorchOn}
-        onCodeScanned={onCodeScanned}
-        style={StyleSheet.absoluteFill}
-      />
-      <AppText color="onBrand" align="center" style={styles.hint}>
-        {t('scan.hint')}
-      </AppText>
-      <View style={styles.frame}>
-        {CORNERS.map((corner) => (
-          <View key={corner} style={[styles.corner, styles[corner]]} />
-        ))}
-      </View>
-      <TorchButton isOn={isTorchOn} onPress={() => setIsTorchOn(!isTorchOn)} />
-    </>
-  );
-}
-
-/** Reports each barcode once while it stays in view. The camera runs only on a focused screen. */
-export function BarcodeCamera({ onCodeScanned }) {
+/**
+ * Calls `onLabelScanned(scan)` once per label; see `LabelCollector`. The camera runs only on a
+ * focused screen, and shows its image without scanning while `isPaused`.
+ */
+export function BarcodeCamera({ onLabelScanned, isPaused = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { linking } = useDevice();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
-  const handleCameraCallback = useRepeatFilter(onCodeScanned);
+  const addReading = useLabelCollector(onLabelScanned, isFocused && !isPaused);
 
   if (permission === 'denied') {
     return (
@@ -79,7 +32,7 @@ export function BarcodeCamera({ onCodeScanned }) {
   }
   return (
     <View style={styles.camera}>
-      {permission === 'granted' && isFocused && <Viewfinder onCodeScanned={handleCameraCallback} />}
+      {permission === 'granted' && isFocused && <Viewfinder onCodeRead={addReading} />}
     </View>
   );
 }

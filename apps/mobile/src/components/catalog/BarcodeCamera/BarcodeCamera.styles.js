@@ -52,16 +52,17 @@ export const useStyles = createStylesHook((colors) => ({
     borderRightWidth: CORNER_WIDTH,
     borderBottomRightRadius: radii.card,
   },
-  torchButton: {
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+  toggle: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 48,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.onBrand,
     backgroundColor: colors.mediaOverlay,
   },
-  activeTorchButton: { backgroundColor: colors.onBrand },
+  activeToggle: { backgroundColor: colors.onBrand },
 }));

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/ui/AppText/AppText';
-import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
-import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
-import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
+import { AppText } from '../../ui/AppText/AppText';
+import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
+import { ListGroup } from '../../ui/ListGroup/ListGroup';
+import { ProductRow } from '../ProductRow/ProductRow';
 
 /** Lets the user choose among the products that share one EAN. */
 export function ProductChoiceSheet({ products, onSelect, onClose }) {

@@ -1,28 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { Card } from '../../../components/ui/Card/Card';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { LiveRegion } from '../../../components/ui/LiveRegion/LiveRegion';
 import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useColors } from '../../../theme';
 import { formatScanCode } from '../../../utils/formatScanCode';
 import { useStyles } from './ScanStatus.styles';
 
-/** `action` holds the props of a Button. */
-function StatusCard({ action, children }) {
+/** `action` holds the props of a Button. VoiceOver speaks `announcement`. */
+function StatusCard({ announcement, action, children }) {
   const styles = useStyles();
 
   return (
-    <Card role="alert" aria-live="polite" style={styles.card}>
-      {children}
-      {action && (
-        <View style={styles.action}>
-          <Button {...action} />
-        </View>
-      )}
-    </Card>
+    <LiveRegion role="alert" message={announcement}>
+      <Card style={styles.card}>
+        {children}
+        {action && (
+          <View style={styles.section}>
+            <Button {...action} />
+          </View>
+        )}
+      </Card>
+    </LiveRegion>
   );
 }
 
@@ -31,7 +35,8 @@ export function ScanStatus({ scan, onRetry, onDismiss, onOpenProduct, onContactS
   const styles = useStyles();
   const colors = useColors();
   const isOnline = useIsOnline();
-  const code = formatScanCode(scan.code);
+  const code = formatScanCode(scan);
+  const misreadHint = scan.hasInvalidCheckDigit && t('scan.misread');
   const closeButton = <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />;
 
   switch (scan.outcome) {
@@ -48,6 +53,7 @@ export function ScanStatus({ scan, onRetry, onDismiss, onOpenProduct, onContactS
     case 'unknown':
       return (
         <StatusCard
+          announcement={`${t('errors.PRODUCT_NOT_FOUND')}. ${misreadHint || code}`}
           action={{
             icon: 'chatbubbles-outline',
             label: t('scan.contactService'),
@@ -61,11 +67,17 @@ export function ScanStatus({ scan, onRetry, onDismiss, onOpenProduct, onContactS
             subtitle={code}
             action={closeButton}
           />
+          {misreadHint && (
+            <AppText variant="metadata" color="warning" style={styles.section}>
+              {misreadHint}
+            </AppText>
+          )}
         </StatusCard>
       );
     case 'unreachable':
       return (
         <StatusCard
+          announcement={t('scan.pending')}
           action={isOnline && { variant: 'secondary', label: t('common.retry'), onPress: onRetry }}
         >
           <ListRow
@@ -78,7 +90,10 @@ export function ScanStatus({ scan, onRetry, onDismiss, onOpenProduct, onContactS
       );
     default:
       return (
-        <StatusCard action={{ label: t('scan.openProduct'), onPress: onOpenProduct }}>
+        <StatusCard
+          announcement={t('scan.found', { name: scan.product.name })}
+          action={{ label: t('scan.openProduct'), onPress: onOpenProduct }}
+        >
           <ProductRow product={scan.product} action={closeButton} />
         </StatusCard>
       );

@@ -12,7 +12,7 @@ import { formatScanCode } from '../../../utils/formatScanCode';
 const TILE_SIZE = 56;
 
 export function getScanName(scan) {
-  return scan.product?.name ?? formatScanCode(scan.code);
+  return scan.product?.name ?? formatScanCode(scan);
 }
 
 function IdentifiedScanRow({ scan: { product, serialRecord, serial }, time, action }) {
@@ -45,7 +45,7 @@ function IdentifiedScanRow({ scan: { product, serialRecord, serial }, time, acti
 function UnidentifiedScanRow({ scan, time, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const rowProps = { subtitle: `${time} · ${formatScanCode(scan.code)}`, action };
+  const rowProps = { subtitle: `${time} · ${formatScanCode(scan)}`, action };
 
   if (scan.pendingSync && !scan.errorCode) {
     return (

@@ -1,0 +1,46 @@
+import { Keyboard } from 'react-native';
+import { useCodeLookup } from '../../hooks/useCodeLookup';
+import { useForm } from '../../hooks/useForm';
+import { parseScanCode } from '../../utils/parseScanCode';
+import { codeEntrySchema } from '../../validation/scan.schemas';
+
+/** `handleScan(scan)` resolves to the lookup's outcome. An unknown code returns for correction. */
+export function useCodeEntry(handleScan) {
+  const lookUpCode = useCodeLookup();
+  const form = useForm({
+    initialValues: { code: '' },
+    schema: codeEntrySchema,
+    onSubmit: ({ code }) => {
+      sendCode(code);
+    },
+  });
+
+  async function sendCode(code) {
+    const typedValues = form.values;
+    Keyboard.dismiss();
+    form.resetForm();
+    if ((await handleScan(parseScanCode(code))) === 'unknown') {
+      form.setFormikState((state) =>
+        state.values.code ? state : { ...state, values: typedValues },
+      );
+    }
+  }
+
+  /** A material or part number can have any format, so the catalog overrules the schema. */
+  async function sendIfInCatalog(scan) {
+    const { outcome, serialRecord } = await lookUpCode(scan);
+    if (outcome === 'sparePart' || (outcome === 'found' && !serialRecord)) {
+      await sendCode(scan.code);
+    }
+  }
+
+  function submitCode() {
+    const scan = parseScanCode(form.values.code);
+    if (scan.code && codeEntrySchema.validate(form.values).error) {
+      sendIfInCatalog(scan);
+    }
+    return form.submitForm();
+  }
+
+  return { form, submitCode, clearError: () => form.setTouched({}, false) };
+}
