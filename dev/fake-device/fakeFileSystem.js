@@ -24,6 +24,9 @@ export function createFakeFileSystem(
     if (store.getState().isAirplaneMode) {
       throw new Error('Download failed: airplane mode is on');
     }
+    if (signal?.aborted) {
+      throw new Error('Download aborted');
+    }
     const stream = await openDownloadStream(url, signal);
     const chunks = [];
     let bytesWritten = 0;

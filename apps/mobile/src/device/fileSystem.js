@@ -16,6 +16,23 @@ function deleteEntry(entry) {
   }
 }
 
+/**
+ * Continues while iOS suspends the app. A failed download can leave a partial file.
+ * `onProgress` receives the bytes written.
+ */
+function downloadFile(url, path, { onProgress, signal } = {}) {
+  return new Promise((resolve, reject) => {
+    const task = File.createDownloadTask(url, prepareFile(path), {
+      sessionType: 'background',
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    });
+    // On Android, a task that is cancelled between two reads never settles its promise.
+    signal?.addEventListener('abort', () => reject(new Error(`Download of url ${url} aborted`)));
+    task.downloadAsync().then(() => resolve(), reject);
+  });
+}
+
 /** Paths are relative to the documents directory, whose absolute URI changes with iOS updates. */
 export const fileSystem = {
   getUri: (path) => getFile(path).uri,
@@ -46,13 +63,5 @@ export const fileSystem = {
     getFile(sourcePath).move(prepareFile(path), { overwrite: true }),
   deleteFile: async (path) => deleteEntry(getFile(path)),
   deleteDirectory: async (path) => deleteEntry(new Directory(Paths.document, path)),
-
-  /** A failed download can leave a partial file. `onProgress` receives the bytes written. */
-  async downloadFile(url, path, { onProgress, signal } = {}) {
-    await File.downloadFileAsync(url, prepareFile(path), {
-      idempotent: true,
-      signal,
-      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-    });
-  },
+  downloadFile,
 };

@@ -1,6 +1,7 @@
 import { createReadableFileName, getFileName } from '../../utils/fileNames';
 import { getSavedFilePath, isFileSaved } from '../library/libraryFiles';
-import { downloadFile, requireFreeSpace } from './downloadFile';
+import { downloadFiles } from './downloadFiles';
+import { requireFreeSpace } from './requireFreeSpace';
 
 const EXPORTS_DIRECTORY = 'exports';
 const REMOTE_URL_PATTERN = /^(\/|https?:)/;
@@ -14,7 +15,7 @@ export async function exportFile(fileSystem, { url, title, sizeBytes }, download
   const sourceUri = isFileSaved(fileSystem, url) ? fileSystem.getUri(getSavedFilePath(url)) : url;
 
   if (REMOTE_URL_PATTERN.test(sourceUri)) {
-    await downloadFile(fileSystem, { url, sizeBytes }, path, downloadOptions);
+    await downloadFiles(fileSystem, [{ url, sizeBytes, path }], downloadOptions);
   } else {
     await fileSystem.copyFromUri(sourceUri, path).catch(async (error) => {
       await requireFreeSpace(fileSystem, sizeBytes);

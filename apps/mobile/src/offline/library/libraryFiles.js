@@ -11,13 +11,3 @@ export function getSavedFilePath(url) {
 export function isFileSaved(fileSystem, url) {
   return url.startsWith(PUBLIC_FILE_PREFIX) && fileSystem.hasFile(getSavedFilePath(url));
 }
-
-export async function deleteUnreferencedFiles(fileSystem, directory, referencedPaths) {
-  const referencedPathSet = new Set(referencedPaths);
-  for (const fileName of await fileSystem.listEntryNames(directory)) {
-    const path = `${directory}/${fileName}`;
-    if (!referencedPathSet.has(path)) {
-      await fileSystem.deleteFile(path);
-    }
-  }
-}

@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { PARTIAL_DOWNLOADS_DIRECTORY, requireFreeSpace } from '../files/downloadFile';
+import { deleteUnreferencedFiles } from '../files/deleteUnreferencedFiles';
+import { PARTIAL_DOWNLOADS_DIRECTORY } from '../files/downloadFiles';
 import { FileError } from '../files/FileError';
-import { deleteUnreferencedFiles, FILES_DIRECTORY, getSavedFilePath } from './libraryFiles';
+import { requireFreeSpace } from '../files/requireFreeSpace';
+import { FILES_DIRECTORY, getSavedFilePath } from './libraryFiles';
 import { calculateExcessBytes, calculateProductSize } from './librarySize';
 import {
   createIndexEntry,

@@ -1,8 +1,7 @@
-import { downloadFile, requireFreeSpace } from '../files/downloadFile';
+import { downloadFiles } from '../files/downloadFiles';
+import { requireFreeSpace } from '../files/requireFreeSpace';
 import { getSavedFilePath } from './libraryFiles';
 import { calculateProductSize, selectMedia } from './librarySize';
-
-const PARALLEL_DOWNLOAD_COUNT = 4;
 
 /** Returns `{url, sizeBytes}` per file. The API gives no size for a single image. */
 export function listProductFiles(product, includesVideos) {
@@ -19,42 +18,22 @@ export async function downloadProductFiles(
 ) {
   const totalBytes = calculateProductSize(product, includesVideos);
   const missingFiles = [];
-  const errors = [];
-  let completedBytes = 0;
+  let presentBytes = 0;
 
-  for (const file of listProductFiles(product, includesVideos)) {
-    const savedBytes = await fileSystem.getFileSize(getSavedFilePath(file.url));
+  for (const { url, sizeBytes } of listProductFiles(product, includesVideos)) {
+    const path = getSavedFilePath(url);
+    const savedBytes = await fileSystem.getFileSize(path);
     if (savedBytes === null) {
-      missingFiles.push(file);
+      missingFiles.push({ url, sizeBytes, path });
     } else {
-      completedBytes += savedBytes;
+      presentBytes += savedBytes;
     }
   }
   if (missingFiles.length > 0) {
-    await requireFreeSpace(fileSystem, totalBytes - completedBytes);
-  }
-
-  function downloadMissingFile(file) {
-    let countedBytes = 0;
-    return downloadFile(fileSystem, file, getSavedFilePath(file.url), {
+    await requireFreeSpace(fileSystem, totalBytes - presentBytes);
+    await downloadFiles(fileSystem, missingFiles, {
       signal,
-      onProgress(bytesWritten) {
-        completedBytes += bytesWritten - countedBytes;
-        countedBytes = bytesWritten;
-        onProgress(completedBytes / totalBytes);
-      },
+      onProgress: (bytesWritten) => onProgress((presentBytes + bytesWritten) / totalBytes),
     });
-  }
-
-  // Errors are collected, so that no download is still writing when this function rejects.
-  async function runWorker() {
-    while (missingFiles.length > 0 && errors.length === 0) {
-      await downloadMissingFile(missingFiles.shift()).catch((error) => errors.push(error));
-    }
-  }
-
-  await Promise.all(Array.from({ length: PARALLEL_DOWNLOAD_COUNT }, runWorker));
-  if (errors.length > 0) {
-    throw errors[0];
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useSessionStore } from '../../auth/sessionStore';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { deleteUnreferencedFiles } from './libraryFiles';
+import { deleteUnreferencedFiles } from '../files/deleteUnreferencedFiles';
 import {
   createIndexEntry,
   findEntry,

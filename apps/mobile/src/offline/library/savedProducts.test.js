@@ -8,7 +8,7 @@ import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addFile, createMediaAsset } from '../../../test/fake-api/routes/library';
 import { addProduct } from '../../../test/fake-api/routes/products';
 import { testDevice } from '../../../test/testDevice';
-import { STALL_TIMEOUT_MS } from '../files/downloadFile';
+import { STALL_TIMEOUT_MS } from '../files/runWithStallTimeout';
 import { getSavedFilePath } from './libraryFiles';
 import { refreshLibrary } from './libraryRefresh';
 import { MAX_LIBRARY_BYTES } from './librarySize';
