@@ -21,7 +21,9 @@ export class NodeXMLHttpRequest {
   }
 
   getAllResponseHeaders() {
-    return 'content-type: application/json';
+    return Object.entries({ 'content-type': 'application/json', ...this.responseHeaders })
+      .map(([name, value]) => `${name}: ${value}`)
+      .join('\r\n');
   }
 
   addEventListener() {}
@@ -30,17 +32,18 @@ export class NodeXMLHttpRequest {
     this.request.destroy();
   }
 
+  async readResponse(response) {
+    this.responseText = Buffer.concat(await response.toArray()).toString();
+    this.responseHeaders = response.headers;
+    this.status = response.statusCode;
+    this.onloadend();
+  }
+
   /** React Native's FormData is sent as the JSON of its parts, which a phone encodes natively. */
   send(body) {
     const { method, headers, timeout } = this;
-    this.request = http.request(
-      this.url,
-      { method, headers, timeout, agent: false },
-      async (response) => {
-        this.responseText = Buffer.concat(await response.toArray()).toString();
-        this.status = response.statusCode;
-        this.onloadend();
-      },
+    this.request = http.request(this.url, { method, headers, timeout, agent: false }, (response) =>
+      this.readResponse(response).catch((error) => this.onerror(error)),
     );
     this.request.on('timeout', () => {
       this.ontimeout();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { persistSessionChanges, restoreSession } from '../auth/sessionPersistence';
 import { endSession, startSession, useSessionStore } from '../auth/sessionStore';
-import { restorePersistentStores } from '../offline/persistentStore';
 import { clearPersistedQueries } from '../offline/queryCachePersister';
+import { restoreOfflineState } from '../offline/restoreOfflineState';
 import { useDevice } from '../providers/DeviceProvider';
 import * as authService from '../services/auth.service';
 
@@ -31,15 +31,15 @@ export function useSession() {
 
 /** Loads the session and the persistent stores from the phone. Returns true once it has. */
 export function useStateRestoration() {
-  const { secureStore } = useDevice();
+  const { fileSystem, secureStore } = useDevice();
   const [{ isRestored, error }, setResult] = useState({ isRestored: false });
 
   useEffect(() => {
-    Promise.all([restoreSession(secureStore), restorePersistentStores()]).then(
+    Promise.all([restoreSession(secureStore), restoreOfflineState(fileSystem)]).then(
       () => setResult({ isRestored: true }),
       (restoreError) => setResult({ error: restoreError }),
     );
-  }, [secureStore]);
+  }, [fileSystem, secureStore]);
 
   useEffect(
     () => (isRestored ? persistSessionChanges(secureStore) : undefined),

@@ -4,6 +4,8 @@ import { apiClient } from '../api/apiClient';
 
 // Shorter than the default, because these requests fall back to the data on the phone.
 const FALLBACK_TIMEOUT_MS = 8000;
+// Allows for a few megabytes on a weak signal.
+const SNAPSHOT_TIMEOUT_MS = 10 * 60_000;
 
 /** @returns {Promise<Schemas['SparePartSearchPage']>} */
 export function searchSpareParts({ signal, ...params }) {
@@ -31,6 +33,25 @@ export function getSparePart(partNumber) {
 export function listFittingProducts(partNumber, { cursor, signal }) {
   return apiClient.get(`/spare-parts/${encodeURIComponent(partNumber)}/products`, {
     params: { cursor },
+    signal,
+  });
+}
+
+/**
+ * `text` is the JSON of `Schemas['CatalogSnapshot']`, unless the server still has `storedEtag`.
+ * @returns {Promise<{isModified: boolean, etag: string | null, text: string}>}
+ */
+export function getSnapshotText(storedEtag, signal) {
+  return apiClient.get('/catalog-snapshot', {
+    headers: { 'If-None-Match': storedEtag },
+    responseType: 'text',
+    transformResponse: (text, headers, status) => ({
+      isModified: status !== 304,
+      etag: headers.get('etag') ?? null,
+      text,
+    }),
+    validateStatus: (status) => status === 200 || status === 304,
+    timeout: SNAPSHOT_TIMEOUT_MS,
     signal,
   });
 }

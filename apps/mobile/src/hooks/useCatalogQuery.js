@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { loadOfflineCatalog } from '../offline/catalog/snapshotFile';
+import { useCurrentUser } from '../providers/CurrentUserProvider';
+import { useDevice } from '../providers/DeviceProvider';
+import { useHasLasted } from './useHasLasted';
+import { useIsOnline } from './useIsOnline';
+import { useSnapshotVersion } from './useSnapshot';
+
+const FALLBACK_DELAY_MS = 1500;
+
+/**
+ * Returns `serverQuery`, or a stand-in for it with `isOfflineResult` whose data is the result of
+ * `readOffline({catalog, fileSystem, userId})`. The stand-in applies while the server has not answered:
+ * offline, after an error for which `isFallbackError` is true, or after `delayMs`.
+ * `catalog` is null without a snapshot, and `readOffline` returns null for "not on the phone".
+ * @template Query
+ * @param {Query} serverQuery
+ * @returns {Query & {isOfflineResult?: boolean}}
+ */
+export function useOfflineFallback(
+  serverQuery,
+  {
+    queryKey,
+    readOffline,
+    delayMs = FALLBACK_DELAY_MS,
+    isFallbackError = (error) => error.isRetryable,
+    placeholderData,
+  },
+) {
+  const { fileSystem } = useDevice();
+  const userId = useCurrentUser().id;
+  const isOnline = useIsOnline();
+  const { data, error, isPlaceholderData, isFetchNextPageError, isFetching, refetch } = serverQuery;
+  const isUnanswered = data === undefined || isPlaceholderData || Boolean(isFetchNextPageError);
+  const isLate = useHasLasted(isUnanswered, delayMs);
+  const needsFallback =
+    isUnanswered && Boolean(error ? isFallbackError(error) : !isOnline || isLate);
+
+  const offlineQuery = useQuery({
+    queryKey: ['offlineCatalog', useSnapshotVersion(), ...queryKey],
+    queryFn: async () =>
+      (await readOffline({ catalog: await loadOfflineCatalog(fileSystem), fileSystem, userId })) ??
+      null,
+    enabled: needsFallback,
+    placeholderData,
+    // A result can hold every product of the catalog.
+    structuralSharing: false,
+    gcTime: 0,
+  });
+
+  if (needsFallback && offlineQuery.data) {
+    return {
+      data: offlineQuery.data,
+      error,
+      isOfflineResult: true,
+      isPlaceholderData: offlineQuery.isPlaceholderData,
+      isRefetchError: Boolean(error?.isRetryable),
+      isFetching,
+      refetch,
+    };
+  }
+  // Shows the loading state instead of the server's error until the phone's result is known.
+  return needsFallback && offlineQuery.isPending
+    ? { ...serverQuery, isFetching: true }
+    : serverQuery;
+}

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { renewSnapshot } from '../offline/catalog/renewSnapshot';
+import { useSnapshotStore } from '../offline/catalog/snapshotStore';
+import { useDevice } from '../providers/DeviceProvider';
+import { useIsOnline } from './useIsOnline';
+
+const RENEWAL_INTERVAL_MS = 60 * 60_000;
+// A weak signal can recover without a reconnect event.
+const RETRY_INTERVAL_MS = 5 * 60_000;
+
+export const snapshotKeys = { renewal: ['snapshotRenewal'] };
+
+export function useSnapshotFile() {
+  return useSnapshotStore((state) => state.snapshotFile);
+}
+
+/** Changes with each new snapshot. It belongs in the key of a query that reads the snapshot. */
+export function useSnapshotVersion() {
+  return useSnapshotStore((state) => state.snapshotFile?.path ?? null);
+}
+
+/** Renews the snapshot on mount, on reconnect, on return to the foreground and at an interval. */
+export function useSnapshotRenewal() {
+  const { fileSystem } = useDevice();
+
+  return useQuery({
+    queryKey: snapshotKeys.renewal,
+    queryFn: ({ signal }) => renewSnapshot(fileSystem, signal),
+    enabled: useIsOnline(),
+    refetchInterval: (query) => (query.state.error ? RETRY_INTERVAL_MS : RENEWAL_INTERVAL_MS),
+  });
+}

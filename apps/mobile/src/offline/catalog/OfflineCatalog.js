@@ -1,0 +1,5 @@
+export class OfflineCatalog {
+  constructor(snapshot) {
+    this.snapshot = snapshot;
+  }
+}

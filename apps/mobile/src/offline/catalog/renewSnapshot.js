@@ -1,0 +1,24 @@
+import * as catalogService from '../../services/catalog.service';
+import { FileError } from '../files/FileError';
+import { parseSnapshot, SNAPSHOT_FORMAT_VERSION, storeSnapshot } from './snapshotFile';
+import { getSnapshotFile, useSnapshotStore } from './snapshotStore';
+
+/** Downloads the snapshot if it has changed. Resolves to the `snapshotFile` that is current. */
+export async function renewSnapshot(fileSystem, signal) {
+  const storedFile = getSnapshotFile();
+  const storedEtag = storedFile && fileSystem.hasFile(storedFile.path) ? storedFile.etag : null;
+  const { isModified, etag, text } = await catalogService.getSnapshotText(storedEtag, signal);
+  const confirmedAt = new Date().toISOString();
+
+  if (!isModified) {
+    await useSnapshotStore.setState({ snapshotFile: { ...storedFile, confirmedAt } });
+  } else if (parseSnapshot(text)) {
+    await storeSnapshot(fileSystem, text, { etag, confirmedAt });
+  } else {
+    throw new FileError(
+      'DOWNLOAD_FAILED',
+      `The response is no complete snapshot of formatVersion ${SNAPSHOT_FORMAT_VERSION}`,
+    );
+  }
+  return getSnapshotFile();
+}

@@ -1,0 +1,5 @@
+import { restorePersistentStores } from './persistentStore';
+
+export async function restoreOfflineState(fileSystem) {
+  await restorePersistentStores(fileSystem);
+}
