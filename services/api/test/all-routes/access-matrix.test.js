@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { listOperations } from '../support/operations.js';
 import { useTestServer } from '../support/test-server.js';
-import { WEBSITE_API_KEY, createValidRequest, sendRequest } from './support/requests.js';
+import {
+  WEBSITE_API_KEY,
+  createValidRequest,
+  replaceActor,
+  sendRequest,
+} from './support/requests.js';
 
 const ACTOR_NAMES = ['anonymous', 'website', 'employee', 'owner', 'otherOwner', 'administrator'];
 const OK = '2xx';
@@ -66,9 +71,16 @@ useTestServer({ WEBSITE_API_KEY, LOG_LEVEL: 'error' });
 
 async function expectMatrixRow(matrix, actorNames, operation) {
   const [, expectedStatuses] = matrix.find(([pattern]) => pattern.test(operation.name));
+  let request;
 
   for (const [index, actorName] of actorNames.entries()) {
-    const response = await sendRequest(operation, await createValidRequest(operation, actorName));
+    // The guard refuses a request before it reaches any record, so it needs no new ones.
+    request =
+      request && [401, 403].includes(expectedStatuses[index])
+        ? await replaceActor(request, actorName)
+        : await createValidRequest(operation, actorName);
+
+    const response = await sendRequest(operation, request);
 
     const status = response.ok ? OK : response.status;
     expect(status, `${actorName}: ${response.text}`).toBe(expectedStatuses[index]);
@@ -97,8 +109,8 @@ describe.each(PRIVATE_LIST_PATHS)('GET %s', (path) => {
   ])("lists the owner's record for %s: %s", async (actorName, isListed) => {
     const request = await createValidRequest(operation, actorName);
 
-    const response = await sendRequest(operation, { ...request, query: {} }).expect(200);
+    const response = await sendRequest(operation, { ...request, query: {} });
 
-    expect(response.text.includes(request.recordId)).toBe(isListed);
+    expect([response.status, response.text.includes(request.recordId)]).toEqual([200, isListed]);
   });
 });

@@ -9,20 +9,31 @@ export function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function executeOnServer(sql) {
+async function executeOnServer(sql, values) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {
-    await client.query(sql);
+    return await client.query(sql, values);
   } finally {
     await client.end();
   }
 }
 
-/** Creates a database with a random name, and returns that name. */
-export async function createDatabase(templateName = 'template0') {
-  const databaseName = `fitterly_test_${randomBytes(6).toString('hex')}`;
-  await executeOnServer(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName} ENCODING 'UTF8'`);
+function createDatabaseName(prefix) {
+  return `${prefix}_${randomBytes(6).toString('hex')}`;
+}
+
+/** Creates an empty database, and returns its name. */
+export async function createDatabase() {
+  const databaseName = createDatabaseName('fitterly_test');
+  await executeOnServer(`CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`);
+  return databaseName;
+}
+
+/** Returns the name of the clone. */
+export async function cloneDatabase(templateName) {
+  const databaseName = createDatabaseName(templateName);
+  await executeOnServer(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
   // No test restarts PostgreSQL, so a commit need not wait for the disk.
   await executeOnServer(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
   return databaseName;
@@ -30,4 +41,12 @@ export async function createDatabase(templateName = 'template0') {
 
 export async function dropDatabase(databaseName) {
   await executeOnServer(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+}
+
+export async function dropDatabaseWithClones(templateName) {
+  const { rows } = await executeOnServer(
+    'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
+    [templateName],
+  );
+  await Promise.all(rows.map(({ datname }) => dropDatabase(datname)));
 }

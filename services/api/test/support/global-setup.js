@@ -1,5 +1,10 @@
 import { migrateDatabase } from '../../src/infrastructure/database/migrations.js';
-import { createDatabase, dropDatabase, getDatabaseUrl } from './databases.js';
+import {
+  createDatabase,
+  dropDatabase,
+  dropDatabaseWithClones,
+  getDatabaseUrl,
+} from './databases.js';
 
 /** Migrates one template database, which each test file clones. */
 export async function setup(project) {
@@ -11,5 +16,5 @@ export async function setup(project) {
     throw error;
   }
   project.provide('templateName', templateName);
-  return () => dropDatabase(templateName);
+  return () => dropDatabaseWithClones(templateName);
 }

@@ -9,7 +9,7 @@ import { createLogger } from '../../src/infrastructure/common/logger.js';
 import { loadConfig } from '../../src/infrastructure/config/config.js';
 import { Database } from '../../src/infrastructure/database/database.js';
 import { JobQueue } from '../../src/infrastructure/jobs/job-queue.js';
-import { createDatabase, dropDatabase, getDatabaseUrl } from './databases.js';
+import { cloneDatabase, dropDatabase, getDatabaseUrl } from './databases.js';
 import { SmtpInbox } from './smtp-inbox.js';
 import { TestClock } from './test-clock.js';
 
@@ -26,7 +26,7 @@ function recordLogLine(line) {
 async function startTestServer(overrides) {
   const inbox = new SmtpInbox();
   await inbox.startServer();
-  const databaseName = await createDatabase(inject('templateName'));
+  const databaseName = await cloneDatabase(inject('templateName'));
   const environment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     SMTP_URL: inbox.url,
@@ -53,7 +53,8 @@ async function startTestServer(overrides) {
 async function stopTestServer() {
   await testServer.application?.close();
   await testServer.inbox.stopServer();
-  await dropDatabase(testServer.databaseName);
+  // The next file need not wait for the drop's checkpoint. The global teardown drops what remains.
+  dropDatabase(testServer.databaseName).catch(() => {});
   await rm(testServer.config.storageDirectory, { recursive: true });
 }
 

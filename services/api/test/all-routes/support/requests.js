@@ -1,5 +1,5 @@
 import { createAdministrator, createUser } from '../../factories/accounts.js';
-import { createClient, testServer } from '../../support/test-server.js';
+import { testServer } from '../../support/test-server.js';
 import { createExampleValue } from './example-values.js';
 import { createRouteValues } from './route-fixtures.js';
 
@@ -40,13 +40,17 @@ function createParameters(parameters, values) {
   );
 }
 
+function resolveActor(accounts, actorName) {
+  return STAFF_ROLES.includes(actorName)
+    ? createAdministrator({ role: actorName })
+    : accounts[actorName];
+}
+
 /** Returns a valid request of `actorName` on new records, which belong to the account `owner`. */
 export async function createValidRequest({ path, parameters, bodySchema }, actorName) {
   await resetGlobalState();
   const accounts = await createAccounts();
-  const actor = STAFF_ROLES.includes(actorName)
-    ? await createAdministrator({ role: actorName })
-    : accounts[actorName];
+  const actor = await resolveActor(accounts, actorName);
   const { companyId } = accounts.owner;
   const values = await createRouteValues({
     ...accounts,
@@ -60,6 +64,7 @@ export async function createValidRequest({ path, parameters, bodySchema }, actor
     (parameter) => parameter.in === 'query' && (parameter.required || parameter.name in values),
   );
   return {
+    accounts,
     actor,
     recordId: values.id,
     path: createParameters(pathParameters, values),
@@ -69,39 +74,66 @@ export async function createValidRequest({ path, parameters, bodySchema }, actor
   };
 }
 
-function formatText(value) {
+/** Returns `request`, on the same records, as `actorName` would send it. */
+export async function replaceActor(request, actorName) {
+  return { ...request, actor: await resolveActor(request.accounts, actorName) };
+}
+
+/** Returns the text by which a URL or a form represents `value`. */
+export function formatText(value) {
   return typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value);
 }
 
-function attachFormData(httpRequest, body) {
-  for (const [name, values] of Object.entries(body)) {
-    for (const value of [values ?? []].flat()) {
-      if (value?.content) {
-        httpRequest.attach(name, value.content, value.fileName);
-      } else {
-        httpRequest.field(name, formatText(value));
-      }
-    }
-  }
-  return httpRequest;
+/** Returns `[name, textOrFile]` entries: none for null, and one for each item of an array. */
+export function listFormEntries(fields) {
+  return Object.entries(fields).flatMap(([name, values]) =>
+    [values ?? []].flat().map((value) => [name, value?.content ? value : formatText(value)]),
+  );
 }
 
-/** `rawBody` replaces the JSON of `body`. */
-export function sendRequest(operation, { actor, path, query, header, body, rawBody }) {
+function createFormData(fields) {
+  const formData = new FormData();
+  for (const [name, value] of listFormEntries(fields)) {
+    formData.append(name, value.content ? new File([value.content], value.fileName) : value);
+  }
+  return formData;
+}
+
+async function encodeBody(operation, { body, rawBody }) {
+  if (!operation.bodySchema) {
+    return {};
+  }
+  if (!operation.isMultipart || rawBody) {
+    return { contentType: 'application/json', payload: rawBody ?? JSON.stringify(body) };
+  }
+  const form = new Response(createFormData(body));
+  return {
+    contentType: form.headers.get('Content-Type'),
+    payload: Buffer.from(await form.arrayBuffer()),
+  };
+}
+
+/**
+ * Returns `{status, ok, text, body}`. `request.rawBody` replaces the JSON of `request.body`.
+ * The request is injected, since a connection would cost more than most routes do.
+ */
+export async function sendRequest(operation, request) {
+  const { actor, path, query, header } = request;
   const pathname = operation.path.replace(/\{(\w+)\}/g, (match, name) =>
     encodeURIComponent(formatText(path[name])),
   );
-  const searchParams = new URLSearchParams(
-    Object.entries(query).flatMap(([name, values]) =>
-      [values ?? []].flat().map((value) => [name, formatText(value)]),
-    ),
-  );
-  const client = createClient(actor);
-  const httpRequest = client[operation.method](`${pathname}?${searchParams}`).set(header);
-  if (!operation.bodySchema) {
-    return httpRequest;
-  }
-  return operation.isMultipart && !rawBody
-    ? attachFormData(httpRequest, body)
-    : httpRequest.type('json').send(rawBody ?? JSON.stringify(body));
+  const { contentType, payload } = await encodeBody(operation, request);
+  const response = await testServer.application.inject({
+    method: operation.method,
+    url: `${pathname}?${new URLSearchParams(listFormEntries(query))}`,
+    headers: {
+      ...(actor && { Authorization: `Bearer ${actor.token}` }),
+      ...(contentType && { 'Content-Type': contentType }),
+      ...header,
+    },
+    payload,
+  });
+  const { statusCode: status, body: text, headers } = response;
+  const isJson = headers['content-type']?.includes('json') && !headers['content-encoding'];
+  return { status, ok: status < 300, text, body: isJson ? response.json() : undefined };
 }
