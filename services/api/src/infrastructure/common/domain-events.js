@@ -21,6 +21,8 @@ export const DomainEvent = Object.freeze({
   SERIAL_INSTALLED: 'serialInstalled',
   /** Ends every write to the catalog, while its lock is still held. */
   CATALOG_CHANGED: 'catalogChanged',
+  /** `{urls}`: a product, spare part or part picture was deleted, and had these stored files. */
+  CATALOG_FILES_RELEASED: 'catalogFilesReleased',
   /** The product or the production date of existing serials has changed. */
   SERIALS_UPDATED: 'serialsUpdated',
   /** `{noticeId}`: a safety notice was published, corrected or withdrawn. */

@@ -33,6 +33,11 @@ const proxySchema = z.union(
   'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
 );
 
+const originSchema = z
+  .url({ abort: true })
+  .regex(/^https?:\/\/[^/?#@*]+\/?$/i, 'must list origins such as https://cdn.example.com')
+  .transform((url) => new URL(url).origin);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
@@ -50,6 +55,7 @@ const environmentSchema = z.object({
     .default('Europe/Berlin'),
   TRUSTED_PROXIES: z.string().transform(splitList).pipe(z.array(proxySchema)).default(['loopback']),
   CORS_ORIGINS: z.string().transform(splitList).pipe(z.array(z.url())).default([]),
+  IMPORT_FILE_ORIGINS: z.string().transform(splitList).pipe(z.array(originSchema)).default([]),
   BACK_OFFICE_DIRECTORY: directorySchema.optional(),
   WEBSITE_API_KEY: z.string().min(16).optional(),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
@@ -87,6 +93,7 @@ export function loadConfig(environment) {
     programTimeZone: values.PROGRAM_TIME_ZONE,
     trustedProxies: values.TRUSTED_PROXIES,
     corsOrigins: values.CORS_ORIGINS,
+    importFileOrigins: values.IMPORT_FILE_ORIGINS,
     backOfficeDirectory: values.BACK_OFFICE_DIRECTORY,
     websiteApiKey: values.WEBSITE_API_KEY,
     logLevel: values.LOG_LEVEL,
