@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { seedProject } from '../../dev/seed/seedProject.js';
 import { fetchMails } from '../../dev/stack/inboxClient.js';
 import { generateCatalogNumber } from './catalog.js';
 import { expect } from './fixtures.js';
@@ -22,12 +22,7 @@ export async function createSerial(backend, materialNumber, productionDate = '20
 }
 
 export function recordInstallation(account, serial) {
-  return account.api.post('/installation-records', {
-    id: randomUUID(),
-    serial,
-    installDate: '2024-06-03',
-    consumerName: 'Eva Lang',
-  });
+  return seedProject(account, { consumerName: 'Eva Lang', ageDays: 10, serials: [serial] });
 }
 
 export function createDraftNotice(backend, materialNumber) {

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { endOfMonth, formatISO, parseISO, startOfMonth, subDays } from 'date-fns';
+import { endOfMonth, formatISO, parseISO, startOfMonth } from 'date-fns';
 import { createSerial } from '../catalog/identifiers.js';
 import { SERIALS } from '../catalog/serials.js';
+import { seedProject } from '../seedProject.js';
 
 const MATERIAL_NUMBER = '44020100';
 
@@ -48,12 +48,7 @@ const NOTICES = [
 ];
 
 function recordInstallation(account, serial, ageDays, consumerName) {
-  return account.api.post('/installation-records', {
-    id: randomUUID(),
-    serial,
-    installDate: formatIsoDate(subDays(new Date(), ageDays)),
-    consumerName,
-  });
+  return seedProject(account, { consumerName, ageDays, serials: [serial] });
 }
 
 export async function seedStep(backend, { administrator: { api }, employee, goldOwner }) {
@@ -61,7 +56,8 @@ export async function seedStep(backend, { administrator: { api }, employee, gold
     serial: NOTICE_SERIALS.undated,
     materialNumber: MATERIAL_NUMBER,
   });
-  await recordInstallation(employee, NOTICE_SERIALS.first, 160, 'Petra Lorenz');
+  await recordInstallation(employee, NOTICE_SERIALS.first, 140, 'Petra Lorenz');
+  await recordInstallation(goldOwner, NOTICE_SERIALS.last, 95, 'Walter Neumann');
   await recordInstallation(goldOwner, NOTICE_SERIALS.undated, 145, 'Pension Seeblick');
 
   for (const { isPublished, withdrawalReason, ...fields } of NOTICES) {

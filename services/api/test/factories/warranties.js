@@ -10,7 +10,7 @@ export async function createWarrantyInput(fields) {
   return {
     consumerName: 'Eva Lang',
     consumerEmail: createEmailAddress(),
-    serial: fields?.serial ?? (await createSerial()).serial,
+    serial: fields?.serial ?? (await createSerial({ productionDate: '2020-01-01' })).serial,
     installDate: testServer.clock.getCurrentDate(),
     ...fields,
   };

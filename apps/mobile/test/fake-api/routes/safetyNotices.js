@@ -21,6 +21,7 @@ export function addSafetyNotice(product, pageFields) {
     withdrawnAt: null,
     withdrawalReason: null,
     items: [],
+    unaffectedSerials: [],
     ...pageFields,
   });
   return notice;

@@ -11,6 +11,8 @@ export function addWarranty(fields) {
     id: randomUUID(),
     companyId: getCompany().id,
     serial: 'SN000001',
+    productionDate: null,
+    safetyNotices: [],
     product: {
       materialNumber: '410.101.00.1',
       name: 'Shower',
@@ -57,7 +59,14 @@ function lookUpSerial(serial) {
     throw new FakeApiError(404, { code: 'SERIAL_NOT_FOUND' });
   }
   const isExtended = listGrantedWarranties().some((warranty) => warranty.serial === serial);
-  return { serial, product: summarizeProduct(products[0]), isExtended };
+  const [product] = products;
+  return {
+    serial,
+    productionDate: serialRecord.productionDate,
+    product: summarizeProduct(product),
+    safetyNotices: product.safetyNotices,
+    isExtended,
+  };
 }
 
 function grantWarranty({ body }) {

@@ -2,7 +2,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { requireFound } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { Database } from '../../infrastructure/database/database.js';
-import { getScope } from '../projects/installation-records.service.js';
 import { AffectedSerialsRepository } from './affected-serials.repository.js';
 
 @Injectable()
@@ -18,12 +17,17 @@ export class AffectedSerialsService {
       await this.repository.findIssuedNotice(this.database, noticeId),
       `noticeId ${noticeId}`,
     );
-    const scope = getScope(user);
+    const scope = { companyId: user.companyId, includesWarranties: user.role === 'owner' };
     const rows = await this.repository.listAffectedSerials(this.database, noticeId, scope, query);
     return {
       ...noticeFields,
-      ...createPage(rows, query.limit, ({ serial }) => ({ serial })),
+      ...createPage(rows, query.limit, ({ serial, id }) => ({ serial, id })),
       totalCount: await this.repository.countAffectedSerials(this.database, noticeId, scope),
+      unaffectedSerials: await this.repository.listUnaffectedSerials(
+        this.database,
+        noticeId,
+        user.companyId,
+      ),
     };
   }
 }

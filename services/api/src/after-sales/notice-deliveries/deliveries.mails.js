@@ -1,3 +1,4 @@
+import { formatProductName } from '../../catalog/products/product-name.js';
 import { formatLongDate } from '../../infrastructure/common/format-date.js';
 
 const TEXTS = {
@@ -13,8 +14,12 @@ const TEXTS = {
     undatedUnits: 'A unit whose production date is unknown counts as affected.',
     instructions: 'What to do',
     withdrawal: 'This notice no longer applies. Reason',
-    newSerials: 'Your affected serial numbers',
-    earlierSerials: 'We notified you earlier about these serial numbers',
+    serialHeadings: {
+      safetyNoticePublished: 'Your affected serial numbers',
+      safetyNoticeCorrected: 'Still affected',
+      safetyNoticeWithdrawn: 'We notified you earlier about these serial numbers',
+    },
+    unaffectedSerials: 'No longer affected',
     closing: 'For the current list with your customers, open Fitterly and tap the bell on Home.',
   },
   de: {
@@ -29,8 +34,12 @@ const TEXTS = {
     undatedUnits: 'Ist das Herstelldatum unbekannt, gilt das Produkt als betroffen.',
     instructions: 'Das ist zu tun',
     withdrawal: 'Dieser Hinweis gilt nicht mehr. Grund',
-    newSerials: 'Ihre betroffenen Seriennummern',
-    earlierSerials: 'Zu diesen Seriennummern hatten wir Sie informiert',
+    serialHeadings: {
+      safetyNoticePublished: 'Ihre betroffenen Seriennummern',
+      safetyNoticeCorrected: 'Weiterhin betroffen',
+      safetyNoticeWithdrawn: 'Zu diesen Seriennummern hatten wir Sie informiert',
+    },
+    unaffectedSerials: 'Nicht mehr betroffen',
     closing:
       'Die aktuelle Liste mit Ihren Kunden finden Sie in Fitterly unter „Start“ über die Glocke.',
   },
@@ -42,34 +51,38 @@ function formatScope(notice, language) {
     .filter((field) => notice[field])
     .map((field) => `${texts[field]}: ${formatLongDate(notice[field], language)}`);
   return [
-    `${texts.product}: ${notice.productName} (${notice.materialNumber})`,
+    `${texts.product}: ${formatProductName(notice.product)} (${notice.product.materialNumber})`,
     ...boundLines,
     ...(boundLines.length > 0 ? [texts.undatedUnits] : []),
   ].join('\n');
 }
 
-function createLocalizedMail(type, notice, serials, language) {
+function formatSerialList(heading, serials) {
+  return serials.length > 0 ? [[`${heading}:`, ...serials].join('\n')] : [];
+}
+
+function createLocalizedMail(type, notice, { serials, unaffectedSerials }, language) {
   const texts = TEXTS[language];
   const contentParagraphs =
     type === 'safetyNoticeWithdrawn'
       ? [`${texts.withdrawal}: ${notice.withdrawalReason}`]
       : [notice.description, `${texts.instructions}:\n${notice.instructions}`];
-  const serialsHeading = type === 'safetyNoticePublished' ? texts.newSerials : texts.earlierSerials;
   return {
     subject: `${texts.subjects[type]}: ${notice.title}`,
     paragraphs: [
       formatScope(notice, language),
       ...contentParagraphs,
-      [`${serialsHeading}:`, ...serials].join('\n'),
+      ...formatSerialList(texts.serialHeadings[type], serials),
+      ...formatSerialList(texts.unaffectedSerials, unaffectedSerials),
       texts.closing,
     ],
   };
 }
 
 /** Names no consumer, because a consumer's erasure does not reach the queued mail of a user. */
-export function createNoticeMail(type, notice, serials) {
+export function createNoticeMail(type, notice, serialLists) {
   return {
-    en: createLocalizedMail(type, notice, serials, 'en'),
-    de: createLocalizedMail(type, notice, serials, 'de'),
+    en: createLocalizedMail(type, notice, serialLists, 'en'),
+    de: createLocalizedMail(type, notice, serialLists, 'de'),
   };
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { queryAdminList } from '../../infrastructure/common/admin-list.js';
+import { PRODUCT_SUMMARY_JSON } from '../../catalog/products/products.sql.js';
 import {
   INSTALLATIONS,
   IS_SERIAL_AFFECTED,
@@ -36,7 +37,7 @@ export class DeliveriesRepository {
   /** The lock makes a withdrawal wait, so that its job sees this transaction's deliveries. */
   findNoticeForShare(transaction, noticeId) {
     return transaction.queryRow(
-      `SELECT notice.*, material_number, products.name AS product_name
+      `SELECT notice.*, ${PRODUCT_SUMMARY_JSON} AS product
        FROM safety_notices notice JOIN products ON products.id = notice.product_id
        WHERE notice.id = $1 FOR SHARE OF notice`,
       [noticeId],

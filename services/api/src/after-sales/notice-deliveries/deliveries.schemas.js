@@ -11,7 +11,7 @@ import {
 } from '../../catalog/products/products.schemas.js';
 
 export const affectedSerialListQuerySchema = createPageQuerySchema(
-  z.object({ serial: z.string() }),
+  z.object({ serial: z.string(), id: idSchema }),
 );
 
 export const deliveryListQuerySchema = createAdminListQuerySchema([
@@ -34,6 +34,9 @@ const affectedSerialSchema = z
 export const affectedSerialPageSchema = createPageSchema(affectedSerialSchema)
   .extend({
     totalCount: z.int(),
+    unaffectedSerials: z
+      .array(z.string())
+      .meta({ description: 'Notified earlier, and no longer covered after a correction' }),
     notice: safetyNoticeSchema,
     product: productSummarySchema,
     withdrawnAt: timestampSchema.nullable(),

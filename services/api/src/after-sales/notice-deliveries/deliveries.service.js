@@ -1,10 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { formatProductName } from '../../catalog/products/product-name.js';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
-import { JobQueue } from '../../infrastructure/jobs/job-queue.js';
+import { JobPriority, JobQueue } from '../../infrastructure/jobs/job-queue.js';
 import { NotificationsService } from '../../infrastructure/notifications/notifications.service.js';
+import { AffectedSerialsRepository } from './affected-serials.repository.js';
 import { DeliveriesRepository } from './deliveries.repository.js';
 import { createNoticeMail } from './deliveries.mails.js';
 
@@ -24,6 +26,7 @@ const TASK_NAME = 'deliverSafetyNotices';
   CompaniesService,
   NotificationsService,
   DeliveriesRepository,
+  AffectedSerialsRepository,
 )
 export class DeliveriesService {
   constructor(
@@ -34,6 +37,7 @@ export class DeliveriesService {
     companiesService,
     notificationsService,
     repository,
+    serialsRepository,
   ) {
     this.clock = clock;
     this.database = database;
@@ -42,6 +46,7 @@ export class DeliveriesService {
     this.companiesService = companiesService;
     this.notificationsService = notificationsService;
     this.repository = repository;
+    this.serialsRepository = serialsRepository;
   }
 
   onModuleInit() {
@@ -95,13 +100,29 @@ export class DeliveriesService {
   }
 
   async notifyRecipients(transaction, notice, companyId, { type, serials }) {
-    const { id, title, productName } = notice;
+    if (serials.length === 0) {
+      return;
+    }
+    const excludedSerials =
+      type === 'safetyNoticeCorrected'
+        ? await this.serialsRepository.listUnaffectedSerials(transaction, notice.id, companyId)
+        : [];
+
     for (const recipient of await this.repository.listRecipients(transaction, companyId, serials)) {
+      const serialLists = {
+        serials: recipient.serials.filter((serial) => !excludedSerials.includes(serial)),
+        unaffectedSerials: recipient.serials.filter((serial) => excludedSerials.includes(serial)),
+      };
       await this.notificationsService.notifyUsers(transaction, [recipient.userId], {
         type,
-        subjectId: id,
-        params: { title, productName, count: recipient.serials.length },
-        mail: createNoticeMail(type, notice, recipient.serials),
+        subjectId: notice.id,
+        params: {
+          title: notice.title,
+          productName: formatProductName(notice.product),
+          count: serialLists.serials.length,
+        },
+        mail: createNoticeMail(type, notice, serialLists),
+        mailPriority: JobPriority.BULK,
       });
     }
   }

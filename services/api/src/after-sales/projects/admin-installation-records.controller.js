@@ -3,7 +3,7 @@ import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
-import { AdminInstallationRecordsService } from './admin-installation-records.service.js';
+import { AdminProjectsService } from './admin-projects.service.js';
 import {
   adminRecordListQuerySchema,
   adminRecordListSchema,
@@ -18,10 +18,10 @@ const RECORD_SUBJECT = {
 };
 
 @Controller('admin/installation-records')
-@Dependencies(AdminInstallationRecordsService)
+@Dependencies(AdminProjectsService)
 export class AdminInstallationRecordsController {
-  constructor(recordsService) {
-    this.recordsService = recordsService;
+  constructor(projectsService) {
+    this.projectsService = projectsService;
   }
 
   @Get()
@@ -29,7 +29,7 @@ export class AdminInstallationRecordsController {
   @ResponseSchema(200, adminRecordListSchema)
   @Bind(Query({ schema: adminRecordListQuerySchema }))
   listRecords(query) {
-    return this.recordsService.listRecords(query);
+    return this.projectsService.listRecords(query);
   }
 
   @Get(':id')
@@ -37,7 +37,7 @@ export class AdminInstallationRecordsController {
   @ResponseSchema(200, adminRecordSchema)
   @Bind(Param('id', { schema: idSchema }))
   getRecord(recordId) {
-    return this.recordsService.getRecord(recordId);
+    return this.projectsService.getRecord(recordId);
   }
 
   @Post(':id/erase-consumer')
@@ -46,6 +46,6 @@ export class AdminInstallationRecordsController {
   @ResponseSchema(200, adminRecordSchema)
   @Bind(Param('id', { schema: idSchema }))
   eraseConsumer(recordId) {
-    return this.recordsService.eraseConsumer(recordId);
+    return this.projectsService.eraseRecordConsumer(recordId);
   }
 }

@@ -8,20 +8,29 @@ import {
   createOptionalTextSchema,
   dateInputSchema,
   dateSchema,
-  emailInputSchema,
   idSchema,
   timestampInputSchema,
   timestampSchema,
 } from '../../infrastructure/common/schemas.js';
-import { productSummarySchema } from '../../catalog/products/products.schemas.js';
-import { warrantyInputSchema } from '../warranties/warranties.schemas.js';
+import {
+  identifierKeySchema,
+  productSummarySchema,
+  safetyNoticeSchema,
+} from '../../catalog/products/products.schemas.js';
 
-export const recordFieldsSchema = warrantyInputSchema.extend({
-  consumerEmail: createOptionalTextSchema(254).pipe(emailInputSchema.nullish()),
-  note: createOptionalTextSchema(1000),
+const recordFieldsSchema = z.object({
+  installDate: dateInputSchema,
+  serial: identifierKeySchema.nullish(),
+  materialNumber: identifierKeySchema.nullish().describe('Required for a unit without a serial'),
+  rejectsDuplicate: z
+    .boolean()
+    .optional()
+    .describe('Answers SERIAL_ALREADY_RECORDED if the company has another record of the serial'),
 });
 
-export const recordInputSchema = recordFieldsSchema.extend({ id: idSchema });
+export const recordInputSchema = recordFieldsSchema.extend({ id: idSchema, projectId: idSchema });
+
+export const recordChangesSchema = recordFieldsSchema.partial();
 
 export const recordPageQuerySchema = createPageQuerySchema(
   z.object({ installDate: dateInputSchema, createdAt: timestampInputSchema, id: idSchema }),
@@ -36,20 +45,30 @@ export const recordPageQuerySchema = createPageQuerySchema(
 export const adminRecordListQuerySchema = createAdminListQuerySchema(
   ['installDate', 'serial', 'consumerName', 'companyName'],
   'DESC',
-).extend({ companyId: idSchema.optional() });
+).extend({ companyId: idSchema.optional(), projectId: idSchema.optional() });
 
-export const recordSchema = z
+/** The fields of a project that its records repeat. */
+export const consumerSchema = z.object({
+  consumerName: z.string().nullable().describe('Null once the consumer has been cleared'),
+  consumerEmail: z.string().nullable(),
+  address: z.string().nullable(),
+  note: z.string().nullable(),
+});
+
+export const projectRecordSchema = z
   .object({
     id: idSchema,
-    companyId: idSchema,
+    projectId: idSchema,
     userId: idSchema.nullable().describe('The author; null once erased'),
     userName: z.string().nullable(),
-    serial: z.string(),
+    serial: z.string().nullable(),
+    productionDate: dateSchema.nullable(),
+    materialNumber: z.string(),
     product: productSummarySchema,
+    safetyNotices: z
+      .array(safetyNoticeSchema)
+      .describe('The published notices that apply. Without a production date, all of the product'),
     installDate: dateSchema,
-    consumerName: z.string().nullable().describe('Null once the consumer has been erased'),
-    consumerEmail: z.string().nullable(),
-    note: z.string().nullable(),
     createdAt: timestampSchema,
     remainingGrantDays: z
       .int()
@@ -58,6 +77,10 @@ export const recordSchema = z
     isExtended: z.boolean().describe('Whether any company has extended the warranty of the serial'),
     warrantyId: idSchema.nullable().describe('The extension, if this company granted it'),
   })
+  .meta({ id: 'ProjectRecord' });
+
+export const recordSchema = projectRecordSchema
+  .extend({ companyId: idSchema, ...consumerSchema.shape })
   .meta({ id: 'InstallationRecord' });
 
 export const recordPageSchema = createPageSchema(recordSchema).meta({

@@ -1,25 +1,33 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
-import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
+import {
+  ConflictError,
+  NotFoundError,
+  requireFound,
+  ValidationError,
+} from '../../infrastructure/common/errors.js';
+import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
-import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
-import { assertPastInstallDate } from '../warranties/install-date.js';
+import { DailyQuotas } from '../../infrastructure/quotas/daily-quotas.js';
+import { assertPossibleInstallDate } from '../warranties/install-date.js';
 import { WarrantiesService } from '../warranties/warranties.service.js';
 import { InstallationRecordsRepository } from './installation-records.repository.js';
+import { assertDeletionAllowed, ProjectsService } from './projects.service.js';
 
-/** An owner has access to all of the company's records, and an employee to their own. */
-export function getScope({ id, companyId, role }) {
-  return { companyId, authorId: role === 'owner' ? null : id };
-}
+// An edit counts too, since a changed serial can cause a safety notice's mail.
+const RECORD_QUOTA = { name: 'installation records', limit: 500 };
 
 @Injectable()
 @Dependencies(
   Clock,
   Database,
+  DailyQuotas,
   DomainEvents,
   CompaniesService,
+  ProjectsService,
   WarrantiesService,
   InstallationRecordsRepository,
 )
@@ -27,23 +35,27 @@ export class InstallationRecordsService {
   constructor(
     clock,
     database,
+    dailyQuotas,
     domainEvents,
     companiesService,
+    projectsService,
     warrantiesService,
     recordsRepository,
   ) {
     this.clock = clock;
     this.database = database;
+    this.dailyQuotas = dailyQuotas;
     this.domainEvents = domainEvents;
     this.companiesService = companiesService;
+    this.projectsService = projectsService;
     this.warrantiesService = warrantiesService;
     this.recordsRepository = recordsRepository;
   }
 
   async listRecords(user, query) {
-    const rows = await this.recordsRepository.listScopedRecords(
+    const rows = await this.recordsRepository.listCompanyRecords(
       this.database,
-      getScope(user),
+      user.companyId,
       query,
       this.clock.getCurrentDate(),
     );
@@ -60,33 +72,38 @@ export class InstallationRecordsService {
 
   /** A repeat of `input.id` has no effect, and returns the stored record. */
   createRecord(user, input) {
-    return this.writeRecord(user, input, { replacesStoredRecord: false });
+    return this.companiesService.runMemberTransaction(user, async (transaction) => {
+      if (!(await this.findRecord(transaction, user, input.id))) {
+        await this.insertRecord(transaction, user, input);
+      }
+      // Answers 404 if the ID belongs to another company's record.
+      return this.getRecord(user, input.id, transaction);
+    });
   }
 
-  /** Creates a missing record, since the app cannot know whether an unanswered request arrived. */
-  replaceRecord(user, input) {
-    return this.writeRecord(user, input, { replacesStoredRecord: true });
+  /** A record that loses its serial keeps its product. */
+  async updateRecord(user, recordId, changes, idempotencyKey) {
+    await this.projectsService.runEdit(user, changes, idempotencyKey, async (transaction) => {
+      const record = await this.getRecord(user, recordId, transaction);
+      const fields = { ...record, materialNumber: null, ...changes };
+      if (!fields.serial) {
+        fields.materialNumber ??= normalizeIdentifier(record.materialNumber);
+      }
+
+      const columns = await this.resolveFields(transaction, fields);
+      if (fields.serial !== record.serial) {
+        await this.checkDuplicate(transaction, user, fields);
+      }
+      await this.recordsRepository.updateRecord(transaction, recordId, columns);
+      await this.finishWrite(transaction, user, record.projectId);
+    });
+    return this.getRecord(user, recordId);
   }
 
   deleteRecord(user, recordId) {
     return this.companiesService.runMemberTransaction(user, async (transaction, { member }) => {
-      await this.getRecord(member, recordId, transaction);
+      assertDeletionAllowed(member, await this.getRecord(user, recordId, transaction));
       await this.recordsRepository.deleteRecord(transaction, recordId);
-    });
-  }
-
-  writeRecord(user, input, { replacesStoredRecord }) {
-    return this.companiesService.runMemberTransaction(user, async (transaction, { member }) => {
-      if (!(await this.findRecord(transaction, member, input.id))) {
-        await this.insertRecord(transaction, member, input);
-      } else if (replacesStoredRecord) {
-        await this.updateRecord(transaction, input);
-      }
-      await this.domainEvents.publishEvent(transaction, DomainEvent.SERIAL_INSTALLED, {
-        companyId: user.companyId,
-      });
-      // Answers 404 if the ID belongs to a record outside the member's scope.
-      return this.getRecord(member, input.id, transaction);
     });
   }
 
@@ -97,35 +114,77 @@ export class InstallationRecordsService {
         `The record with recordId ${input.id} has been deleted`,
       );
     }
-    await this.validateInput(transaction, input);
+    await this.projectsService.getProjectRow(transaction, user, input.projectId);
+    const columns = await this.resolveFields(transaction, input);
+    await this.checkDuplicate(transaction, user, input);
     await this.recordsRepository.insertRecord(
       transaction,
       user,
-      input,
+      { ...input, ...columns },
       this.clock.getCurrentTime(),
     );
+    await this.finishWrite(transaction, user, input.projectId);
   }
 
-  /** A correction from a phone that was offline must not restore an erased consumer. */
-  async updateRecord(transaction, input) {
-    await this.validateInput(transaction, input);
-    if (!(await this.recordsRepository.updateRecord(transaction, input))) {
+  /** Validates the fields against the catalog, and returns `{serial, productId, installDate}`. */
+  async resolveFields(transaction, { serial, materialNumber, installDate }) {
+    if (!serial && !materialNumber) {
+      throw new ValidationError({ serial: 'One of serial and materialNumber is required' });
+    }
+    const productId = materialNumber && (await this.lockProduct(transaction, materialNumber));
+    const unit = serial ? await this.warrantiesService.lockSerial(transaction, serial) : null;
+    if (unit && productId && unit.productId !== productId) {
+      throw new ValidationError({ materialNumber: `Is not the product of serial ${serial}` });
+    }
+    assertPossibleInstallDate(installDate, unit?.productionDate, this.clock.getCurrentDate());
+    return unit
+      ? { serial: unit.serial, productId: null, installDate }
+      : { serial: null, productId, installDate };
+  }
+
+  async lockProduct(transaction, materialNumber) {
+    const product = await this.recordsRepository.findProductForKeyShare(
+      transaction,
+      materialNumber,
+    );
+    if (!product) {
+      throw new NotFoundError(
+        `No product found for materialNumber ${materialNumber}`,
+        'PRODUCT_NOT_FOUND',
+      );
+    }
+    return product.id;
+  }
+
+  async checkDuplicate(transaction, { companyId }, { projectId, serial, rejectsDuplicate }) {
+    if (!serial || !rejectsDuplicate) {
+      return;
+    }
+    const duplicate = await this.recordsRepository.findRecordOfSerial(
+      transaction,
+      companyId,
+      serial,
+      projectId,
+    );
+    if (duplicate) {
       throw new ConflictError(
-        'CONSUMER_ERASED',
-        `The consumer of recordId ${input.id} has been erased`,
+        'SERIAL_ALREADY_RECORDED',
+        `serial ${serial} is recorded in projectId ${duplicate.projectId}`,
+        { projectId: duplicate.projectId },
       );
     }
   }
 
-  async validateInput(transaction, { serial, installDate }) {
-    assertPastInstallDate(installDate, this.clock.getCurrentDate());
-    await this.warrantiesService.lockSerial(transaction, serial);
+  async finishWrite(transaction, { id: userId, companyId }, projectId) {
+    await this.dailyQuotas.consumeQuota(transaction, RECORD_QUOTA, userId);
+    await this.projectsService.markProjectUpdated(transaction, projectId);
+    await this.domainEvents.publishEvent(transaction, DomainEvent.SERIAL_INSTALLED, { companyId });
   }
 
-  findRecord(executor, user, recordId) {
-    return this.recordsRepository.findScopedRecord(
+  findRecord(executor, { companyId }, recordId) {
+    return this.recordsRepository.findCompanyRecord(
       executor,
-      getScope(user),
+      companyId,
       recordId,
       this.clock.getCurrentDate(),
     );

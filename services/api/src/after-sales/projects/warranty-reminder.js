@@ -1,4 +1,6 @@
+import { formatProductName } from '../../catalog/products/product-name.js';
 import { formatLongDate } from '../../infrastructure/common/format-date.js';
+import { JobPriority } from '../../infrastructure/jobs/job-queue.js';
 
 /** Names no consumer, so that a consumer's erasure need not find it. */
 function createMail(records) {
@@ -9,9 +11,9 @@ function createMail(records) {
         'You can still extend the warranty for:',
         ...records.map(
           ({ product, serial, lastGrantDate }) =>
-            `${product.name}, serial number ${serial}, until ${formatLongDate(lastGrantDate, 'en')}`,
+            `${formatProductName(product)}, serial number ${serial}, until ${formatLongDate(lastGrantDate, 'en')}`,
         ),
-        'In Fitterly, open Products, then Installation records. The form is already filled in.',
+        'In Fitterly, open Products, then Projects.',
       ],
     },
     de: {
@@ -20,9 +22,9 @@ function createMail(records) {
         'Sie können die Garantie noch verlängern für:',
         ...records.map(
           ({ product, serial, lastGrantDate }) =>
-            `${product.name}, Seriennummer ${serial}, bis zum ${formatLongDate(lastGrantDate, 'de')}`,
+            `${formatProductName(product)}, Seriennummer ${serial}, bis zum ${formatLongDate(lastGrantDate, 'de')}`,
         ),
-        'Öffnen Sie in Fitterly „Produkte“ und dann „Einbauten“. Das Formular ist schon ausgefüllt.',
+        'Öffnen Sie in Fitterly „Produkte“ und dann „Projekte“.',
       ],
     },
   };
@@ -31,8 +33,9 @@ function createMail(records) {
 /** Returns one notification for all `records`, which start with the earliest deadline. */
 export function createWarrantyReminder(records) {
   const [{ id, serial, lastGrantDate }] = records;
-  const mail = createMail(records);
-  return records.length === 1
-    ? { type: 'warrantyDeadline', subjectId: id, params: { serial, lastGrantDate }, mail }
-    : { type: 'warrantyDeadlines', params: { recordCount: records.length, lastGrantDate }, mail };
+  const subject =
+    records.length === 1
+      ? { type: 'warrantyDeadline', subjectId: id, params: { serial, lastGrantDate } }
+      : { type: 'warrantyDeadlines', params: { recordCount: records.length, lastGrantDate } };
+  return { ...subject, mail: createMail(records), mailPriority: JobPriority.BULK };
 }

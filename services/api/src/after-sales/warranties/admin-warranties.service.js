@@ -57,13 +57,20 @@ export class AdminWarrantiesService {
         return;
       }
 
-      await this.certificatesService.deleteCertificate(transaction, warranty);
+      const wasMailQueued = await this.certificatesService.deleteCertificate(transaction, warranty);
       await this.warrantiesRepository.voidWarranty(
         transaction,
         warrantyId,
         reason,
         this.clock.getCurrentTime(),
       );
+      if (wasMailQueued) {
+        await this.certificatesService.replaceConfirmation(
+          transaction,
+          warranty.latestMailId,
+          company,
+        );
+      }
       await this.certificatesService.enqueueCancellation(transaction, warrantyId, company);
       await this.notificationsService.notifyCompany(transaction, companyId, ['owner'], {
         type: 'warrantyVoided',

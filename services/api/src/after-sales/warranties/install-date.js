@@ -8,14 +8,20 @@ function countRemainingGrantDays(installDate, currentDate) {
   return GRANT_PERIOD_DAYS - differenceInCalendarDays(parseISO(currentDate), parseISO(installDate));
 }
 
-export function assertPastInstallDate(installDate, currentDate) {
+/** `productionDate` is null or undefined if it is unknown. */
+export function assertPossibleInstallDate(installDate, productionDate, currentDate) {
   if (installDate > currentDate) {
     throw new ValidationError({ installDate: `Must not be after the current date ${currentDate}` });
   }
+  if (productionDate && installDate < productionDate) {
+    throw new ValidationError({
+      installDate: `Must not be before the production date ${productionDate}`,
+    });
+  }
 }
 
-export function assertGrantableInstallDate(installDate, currentDate) {
-  assertPastInstallDate(installDate, currentDate);
+export function assertGrantableInstallDate(installDate, productionDate, currentDate) {
+  assertPossibleInstallDate(installDate, productionDate, currentDate);
   if (countRemainingGrantDays(installDate, currentDate) < 0) {
     throw new ValidationError({
       installDate: `Must be at most ${GRANT_PERIOD_DAYS} days before the current date ${currentDate}`,

@@ -3,17 +3,20 @@ import { createContainsPattern, queryAdminList } from '../../infrastructure/comm
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
 import { NEWEST_FIRST_CURSOR } from '../../infrastructure/common/pagination.js';
 import { PRODUCT_SUMMARY_JSON } from '../../catalog/products/products.sql.js';
+import { SERIAL_SAFETY_NOTICES } from '../../catalog/safety-notices/safety-notices.sql.js';
 import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const STATE = `CASE WHEN voided_at IS NULL THEN 'granted' ELSE 'voided' END`;
 const SELECT_WARRANTIES = `
   SELECT warranty.id, company_id, companies.name AS company_name, warranty.serial,
+    serials.production_date, ${SERIAL_SAFETY_NOTICES} AS safety_notices,
     ${PRODUCT_SUMMARY_JSON} AS product, consumer_name, consumer_email, language, install_date,
     extra_years, granted_at, ${STATE} AS state, voided_at, void_reason, certificate_url,
     latest_mail_id, resend_count,
     CASE
       WHEN certificate_url IS NULL THEN NULL
-      WHEN mail.id IS NULL THEN 'sent'
+      WHEN is_mail_delivered THEN 'sent'
+      WHEN mail.id IS NULL THEN 'discarded'
       WHEN mail.failure_count > 0 THEN 'delayed'
       ELSE 'queued'
     END AS confirmation_state
@@ -36,16 +39,17 @@ export class WarrantiesRepository {
     return executor.queryRow(
       `SELECT serial, ${PRODUCT_SUMMARY_JSON} AS product, EXISTS (
          SELECT FROM warranty_extensions WHERE serial = $1 AND voided_at IS NULL
-       ) AS is_extended
+       ) AS is_extended, production_date, ${SERIAL_SAFETY_NOTICES} AS safety_notices
        FROM serials JOIN products ON products.id = product_id WHERE serial = $1`,
       [serial],
     );
   }
 
   findSerialForKeyShare(transaction, serial) {
-    return transaction.queryRow('SELECT serial FROM serials WHERE serial = $1 FOR KEY SHARE', [
-      serial,
-    ]);
+    return transaction.queryRow(
+      'SELECT serial, product_id, production_date FROM serials WHERE serial = $1 FOR KEY SHARE',
+      [serial],
+    );
   }
 
   async countYearlyGrants(executor, companyId, year) {
@@ -61,8 +65,8 @@ export class WarrantiesRepository {
   insertWarranty(transaction, user, input, { extraYears, year, grantedAt }) {
     return transaction.queryRow(
       `INSERT INTO warranty_extensions (company_id, language, serial, consumer_name,
-         consumer_email, install_date, extra_years, grant_year, granted_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+         consumer_email, install_date, extra_years, grant_year, granted_at, project_id)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
        ON CONFLICT (serial) WHERE voided_at IS NULL DO NOTHING RETURNING id`,
       [
         user.companyId,
@@ -74,6 +78,7 @@ export class WarrantiesRepository {
         extraYears,
         year,
         grantedAt,
+        input.projectId,
       ],
     );
   }
@@ -87,6 +92,23 @@ export class WarrantiesRepository {
       companyId,
       warrantyId,
     ]);
+  }
+
+  listWarrantiesByIds(executor, companyId, warrantyIds) {
+    return executor.queryRows(
+      `${SELECT_WARRANTIES} WHERE company_id = $1 AND warranty.id = ANY($2)
+       ORDER BY array_position($2, warranty.id)`,
+      [companyId, warrantyIds],
+    );
+  }
+
+  /** Returns the extensions that share the mail `mailId`, and still have their certificate. */
+  listMailWarrantiesForUpdate(transaction, mailId) {
+    return transaction.queryRows(
+      `${SELECT_WARRANTIES} WHERE latest_mail_id = $1 AND certificate_url IS NOT NULL
+       ORDER BY warranty.id FOR NO KEY UPDATE OF warranty`,
+      [mailId],
+    );
   }
 
   listCompanyWarranties(executor, companyId, { limit, cursor = NEWEST_FIRST_CURSOR }) {
@@ -124,21 +146,27 @@ export class WarrantiesRepository {
     );
   }
 
-  setLatestMailId(transaction, warrantyId, mailId) {
+  setLatestMailId(transaction, warrantyIds, mailId) {
     return transaction.executeStatement(
-      'UPDATE warranty_extensions SET latest_mail_id = $2 WHERE id = $1',
-      [warrantyId, mailId],
+      `UPDATE warranty_extensions SET latest_mail_id = $2, is_mail_delivered = false
+       WHERE id = ANY($1)`,
+      [warrantyIds, mailId],
     );
   }
 
-  /** Returns false if the consumer has been erased meanwhile. */
-  async recordResend(transaction, warrantyId, consumerEmail) {
-    const rowCount = await transaction.executeStatement(
-      `UPDATE warranty_extensions SET consumer_email = $2, resend_count = resend_count + 1
-       WHERE id = $1 AND consumer_email IS NOT NULL`,
-      [warrantyId, consumerEmail],
+  markMailDelivered(transaction, mailId) {
+    return transaction.executeStatement(
+      'UPDATE warranty_extensions SET is_mail_delivered = true WHERE latest_mail_id = $1',
+      [mailId],
     );
-    return rowCount === 1;
+  }
+
+  recordResend(transaction, warrantyIds, consumerEmail) {
+    return transaction.executeStatement(
+      `UPDATE warranty_extensions SET consumer_email = $2, resend_count = resend_count + 1
+       WHERE id = ANY($1)`,
+      [warrantyIds, consumerEmail],
+    );
   }
 
   voidWarranty(transaction, warrantyId, reason, voidedAt) {
@@ -151,8 +179,8 @@ export class WarrantiesRepository {
 
   listConsumerWarrantiesForUpdate(transaction, consumerEmail) {
     return transaction.queryRows(
-      `SELECT id, company_id, serial, certificate_url, latest_mail_id FROM warranty_extensions
-       WHERE consumer_email = $1 ORDER BY id FOR NO KEY UPDATE`,
+      `SELECT id, company_id, project_id, serial, consumer_name, certificate_url, latest_mail_id
+       FROM warranty_extensions WHERE consumer_email = $1 ORDER BY id FOR NO KEY UPDATE`,
       [consumerEmail],
     );
   }

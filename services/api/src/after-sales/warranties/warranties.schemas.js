@@ -15,6 +15,7 @@ import {
 import {
   identifierKeySchema,
   productSummarySchema,
+  safetyNoticeSchema,
 } from '../../catalog/products/products.schemas.js';
 
 const warrantyStateSchema = z.enum(['granted', 'voided']);
@@ -37,16 +38,23 @@ export const adminWarrantyListQuerySchema = createAdminListQuerySchema(
   'DESC',
 ).extend({ state: warrantyStateSchema.optional(), companyId: idSchema.optional() });
 
-export const serialLookupSchema = z
-  .object({ serial: z.string(), product: productSummarySchema, isExtended: z.boolean() })
+const unitSchema = z.object({
+  serial: z.string(),
+  productionDate: dateSchema.nullable(),
+  product: productSummarySchema,
+  safetyNotices: z
+    .array(safetyNoticeSchema)
+    .describe('The published notices that cover the serial'),
+});
+
+export const serialLookupSchema = unitSchema
+  .extend({ isExtended: z.boolean() })
   .meta({ id: 'WarrantySerialLookup' });
 
-export const warrantySchema = z
-  .object({
+export const warrantySchema = unitSchema
+  .extend({
     id: idSchema,
     companyId: idSchema,
-    serial: z.string(),
-    product: productSummarySchema,
     consumerName: z.string().nullable().describe('Null once the consumer has been erased'),
     consumerEmail: z.string().nullable(),
     installDate: dateSchema,
@@ -56,7 +64,7 @@ export const warrantySchema = z
     voidedAt: timestampSchema.nullable(),
     voidReason: z.string().nullable(),
     certificateUrl: z.string().nullable().describe('Signed; null after voiding or erasure'),
-    confirmationState: z.enum(['queued', 'delayed', 'sent']).nullable(),
+    confirmationState: z.enum(['queued', 'delayed', 'sent', 'discarded']).nullable(),
     remainingResendCount: z.int(),
   })
   .meta({ id: 'WarrantyExtension' });

@@ -6,7 +6,7 @@ import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
-import { STATUS_BENEFITS } from '../../loyalty/status/status-benefits.js';
+import { assertNotSuspended, STATUS_BENEFITS } from '../../loyalty/status/status-benefits.js';
 import { assertGrantableInstallDate } from './install-date.js';
 import { WarrantiesRepository } from './warranties.repository.js';
 import { WarrantyCertificatesService } from './warranty-certificates.service.js';
@@ -18,14 +18,15 @@ function requireSerial(serialRecord, serial) {
   return serialRecord;
 }
 
-function assertRemainingAllowance({ yearlyLimit, remainingCount }, { status }) {
+function assertRemainingAllowance({ yearlyLimit, remainingCount }, company, grantCount) {
+  assertNotSuspended(company);
   if (yearlyLimit === 0) {
     throw new ConflictError(
       'INSUFFICIENT_STATUS',
-      `Company status ${status} does not include warranty extensions`,
+      `Company status ${company.status} does not include warranty extensions`,
     );
   }
-  if (remainingCount === 0) {
+  if (remainingCount < grantCount) {
     throw new ConflictError('YEARLY_LIMIT_REACHED', 'Yearly limit reached');
   }
 }
@@ -83,38 +84,56 @@ export class WarrantiesService {
     return requireSerial(await this.warrantiesRepository.findSerial(this.database, serial), serial);
   }
 
-  grantWarranty(user, input, idempotencyKey) {
-    return this.writeWarranty(user, idempotencyKey, input, async (transaction, company) => {
-      const allowance = await this.getAllowance(transaction, company);
-      assertRemainingAllowance(allowance, company);
-      assertGrantableInstallDate(input.installDate, this.clock.getCurrentDate());
+  async grantWarranty(user, input, idempotencyKey) {
+    const [warranty] = await this.grantWarranties(user, { input, idempotencyKey }, () => ({
+      ...input,
+      units: [input],
+    }));
+    return warranty;
+  }
 
-      const warranty = await this.createWarranty(transaction, user, input, allowance);
+  /**
+   * Extends all units of one consumer or none, and sends one mail. `loadGrant(transaction)` runs
+   * under the company lock, and returns `{consumerName, consumerEmail, projectId?, units}`. Each
+   * unit is `{serial, installDate}`.
+   */
+  grantWarranties(user, request, loadGrant) {
+    return this.writeWarranties(user, request, async (transaction, company) => {
+      const { units, ...consumer } = await loadGrant(transaction);
+      const allowance = await this.getAllowance(transaction, company);
+      assertRemainingAllowance(allowance, company, units.length);
+
+      const warranties = [];
+      for (const { serial, installDate } of units) {
+        const input = { ...consumer, serial, installDate };
+        warranties.push(await this.createWarranty(transaction, user, input, allowance));
+      }
       await this.domainEvents.publishEvent(transaction, DomainEvent.SERIAL_INSTALLED, {
         companyId: company.id,
       });
-      // Last, since a later rollback would orphan the file.
-      await this.certificatesService.issueCertificate(transaction, warranty, company);
-      return warranty.id;
+      // Last, since a later rollback would orphan the files.
+      await this.certificatesService.issueCertificates(transaction, warranties, company);
+      return warranties.map((warranty) => warranty.id);
     });
   }
 
-  resendConfirmation(user, warrantyId, input, idempotencyKey) {
-    return this.writeWarranty(user, idempotencyKey, input, async (transaction, company) => {
-      const warranty = await this.getCompanyWarranty(transaction, company.id, warrantyId);
-      await this.certificatesService.resendCertificate(
+  async resendConfirmation(user, warrantyId, input, idempotencyKey) {
+    const request = { input, idempotencyKey };
+    const [warranty] = await this.writeWarranties(user, request, async (transaction, company) => {
+      await this.certificatesService.resendCertificates(
         transaction,
-        warranty,
+        await this.getCompanyWarranty(transaction, company.id, warrantyId),
         company,
         input.consumerEmail,
       );
-      return warrantyId;
+      return [warrantyId];
     });
+    return warranty;
   }
 
-  /** `callback` returns only the ID, so that no consumer data is stored with the idempotency key. */
-  async writeWarranty(user, idempotencyKey, input, callback) {
-    const warrantyId = await this.idempotencyService.runIdempotentTransaction(
+  /** `callback` returns only IDs, so that no consumer data is stored with the idempotency key. */
+  async writeWarranties(user, { input, idempotencyKey }, callback) {
+    const result = await this.idempotencyService.runIdempotentTransaction(
       idempotencyKey,
       input,
       async (transaction) => {
@@ -122,12 +141,20 @@ export class WarrantiesService {
         return callback(transaction, company);
       },
     );
-    return this.getWarranty(user.companyId, warrantyId);
+    // A key that was stored before projects existed holds a single ID.
+    const rows = await this.warrantiesRepository.listWarrantiesByIds(
+      this.database,
+      user.companyId,
+      [result].flat(),
+    );
+    requireFound(rows[0], `warrantyId ${result}`);
+    return rows.map((row) => this.certificatesService.addCertificateAccess(row));
   }
 
   async createWarranty(transaction, user, input, { extraYears, year }) {
-    const { serial } = input;
-    await this.lockSerial(transaction, serial);
+    const { serial, installDate } = input;
+    const { productionDate } = await this.lockSerial(transaction, serial);
+    assertGrantableInstallDate(installDate, productionDate, this.clock.getCurrentDate());
     const insertedRow = await this.warrantiesRepository.insertWarranty(transaction, user, input, {
       extraYears,
       year,
@@ -142,9 +169,9 @@ export class WarrantiesService {
     return this.warrantiesRepository.findWarranty(transaction, insertedRow.id);
   }
 
-  /** Requires `serial` to exist, and keeps the back office from deleting it meanwhile. */
+  /** Returns `{serial, productId, productionDate}`, and keeps the back office from deleting it. */
   async lockSerial(transaction, serial) {
-    requireSerial(
+    return requireSerial(
       await this.warrantiesRepository.findSerialForKeyShare(transaction, serial),
       serial,
     );
@@ -162,7 +189,7 @@ export class WarrantiesService {
       year,
       yearlyLimit: warrantyYearlyLimit,
       // A corrected status can have a limit below the number of grants already made.
-      remainingCount: Math.max(warrantyYearlyLimit - grantCount, 0),
+      remainingCount: company.isSuspended ? 0 : Math.max(warrantyYearlyLimit - grantCount, 0),
       extraYears: warrantyExtraYears,
     };
   }

@@ -3,10 +3,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { ConflictError } from '../../infrastructure/common/errors.js';
-import { CONFIG } from '../../infrastructure/config/config.js';
 import { renderCertificatePdf } from '../../infrastructure/files/certificate-pdf.js';
 import { FileStorage, Visibility } from '../../infrastructure/files/file-storage.js';
 import { MailService } from '../../infrastructure/mail/mail.service.js';
+import { ProgramSettingsService } from '../../infrastructure/settings/program-settings.service.js';
 import { WarrantiesRepository } from './warranties.repository.js';
 import {
   createCancellationMail,
@@ -16,6 +16,10 @@ import {
 
 const MAX_RESEND_COUNT = 3;
 
+function listIds(warranties) {
+  return warranties.map((warranty) => warranty.id);
+}
+
 function createUnavailableError({ id }) {
   return new ConflictError(
     'WARRANTY_CERTIFICATE_UNAVAILABLE',
@@ -23,22 +27,39 @@ function createUnavailableError({ id }) {
   );
 }
 
-/** The consumer's certificate file, and the mails about it. */
+/** The consumer's certificate files, and the mails about them. One grant shares one mail. */
 @Injectable()
-@Dependencies(CONFIG, Clock, DomainEvents, FileStorage, MailService, WarrantiesRepository)
+@Dependencies(
+  Clock,
+  DomainEvents,
+  FileStorage,
+  MailService,
+  ProgramSettingsService,
+  WarrantiesRepository,
+)
 export class WarrantyCertificatesService {
-  constructor(config, clock, domainEvents, fileStorage, mailService, warrantiesRepository) {
-    this.config = config;
+  constructor(
+    clock,
+    domainEvents,
+    fileStorage,
+    mailService,
+    settingsService,
+    warrantiesRepository,
+  ) {
     this.clock = clock;
     this.domainEvents = domainEvents;
     this.fileStorage = fileStorage;
     this.mailService = mailService;
+    this.settingsService = settingsService;
     this.warrantiesRepository = warrantiesRepository;
   }
 
   onModuleInit() {
     this.domainEvents.subscribeToEvent(DomainEvent.CONSUMER_ERASING, (transaction, { email }) =>
       this.eraseConsumer(transaction, email),
+    );
+    this.domainEvents.subscribeToEvent(DomainEvent.MAIL_DELIVERED, (transaction, { mailId }) =>
+      this.warrantiesRepository.markMailDelivered(transaction, mailId),
     );
   }
 
@@ -51,60 +72,100 @@ export class WarrantyCertificatesService {
     };
   }
 
-  async issueCertificate(transaction, warranty, company) {
-    const pdf = await renderCertificatePdf({
-      ...createCertificateContent(warranty, company, this.clock.getCurrentDate()),
-      manufacturerName: this.config.manufacturerName,
-      issuedAt: warranty.grantedAt,
-    });
-    const certificateUrl = await this.fileStorage.saveBuffer(Visibility.PRIVATE, '.pdf', pdf);
-    await this.fileStorage.deleteFilesOnError([certificateUrl], async () => {
-      await this.warrantiesRepository.setCertificateUrl(transaction, warranty.id, certificateUrl);
-      await this.enqueueConfirmation(transaction, { ...warranty, certificateUrl }, company);
+  async issueCertificates(transaction, warranties, company) {
+    const settings = await this.settingsService.getSettings(transaction);
+    const issueDate = this.clock.getCurrentDate();
+    const urls = [];
+    await this.fileStorage.deleteFilesOnError(urls, async () => {
+      for (const warranty of warranties) {
+        const pdf = await renderCertificatePdf(
+          createCertificateContent(warranty, company, settings, issueDate),
+        );
+        urls.push(await this.fileStorage.saveBuffer(Visibility.PRIVATE, '.pdf', pdf));
+        await this.warrantiesRepository.setCertificateUrl(transaction, warranty.id, urls.at(-1));
+      }
+      await this.enqueueConfirmation(
+        transaction,
+        warranties.map((warranty, index) => ({ ...warranty, certificateUrl: urls[index] })),
+        company,
+      );
     });
   }
 
-  /** The caller holds the company lock, which keeps `warranty.resendCount` current. */
-  async resendCertificate(transaction, warranty, company, consumerEmail) {
-    if (!warranty.certificateUrl) {
+  /**
+   * Repeats the whole mail of `warranty`, and so corrects the address of each extension in it.
+   * The caller holds the company lock, which keeps `warranty.resendCount` current.
+   */
+  async resendCertificates(transaction, warranty, company, consumerEmail) {
+    const { id, certificateUrl, resendCount, latestMailId } = warranty;
+    if (!certificateUrl) {
       throw createUnavailableError(warranty);
     }
-    if (warranty.resendCount >= MAX_RESEND_COUNT) {
+    if (resendCount >= MAX_RESEND_COUNT) {
       throw new ConflictError(
         'RESEND_LIMIT_REACHED',
-        `warrantyId ${warranty.id} has reached the limit of ${MAX_RESEND_COUNT} resends`,
+        `warrantyId ${id} has reached the limit of ${MAX_RESEND_COUNT} resends`,
       );
     }
     // Consumer erasure takes no company lock. It locks the mail before the warranty, as this does.
-    await this.mailService.cancelMail(transaction, warranty.latestMailId);
-    if (!(await this.warrantiesRepository.recordResend(transaction, warranty.id, consumerEmail))) {
+    await this.mailService.cancelMail(transaction, latestMailId);
+    const warranties = await this.warrantiesRepository.listMailWarrantiesForUpdate(
+      transaction,
+      latestMailId,
+    );
+    if (warranties.length === 0) {
       throw createUnavailableError(warranty);
     }
-    await this.enqueueConfirmation(transaction, { ...warranty, consumerEmail }, company);
+    await this.warrantiesRepository.recordResend(transaction, listIds(warranties), consumerEmail);
+    await this.enqueueConfirmation(
+      transaction,
+      warranties.map((row) => ({ ...row, consumerEmail })),
+      company,
+    );
   }
 
-  /** Deletes the file, and the latest mail if that is still queued. */
+  /** Deletes the file, and the latest mail if that is still queued. Returns whether it was. */
   async deleteCertificate(transaction, { certificateUrl, latestMailId }) {
-    await this.mailService.cancelMail(transaction, latestMailId);
+    const cancelledCount = await this.mailService.cancelMail(transaction, latestMailId);
     await this.fileStorage.enqueueDeletion(transaction, certificateUrl ? [certificateUrl] : []);
+    return cancelledCount > 0;
+  }
+
+  /** Queues the cancelled mail `mailId` again, with those of its certificates that remain. */
+  async replaceConfirmation(transaction, mailId, company) {
+    const warranties = await this.warrantiesRepository.listMailWarrantiesForUpdate(
+      transaction,
+      mailId,
+    );
+    if (warranties.length > 0) {
+      await this.enqueueConfirmation(transaction, warranties, company);
+    }
   }
 
   /** Reads the warranty again under the caller's row lock, since an erasure can precede that. */
   async enqueueCancellation(transaction, warrantyId, company) {
     const warranty = await this.warrantiesRepository.findWarranty(transaction, warrantyId);
     if (warranty.consumerEmail) {
-      await this.enqueueMail(transaction, warranty, createCancellationMail(warranty, company));
+      await this.enqueueMail(transaction, [warranty], createCancellationMail(warranty, company));
     }
   }
 
-  async enqueueConfirmation(transaction, warranty, company) {
-    const pdf = await readFile(this.fileStorage.getFilePath(warranty.certificateUrl));
-    await this.enqueueMail(transaction, warranty, createConfirmationMail(warranty, company, pdf));
+  async enqueueConfirmation(transaction, warranties, company) {
+    const pdfs = await Promise.all(
+      warranties.map(({ certificateUrl }) =>
+        readFile(this.fileStorage.getFilePath(certificateUrl)),
+      ),
+    );
+    await this.enqueueMail(
+      transaction,
+      warranties,
+      createConfirmationMail(warranties, company, pdfs),
+    );
   }
 
-  async enqueueMail(transaction, { id }, mail) {
+  async enqueueMail(transaction, warranties, mail) {
     const mailId = await this.mailService.enqueueMail(transaction, mail);
-    await this.warrantiesRepository.setLatestMailId(transaction, id, mailId);
+    await this.warrantiesRepository.setLatestMailId(transaction, listIds(warranties), mailId);
   }
 
   async eraseConsumer(transaction, email) {
@@ -115,10 +176,12 @@ export class WarrantyCertificatesService {
     for (const warranty of warranties) {
       await this.deleteCertificate(transaction, warranty);
       await this.warrantiesRepository.clearConsumer(transaction, warranty.id);
-      await this.domainEvents.publishEvent(transaction, DomainEvent.WARRANTY_CONSUMER_ERASED, {
-        companyId: warranty.companyId,
-        serial: warranty.serial,
-      });
     }
+    const subscriberCounts = await this.domainEvents.publishEvent(
+      transaction,
+      DomainEvent.WARRANTY_CONSUMER_ERASED,
+      { warranties },
+    );
+    return Object.assign({ warrantyCount: warranties.length }, ...subscriberCounts);
   }
 }

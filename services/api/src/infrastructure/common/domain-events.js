@@ -31,7 +31,7 @@ export const DomainEvent = Object.freeze({
   USER_ERASING: 'userErasing',
   /** `{email}`. A handler returns what it has erased as counts, such as `{projectCount: 2}`. */
   CONSUMER_ERASING: 'consumerErasing',
-  /** `{companyId, serial}` of each warranty extension that `CONSUMER_ERASING` has matched. */
+  /** `{warranties}`: the extensions that `CONSUMER_ERASING` has matched. Handlers return counts. */
   WARRANTY_CONSUMER_ERASED: 'warrantyConsumerErased',
   /** `{mailId}`: SMTP has accepted a queued mail. */
   MAIL_DELIVERED: 'mailDelivered',

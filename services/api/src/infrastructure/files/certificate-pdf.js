@@ -1,12 +1,7 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { BOLD_FONT, REGULAR_FONT, selectPrintableText } from './certificate-fonts.js';
 
-const require = createRequire(import.meta.url);
-
-// The standard PDF fonts cover Western European letters only.
-const REGULAR_FONT = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const BOLD_FONT = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
 const MIN_FONT_SIZE = 6;
 
 const COLORS = {
@@ -28,6 +23,8 @@ const TEXT_STYLES = {
   statement: { font: REGULAR_FONT, size: 14, color: COLORS.text },
   label: { font: REGULAR_FONT, size: 11, color: COLORS.muted },
   value: { font: BOLD_FONT, size: 12, color: COLORS.text },
+  appendixTitle: { font: BOLD_FONT, size: 20, color: COLORS.text },
+  appendix: { font: REGULAR_FONT, size: 11, color: COLORS.text },
 };
 
 // Lengths are in points.
@@ -51,11 +48,10 @@ function getContentWidth(document) {
 /** Writes `text` in the largest font size that fits `height`, and returns the y below it. */
 function drawText(document, text, style, box) {
   const { x = MARGIN, y, width = getContentWidth(document), height, isCentered = false } = box;
-  const paragraph = text.replace(/\s+/g, ' ');
+  const { font, text: paragraph } = selectPrintableText(text.replace(/\s+/g, ' '), style.font);
   let size = style.size;
   const getOptions = () => ({ width, lineGap: size / 5 });
-  const measureHeight = () =>
-    document.font(style.font, size).heightOfString(paragraph, getOptions());
+  const measureHeight = () => document.font(font, size).heightOfString(paragraph, getOptions());
   while (measureHeight() > height && size > MIN_FONT_SIZE) {
     size -= 1;
   }
@@ -124,13 +120,26 @@ function drawFooter(document, { manufacturerName }) {
   document.rect(0, height - 10, width, 10).fill(COLORS.primary);
 }
 
+/** Continues on further pages as needed. */
+function drawAppendix(document, { title, text }) {
+  document.addPage({ size: 'A4', margin: MARGIN });
+  drawText(document, title, TEXT_STYLES.appendixTitle, { y: MARGIN, height: 36 });
+  const { font, size, color } = TEXT_STYLES.appendix;
+  document.moveDown(0.5).fillColor(color);
+  for (const line of text.split('\n')) {
+    const printable = selectPrintableText(line.replace(/\s+/g, ' '), font);
+    document.font(printable.font, size).text(printable.text || ' ', { lineGap: size / 3 });
+  }
+}
+
 /**
  * Renders a certificate on one A4 page, and resolves to its `Buffer`. `introduction`, `holderName`
  * and `statement` read as one sentence, above a table of `facts` (`{label, value}`). All are plain
  * strings in `language`. `issuedAt` is the file's creation time; a date to print is one of `facts`.
+ * An optional `appendix` (`{title, text}`) starts on a second page.
  */
 export async function renderCertificatePdf(certificate) {
-  const { language, manufacturerName, title, facts, issuedAt } = certificate;
+  const { language, manufacturerName, title, facts, appendix, issuedAt } = certificate;
   const document = new PDFDocument({
     size: 'A4',
     margin: 0,
@@ -149,6 +158,9 @@ export async function renderCertificatePdf(certificate) {
   const statementBottom = drawStatement(document, certificate);
   drawFacts(document, facts, statementBottom + 32);
   drawFooter(document, certificate);
+  if (appendix) {
+    drawAppendix(document, appendix);
+  }
   document.end();
   return buffer(document);
 }

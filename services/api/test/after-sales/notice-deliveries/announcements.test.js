@@ -17,12 +17,13 @@ const CORRECTION = { instructions: 'Shut off the hot water.', announcesCorrectio
 
 let owner;
 let product;
+let record;
 let notice;
 
 beforeEach(async () => {
   owner = await createUser();
   product = await createProduct();
-  await installSerial(owner, product);
+  record = await installSerial(owner, product);
   notice = await createPublishedNotice(product);
   await runQueuedJobs();
   testServer.clock.advanceTime({ minutes: 1 });
@@ -69,10 +70,16 @@ describe('a correction', () => {
     expect(await receiveTypes(otherOwner)).toEqual(['safetyNoticePublished']);
   });
 
-  it('is announced to a company that a narrower range excludes', async () => {
+  it('names the serials that a narrower range excludes', async () => {
+    const { serial } = await installSerial(owner, product, '2025-03-01');
+    await runQueuedJobs();
+
     await updateNotice(notice, { producedUntil: '2025-03-02', announcesCorrection: true });
 
-    expect(await receiveTypes(owner)).toContain('safetyNoticeCorrected');
+    await runQueuedJobs();
+    expect(getLatestMailText()).toContain(
+      `Still affected:\n${serial}\n\nNo longer affected:\n${record.serial}`,
+    );
   });
 });
 

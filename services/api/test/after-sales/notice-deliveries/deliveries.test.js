@@ -1,10 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { DeliveriesService } from '../../../src/after-sales/notice-deliveries/deliveries.service.js';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
 import { createProduct, createSerial } from '../../factories/catalog.js';
 import {
   createInstallationRecord,
+  patchRecord,
   postRecord,
-  putRecord,
 } from '../../factories/installation-records.js';
 import {
   AFFECTED_DATE,
@@ -21,7 +22,6 @@ import { createSilverOwner, createWarranty, voidWarranty } from '../../factories
 import {
   createClient,
   runQueuedJobs,
-  runScheduledTask,
   sendConcurrentRequests,
   testServer,
   useTestServer,
@@ -36,6 +36,11 @@ beforeEach(async () => {
   owner = await createSilverOwner();
   product = await createProduct();
 });
+
+/** Does what the job does, and leaves the mails queued. */
+function deliverNotices() {
+  return testServer.application.get(DeliveriesService).deliverPendingNotices({});
+}
 
 async function receiveMails({ email }) {
   await runQueuedJobs();
@@ -112,6 +117,21 @@ describe('publication', () => {
     expect(mail.text).not.toContain(consumerName);
   });
 
+  it('queues its mail behind other mail', async () => {
+    await installSerial(owner, product);
+    await createPublishedNotice(product);
+    await deliverNotices();
+
+    const { consumerEmail } = await createWarranty(owner);
+
+    const mails = await testServer.database.queryRows(
+      `SELECT recipient FROM outgoing_mails mail JOIN graphile_worker.jobs ON key = mail.id::text
+       WHERE recipient = ANY($1) ORDER BY jobs.priority, run_at`,
+      [[owner.email, consumerEmail]],
+    );
+    expect(mails).toEqual([{ recipient: consumerEmail }, { recipient: owner.email }]);
+  });
+
   it('ignores a voided warranty extension', async () => {
     await voidWarranty(await extendAffectedSerial(owner, product));
 
@@ -138,7 +158,7 @@ describe('publication', () => {
     await installSerial(owner, product);
     await createPublishedNotice(product);
 
-    await sendConcurrentRequests(5, () => runScheduledTask('deliverSafetyNotices'));
+    await sendConcurrentRequests(5, deliverNotices);
 
     expect(await receiveNotifications(owner)).toHaveLength(1);
   });
@@ -213,7 +233,7 @@ describe('after publication', () => {
     const record = await installAndDeliver(UNAFFECTED_DATE);
     const { serial } = await createSerial({ product, productionDate: AFFECTED_DATE });
 
-    await putRecord(owner, { ...record, serial }).expect(200);
+    await patchRecord(owner, record, { serial }).expect(200);
 
     expect(await receiveMailedSerials(owner)).toEqual([[serial]]);
   });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createEmailAddress } from '../../factories/accounts.js';
+import { createAdministrator, createEmailAddress } from '../../factories/accounts.js';
+import { createProduct, createSerial } from '../../factories/catalog.js';
 import {
   createSilverOwner,
   createWarranty,
@@ -52,6 +53,34 @@ it.each([
   for (const expected of [...texts, warranty.serial, 'Basin mixer', 'Berger Haustechnik']) {
     expect(pdfText).toContain(expected);
   }
+});
+
+it('prints the series, the finish, the guarantor and the terms on the certificate', async () => {
+  await createClient(await createAdministrator())
+    .patch('/admin/program-settings')
+    .send({ guarantorAddress: 'Werkstraße 1\n34117 Kassel', warrantyTerms: 'Wear is excluded.' })
+    .expect(200);
+  const product = await createProduct({ name: 'Basin mixer', series: 'Lumera', finish: 'Chrome' });
+  const { serial } = await createSerial({ product });
+
+  const [mail] = await receiveMails(await createWarranty(await createSilverOwner(), { serial }));
+
+  expect(await extractPdfText(mail.attachments[0].content)).toMatch(
+    /Lumera Basin mixer, Chrome.*Guarantor.*Werkstraße 1, 34117 Kassel.*Warranty terms Wear is excluded/,
+  );
+});
+
+it('reports a confirmation that staff have discarded as discarded', async () => {
+  const owner = await createSilverOwner();
+  const client = createClient(await createAdministrator());
+  testServer.inbox.isAvailable = false;
+  const warranty = await createWarranty(owner);
+  await runQueuedJobs();
+  const { body } = await client.get('/admin/failed-mails').query({ q: warranty.consumerEmail });
+
+  await client.delete(`/admin/failed-mails/${body.items[0].id}`).expect(204);
+
+  expect(await getConfirmationState(owner)).toBe('discarded');
 });
 
 it('grants while SMTP is down, and delivers the confirmation once it is back', async () => {

@@ -165,6 +165,8 @@ describe('serial', () => {
 
     expect(body).toEqual({
       serial,
+      productionDate: '2026-05-04',
+      safetyNotices: [],
       product: expect.objectContaining({ name: 'Shower' }),
       isExtended: true,
     });
@@ -240,4 +242,16 @@ it('pages through extensions, newest first', async () => {
 
   expect(firstPage.items).toMatchObject([{ id: newer.id }]);
   expect(secondPage).toMatchObject({ items: [{ id: older.id }], nextCursor: null });
+});
+
+it("refuses an installation before the unit's production date", async () => {
+  testServer.clock.setTime('2026-06-15T10:00:00Z');
+  const { serial } = await createSerial({ productionDate: '2026-06-02' });
+
+  const response = await requestGrant(await createSilverOwner(), {
+    serial,
+    installDate: '2026-06-01',
+  });
+
+  expect(response.body.fieldErrors.installDate).toContain('production date 2026-06-02');
 });

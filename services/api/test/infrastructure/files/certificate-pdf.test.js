@@ -21,7 +21,7 @@ describe('renderCertificatePdf', () => {
     expect(text).toContain('Valid until 1 March 2029');
   });
 
-  it.each(["Łukasz <b>O'Neil</b>", 'Ольга Παπαδοπούλου', 'A) Tj \\ (B'])(
+  it.each(["Łukasz <b>O'Neil</b>", 'Ольга Παπαδοπούλου', '王伟', '山田さくら', 'A) Tj \\ (B'])(
     'keeps the name %s as text',
     async (holderName) => {
       const pdf = await renderCertificatePdf({ ...CERTIFICATE, holderName });
@@ -29,6 +29,24 @@ describe('renderCertificatePdf', () => {
       expect(await extractPdfText(pdf)).toContain(holderName);
     },
   );
+
+  it.each([
+    ['김민준', 'GimMinJun'],
+    ['Müller สมชาย', 'Müller smchay'],
+  ])('transliterates the name %s, which no font covers', async (holderName, expectedName) => {
+    const pdf = await renderCertificatePdf({ ...CERTIFICATE, holderName });
+
+    expect(await extractPdfText(pdf)).toContain(`that ${expectedName} is`);
+  });
+
+  it('prints a long appendix completely, after the first page', async () => {
+    const appendix = { title: 'Terms', text: `${'One clause.\n\n'.repeat(60)}Last clause.` };
+
+    const pages = await extractPdfPages(await renderCertificatePdf({ ...CERTIFICATE, appendix }));
+
+    expect(pages[1]).toContain('Terms One clause.');
+    expect(pages.at(-1)).toContain('Last clause.');
+  });
 
   it('fits the longest values on one page without truncation', async () => {
     const holderName = 'W'.repeat(200);
