@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { useFileUri } from '../../../hooks/useFileUri';
 import { useColors } from '../../../theme';
 import { getImageSource } from '../../../utils/getImageSource';
@@ -9,7 +9,7 @@ import { FileLoadError } from '../FileLoadError/FileLoadError';
 import { ZoomableView } from '../ZoomableView/ZoomableView';
 import { useStyles } from './ZoomableImage.styles';
 
-/** A picture or drawing in a `ZoomableView`. `children` lie over it once it has loaded. */
+/** An image or drawing in a `ZoomableView`. `children` overlay it once it has loaded. */
 export function ZoomableImage({ url, label, children, ...viewProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -29,8 +29,10 @@ export function ZoomableImage({ url, label, children, ...viewProps }) {
           source={getImageSource(uri)}
           accessible
           accessibilityLabel={label}
-          // Unlike `contain`, `fill` does not downscale the bitmap, so zoomed text stays sharp.
+          // Zoomed text needs the full resolution. `fill` keeps it on Android, where disabling
+          // `allowDownscaling` would also remove the guard against oversized bitmaps.
           contentFit="fill"
+          allowDownscaling={Platform.OS !== 'ios'}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}

@@ -1,13 +1,12 @@
 import { createContext, useContext, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
-import { useZoomGesture } from './useZoomGesture';
+import { MAX_SCALE, useZoomControls } from './useZoomControls';
 import { useStyles } from './ZoomableView.styles';
-import { fitContent, MAX_SCALE } from './zoomGeometry';
 
 const ZOOM_BUTTONS = [
   { icon: 'contract-outline', labelKey: 'zoom.reset', factor: 1 / MAX_SCALE },
@@ -15,22 +14,21 @@ const ZOOM_BUTTONS = [
   { icon: 'add', labelKey: 'zoom.zoomIn', factor: 2 },
 ];
 
-const TransformContext = createContext(null);
+const ScaleContext = createContext(null);
 
 /**
  * Fills its parent, and zooms by pinch, double tap and buttons. `children` are laid out in a box
  * with `aspectRatio`, so they can be positioned in percent, and they still receive taps.
- * With a `caption`, the buttons stand beside it above the content, and cover none of it.
+ * With a `caption`, the buttons are in a toolbar above the content, instead of overlaying it.
  * `ref.centerPoint({x, y})` pans to a point in fractions of the box.
  */
 export function ZoomableView({ aspectRatio, caption, ref, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
-  const content = fitContent(viewport, aspectRatio);
-  const zoom = useZoomGesture({ viewport, content });
+  const { zoomProps, scale, zoomAtCenter, centerPoint } = useZoomControls();
 
-  useImperativeHandle(ref, () => ({ centerPoint: zoom.centerPoint }));
+  useImperativeHandle(ref, () => ({ centerPoint }));
 
   function handleLayout({ nativeEvent: { layout } }) {
     setViewport({ width: layout.width, height: layout.height });
@@ -38,13 +36,13 @@ export function ZoomableView({ aspectRatio, caption, ref, children }) {
 
   return (
     <View style={[styles.container, Boolean(caption) && styles.containerWithToolbar]}>
-      <GestureDetector gesture={zoom.gesture}>
-        <View collapsable={false} style={styles.viewport} onLayout={handleLayout}>
-          <Animated.View style={[content, zoom.contentStyle]}>
-            <TransformContext value={zoom.transform}>{children}</TransformContext>
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <View style={styles.viewport} onLayout={handleLayout}>
+        <ResumableZoom {...zoomProps}>
+          <View style={fitContainer(aspectRatio, viewport)}>
+            <ScaleContext value={scale}>{children}</ScaleContext>
+          </View>
+        </ResumableZoom>
+      </View>
       <View style={caption ? styles.toolbar : styles.buttons}>
         {Boolean(caption) && (
           <AppText variant="metadata" color="muted" style={styles.caption}>
@@ -57,7 +55,7 @@ export function ZoomableView({ aspectRatio, caption, ref, children }) {
             icon={icon}
             label={t(labelKey)}
             color={caption ? 'muted' : 'onBrand'}
-            onPress={() => zoom.zoomAtCenter(factor)}
+            onPress={() => zoomAtCenter(factor)}
           />
         ))}
       </View>
@@ -67,9 +65,9 @@ export function ZoomableView({ aspectRatio, caption, ref, children }) {
 
 /** A child of `ZoomableView` that moves with the content, but keeps its size on the screen. */
 export function UnscaledView({ style, ...viewProps }) {
-  const transform = useContext(TransformContext);
+  const scale = useContext(ScaleContext);
   const inverseScaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: 1 / transform.get().scale }],
+    transform: [{ scale: 1 / scale.get() }],
   }));
 
   return <Animated.View style={[style, inverseScaleStyle]} {...viewProps} />;

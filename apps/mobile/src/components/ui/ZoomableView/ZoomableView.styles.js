@@ -4,7 +4,7 @@ import { createStylesHook, radii, spacing } from '../../../theme';
 export const useStyles = createStylesHook((colors) => ({
   container: { flex: 1, backgroundColor: colors.imageBackground },
   containerWithToolbar: { flexDirection: 'column-reverse' },
-  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  viewport: { flex: 1, overflow: 'hidden' },
   buttons: {
     position: 'absolute',
     right: spacing.lg,
