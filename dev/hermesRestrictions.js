@@ -6,6 +6,8 @@ const MISSING_STATIC_METHODS = {
   Map: ['groupBy'],
   Object: ['groupBy'],
 };
+// On iOS, `formatToParts` is missing from NumberFormat.
+const MISSING_METHODS = ['formatRange', 'formatRangeToParts', 'formatToParts', 'toSorted'];
 const ITERATOR_SOURCES = 'entries|keys|matchAll|values';
 const ITERATOR_HELPERS = 'drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray';
 
@@ -19,10 +21,11 @@ export const HERMES_RESTRICTIONS = {
     ...Object.entries(MISSING_STATIC_METHODS).flatMap(([object, properties]) =>
       properties.map((property) => ({ object, property, message })),
     ),
-    { property: 'toSorted', message },
+    ...MISSING_METHODS.map((property) => ({ property, message })),
     { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
   ],
   syntax: [
+    { selector: 'Literal[regex.flags=/v/]', message },
     {
       // `Object.keys` and its siblings return arrays.
       selector: `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name=/^(${ITERATOR_SOURCES})$/]:not([object.callee.object.name='Object'])`,

@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 import { createFakeBarcodeScanner } from './fakeBarcodeScanner';
 import { FakeCalendarView } from './FakeCalendarView';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeImagePicker } from './fakeImagePicker';
+import { FakePdfView } from './FakePdfView';
 
 const DEFAULT_STATE = {
   isAirplaneMode: false,
@@ -39,9 +41,11 @@ export function createFakeDevice(host) {
 
   return {
     barcodeScanner,
+    calendar: { openEventDialog: (event) => recordEvent({ type: 'openEventDialog', ...event }) },
     datePicker: { CalendarView: FakeCalendarView },
     fileSystem,
     fileViewer: {
+      PdfView: Platform.OS === 'android' ? null : FakePdfView,
       openInBrowser: (url) => recordEvent({ type: 'openInBrowser', url }),
       openLocalFile: (uri, mimeType) => recordEvent({ type: 'openLocalFile', uri, mimeType }),
     },

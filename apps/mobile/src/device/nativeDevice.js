@@ -1,4 +1,5 @@
 import { barcodeScanner } from './barcodeScanner';
+import { calendar } from './calendar';
 import { datePicker } from './datePicker';
 import { fileSystem } from './fileSystem';
 import { fileViewer } from './fileViewer';
@@ -11,6 +12,7 @@ import { sharing } from './sharing';
 
 export const nativeDevice = {
   barcodeScanner,
+  calendar,
   datePicker,
   fileSystem,
   fileViewer,

@@ -1,16 +1,13 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { exportText } from '../offline/files/exportFile';
-import { FileError } from '../offline/files/FileError';
 import { useDevice } from '../providers/DeviceProvider';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as eventsService from '../services/events.service';
 import { createEventQuery, hasActiveFilter, hasSeat } from '../utils/eventRules';
+import { useDeviceAction } from './useDeviceAction';
 import { useIdempotentMutation } from './useIdempotentMutation';
 import { useLoyaltyRefetch } from './useLoyalty';
 import { usePagedQuery } from './usePagedQuery';
-
-const CALENDAR_MIME_TYPE = 'text/calendar';
 
 const eventKeys = {
   all: ['events'],
@@ -88,18 +85,12 @@ export function useCancelBooking({ id }) {
   return useSeatMutation(() => eventsService.cancelBooking(id));
 }
 
-export function useAddToCalendar(bookingId) {
-  const { fileSystem, fileViewer } = useDevice();
+/** `runAction()` opens the calendar's own dialog, which needs no network. */
+export function useAddToCalendar({ eventTitle, startsAt, endsAt, location }, joiningUrl) {
+  const { calendar } = useDevice();
+  const { runAction, error } = useDeviceAction(() =>
+    calendar.openEventDialog({ title: eventTitle, startsAt, endsAt, location, url: joiningUrl }),
+  );
 
-  return useMutation({
-    async mutationFn() {
-      const calendarEntry = await eventsService.getCalendarEntry(bookingId);
-      const uri = await exportText(fileSystem, `${bookingId}/Fitterly.ics`, calendarEntry);
-      await fileViewer.openLocalFile(uri, CALENDAR_MIME_TYPE).catch((cause) => {
-        throw new FileError('NO_CALENDAR_APP', `No app opens mimeType ${CALENDAR_MIME_TYPE}`, {
-          cause,
-        });
-      });
-    },
-  });
+  return { runAction, error: error && { code: 'NO_CALENDAR_APP' } };
 }

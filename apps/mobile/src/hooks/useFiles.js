@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { resolveFileUrl } from '../config/apiUrl';
@@ -39,8 +40,12 @@ export function useFileSharing() {
   return { shareFile: mutate, cancelSharing, isPending, downloadedBytes, error };
 }
 
-/** `openFile({url, title})` passes a saved file to another app, and any other to the browser. */
+/**
+ * `openFile({url, title})` opens a file in the browser unless it is saved. A saved PDF opens in the
+ * app where the platform can render it, and any other saved file in another app.
+ */
 export function useFileOpening() {
+  const navigation = useNavigation();
   const { fileSystem, fileViewer } = useDevice();
 
   const { mutateAsync, error } = useMutation({
@@ -49,6 +54,9 @@ export function useFileOpening() {
         return fileViewer.openInBrowser(resolveFileUrl(file.url));
       }
       const mimeType = getMimeType(file.url);
+      if (mimeType === 'application/pdf' && fileViewer.PdfView) {
+        return navigation.navigate('PdfViewer', { url: file.url, title: file.title });
+      }
       return fileViewer
         .openLocalFile(await exportFile(fileSystem, file), mimeType)
         .catch((cause) => {

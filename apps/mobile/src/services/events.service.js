@@ -31,8 +31,3 @@ export function listBookings({ signal, ...params }) {
 export function cancelBooking(bookingId) {
   return apiClient.post(`/bookings/${bookingId}/cancel`);
 }
-
-/** @returns {Promise<string>} The booking in iCalendar format. */
-export function getCalendarEntry(bookingId) {
-  return apiClient.get(`/bookings/${bookingId}/calendar`);
-}

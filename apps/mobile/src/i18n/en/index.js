@@ -23,6 +23,7 @@ import scan from './scan.json';
 import search from './search.json';
 import serialField from './serialField.json';
 import tickets from './tickets.json';
+import viewers from './viewers.json';
 import warranties from './warranties.json';
 
 export const englishBundles = [
@@ -51,5 +52,6 @@ export const englishBundles = [
   search,
   serialField,
   tickets,
+  viewers,
   warranties,
 ];

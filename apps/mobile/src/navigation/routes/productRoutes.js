@@ -1,5 +1,6 @@
 import { ImageViewerScreen } from '../../screens/ImageViewer/ImageViewerScreen';
 import { OfflineLibraryScreen } from '../../screens/OfflineLibrary/OfflineLibraryScreen';
+import { PdfViewerScreen } from '../../screens/PdfViewer/PdfViewerScreen';
 import { ProductDetailScreen } from '../../screens/ProductDetail/ProductDetailScreen';
 import { VideoPlayerScreen } from '../../screens/VideoPlayer/VideoPlayerScreen';
 
@@ -18,6 +19,12 @@ export const productRoutes = [
     titleKey: 'mediaKinds.drawing',
     // On iOS, panning a zoomed drawing to the right would otherwise close the screen.
     options: { gestureEnabled: false },
+  },
+  {
+    name: 'PdfViewer',
+    component: PdfViewerScreen,
+    titleKey: 'mediaKinds.pdf',
+    options: { fullScreenGestureEnabled: false },
   },
   { name: 'OfflineLibrary', component: OfflineLibraryScreen, titleKey: 'library.title' },
 ];

@@ -43,17 +43,17 @@ it('opens the joining link after a booking', async () => {
   expect(testDevice.controls.listEvents('openUrl')).toMatchObject([{ url: joiningUrl }]);
 });
 
-it('passes a calendar file to the system', async () => {
-  await showEvent(employee);
+it('opens the dialog of the calendar, offline too', async () => {
+  const { title, startsAt, endsAt } = await showEvent(employee);
   await bookOwnSeat();
+  await screen.findByRole('button', { name: 'Add to calendar' });
+  await setAirplaneMode(true);
 
   await pressButton('Add to calendar');
 
-  await waitFor(() =>
-    expect(testDevice.controls.listEvents('openLocalFile')).toMatchObject([
-      { uri: expect.stringMatching(/\.ics$/), mimeType: 'text/calendar' },
-    ]),
-  );
+  expect(testDevice.controls.listEvents('openEventDialog')).toMatchObject([
+    { title, startsAt, endsAt },
+  ]);
 });
 
 it('lets an owner book for an employee only', async () => {

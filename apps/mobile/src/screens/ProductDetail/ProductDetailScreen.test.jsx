@@ -89,13 +89,24 @@ describe('a saved PDF', () => {
     await pressTab('Files');
   });
 
-  it('opens offline', async () => {
+  it('opens offline in the app', async () => {
+    await pressButton(/^Manual/);
+
+    expect((await screen.findByLabelText(/^Manual . Basin mixer$/)).props.src).toMatch(
+      /^file:.*\.pdf$/,
+    );
+  });
+
+  it('opens in another app on a platform without a PDF view', async () => {
+    testDevice.fileViewer.PdfView = null;
+
     await pressButton(/^Manual/);
 
     await expectDeviceEvents('openLocalFile', [READABLE_PDF]);
   });
 
   it('suggests sharing when no app opens it', async () => {
+    testDevice.fileViewer.PdfView = null;
     jest.spyOn(testDevice.fileViewer, 'openLocalFile').mockRejectedValue(new Error('No activity'));
 
     await pressButton(/^Manual/);

@@ -1,16 +1,19 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ShareFileButton } from '../../components/catalog/ShareFileButton/ShareFileButton';
 import { AppText } from '../../components/ui/AppText/AppText';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
 import { FileLoadError } from '../../components/ui/FileLoadError/FileLoadError';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useFileUri } from '../../hooks/useFileUri';
+import { canPlayVideo } from '../../utils/canPlayVideo';
 import { useStyles } from './VideoPlayerScreen.styles';
 
 const FULLSCREEN_OPTIONS = { enable: true, orientation: 'landscape' };
 
-export function VideoPlayerScreen({ route }) {
-  const { url, title } = route.params;
+function Player({ url, title }) {
   const styles = useStyles();
   const uri = useFileUri(url);
   // A save that completes during playback changes `uri`, which must not restart the video.
@@ -19,7 +22,7 @@ export function VideoPlayerScreen({ route }) {
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   return (
-    <Screen>
+    <>
       <VideoView
         player={player}
         aria-label={title}
@@ -34,6 +37,29 @@ export function VideoPlayerScreen({ route }) {
       {status === 'error' && (
         <FileLoadError icon="videocam-off-outline" onRetry={() => player.replaceAsync(uri)} />
       )}
+    </>
+  );
+}
+
+export function VideoPlayerScreen({ route }) {
+  const { url, title } = route.params;
+  const { t } = useTranslation();
+
+  if (!canPlayVideo(url)) {
+    return (
+      <Screen footer={<ShareFileButton url={url} title={title} />}>
+        <EmptyState
+          icon="videocam-off-outline"
+          tone="warning"
+          title={t('viewers.unsupportedVideoTitle')}
+          message={t('viewers.unsupportedVideoMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Player url={url} title={title} />
     </Screen>
   );
 }

@@ -110,7 +110,6 @@ export const handlers = {
   'GET /events/{id}': ({ user, params }) => getEventDetail(user, findRecord('events', params.id)),
   'POST /events/{id}/bookings': bookEvent,
   'GET /bookings': ({ user, query }) => createPage(listBookings(user, query), query),
-  'GET /bookings/{id}/calendar': () => Buffer.from('BEGIN:VCALENDAR'),
   'POST /bookings/{id}/cancel': ({ params }) =>
     Object.assign(findRecord('bookings', params.id), { state: 'cancelled' }),
 };

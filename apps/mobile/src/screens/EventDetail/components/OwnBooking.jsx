@@ -21,7 +21,7 @@ export function OwnBooking({ booking, joiningUrl }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const joining = useDeviceAction(useDevice().linking.openUrl);
-  const calendarExport = useAddToCalendar(booking.id);
+  const calendarEntry = useAddToCalendar(booking, joiningUrl);
   const state = getDisplayState(booking);
   const isUpcoming = state === 'booked' && isFuture(booking.startsAt);
 
@@ -44,12 +44,12 @@ export function OwnBooking({ booking, joiningUrl }) {
           <ListRow
             icon="add-circle-outline"
             title={t('bookings.addToCalendar')}
-            onPress={() => Promise.allSettled([calendarExport.mutateAsync()])}
+            onPress={calendarEntry.runAction}
           />
         )}
         {isUpcoming && <CancellationRow booking={booking} />}
       </ListGroup>
-      <ErrorNotice error={joining.error ?? calendarExport.error} />
+      <ErrorNotice error={joining.error ?? calendarEntry.error} />
     </>
   );
 }

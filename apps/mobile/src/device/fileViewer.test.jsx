@@ -1,6 +1,9 @@
+import { render } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
 import { fileViewer } from './fileViewer';
 
 jest.mock('expo-file-system', () => ({
@@ -8,6 +11,8 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: jest.fn() }));
 
 it('opens a local file with the share sheet on iOS, and a readable content URI on Android', async () => {
   await fileViewer.openLocalFile('file:///manual.pdf', 'application/pdf');
@@ -22,3 +27,25 @@ it('opens a local file with the share sheet on iOS, and a readable content URI o
     }),
   ]);
 });
+
+it('opens a URL in the in-app browser', async () => {
+  await fileViewer.openInBrowser('https://manufacturer.example');
+
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://manufacturer.example');
+});
+
+if (Platform.OS === 'ios') {
+  it('shows a local PDF in a web view that loads no other origin and runs no script', () => {
+    render(<fileViewer.PdfView uri="file:///manual.pdf" />);
+
+    expect(WebView.mock.lastCall[0]).toMatchObject({
+      source: { uri: 'file:///manual.pdf' },
+      originWhitelist: ['file://*'],
+      javaScriptEnabled: false,
+    });
+  });
+} else {
+  it('has no PDF view', () => {
+    expect(fileViewer.PdfView).toBeNull();
+  });
+}
