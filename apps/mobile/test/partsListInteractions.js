@@ -10,13 +10,17 @@ export function addProductWithDrawing() {
   const successor = { partNumber: '0300', name: 'Cartridge B', imageUrl: null };
   return addProduct({
     media: [drawing],
-    explodedDrawing: {
-      url: drawing.url,
-      markers: [
-        { position: '1', x: 0.25, y: 0.25 },
-        { position: '2', x: 0.75, y: 0.5 },
-      ],
-    },
+    explodedDrawings: [
+      {
+        id: drawing.id,
+        title: drawing.title,
+        url: drawing.url,
+        markers: [
+          { position: '1', x: 0.25, y: 0.25 },
+          { position: '2', x: 0.75, y: 0.5 },
+        ],
+      },
+    ],
     spareParts: [
       createSparePart({ partNumber: '0100', name: 'Lever', position: '1' }),
       createSparePart({ partNumber: '0200', name: 'Cartridge A', position: '2', successor }),

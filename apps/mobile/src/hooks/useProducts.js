@@ -13,6 +13,7 @@ const PRODUCT_STALE_TIME_MS = 30_000;
 export const productKeys = {
   all: ['products'],
   getDetail: (materialNumber) => ['products', 'detail', materialNumber],
+  getSerialRecord: (serial) => ['products', 'serialRecord', serial],
   getOfflineCopy: (materialNumber) => ['products', 'offlineCopy', materialNumber],
 };
 
@@ -38,6 +39,17 @@ export function useProduct(materialNumber) {
     isFetching: isFetching || offlineQuery.isFetching,
     refetch,
   };
+}
+
+/** Looks `scannedSerial` up if the scan was resolved on the phone, which holds no serials. */
+export function useSerialRecord({ materialNumber, serialRecord, scannedSerial }) {
+  const { data } = useQuery({
+    queryKey: productKeys.getSerialRecord(scannedSerial),
+    queryFn: async () =>
+      (await productsService.lookUpProduct({ serial: scannedSerial })).serialRecord,
+    enabled: Boolean(scannedSerial) && !serialRecord,
+  });
+  return serialRecord ?? (data?.materialNumber === materialNumber ? data : null);
 }
 
 /** Adds `product` to the recently viewed products, and updates its saved copy if that is older. */

@@ -1,20 +1,21 @@
-import { getSelectableDrawing, listCurrentParts } from './explodedDrawing';
+import { filterMarkers, listCurrentParts } from './explodedDrawing';
 
-const SEAL = { partNumber: 'P1', position: '1', successor: null };
+const SEAL = { partNumber: 'P1', position: '1', successor: null, periods: [] };
 const MARKERS = [{ position: '1' }, { position: '2' }];
 
-it('leaves out a marker whose position has no part', () => {
-  const product = { explodedDrawing: { markers: MARKERS }, spareParts: [SEAL] };
-
-  expect(getSelectableDrawing(product).markers).toEqual([MARKERS[0]]);
+it('omits a marker whose position has no part', () => {
+  expect(filterMarkers([{ markers: MARKERS }], [SEAL])).toEqual([{ markers: [MARKERS[0]] }]);
 });
 
-it.each([null, { markers: MARKERS }])('has no selectable drawing for %j', (explodedDrawing) => {
-  expect(getSelectableDrawing({ explodedDrawing, spareParts: [] })).toBeNull();
+it('gives a successor the periods of the part that it replaces', () => {
+  const periods = [{ validFrom: null, validTo: '2015-03-01' }];
+  const oldSeal = { ...SEAL, successor: { partNumber: 'P2' }, periods };
+
+  expect(listCurrentParts([oldSeal], '1')).toMatchObject([{ part: { partNumber: 'P2' }, periods }]);
 });
 
 it('lists a current part once, with the parts that it replaces', () => {
-  const oldSeal = { partNumber: 'P0', position: '1', successor: { partNumber: 'P1' } };
+  const oldSeal = { ...SEAL, partNumber: 'P0', successor: { partNumber: 'P1' } };
 
   expect(listCurrentParts([oldSeal, SEAL], '1')).toMatchObject([
     { part: { partNumber: 'P1' }, replacedParts: [oldSeal], listedPart: SEAL },

@@ -1,3 +1,5 @@
+import { formatProductName } from './productNames';
+
 export function listVideos(product) {
   return product.media.filter((asset) => asset.kind === 'video');
 }
@@ -9,5 +11,5 @@ export function listDocuments(product) {
 
 /** Names a shared file so that its recipient can tell which product it belongs to. */
 export function createFileTitle(product, asset) {
-  return `${asset.title} - ${product.name}`;
+  return `${asset.title} - ${formatProductName(product)}`;
 }

@@ -6,6 +6,6 @@ export function summarizeProduct(product) {
     series: product.series ?? null,
     finish: product.finish ?? null,
     category: product.category ?? null,
-    imageUrl: product.imageUrl ?? product.imageUrls?.[0] ?? null,
+    imageUrl: product.imageUrl ?? product.thumbnailUrl ?? null,
   };
 }

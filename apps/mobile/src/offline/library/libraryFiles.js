@@ -1,13 +1,14 @@
-const PUBLIC_FILE_PREFIX = '/files/';
+// A saved picture also serves as its own thumbnail.
+const PUBLIC_URL_PREFIX_PATTERN = /^\/(files|thumbnails)\//;
 
 export const FILES_DIRECTORY = 'library/files';
 
 /** The server never changes the file behind a URL, so saved products share one copy of each. */
 export function getSavedFilePath(url) {
-  return `${FILES_DIRECTORY}/${url.slice(PUBLIC_FILE_PREFIX.length)}`;
+  return `${FILES_DIRECTORY}/${url.replace(PUBLIC_URL_PREFIX_PATTERN, '')}`;
 }
 
 /** A file enters `FILES_DIRECTORY` only when its download is complete. */
 export function isFileSaved(fileSystem, url) {
-  return url.startsWith(PUBLIC_FILE_PREFIX) && fileSystem.hasFile(getSavedFilePath(url));
+  return PUBLIC_URL_PREFIX_PATTERN.test(url) && fileSystem.hasFile(getSavedFilePath(url));
 }

@@ -1,8 +1,10 @@
 import { findEntry, getRecentEntries, getSavedEntries } from './libraryStore';
+import { upgradePayload } from './upgradePayload';
 
 /** Resolves to null if the file is missing. */
 export async function readPayload(fileSystem, entry) {
-  return JSON.parse(await fileSystem.readText(entry.payloadPath));
+  const product = JSON.parse(await fileSystem.readText(entry.payloadPath));
+  return product && upgradePayload(product);
 }
 
 /**

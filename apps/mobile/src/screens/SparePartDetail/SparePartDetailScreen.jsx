@@ -7,6 +7,7 @@ import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { Notice } from '../../components/ui/Notice/Notice';
 import { PartsListConfirmation } from '../../components/catalog/PartsListConfirmation/PartsListConfirmation';
 import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
+import { useTitleOffset } from '../../components/ui/Screen/useTitleOffset';
 import { SparePartRow } from '../../components/catalog/SparePartRow/SparePartRow';
 import { Thumbnail } from '../../components/ui/Thumbnail/Thumbnail';
 import { Touchable } from '../../components/ui/Touchable/Touchable';
@@ -22,15 +23,18 @@ export function SparePartDetailScreen({ navigation, route }) {
   const styles = useStyles();
   const partQuery = useSparePart(route.params.partNumber);
   const { addPart, confirmation } = usePartAddition();
+  const { titleOffset, handleHeadingLayout } = useTitleOffset();
 
-  function contactService({ fitsProducts, fitsProductCount }) {
+  function contactService({ partNumber, fitsProducts, fitsProductCount }) {
     const product = fitsProductCount === 1 ? fitsProducts[0] : undefined;
-    navigation.navigate('ContactService', { topic: 'sparePart', product });
+    navigation.navigate('ContactService', { topic: 'sparePart', product, partNumber });
   }
 
   return (
     <QueryScreen
       query={partQuery}
+      getTitle={(part) => part.name}
+      titleOffset={titleOffset}
       renderFooter={(part) => (
         <>
           {confirmation && <PartsListConfirmation {...confirmation} />}
@@ -55,7 +59,7 @@ export function SparePartDetailScreen({ navigation, route }) {
               />
             </Touchable>
           )}
-          <AppText variant="section" role="heading">
+          <AppText variant="section" role="heading" onLayout={handleHeadingLayout}>
             {part.name}
           </AppText>
           <DetailTable rows={[{ label: t('sparePart.partNumber'), value: part.partNumber }]} />

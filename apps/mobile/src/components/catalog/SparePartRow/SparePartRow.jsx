@@ -8,14 +8,14 @@ import { Thumbnail } from '../../ui/Thumbnail/Thumbnail';
 export function SparePartRow({ part, children, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { partNumber, name, imageUrl, position, successor } = part;
+  const { partNumber, name, imageUrl, thumbnailUrl, position, successor } = part;
 
   return (
     <ListRow
       title={name}
       subtitle={position ? `${t('product.position', { position })} · ${partNumber}` : partNumber}
-      leading={<Thumbnail url={imageUrl} icon="construct-outline" size={48} />}
-      onPress={() => navigation.push('SparePartDetail', { partNumber })}
+      leading={<Thumbnail url={thumbnailUrl ?? imageUrl} icon="construct-outline" size={48} />}
+      onPress={() => navigation.push('SparePartDetail', { partNumber, imageUrl })}
       {...rowProps}
     >
       {children}

@@ -3,19 +3,20 @@ import { useCallback, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button/Button';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { summarizeProduct } from '../../../utils/summarizeProduct';
 
 /** Also puts the action into the header, because a long list of parts can precede the button. */
-export function ContactServiceButton({ product }) {
+export function ContactServiceButton({ product, serial }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   const openContactService = useCallback(() => {
-    const { materialNumber, name, imageUrls } = product;
     navigation.navigate('ContactService', {
-      product: { materialNumber, name, imageUrl: imageUrls[0] ?? null },
+      product: summarizeProduct(product),
+      serial,
       topic: 'product',
     });
-  }, [navigation, product]);
+  }, [navigation, product, serial]);
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -71,7 +71,7 @@ export function ExplodedDrawing({ drawing, zoomRef, selectedPosition, onSelect, 
           ref={zoomRef}
           url={drawing.url}
           label={t('drawing.label')}
-          caption={t('drawing.hint')}
+          caption={t(drawing.markers.length > 0 ? 'drawing.hint' : 'product.zoomHint')}
         >
           {/* Two layers, so that no marker's touch target covers the label of a close neighbor. */}
           <MarkerLayer markers={drawing.markers} renderMarker={renderTouchTarget} />

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/ui/AppText/AppText';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { LiveRegion } from '../../../components/ui/LiveRegion/LiveRegion';
 import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFileOpening, useFileSharing } from '../../../hooks/useFiles';
@@ -43,9 +44,11 @@ function FileRow({ product, asset }) {
         <ProgressBar fraction={sharing.downloadedBytes / sizeBytes} label={t('common.loading')} />
       )}
       {errorMessage && (
-        <AppText role="alert" variant="metadata" color="danger">
-          {errorMessage}
-        </AppText>
+        <LiveRegion message={errorMessage}>
+          <AppText role="alert" variant="metadata" color="danger">
+            {errorMessage}
+          </AppText>
+        </LiveRegion>
       )}
     </MediaRow>
   );

@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/ui/Touchable/Touchable';
 import { spacing } from '../../../theme';
 import { isImageUrl } from '../../../utils/fileNames';
 import { createFileTitle } from '../../../utils/productMedia';
+import { formatProductName } from '../../../utils/productNames';
 import { useStyles } from './ImageGallery.styles';
 
 const IMAGE_HEIGHT = 200;
@@ -19,9 +20,9 @@ export function ImageGallery({ product }) {
   const width = useWindowDimensions().width - 2 * spacing.gutter;
   const [visibleIndex, setVisibleIndex] = useState(0);
 
-  const pictures = product.imageUrls.map((url) => ({ url, title: product.name }));
+  const pictures = product.imageUrls.map((url) => ({ url, title: formatProductName(product) }));
   const drawings = product.media
-    .filter((asset) => isImageUrl(asset.url))
+    .filter(({ url }) => isImageUrl(url) && !product.imageUrls.includes(url))
     .map((asset) => ({
       url: asset.url,
       title: asset.title,

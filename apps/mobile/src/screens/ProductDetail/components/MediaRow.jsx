@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { Pill } from '../../../components/ui/Pill/Pill';
-import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { useIsFileSaved } from '../../../hooks/useFileUri';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getExtension, isImageUrl } from '../../../utils/fileNames';
+import { getExtension } from '../../../utils/fileNames';
 
 const ICONS_BY_KIND = {
   video: 'play',
@@ -32,8 +31,5 @@ export function MediaRow({ asset, ...rowProps }) {
       </ListRow>
     );
   }
-  const preview = isImageUrl(asset.url)
-    ? { leading: <Thumbnail url={asset.url} icon={icon} size={40} /> }
-    : { icon };
-  return <ListRow {...description} {...preview} {...rowProps} />;
+  return <ListRow {...description} icon={icon} {...rowProps} />;
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Pill, PillRow } from '../../../components/ui/Pill/Pill';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { formatProductTitle, getDistinctFinish } from '../../../utils/productNames';
 import { useStyles } from './ProductHeading.styles';
 
 function SerialRecord({ serialRecord: { serial, productionDate } }) {
@@ -22,19 +23,22 @@ function SerialRecord({ serialRecord: { serial, productionDate } }) {
   );
 }
 
-export function ProductHeading({ product: { category, name, materialNumber }, serialRecord }) {
+export function ProductHeading({ product, serialRecord, onLayout }) {
+  const { category, materialNumber } = product;
+  const finish = getDistinctFinish(product);
   const { t } = useTranslation();
 
   return (
-    <View>
+    <View onLayout={onLayout}>
       {Boolean(category) && (
         <AppText variant="metadata" color="muted">
           {category}
         </AppText>
       )}
       <AppText variant="section" role="heading">
-        {name}
+        {formatProductTitle(product)}
       </AppText>
+      {finish && <AppText variant="label">{finish}</AppText>}
       <AppText color="muted" selectable>
         {t('product.materialNumber', { materialNumber })}
       </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button/Button';
 import { SafetyNoticeCard } from '../../../components/catalog/SafetyNoticeCard/SafetyNoticeCard';
 import { matchSafetyNotice } from '../../../utils/matchSafetyNotice';
+import { formatProductName } from '../../../utils/productNames';
 
 function ProductNotice({ notice, product, serialRecord }) {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ function ProductNotice({ notice, product, serialRecord }) {
   return (
     <SafetyNoticeCard
       notice={notice}
-      subtitle={product.name}
+      subtitle={formatProductName(product)}
       summary={t(`safetyNotice.${serial ? 'serialMatches' : 'productMatches'}.${match}`, {
         serial,
       })}

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { SparePartRow } from '../../../components/catalog/SparePartRow/SparePartRow';
+import { PartPeriods } from './PartPeriods';
 import { useStyles } from './SelectedPart.styles';
 
-export function SelectedPart({ part, replacedParts, onAdd }) {
+export function SelectedPart({ part, replacedParts, periods, onAdd }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const partNumbers = replacedParts.map(({ partNumber }) => partNumber).join(', ');
@@ -13,6 +14,7 @@ export function SelectedPart({ part, replacedParts, onAdd }) {
   return (
     <View style={styles.container}>
       <SparePartRow part={part}>
+        <PartPeriods periods={periods} />
         {replacedParts.length > 0 && (
           <AppText variant="metadata" color="warning">
             {t('drawing.replaces', { count: replacedParts.length, partNumbers })}

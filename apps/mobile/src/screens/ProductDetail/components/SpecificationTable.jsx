@@ -9,9 +9,10 @@ const COLLAPSED_ROW_COUNT = 3;
 export function SpecificationTable({ product }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const specificationRows = Object.entries(product.specs)
-    .map(([label, value]) => ({ label, value }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const specificationRows = product.specLabels.map((label) => ({
+    label,
+    value: product.specs[label],
+  }));
   const rows = [...specificationRows, { label: t('product.ean'), value: product.ean }].filter(
     (row) => row.value,
   );
