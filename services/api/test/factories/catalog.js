@@ -72,3 +72,16 @@ export async function createSparePart({
   );
   return sparePart;
 }
+
+/** Makes a new product wait for the picture `source`, as an import does. */
+export async function createAwaitedFile(source) {
+  return testServer.database.queryRow(
+    `WITH file AS (
+       INSERT INTO imported_files (source, source_key, format, updated_at)
+       VALUES ($1, get_file_source_key($1), 'picture', now()) RETURNING id
+     )
+     INSERT INTO file_references (file_id, product_id, field)
+     SELECT id, $2, 'image' FROM file RETURNING file_id AS id, $1 AS source`,
+    [source, (await createProduct()).id],
+  );
+}

@@ -15,11 +15,13 @@ import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileUpload, RequiredFile } from '../../infrastructure/files/file-upload.js';
 import { MAX_IMAGE_MEGABYTES } from '../../infrastructure/files/image-encoder.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { MaterialKey, PartKey } from '../products/catalog-params.js';
 import { PRODUCT_SUBJECT } from '../products/products.audit.js';
 import { mediaAssetSchema, productImageSchema } from '../products/products.schemas.js';
 import { SPARE_PART_SUBJECT } from '../spare-parts/spare-parts.audit.js';
 import {
+  imageInputSchema,
   mediaAssetListSchema,
   mediaChangesSchema,
   mediaInputSchema,
@@ -28,8 +30,8 @@ import {
   sparePartImageSchema,
 } from './catalog-files.schemas.js';
 import { CatalogFilesService } from './catalog-files.service.js';
+import { MAX_MEDIA_MEGABYTES } from './file-formats.js';
 
-const MAX_MEDIA_MEGABYTES = 1024;
 const IMAGE_UPLOAD = { fieldName: 'file', maxMegabytes: MAX_IMAGE_MEGABYTES };
 
 @Controller('admin')
@@ -44,9 +46,9 @@ export class AdminCatalogFilesController {
   @Audit('addMediaAsset', PRODUCT_SUBJECT)
   @FileUpload({ fieldName: 'file', maxMegabytes: MAX_MEDIA_MEGABYTES })
   @ResponseSchema(201, mediaAssetSchema)
-  @Bind(MaterialKey(), Body({ schema: mediaInputSchema }), RequiredFile())
-  addMediaAsset(materialKey, fields, upload) {
-    return this.catalogFilesService.addMediaAsset(materialKey, fields, upload);
+  @Bind(MaterialKey(), Body({ schema: mediaInputSchema }), RequiredFile(), IdempotencyKey())
+  addMediaAsset(materialKey, fields, upload, idempotencyKey) {
+    return this.catalogFilesService.addMediaAsset(materialKey, fields, upload, idempotencyKey);
   }
 
   @Patch('products/:materialNumber/media/:id')
@@ -73,7 +75,7 @@ export class AdminCatalogFilesController {
   @EmptyResponse()
   @Bind(MaterialKey(), Param('id', { schema: idSchema }))
   deleteMediaAsset(materialKey, assetId) {
-    return this.catalogFilesService.deleteMediaAsset(materialKey, assetId);
+    return this.catalogFilesService.deleteFile(materialKey, 'media', assetId);
   }
 
   @Post('products/:materialNumber/images')
@@ -81,9 +83,9 @@ export class AdminCatalogFilesController {
   @Audit('addProductImage', PRODUCT_SUBJECT)
   @FileUpload(IMAGE_UPLOAD)
   @ResponseSchema(201, productImageSchema)
-  @Bind(MaterialKey(), RequiredFile())
-  addProductImage(materialKey, upload) {
-    return this.catalogFilesService.addProductImage(materialKey, upload);
+  @Bind(MaterialKey(), Body({ schema: imageInputSchema }), RequiredFile(), IdempotencyKey())
+  addProductImage(materialKey, fields, upload, idempotencyKey) {
+    return this.catalogFilesService.addProductImage(materialKey, fields, upload, idempotencyKey);
   }
 
   @Put('products/:materialNumber/images/order')
@@ -101,7 +103,7 @@ export class AdminCatalogFilesController {
   @EmptyResponse()
   @Bind(MaterialKey(), Param('id', { schema: idSchema }))
   deleteProductImage(materialKey, imageId) {
-    return this.catalogFilesService.deleteProductImage(materialKey, imageId);
+    return this.catalogFilesService.deleteFile(materialKey, 'images', imageId);
   }
 
   @Put('spare-parts/:partNumber/image')
@@ -120,6 +122,6 @@ export class AdminCatalogFilesController {
   @ResponseSchema(200, sparePartImageSchema)
   @Bind(PartKey())
   deleteSparePartImage(partKey) {
-    return this.catalogFilesService.replaceSparePartImage(partKey, null, null);
+    return this.catalogFilesService.deleteSparePartImage(partKey);
   }
 }

@@ -4,11 +4,12 @@ const TABLE_NAMES = { images: 'product_images', media: 'media_assets' };
 
 @Injectable()
 export class CatalogFilesRepository {
-  insertMediaAsset(executor, productId, { kind, title, url, sizeBytes }) {
+  /** Returns the first product's asset. */
+  insertMediaAssets(executor, productIds, { kind, title, url, sizeBytes }) {
     return executor.queryRow(
       `INSERT INTO media_assets (product_id, kind, title, url, size_bytes)
-       VALUES ($1, $2, $3, $4, $5) RETURNING id, kind, title, url, size_bytes`,
-      [productId, kind, title, url, sizeBytes],
+       SELECT unnest($1::integer[]), $2, $3, $4, $5 RETURNING id, kind, title, url, size_bytes`,
+      [productIds, kind, title, url, sizeBytes],
     );
   }
 
@@ -20,26 +21,31 @@ export class CatalogFilesRepository {
     );
   }
 
-  deleteMediaAsset(executor, productId, assetId) {
+  /** Returns the first product's image. */
+  insertProductImages(executor, productIds, { url, sizeBytes }) {
     return executor.queryRow(
-      'DELETE FROM media_assets WHERE product_id = $1 AND id = $2 RETURNING url',
-      [productId, assetId],
+      `INSERT INTO product_images (product_id, url, size_bytes)
+       SELECT unnest($1::integer[]), $2, $3 RETURNING id, url, size_bytes`,
+      [productIds, url, sizeBytes],
     );
   }
 
-  insertProductImage(executor, productId, url, sizeBytes) {
+  deleteFile(executor, collection, productId, fileId) {
     return executor.queryRow(
-      `INSERT INTO product_images (product_id, url, size_bytes) VALUES ($1, $2, $3)
-       RETURNING id, url, size_bytes`,
-      [productId, url, sizeBytes],
+      `DELETE FROM ${TABLE_NAMES[collection]} WHERE product_id = $1 AND id = $2 RETURNING url`,
+      [productId, fileId],
     );
   }
 
-  deleteProductImage(executor, productId, imageId) {
-    return executor.queryRow(
-      'DELETE FROM product_images WHERE product_id = $1 AND id = $2 RETURNING url',
-      [productId, imageId],
+  async filterUnusedUrls(executor, urls) {
+    const rows = await executor.queryRows(
+      `SELECT DISTINCT file_url FROM unnest($1::text[]) AS file_url
+       WHERE NOT EXISTS (SELECT FROM product_images WHERE url = file_url)
+         AND NOT EXISTS (SELECT FROM media_assets WHERE url = file_url)
+         AND NOT EXISTS (SELECT FROM spare_parts WHERE image_url = file_url)`,
+      [urls],
     );
+    return rows.map((row) => row.fileUrl);
   }
 
   findImage(executor, url) {
@@ -63,20 +69,6 @@ export class CatalogFilesRepository {
       `UPDATE ${TABLE_NAMES[collection]} SET sort_index = array_position($2::uuid[], id)
        WHERE product_id = $1`,
       [productId, ids],
-    );
-  }
-
-  findSparePart(executor, partKey) {
-    return executor.queryRow('SELECT id, image_url FROM spare_parts WHERE part_key = $1', [
-      partKey,
-    ]);
-  }
-
-  updateSparePartImage(executor, sparePartId, url, sizeBytes) {
-    return executor.queryRow(
-      `UPDATE spare_parts SET image_url = $2, image_size_bytes = $3 WHERE id = $1
-       RETURNING part_number, image_url`,
-      [sparePartId, url, sizeBytes],
     );
   }
 }

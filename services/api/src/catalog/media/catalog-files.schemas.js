@@ -1,20 +1,32 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../infrastructure/common/schemas.js';
 import {
+  identifierKeySchema,
   mediaAssetSchema,
   mediaKindSchema,
   productImageSchema,
 } from '../products/products.schemas.js';
 
 export const MAX_MEDIA_TITLE_LENGTH = 200;
-export const VIDEO_EXTENSIONS = ['.mp4', '.m4v', '.mov', '.webm'];
+const MAX_SHARING_PRODUCT_COUNT = 500;
 
-export const mediaInputSchema = z.object({
+const mediaFieldsSchema = z.object({
   kind: mediaKindSchema,
   title: createTextSchema(MAX_MEDIA_TITLE_LENGTH),
 });
 
-export const mediaChangesSchema = mediaInputSchema.partial();
+export const imageInputSchema = z.object({
+  sharedWith: z
+    .string()
+    .meta({ description: 'The material numbers of further products that get the file, one a line' })
+    .transform((text) => text.split('\n').filter((line) => line.trim()))
+    .pipe(z.array(identifierKeySchema).max(MAX_SHARING_PRODUCT_COUNT))
+    .prefault(''),
+});
+
+export const mediaInputSchema = mediaFieldsSchema.extend(imageInputSchema.shape);
+
+export const mediaChangesSchema = mediaFieldsSchema.partial();
 
 export const orderInputSchema = z.object({ ids: z.array(idSchema) });
 

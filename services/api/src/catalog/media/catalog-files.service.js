@@ -1,56 +1,54 @@
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
-import {
-  BadRequestError,
-  requireFound,
-  ValidationError,
-} from '../../infrastructure/common/errors.js';
-import { FileStorage, Visibility } from '../../infrastructure/files/file-storage.js';
-import { encodeImage } from '../../infrastructure/files/image-encoder.js';
+import { requireFound, ValidationError } from '../../infrastructure/common/errors.js';
 import { CatalogChanges } from '../products/catalog-changes.js';
+import { ProductsService } from '../products/products.service.js';
+import { AdminSparePartsService } from '../spare-parts/admin-spare-parts.service.js';
+import { CatalogFileStore } from './catalog-file-store.js';
 import { CatalogFilesRepository } from './catalog-files.repository.js';
-import { VIDEO_EXTENSIONS } from './catalog-files.schemas.js';
+import { VIDEO_EXTENSIONS } from './file-formats.js';
+import { FileReferencesService } from './file-references.service.js';
 
-const PRODUCT_IMAGE_PIXELS = 1600;
-const SPARE_PART_IMAGE_PIXELS = 800;
-
-function isSupportedExtension(kind, extension) {
-  return kind !== 'video' || VIDEO_EXTENSIONS.includes(extension);
-}
-
-/** The app and the phone choose a viewer by a file's extension. */
-function getMediaExtension(kind, fileName) {
-  const extension = /\.[a-z0-9]{1,10}$/.exec(fileName.trim().toLowerCase())?.[0];
-  if (!extension) {
-    throw new BadRequestError('INVALID_FILE', `File name ${fileName} has no extension`);
-  }
-  if (!isSupportedExtension(kind, extension)) {
-    throw new BadRequestError(
-      'INVALID_FILE',
-      `Video ${fileName} must be one of ${VIDEO_EXTENSIONS.join(', ')}`,
-    );
-  }
-  return extension;
-}
-
+/** Edits the files of a product or spare part. A `collection` is `images` or `media`. */
 @Injectable()
-@Dependencies(FileStorage, CatalogChanges, CatalogFilesRepository)
+@Dependencies(
+  CatalogChanges,
+  ProductsService,
+  AdminSparePartsService,
+  CatalogFileStore,
+  FileReferencesService,
+  CatalogFilesRepository,
+)
 export class CatalogFilesService {
-  constructor(fileStorage, catalogChanges, catalogFilesRepository) {
-    this.fileStorage = fileStorage;
+  constructor(
+    catalogChanges,
+    productsService,
+    sparePartsService,
+    fileStore,
+    referencesService,
+    repository,
+  ) {
     this.catalogChanges = catalogChanges;
-    this.repository = catalogFilesRepository;
+    this.productsService = productsService;
+    this.sparePartsService = sparePartsService;
+    this.fileStore = fileStore;
+    this.referencesService = referencesService;
+    this.repository = repository;
   }
 
-  async addMediaAsset(materialKey, { kind, title }, upload) {
-    const extension = getMediaExtension(kind, upload.originalname);
-    const url = await this.fileStorage.saveUpload(Visibility.PUBLIC, extension, upload);
-    const asset = { kind, title, url, sizeBytes: upload.size };
-    return this.fileStorage.deleteFilesOnError([url], () =>
-      this.catalogChanges.changeProduct(materialKey, (transaction, productId) =>
-        this.repository.insertMediaAsset(transaction, productId, asset),
-      ),
-    );
+  addMediaAsset(materialKey, { kind, title, sharedWith }, upload, idempotencyKey) {
+    const format = kind === 'video' ? 'video' : 'document';
+    return this.addUpload(format, upload, idempotencyKey, async (transaction, file) => {
+      const productIds = await this.markProductsChanged(transaction, [materialKey, ...sharedWith]);
+      return this.repository.insertMediaAssets(transaction, productIds, { kind, title, ...file });
+    });
+  }
+
+  addProductImage(materialKey, { sharedWith }, upload, idempotencyKey) {
+    return this.addUpload('picture', upload, idempotencyKey, async (transaction, file) => {
+      const productIds = await this.markProductsChanged(transaction, [materialKey, ...sharedWith]);
+      return this.repository.insertProductImages(transaction, productIds, file);
+    });
   }
 
   updateMediaAsset(materialKey, assetId, changes) {
@@ -59,7 +57,7 @@ export class CatalogFilesService {
         await this.repository.updateMediaAsset(transaction, productId, assetId, changes),
         `assetId ${assetId}`,
       );
-      if (!isSupportedExtension(asset.kind, path.extname(asset.url))) {
+      if (asset.kind === 'video' && !VIDEO_EXTENSIONS.includes(path.extname(asset.url))) {
         throw new ValidationError({
           kind: `A video must be one of ${VIDEO_EXTENSIONS.join(', ')}`,
         });
@@ -68,33 +66,14 @@ export class CatalogFilesService {
     });
   }
 
-  deleteMediaAsset(materialKey, assetId) {
+  deleteFile(materialKey, collection, fileId) {
     return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
-      const asset = await this.repository.deleteMediaAsset(transaction, productId, assetId);
-      const { url } = requireFound(asset, `assetId ${assetId}`);
-      await this.fileStorage.enqueueDeletion(transaction, [url]);
+      const file = await this.repository.deleteFile(transaction, collection, productId, fileId);
+      await this.fileStore.releaseFiles(transaction, [requireFound(file, `fileId ${fileId}`).url]);
     });
   }
 
-  async addProductImage(materialKey, upload) {
-    const image = await encodeImage(upload, PRODUCT_IMAGE_PIXELS);
-    const url = await this.fileStorage.saveBuffer(Visibility.PUBLIC, '.jpg', image);
-    return this.fileStorage.deleteFilesOnError([url], () =>
-      this.catalogChanges.changeProduct(materialKey, (transaction, productId) =>
-        this.repository.insertProductImage(transaction, productId, url, image.length),
-      ),
-    );
-  }
-
-  deleteProductImage(materialKey, imageId) {
-    return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
-      const image = await this.repository.deleteProductImage(transaction, productId, imageId);
-      const { url } = requireFound(image, `imageId ${imageId}`);
-      await this.fileStorage.enqueueDeletion(transaction, [url]);
-    });
-  }
-
-  /** `collection` is `images` or `media`, and `ids` are all of its files in their new order. */
+  /** `ids` are all files of `collection` in their new order. */
   reorderFiles(materialKey, collection, ids) {
     return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
       const files = await this.repository.listFiles(transaction, collection, productId);
@@ -108,23 +87,48 @@ export class CatalogFilesService {
     });
   }
 
-  async setSparePartImage(partKey, upload) {
-    const image = await encodeImage(upload, SPARE_PART_IMAGE_PIXELS);
-    const url = await this.fileStorage.saveBuffer(Visibility.PUBLIC, '.jpg', image);
-    return this.fileStorage.deleteFilesOnError([url], () =>
-      this.replaceSparePartImage(partKey, url, image.length),
+  setSparePartImage(partKey, upload) {
+    return this.addUpload('picture', upload, null, async (transaction, file) => ({
+      ...file,
+      ...(await this.replaceSparePartImage(transaction, partKey, file)),
+    }));
+  }
+
+  deleteSparePartImage(partKey) {
+    return this.catalogChanges.changeCatalog((transaction) =>
+      this.replaceSparePartImage(transaction, partKey, { url: null, sizeBytes: null }),
     );
   }
 
-  replaceSparePartImage(partKey, url, sizeBytes) {
-    return this.catalogChanges.changeCatalog(async (transaction) => {
-      const { id, imageUrl: previousUrl } = requireFound(
-        await this.repository.findSparePart(transaction, partKey),
-        `partNumber ${partKey}`,
-      );
-      await this.fileStorage.enqueueDeletion(transaction, previousUrl ? [previousUrl] : []);
-      await this.catalogChanges.markSparePartsChanged(transaction, [id]);
-      return this.repository.updateSparePartImage(transaction, id, url, sizeBytes);
-    });
+  async replaceSparePartImage(transaction, partKey, file) {
+    const { sparePartId, partNumber } = await this.sparePartsService.getSparePart(
+      partKey,
+      transaction,
+    );
+    await this.sparePartsService.replaceImages(transaction, [{ sparePartId, ...file }]);
+    return { partNumber, imageUrl: file.url };
+  }
+
+  /** Calls `addFile(transaction, file)`, and gives the file to all that wait for its name. */
+  addUpload(format, upload, idempotencyKey, addFile) {
+    const payload = [upload.originalname, upload.size];
+    return this.fileStore.storeFile(format, upload, (file) =>
+      this.catalogChanges.changeCatalogOnce(idempotencyKey, payload, async (transaction) => {
+        const result = await addFile(transaction, file);
+        const source = upload.originalname;
+        await this.referencesService.completeFile(transaction, { source, format }, upload, file);
+        return result;
+      }),
+    );
+  }
+
+  /** Returns the IDs of the products. */
+  async markProductsChanged(transaction, materialKeys) {
+    const productIds = [];
+    for (const materialKey of new Set(materialKeys)) {
+      productIds.push(await this.productsService.getProductId(transaction, materialKey));
+    }
+    await this.catalogChanges.markProductsChanged(transaction, productIds);
+    return productIds;
   }
 }

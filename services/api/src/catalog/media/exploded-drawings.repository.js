@@ -1,15 +1,18 @@
 import { Injectable } from '@nestjs/common';
+import { POSITION_SORT_KEY } from '../spare-parts/spare-parts.sql.js';
+import { IMAGE_URL_PATTERNS } from './file-formats.js';
 
 @Injectable()
 export class ExplodedDrawingsRepository {
-  /** A file with markers stays listed after a change of its `kind`. */
+  /** An exploded drawing stays listed after a change of its `kind`. */
   listDrawingImages(executor, productId) {
     return executor.queryRows(
-      `SELECT id, kind, title, url, size_bytes, markers FROM media_assets
-       WHERE product_id = $1
-         AND (markers IS NOT NULL OR (kind = 'drawing' AND url ~ '[.](png|jpe?g|webp)$'))
+      `SELECT id, kind, title, url, size_bytes, is_exploded_drawing,
+         coalesce(markers, '[]') AS markers
+       FROM media_assets
+       WHERE product_id = $1 AND (is_exploded_drawing OR (kind = 'drawing' AND url LIKE ANY ($2)))
        ORDER BY sort_index`,
-      [productId],
+      [productId, IMAGE_URL_PATTERNS],
     );
   }
 
@@ -17,24 +20,21 @@ export class ExplodedDrawingsRepository {
   listPositions(executor, productId) {
     return executor.queryRows(
       `SELECT position, array_agg(name ORDER BY successor_id IS NOT NULL, part_key) AS part_names
-       FROM product_spare_parts JOIN spare_parts ON spare_parts.id = spare_part_id
-       WHERE product_id = $1 AND position IS NOT NULL
-       GROUP BY position ORDER BY substring(position FROM '^[0-9]+')::numeric, position`,
+       FROM (
+         SELECT DISTINCT position, spare_part_id FROM product_spare_parts
+         WHERE product_id = $1 AND position IS NOT NULL
+       ) AS fits
+       JOIN spare_parts ON spare_parts.id = spare_part_id
+       GROUP BY position ORDER BY ${POSITION_SORT_KEY}, position`,
       [productId],
     );
   }
 
-  deleteMarkers(executor, productId) {
+  updateDrawing(executor, { mediaAssetId, isExplodedDrawing, markers }) {
+    const hasMarkers = isExplodedDrawing && markers.length > 0;
     return executor.executeStatement(
-      'UPDATE media_assets SET markers = NULL WHERE product_id = $1 AND markers IS NOT NULL',
-      [productId],
-    );
-  }
-
-  updateMarkers(executor, mediaAssetId, markers) {
-    return executor.executeStatement(
-      'UPDATE media_assets SET markers = $2, is_exploded_drawing = true WHERE id = $1',
-      [mediaAssetId, JSON.stringify(markers)],
+      'UPDATE media_assets SET is_exploded_drawing = $2, markers = $3 WHERE id = $1',
+      [mediaAssetId, isExplodedDrawing, hasMarkers ? JSON.stringify(markers) : null],
     );
   }
 }

@@ -26,14 +26,25 @@ export const explodedDrawingInputSchema = z.object({
   markers: z
     .array(markerInputSchema)
     .max(MAX_MARKER_COUNT)
-    .meta({ description: 'A position may repeat. Without markers, the app shows no drawing.' }),
+    .meta({ description: 'A position may repeat' }),
+  isExplodedDrawing: z
+    .boolean()
+    .default(true)
+    .meta({ description: 'False makes it an ordinary drawing again, without markers' }),
 });
 
 export const adminExplodedDrawingSchema = z
   .object({
-    mediaAssetId: idSchema.nullable(),
+    mediaAssetId: idSchema.nullable().meta({ description: 'The first drawing that has markers' }),
     markers: z.array(drawingMarkerSchema),
-    drawings: z.array(mediaAssetSchema).meta({ description: 'The files that can have markers' }),
+    drawings: z
+      .array(
+        mediaAssetSchema.extend({
+          isExplodedDrawing: z.boolean(),
+          markers: z.array(drawingMarkerSchema),
+        }),
+      )
+      .meta({ description: 'The files that can have markers' }),
     positions: z.array(z.object({ position: z.string(), partNames: z.array(z.string()) })),
   })
   .meta({ id: 'AdminExplodedDrawing' });

@@ -35,21 +35,18 @@ export class ExplodedDrawingsService {
     return this.loadExplodedDrawing(this.database, productId);
   }
 
-  /** Replaces all markers of the product, also those on another drawing. */
+  /** Replaces the markers of one drawing. The product's other drawings keep theirs. */
   setExplodedDrawing(materialKey, fields) {
     return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
       validateReferences(fields, await this.loadExplodedDrawing(transaction, productId));
-      await this.repository.deleteMarkers(transaction, productId);
-      if (fields.markers.length > 0) {
-        await this.repository.updateMarkers(transaction, fields.mediaAssetId, fields.markers);
-      }
+      await this.repository.updateDrawing(transaction, fields);
       return this.loadExplodedDrawing(transaction, productId);
     });
   }
 
   async loadExplodedDrawing(executor, productId) {
     const drawings = await this.repository.listDrawingImages(executor, productId);
-    const markedDrawing = drawings.find((drawing) => drawing.markers);
+    const markedDrawing = drawings.find((drawing) => drawing.markers.length > 0);
     return {
       mediaAssetId: markedDrawing?.id ?? null,
       markers: markedDrawing?.markers ?? [],

@@ -1,4 +1,5 @@
-import { MAX_MEDIA_TITLE_LENGTH, VIDEO_EXTENSIONS } from './catalog-files.schemas.js';
+import { MAX_MEDIA_TITLE_LENGTH } from './catalog-files.schemas.js';
+import { IMAGE_EXTENSIONS, VIDEO_EXTENSIONS } from './file-formats.js';
 
 // An extension has a letter, unlike the end of 458.103.00.1.
 const EXTENSION_PATTERN = /\.(?=\d*[a-z])[a-z\d]{1,10}$/i;
@@ -6,14 +7,20 @@ const DRAWING_NAME_PATTERN =
   /drawing|dimension|explo(ded|sion)|zeichnung|skizze|ma(ß|ss)(bild|blatt)/i;
 
 const EXTENSIONS_BY_KIND = {
-  image: ['.jpg', '.jpeg', '.png', '.webp'],
+  image: IMAGE_EXTENSIONS,
   video: VIDEO_EXTENSIONS,
   bim: ['.ifc', '.ifczip', '.ifcxml', '.rfa', '.rvt', '.gsm', '.skp', '.step', '.stp', '.3ds'],
   drawing: ['.dwg', '.dxf', '.svg'],
   pdf: ['.pdf'],
 };
 
-const DEFAULT_TITLES = { video: 'Video', bim: 'BIM model', drawing: 'Drawing', pdf: 'Document' };
+export const DEFAULT_TITLES = {
+  video: 'Video',
+  bim: 'BIM model',
+  drawing: 'Drawing',
+  explodedDrawing: 'Exploded drawing',
+  pdf: 'Document',
+};
 
 export function splitFileName(fileName) {
   return {

@@ -5,6 +5,10 @@ const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu;
 const BRACKET_PATTERN = /[()[\]]/;
 const MAX_WORD_COUNT = 8;
 const MIN_EMBEDDED_KEY_LENGTH = 6;
+// Cameras, scanners and messengers follow these words with a counter or a date.
+const DEVICE_PREFIX_PATTERN =
+  /^(img|dsc[fn]?|pxl|vid|mov|dji|scan|screenshot|bildschirmfoto|whatsapp|signal)(?!\p{L})/iu;
+const YEAR_PATTERN = /^(19|20)\d\d$/;
 
 function createCandidate(baseName, start, end) {
   const text = baseName.slice(start, end);
@@ -63,4 +67,13 @@ export function selectMatches(candidates, productsByKey) {
   );
   const certainMatches = matches.filter(hasStoredGrouping);
   return matches.filter((match) => !certainMatches.some((outer) => containsMatch(outer, match)));
+}
+
+/** Whether `match` can as well be a counter or a year, as in IMG_2024 and "Price list 2024". */
+export function isDoubtfulMatch({ key, start, end }, baseName) {
+  if (end - start === baseName.length || /\D/.test(key)) {
+    return false;
+  }
+  const isShort = key.length < MIN_EMBEDDED_KEY_LENGTH;
+  return DEVICE_PREFIX_PATTERN.test(baseName) || YEAR_PATTERN.test(key) || (isShort && start > 0);
 }

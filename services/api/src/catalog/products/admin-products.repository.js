@@ -29,6 +29,15 @@ function listEditableValues({ name, series, finish, modelNumber, ean, category }
   return [name, series, finish, modelNumber, ean, category];
 }
 
+/** Orders `specs`, which are entries, by `specLabels`. An object would sort numeric keys first. */
+function serializeSpecs({ specs = [], specLabels = [] }) {
+  const labels = [...specLabels, ...specs.map(([label]) => label)];
+  const members = specs
+    .toSorted(([first], [second]) => labels.indexOf(first) - labels.indexOf(second))
+    .map(([label, value]) => `${JSON.stringify(label)}:${JSON.stringify(value)}`);
+  return `{${members.join(',')}}`;
+}
+
 @Injectable()
 export class AdminProductsRepository {
   listProducts(executor, query) {
@@ -62,11 +71,16 @@ export class AdminProductsRepository {
       `SELECT ${SUMMARY_COLUMNS}, specs, ARRAY(SELECT json_object_keys(specs)) AS spec_labels,
          (SELECT count(*) FROM serials WHERE product_id = products.id) AS serial_count,
          array_to_json(ARRAY(
-           SELECT json_build_object('id', id, 'url', url, 'sizeBytes', size_bytes)
+           SELECT json_build_object(
+             'id', id, 'url', url, 'thumbnailUrl', get_thumbnail_url(url), 'sizeBytes', size_bytes
+           )
            FROM product_images WHERE product_id = products.id ORDER BY sort_index
          )) AS images,
          array_to_json(ARRAY(
-           SELECT ${MEDIA_ASSET_JSON}
+           SELECT ${MEDIA_ASSET_JSON}::jsonb || jsonb_build_object(
+             'isExplodedDrawing', is_exploded_drawing,
+             'markerCount', coalesce(json_array_length(markers), 0)
+           )
            FROM media_assets WHERE product_id = products.id ORDER BY sort_index
          )) AS media
        FROM products WHERE id = $1`,
@@ -75,21 +89,27 @@ export class AdminProductsRepository {
   }
 
   /** Returns null if a product has this material number. */
-  insertProduct(executor, { materialNumber, specs = {}, ...fields }, updatedAt) {
+  insertProduct(executor, { materialNumber, ...fields }, updatedAt) {
     return executor.queryRow(
       `INSERT INTO products (${EDITABLE_COLUMNS}, specs, material_number, material_key, updated_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
        ON CONFLICT (material_key) DO NOTHING RETURNING id`,
-      [...listEditableValues(fields), specs, materialNumber.text, materialNumber.key, updatedAt],
+      [
+        ...listEditableValues(fields),
+        serializeSpecs(fields),
+        materialNumber.text,
+        materialNumber.key,
+        updatedAt,
+      ],
     );
   }
 
-  /** Keeps the stored specifications if `specs` is undefined. */
-  updateProduct(executor, productId, fields, specs) {
+  /** Keeps the stored specifications if `fields.specs` is undefined. */
+  updateProduct(executor, productId, fields) {
     return executor.executeStatement(
       `UPDATE products SET (${EDITABLE_COLUMNS}) = ($1, $2, $3, $4, $5, $6), specs = coalesce($7, specs)
        WHERE id = $8`,
-      [...listEditableValues(fields), specs, productId],
+      [...listEditableValues(fields), fields.specs && serializeSpecs(fields), productId],
     );
   }
 

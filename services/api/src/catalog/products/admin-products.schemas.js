@@ -20,10 +20,10 @@ import {
   specFields,
 } from './products.schemas.js';
 
-/** Refuses labels that a later import could not tell apart; see `merge_specs`. */
+/** Returns `[label, value]` entries, and refuses labels that `merge_specs` cannot tell apart. */
 function cleanSpecLabels(specs, context) {
   const labelKeys = new Set();
-  const entries = Object.entries(specs).map(([input, value]) => {
+  return Object.entries(specs).map(([input, value]) => {
     const label = cleanCell(input);
     const labelKey = label.replace(/[ _]/g, '').toLowerCase();
     if (!labelKey || labelKeys.has(labelKey)) {
@@ -33,7 +33,6 @@ function cleanSpecLabels(specs, context) {
     labelKeys.add(labelKey);
     return [label, value];
   });
-  return Object.fromEntries(entries);
 }
 
 const specValueSchema = createRequiredCellSchema(
@@ -53,6 +52,9 @@ export const productInputSchema = z.object({
   ean: createOptionalCellSchema('ean', parseEan),
   category: createOptionalCellSchema('category', createTextParser(CATALOG_TEXT_LIMITS.category)),
   specs: z.record(z.string(), specValueSchema).transform(cleanSpecLabels).optional(),
+  specLabels: specFields.specLabels
+    .transform((labels) => labels.map((label) => cleanCell(label)))
+    .optional(),
 });
 
 /** The material number cannot change, since phones store products under it. */
@@ -80,8 +82,10 @@ const adminProductSummarySchema = productSummarySchema
 export const adminProductSchema = adminProductSummarySchema
   .extend({
     ...specFields,
-    images: z.array(productImageSchema),
-    media: z.array(mediaAssetSchema),
+    images: z.array(productImageSchema.extend({ thumbnailUrl: z.string() })),
+    media: z.array(
+      mediaAssetSchema.extend({ isExplodedDrawing: z.boolean(), markerCount: z.int() }),
+    ),
     serialCount: z.int(),
   })
   .meta({ id: 'AdminProduct' });

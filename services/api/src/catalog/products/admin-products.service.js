@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
+import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { requireFound, ValidationError } from '../../infrastructure/common/errors.js';
 import { requireUnreferenced } from '../../infrastructure/database/constraint-errors.js';
 import { Database } from '../../infrastructure/database/database.js';
-import { FileStorage } from '../../infrastructure/files/file-storage.js';
 import { AdminProductsRepository } from './admin-products.repository.js';
 import { CatalogChanges } from './catalog-changes.js';
 import { ProductsService } from './products.service.js';
@@ -12,16 +12,16 @@ import { ProductsService } from './products.service.js';
 @Dependencies(
   Clock,
   Database,
-  FileStorage,
+  DomainEvents,
   CatalogChanges,
   ProductsService,
   AdminProductsRepository,
 )
 export class AdminProductsService {
-  constructor(clock, database, fileStorage, catalogChanges, productsService, repository) {
+  constructor(clock, database, domainEvents, catalogChanges, productsService, repository) {
     this.clock = clock;
     this.database = database;
-    this.fileStorage = fileStorage;
+    this.domainEvents = domainEvents;
     this.catalogChanges = catalogChanges;
     this.productsService = productsService;
     this.repository = repository;
@@ -48,6 +48,7 @@ export class AdminProductsService {
       if (!product) {
         throw new ValidationError({ materialNumber: 'A product with this material number exists' });
       }
+      await this.catalogChanges.markProductsChanged(transaction, [product.id]);
       return this.repository.findProduct(transaction, product.id);
     });
   }
@@ -55,8 +56,10 @@ export class AdminProductsService {
   updateProduct(materialKey, changes) {
     return this.catalogChanges.changeProduct(materialKey, async (transaction, productId) => {
       const product = await this.repository.findProduct(transaction, productId);
-      const fields = { ...product, ...changes };
-      await this.repository.updateProduct(transaction, productId, fields, changes.specs);
+      const fields = { ...product, specs: undefined, specLabels: undefined, ...changes };
+      await this.repository.updateProduct(transaction, productId, fields);
+      // The products of a new modelNumber list this one from now on.
+      await this.catalogChanges.markProductsChanged(transaction, [productId]);
       return this.repository.findProduct(transaction, productId);
     });
   }
@@ -70,7 +73,9 @@ export class AdminProductsService {
         `Product ${product.materialNumber}`,
       );
       const urls = [...product.images, ...product.media].map((file) => file.url);
-      await this.fileStorage.enqueueDeletion(transaction, urls);
+      await this.domainEvents.publishEvent(transaction, DomainEvent.CATALOG_FILES_RELEASED, {
+        urls,
+      });
     });
   }
 }

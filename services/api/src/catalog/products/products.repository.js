@@ -47,10 +47,17 @@ export class ProductsRepository {
     return productIds ?? [];
   }
 
+  /** Includes the other finishes of each product, whose details list it. */
   setUpdatedAt(executor, productIds, updatedAt) {
-    return executor.executeStatement('UPDATE products SET updated_at = $2 WHERE id = ANY($1)', [
-      productIds,
-      updatedAt,
-    ]);
+    return executor.queryRowsUnprepared(
+      `UPDATE products SET updated_at = $2
+       WHERE updated_at <> $2 AND id IN (
+         SELECT unnest($1::integer[])
+         UNION
+         SELECT id FROM products
+         WHERE model_number IN (SELECT model_number FROM products WHERE id = ANY($1))
+       )`,
+      [productIds, updatedAt],
+    );
   }
 }

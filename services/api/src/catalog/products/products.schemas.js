@@ -112,6 +112,13 @@ export const productSummarySchema = z
   })
   .meta({ id: 'ProductSummary' });
 
+/** Names the product of another record in the back office. */
+export const productNameFields = {
+  productName: z.string(),
+  series: z.string().nullable(),
+  finish: z.string().nullable(),
+};
+
 export const specFields = {
   specs: z.record(z.string(), z.string()),
   specLabels: z

@@ -65,6 +65,18 @@ export class AdminSparePartsRepository {
     );
   }
 
+  /** Returns the URLs of the replaced pictures. */
+  async updateImages(executor, images) {
+    const rows = await executor.queryRowsUnprepared(
+      `UPDATE spare_parts SET image_url = image.url, image_size_bytes = image."sizeBytes"
+       FROM json_to_recordset($1) AS image ("sparePartId" integer, url text, "sizeBytes" integer)
+       JOIN spare_parts previous ON previous.id = image."sparePartId"
+       WHERE spare_parts.id = previous.id RETURNING previous.image_url`,
+      [JSON.stringify(images)],
+    );
+    return rows.map((row) => row.imageUrl).filter(Boolean);
+  }
+
   deleteSparePart(executor, sparePartId) {
     return executor.executeStatement('DELETE FROM spare_parts WHERE id = $1', [sparePartId]);
   }

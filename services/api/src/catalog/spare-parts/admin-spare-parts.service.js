@@ -1,17 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { requireFound, ValidationError } from '../../infrastructure/common/errors.js';
 import { requireUnreferenced } from '../../infrastructure/database/constraint-errors.js';
 import { Database } from '../../infrastructure/database/database.js';
-import { FileStorage } from '../../infrastructure/files/file-storage.js';
 import { CatalogChanges } from '../products/catalog-changes.js';
 import { AdminSparePartsRepository } from './admin-spare-parts.repository.js';
 
 @Injectable()
-@Dependencies(Database, FileStorage, CatalogChanges, AdminSparePartsRepository)
+@Dependencies(Database, DomainEvents, CatalogChanges, AdminSparePartsRepository)
 export class AdminSparePartsService {
-  constructor(database, fileStorage, catalogChanges, repository) {
+  constructor(database, domainEvents, catalogChanges, repository) {
     this.database = database;
-    this.fileStorage = fileStorage;
+    this.domainEvents = domainEvents;
     this.catalogChanges = catalogChanges;
     this.repository = repository;
   }
@@ -63,7 +63,25 @@ export class AdminSparePartsService {
         this.repository.deleteSparePart(transaction, sparePartId),
         `Spare part ${partNumber}`,
       );
-      await this.fileStorage.enqueueDeletion(transaction, imageUrl ? [imageUrl] : []);
+      await this.releaseFiles(transaction, imageUrl ? [imageUrl] : []);
+    });
+  }
+
+  /** Each image is `{sparePartId, url, sizeBytes}`. `transaction` holds the catalog lock. */
+  async replaceImages(transaction, images) {
+    const previousUrls = await this.repository.updateImages(transaction, images);
+    await this.catalogChanges.markSparePartsChanged(
+      transaction,
+      images.map((image) => image.sparePartId),
+    );
+    if (previousUrls.length > 0) {
+      await this.releaseFiles(transaction, previousUrls);
+    }
+  }
+
+  releaseFiles(transaction, urls) {
+    return this.domainEvents.publishEvent(transaction, DomainEvent.CATALOG_FILES_RELEASED, {
+      urls,
     });
   }
 

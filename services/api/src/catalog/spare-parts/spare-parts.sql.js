@@ -10,3 +10,8 @@ export const SPARE_PART_COLUMNS = `
 /** Matches `productSummarySchema`. */
 export const PRODUCT_SUMMARY_COLUMNS = `
   material_number, name, series, finish, category, ${PRODUCT_IMAGE_URL} AS image_url`;
+
+/** Sorts `position` by its numbers: 2 precedes 10, and 7.2 precedes 7.10. NULL without a number. */
+export const POSITION_SORT_KEY = `nullif(
+  ARRAY(SELECT (regexp_matches(position, '[0-9]+', 'g'))[1]::numeric), '{}'
+)`;

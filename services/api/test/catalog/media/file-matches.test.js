@@ -11,6 +11,9 @@ const MATERIAL_NUMBERS = [
   '07112000',
   '071120001',
   '12/345',
+  '2024',
+  '815',
+  '20240512',
 ];
 
 useTestServer();
@@ -42,6 +45,9 @@ it.each([
   ['07112000_1.jpg', ['07112000', '071120001']],
   ['07112000 + 02693AL0.pdf', ['07112000', '02693AL0']],
   ['brochure.pdf', []],
+  ['2024.jpg', ['2024']],
+  ['815_front.jpg', ['815']],
+  ['07112000 manual 2024.pdf', ['07112000']],
 ])('matches %s to %j', async (fileName, expectedNumbers) => {
   const { products } = await matchFileName(fileName);
 
@@ -59,6 +65,18 @@ it.each([
   ['07112000 notes.docx', null, 'Notes'],
 ])('suggests the kind and title of %s', async (fileName, kind, title) => {
   expect(await matchFileName(fileName)).toMatchObject({ kind, title });
+});
+
+it.each([
+  ['IMG_2024.jpg', '2024'],
+  ['2024 price list.pdf', '2024'],
+  ['page 815.pdf', '815'],
+  ['PXL_20240512_101500.jpg', '20240512'],
+])('asks to confirm that %s belongs to %s', async (fileName, materialNumber) => {
+  expect(await matchFileName(fileName)).toMatchObject({
+    products: [],
+    unconfirmedProducts: [{ materialNumber }],
+  });
 });
 
 it('refuses more than 100 names', async () => {

@@ -1,8 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createAdministrator } from '../../factories/accounts.js';
 import { createProduct, createSparePart } from '../../factories/catalog.js';
+import { getFileStatus, sendRequest } from '../catalog-requests.js';
 import { getProduct } from '../imports/import-requests.js';
 import {
   createClient,
@@ -26,11 +27,15 @@ async function uploadFile(method, path, content, fileName, fields = {}) {
   return client[method](`/admin/${path}`).field(fields).attach('file', content, fileName);
 }
 
-function uploadMedia(materialNumber, kind, fileName) {
-  return uploadFile('post', `products/${materialNumber}/media`, IFC_CONTENT, fileName, {
+function uploadMedia(materialNumber, kind, fileName, content = IFC_CONTENT) {
+  return uploadFile('post', `products/${materialNumber}/media`, content, fileName, {
     kind,
     title: 'Größe M',
   });
+}
+
+async function getImageMetadata(url) {
+  return sharp((await createClient().get(url)).body).metadata();
 }
 
 async function listStoredFiles() {
@@ -95,9 +100,9 @@ it('scales a product image down to 1,600 pixels', async () => {
   const { materialNumber } = await createProduct();
   await uploadFile('post', `products/${materialNumber}/images`, await createPng(3200), 'front.png');
 
-  const response = await createClient().get((await getProduct(materialNumber)).imageUrls[0]);
+  const { imageUrls } = await getProduct(materialNumber);
 
-  expect(await sharp(response.body).metadata()).toMatchObject({ format: 'jpeg', width: 1600 });
+  expect(await getImageMetadata(imageUrls[0])).toMatchObject({ format: 'jpeg', width: 1600 });
 });
 
 it.each([
@@ -124,4 +129,97 @@ it("shows a spare part's newest image with its product", async () => {
   const { body } = await uploadFile('put', path, await createPng(), 'new.png');
 
   expect((await getProduct(product.materialNumber)).spareParts[0].imageUrl).toBe(body.imageUrl);
+});
+
+it.each([
+  ['a truncated picture', 'drawing', 'view.png', async () => (await createPng()).subarray(0, 70)],
+  ['a web page', 'pdf', 'manual.pdf', () => Buffer.from('\n<!DOCTYPE html><title>Sign in')],
+])('refuses %s as a %s', async (description, kind, fileName, createContent) => {
+  const { materialNumber } = await createProduct();
+
+  const response = await uploadMedia(materialNumber, kind, fileName, await createContent());
+
+  expect(response.body.code).toBe('INVALID_FILE');
+});
+
+it.each([
+  [4096, { format: 'png', width: 4096 }],
+  [9000, { format: 'jpeg', width: 4096 }],
+])('stores a drawing of %i pixels as %j', async (width, expectedMetadata) => {
+  const { materialNumber } = await createProduct();
+
+  const { body } = await uploadMedia(materialNumber, 'drawing', 'view.png', await createPng(width));
+
+  expect(await getImageMetadata(body.url)).toMatchObject(expectedMetadata);
+});
+
+it('stores one file for the products in sharedWith', async () => {
+  const [first, second] = [await createProduct(), await createProduct()];
+
+  const { body } = await uploadFile(
+    'post',
+    `products/${first.materialNumber}/images`,
+    await createPng(),
+    'front.png',
+    { sharedWith: second.materialNumber },
+  );
+
+  expect((await getProduct(second.materialNumber)).imageUrls).toEqual([body.url]);
+});
+
+it('stores an upload once for a repeated Idempotency-Key', async () => {
+  const { materialNumber } = await createProduct();
+  const client = createClient(await createAdministrator());
+  const content = await createPng();
+  const sendUpload = () =>
+    client
+      .post(`/admin/products/${materialNumber}/images`)
+      .set('Idempotency-Key', 'upload-1')
+      .attach('file', content, 'front.png');
+  await sendUpload();
+  const previousFiles = await listStoredFiles();
+
+  const { body } = await sendUpload();
+
+  expect((await getProduct(materialNumber)).imageUrls).toEqual([body.url]);
+  expect(await listStoredFiles()).toEqual(previousFiles);
+});
+
+describe('a thumbnail', () => {
+  async function createProductWithImage() {
+    const path = `products/${(await createProduct()).materialNumber}`;
+    await uploadFile('post', `${path}/images`, await createPng(1600), 'front.png');
+    return (await sendRequest('get', path)).body;
+  }
+
+  it("is the imageUrl of a product's summary", async () => {
+    const { imageUrl } = await createProductWithImage();
+
+    expect(await getImageMetadata(imageUrl)).toMatchObject({ format: 'jpeg', width: 320 });
+  });
+
+  it('is the thumbnailUrl of a spare part', async () => {
+    const path = `spare-parts/${(await createSparePart()).partNumber}`;
+    await uploadFile('put', `${path}/image`, await createPng(800), 'part.png');
+
+    const { body } = await sendRequest('get', path);
+
+    expect(await getImageMetadata(body.thumbnailUrl)).toMatchObject({ width: 320 });
+  });
+
+  it('is deleted with its picture', async () => {
+    const { materialNumber, imageUrl } = await createProductWithImage();
+    await getFileStatus(imageUrl);
+
+    await sendRequest('delete', `products/${materialNumber}`);
+    await runQueuedJobs();
+
+    expect(await getFileStatus(imageUrl)).toBe(404);
+  });
+
+  it('does not exist for a file that is no picture', async () => {
+    const { body } = await uploadMedia((await createProduct()).materialNumber, 'bim', 'model.ifc');
+
+    expect(await getFileStatus(body.url.replace('files', 'thumbnails'))).toBe(404);
+  });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createProduct, createSparePart } from '../../factories/catalog.js';
 import { getProduct, useEmptyCatalog } from '../imports/import-requests.js';
 import { countStatuses, sendConcurrentRequests, useTestServer } from '../../support/test-server.js';
@@ -111,16 +111,75 @@ describe('a fit', () => {
   it('is listed by the number of its position', async () => {
     const product = await createProduct({ materialNumber: '410' });
     await createSparePart({ products: [await createProduct()], position: '1' });
-    for (const position of ['10', null, '2.1', '2']) {
+    for (const position of ['10', null, '2.10', '2.2', '2']) {
       await createSparePart({ products: [product], position });
     }
 
     const response = await sendRequest('get', 'spare-part-fits?materialNumber=410');
 
-    expect(response.body.items.map((fit) => fit.position)).toEqual(['2', '2.1', '10', null]);
+    expect(response.body.items.map((fit) => fit.position)).toEqual([
+      '2',
+      '2.2',
+      '2.10',
+      '10',
+      null,
+    ]);
   });
 
   it('is listed only for one product or part', async () => {
     expect((await sendRequest('get', 'spare-part-fits')).status).toBe(400);
+  });
+});
+
+describe('the placements of a fit', () => {
+  const FIT_PATH = 'spare-parts/24/products/410';
+  const STORED = { position: '3.1', validFrom: null, validTo: '2019-06-01' };
+  const OTHER = { position: '4.1', validFrom: '2019-06-01', validTo: null };
+
+  beforeEach(async () => {
+    const product = await createProduct({ materialNumber: '410' });
+    await createSparePart({ partNumber: '24', products: [product], ...STORED });
+  });
+
+  it.each([
+    ['are replaced as a list', { placements: [OTHER, STORED, OTHER] }, [STORED, OTHER]],
+    ['are cleared by an empty list', { placements: [] }, [{ position: null, validTo: null }]],
+    ['keep their period with a new position', { position: '5' }, [{ ...STORED, position: '5' }]],
+    ['keep their position with a new period', { validTo: null }, [{ ...STORED, validTo: null }]],
+    ['are kept for a blank position', { position: '' }, [STORED]],
+    ['are kept for a null position', { position: null }, [STORED]],
+  ])('%s', async (title, body, expectedParts) => {
+    await sendRequest('put', FIT_PATH, body);
+
+    expect((await getProduct('410')).spareParts).toMatchObject(expectedParts);
+  });
+
+  it.each([
+    [OTHER, { placements: [STORED, OTHER], isChanged: true }],
+    [STORED, { placements: [STORED], isChanged: false }],
+    [{ position: '' }, { placements: [STORED], isChanged: false }],
+  ])('are kept when %j is added', async (placement, expectedFit) => {
+    const response = await sendRequest('post', `${FIT_PATH}/placements`, placement);
+
+    expect(response.body).toMatchObject(expectedFit);
+  });
+
+  it.each([
+    [{ placements: [{ ...OTHER, validTo: OTHER.validFrom }] }, 'placements.0.validTo'],
+    [{ validFrom: '2020-01-01' }, 'validTo'],
+  ])('cannot get the empty period of %j', async (body, fieldName) => {
+    const response = await sendRequest('put', FIT_PATH, body);
+
+    expect(Object.keys(response.body.fieldErrors)).toEqual([fieldName]);
+  });
+
+  it.each([
+    ['products/410', { sparePartCount: 1 }],
+    ['spare-parts/24', { fitsProductCount: 1 }],
+    ['spare-part-fits?partNumber=24', { totalCount: 1 }],
+  ])('count as one fit in %s', async (path, expectedBody) => {
+    await sendRequest('post', `${FIT_PATH}/placements`, OTHER);
+
+    expect((await sendRequest('get', path)).body).toMatchObject(expectedBody);
   });
 });

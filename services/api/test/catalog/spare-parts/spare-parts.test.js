@@ -36,6 +36,17 @@ it('returns the end of a chain of successors', async () => {
   expect(response.body.successor.partNumber).toBe(current.partNumber);
 });
 
+it("lists the products of a part's direct and indirect predecessors once each", async () => {
+  const [first, second, third] = await createProducts('A', 3);
+  const current = await createSparePart({ products: [first] });
+  const successor = await createSparePart({ products: [first, second], successor: current });
+  await createSparePart({ products: [third], successor });
+
+  const { body } = await sendQuery(`/spare-parts/${current.partNumber}`);
+
+  expect(body).toMatchObject({ fitsMaterialNumbers: ['A1', 'A2', 'A3'], fitsProductCount: 3 });
+});
+
 it('pages through each of the 2,000 products that a part fits once', async () => {
   const products = await createProducts('A', 2000);
   const { partNumber } = await createSparePart({ products });
