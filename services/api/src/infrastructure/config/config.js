@@ -49,6 +49,7 @@ const environmentSchema = z.object({
   MANUFACTURER_NAME: z.string(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  TRANSFER_IDLE_TIMEOUT_SECONDS: secondsSchema.default(30),
   PROGRAM_TIME_ZONE: z
     .string()
     .refine(isTimeZone, 'must be an IANA time zone')
@@ -90,6 +91,7 @@ export function loadConfig(environment) {
     manufacturerName: values.MANUFACTURER_NAME,
     host: values.HOST,
     port: values.PORT,
+    transferIdleTimeoutMs: secondsToMilliseconds(values.TRANSFER_IDLE_TIMEOUT_SECONDS),
     programTimeZone: values.PROGRAM_TIME_ZONE,
     trustedProxies: values.TRUSTED_PROXIES,
     corsOrigins: values.CORS_ORIGINS,
