@@ -23,8 +23,6 @@ import { DailyQuotas } from './quotas/daily-quotas.js';
 import { DailyQuotasRepository } from './quotas/daily-quotas.repository.js';
 import { ProgramSettingsModule } from './settings/program-settings.module.js';
 
-const MAX_MULTIPART_FIELD_COUNT = 20;
-
 /** The providers that every feature can inject without importing a module. */
 @Global()
 @Module({})
@@ -34,7 +32,6 @@ export class InfrastructureModule {
       useFactory: () => ({
         dest: path.join(config.storageDirectory, UPLOAD_DIRECTORY_NAME),
         defParamCharset: 'utf8',
-        limits: { fields: MAX_MULTIPART_FIELD_COUNT },
       }),
     });
     const sharedProviders = [

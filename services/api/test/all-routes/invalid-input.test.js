@@ -3,6 +3,7 @@ import { listOperations } from '../support/operations.js';
 import { useTestServer } from '../support/test-server.js';
 import { applyMutation, listMutations } from './support/mutations.js';
 import { WEBSITE_API_KEY, createValidRequest, sendRequest } from './support/requests.js';
+import { isAllowedBySchema } from './support/schema-check.js';
 
 const OPERATIONS = listOperations().filter((operation) => listMutations(operation).length > 0);
 
@@ -13,16 +14,25 @@ function createAuthorizedRequest(operation) {
   return createValidRequest(operation, audience === 'user' ? 'owner' : audience);
 }
 
+/** An empty or overlong path parameter matches no route. */
+function isRefusal(status, { location: [part] }) {
+  return status === 400 || (part === 'path' && [404, 414].includes(status));
+}
+
 describe.each(OPERATIONS.map((operation) => [operation.name, operation]))(
   '%s',
   (name, operation) => {
-    it('answers no invalid input with 5xx', async () => {
+    it('refuses the input that its schema forbids, and answers no other with 5xx', async () => {
       const failures = [];
       let request = await createAuthorizedRequest(operation);
 
       for (const mutation of listMutations(operation)) {
-        const { ok, status } = await sendRequest(operation, applyMutation(request, mutation));
-        if (status >= 500) {
+        const mutatedRequest = applyMutation(request, mutation);
+        const { ok, status } = await sendRequest(operation, mutatedRequest);
+        const isExpectedStatus =
+          isRefusal(status, mutation) ||
+          (status < 500 && isAllowedBySchema(operation, mutatedRequest, mutation.location));
+        if (!isExpectedStatus) {
           failures.push(JSON.stringify({ status, ...mutation }).slice(0, 200));
         }
         if (ok && operation.method !== 'get') {
@@ -36,10 +46,9 @@ describe.each(OPERATIONS.map((operation) => [operation.name, operation]))(
     if (operation.bodySchema && !operation.isMultipart) {
       it('answers a body above 1 MB with 413', async () => {
         const request = await createAuthorizedRequest(operation);
-        // The server refuses by the header, and closes the connection before a real body is sent.
-        const header = { 'Content-Length': 1024 * 1024 + 1 };
+        const rawBody = ' '.repeat(1024 * 1024 + 1);
 
-        const response = await sendRequest(operation, { ...request, header });
+        const response = await sendRequest(operation, { ...request, rawBody });
 
         expect(response).toMatchObject({ status: 413, body: { code: 'PAYLOAD_TOO_LARGE' } });
       });

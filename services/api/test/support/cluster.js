@@ -1,10 +1,7 @@
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { MAIN_PATH, startServerProcess } from './server-process.js';
-import { TcpProxy } from './tcp-proxy.js';
+import { startDatabaseProxy, TcpProxy } from './tcp-proxy.js';
 import { testServer, useTestServer } from './test-server.js';
-
-const INSTANCE_COUNT = 2;
-const DEFAULT_DATABASE_PORT = 5432;
 
 /** The current test file's `{instances, databaseProxy, logLines}`. */
 export const cluster = {};
@@ -12,7 +9,7 @@ export const cluster = {};
 export async function startMissingInstances() {
   const onLogLine = (line) => cluster.logLines.push(line);
   const instances = await Promise.all(
-    Array.from({ length: INSTANCE_COUNT - cluster.instances.length }, () =>
+    Array.from({ length: cluster.instanceCount - cluster.instances.length }, () =>
       startServerProcess(MAIN_PATH, cluster.environment, { onLogLine }),
     ),
   );
@@ -25,26 +22,22 @@ function selectNextInstance() {
   return { host: '127.0.0.1', port: new URL(instance.url).port };
 }
 
-async function startCluster(overrides) {
-  const databaseUrl = new URL(testServer.config.databaseUrl);
-  const databaseTarget = {
-    host: databaseUrl.hostname,
-    port: databaseUrl.port || DEFAULT_DATABASE_PORT,
-  };
-  const databaseProxy = new TcpProxy(() => databaseTarget);
+async function startCluster(instanceCount, overrides) {
+  const { proxy: databaseProxy, databaseUrl } = await startDatabaseProxy(
+    testServer.config.databaseUrl,
+  );
   const loadBalancer = new TcpProxy(selectNextInstance);
-  await Promise.all([databaseProxy.startServer(), loadBalancer.startServer()]);
-  databaseUrl.host = databaseProxy.host;
+  await loadBalancer.startServer();
 
   Object.assign(cluster, {
-    environment: { ...testServer.environment, DATABASE_URL: databaseUrl.href, ...overrides },
+    environment: { ...testServer.environment, DATABASE_URL: databaseUrl, ...overrides },
     databaseProxy,
     loadBalancer,
+    instanceCount,
     instances: [],
     logLines: [],
     connectionCount: 0,
   });
-  await startMissingInstances();
   testServer.url = `http://${loadBalancer.host}`;
 }
 
@@ -54,13 +47,13 @@ async function stopCluster() {
 }
 
 /**
- * Runs two processes of the production build on the test server's database. `createClient` then
+ * Runs processes of the production build on the test server's database. `createClient` then
  * alternates between them, and the test server only serves the factories.
  */
-export function useCluster(environment = {}) {
+export function useCluster({ instanceCount = 2, environment = {} } = {}) {
   useTestServer();
-  beforeAll(() => startCluster(environment));
-  afterEach(() => {
+  beforeAll(() => startCluster(instanceCount, environment));
+  beforeEach(() => {
     cluster.databaseProxy.isAvailable = true;
     return startMissingInstances();
   });

@@ -12,3 +12,13 @@ async function countBlockedQueries() {
 export async function waitForBlockedQueries(expectedCount) {
   await expect.poll(countBlockedQueries).toBe(expectedCount);
 }
+
+/** Keeps every write to the company waiting until `callback` has ended. */
+export function runWithLockedCompany(companyId, callback) {
+  return testServer.database.runInTransaction(async (transaction) => {
+    await transaction.executeStatement('SELECT FROM companies WHERE id = $1 FOR UPDATE', [
+      companyId,
+    ]);
+    return callback();
+  });
+}

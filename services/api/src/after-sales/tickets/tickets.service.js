@@ -7,16 +7,29 @@ import { createPage } from '../../infrastructure/common/pagination.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { encodeImage } from '../../infrastructure/files/image-encoder.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
+import { DailyQuotas } from '../../infrastructure/quotas/daily-quotas.js';
 import { ProductsService } from '../../catalog/products/products.service.js';
 import { ServiceAlertsService } from './service-alerts.service.js';
 import { TicketMessagesService } from './ticket-messages.service.js';
 import { TicketsRepository } from './tickets.repository.js';
 
 const MAX_PHOTO_EDGE_PIXELS = 2560;
+const TICKET_QUOTA = { name: 'tickets', limit: 100 };
+const REPLY_QUOTA = { name: 'ticket replies', limit: 200 };
+
+/** Encodes one photo after the other, so that other users' photos wait for at most one. */
+async function encodePhotos(uploads) {
+  const photos = [];
+  for (const upload of uploads) {
+    photos.push(await encodeImage(upload, MAX_PHOTO_EDGE_PIXELS));
+  }
+  return photos;
+}
 
 @Injectable()
 @Dependencies(
   Clock,
+  DailyQuotas,
   Database,
   IdempotencyService,
   ProductsService,
@@ -27,6 +40,7 @@ const MAX_PHOTO_EDGE_PIXELS = 2560;
 export class TicketsService {
   constructor(
     clock,
+    dailyQuotas,
     database,
     idempotencyService,
     productsService,
@@ -35,6 +49,7 @@ export class TicketsService {
     ticketsRepository,
   ) {
     this.clock = clock;
+    this.dailyQuotas = dailyQuotas;
     this.database = database;
     this.idempotencyService = idempotencyService;
     this.productsService = productsService;
@@ -54,12 +69,12 @@ export class TicketsService {
     return { ...ticket, messages };
   }
 
-  createTicket(user, { fields, uploads, idempotencyKey }) {
-    const { materialNumber } = fields;
+  async createTicket(user, { fields, uploads, idempotencyKey }) {
+    // Refuses an unknown product before any photo is decoded.
+    await this.resolveProductId(this.database, fields);
     return this.submitMessage(user, { fields, uploads, idempotencyKey }, async (transaction) => {
-      const productId = materialNumber
-        ? await this.productsService.getProductId(transaction, normalizeIdentifier(materialNumber))
-        : null;
+      const productId = await this.resolveProductId(transaction, fields);
+      await this.dailyQuotas.consumeQuota(transaction, TICKET_QUOTA, user.id);
       return this.ticketsRepository.insertTicket(
         transaction,
         user,
@@ -69,21 +84,28 @@ export class TicketsService {
     });
   }
 
-  addReply(user, ticketId, { fields, uploads, idempotencyKey }) {
+  resolveProductId(executor, { materialNumber }) {
+    return materialNumber
+      ? this.productsService.getProductId(executor, normalizeIdentifier(materialNumber))
+      : null;
+  }
+
+  async addReply(user, ticketId, { fields, uploads, idempotencyKey }) {
     if (!fields.text && uploads.length === 0) {
       throw new ValidationError({ text: 'Required for a message without photos' });
     }
-    return this.submitMessage(user, { fields, uploads, idempotencyKey }, (transaction) =>
-      this.getTicketSummary(transaction, user, ticketId),
-    );
+    // Refuses an unknown ticket before any photo is decoded.
+    await this.getTicketSummary(this.database, user, ticketId);
+    return this.submitMessage(user, { fields, uploads, idempotencyKey }, async (transaction) => {
+      await this.dailyQuotas.consumeQuota(transaction, REPLY_QUOTA, user.id);
+      return this.getTicketSummary(transaction, user, ticketId);
+    });
   }
 
   /** Adds the message to the ticket that `resolveTicket(transaction)` returns, once per key. */
   async submitMessage(user, { fields, uploads, idempotencyKey }, resolveTicket) {
     // Encoding can wait for other uploads, so it must not hold a database connection.
-    const photos = await Promise.all(
-      uploads.map((upload) => encodeImage(upload, MAX_PHOTO_EDGE_PIXELS)),
-    );
+    const photos = await encodePhotos(uploads);
     const ticketId = await this.idempotencyService.runIdempotentTransaction(
       idempotencyKey,
       { ...fields, photoHashes: photos.map((photo) => hash('sha256', photo)) },

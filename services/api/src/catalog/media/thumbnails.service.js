@@ -5,7 +5,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { requireFound } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { FileStorage, Visibility } from '../../infrastructure/files/file-storage.js';
-import { encodeImage } from '../../infrastructure/files/image-encoder.js';
+import { shrinkStoredImage } from '../../infrastructure/files/image-encoder.js';
 import { CatalogFilesRepository } from './catalog-files.repository.js';
 
 const THUMBNAIL_PIXELS = 320;
@@ -32,7 +32,7 @@ export class ThumbnailsService {
     if (!existsSync(thumbnailPath)) {
       requireFound(await this.repository.findImage(this.database, imageUrl), `picture ${fileName}`);
       const image = { path: this.fileStorage.getFilePath(imageUrl), originalname: fileName };
-      const thumbnail = await encodeImage(image, THUMBNAIL_PIXELS);
+      const thumbnail = await shrinkStoredImage(image, THUMBNAIL_PIXELS);
       // The rename is atomic, so a concurrent request never reads a partial file.
       const temporaryUrl = await this.fileStorage.saveBuffer(Visibility.PUBLIC, '.jpg', thumbnail);
       await rename(this.fileStorage.getFilePath(temporaryUrl), thumbnailPath);

@@ -45,7 +45,9 @@ export class FileStorage {
   /** Returns the new file's URL. `extension` is lowercase and includes the dot. */
   async saveBuffer(visibility, extension, buffer) {
     const url = `/${visibility}/${randomUUID()}${extension}`;
-    await writeFile(this.getFilePath(url), buffer, { flush: true });
+    await this.deleteFilesOnError([url], () =>
+      writeFile(this.getFilePath(url), buffer, { flush: true }),
+    );
     return url;
   }
 
@@ -74,10 +76,10 @@ export class FileStorage {
     }
   }
 
-  /** Runs `storeReferences`, and deletes the new files at `urls` if it is refused. */
-  async deleteFilesOnError(urls, storeReferences) {
+  /** Runs `callback`, and deletes the new files at `urls` if it fails. */
+  async deleteFilesOnError(urls, callback) {
     try {
-      return await storeReferences();
+      return await callback();
     } catch (error) {
       // After a lost connection the transaction may have committed, so its files must stay.
       if (!(error instanceof ServiceUnavailableError)) {

@@ -11,7 +11,11 @@ import { ApiConsumes, ApiExtension } from '@nestjs/swagger';
 import { lastValueFrom, of } from 'rxjs';
 import { BadRequestError, PayloadTooLargeError, ValidationError } from '../common/errors.js';
 
-/** Words upload errors with their limit, and deletes the temporary files after the handler. */
+// Text fields stay in memory until the form is complete.
+const MAX_FIELD_KILOBYTES = 16;
+const FORM_LIMITS = { parts: 30, fields: 20, fieldSize: MAX_FIELD_KILOBYTES * 1024 };
+
+/** Names the exceeded limit in upload errors, and deletes the temporary files after the handler. */
 class UploadLifecycleInterceptor {
   constructor(limits) {
     this.limits = limits;
@@ -37,6 +41,11 @@ class UploadLifecycleInterceptor {
         `${fieldName} exceeds the limit of ${maxMegabytes} MB per file`,
       );
     }
+    if (error.cause?.code === 'LIMIT_FIELD_VALUE') {
+      return new ValidationError({
+        [error.cause.field]: `Exceeds the limit of ${MAX_FIELD_KILOBYTES} kB per text field`,
+      });
+    }
     if (error instanceof BadRequestException) {
       return new ValidationError({
         [fieldName]: `Expected at most ${maxCount} file(s) in this multipart field (${error.message})`,
@@ -46,6 +55,20 @@ class UploadLifecycleInterceptor {
       return new ValidationError({ [fieldName]: 'The connection closed during the upload' });
     }
     return error;
+  }
+}
+
+/** A client that sends its file as text would otherwise lose it without an error. */
+class FileFieldInterceptor {
+  constructor(fieldName) {
+    this.fieldName = fieldName;
+  }
+
+  intercept(context, next) {
+    if (context.switchToHttp().getRequest().body?.[this.fieldName]?.length > 0) {
+      throw new ValidationError({ [this.fieldName]: 'Must be a file, not text' });
+    }
+    return next.handle();
   }
 }
 
@@ -60,7 +83,10 @@ export function FileUpload({ fieldName, maxCount = 1, maxMegabytes }) {
     ApiExtension('x-file-upload', limits),
     UseInterceptors(
       new UploadLifecycleInterceptor(limits),
-      FilesInterceptor(fieldName, maxCount, { limits: { fileSize: maxMegabytes * 1024 * 1024 } }),
+      FilesInterceptor(fieldName, maxCount, {
+        limits: { ...FORM_LIMITS, fileSize: maxMegabytes * 1024 * 1024 },
+      }),
+      new FileFieldInterceptor(fieldName),
     ),
   );
 }

@@ -1,11 +1,22 @@
 import { Catch, HttpException } from '@nestjs/common';
-import { ApiError, NotFoundError, PayloadTooLargeError } from '../common/errors.js';
+import {
+  ApiError,
+  NotFoundError,
+  PayloadTooLargeError,
+  ServiceUnavailableError,
+} from '../common/errors.js';
 
 export const MAX_JSON_BODY_MEGABYTES = 1;
+
+// A disk that is full, read-only, failing or not mounted.
+const STORAGE_ERROR_PATTERN = /^E(NOSPC|DQUOT|FBIG|ROFS|ACCES|PERM|IO|STALE|NOENT|NOTDIR)$/;
 
 function convertToApiError(error) {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (STORAGE_ERROR_PATTERN.test(error.code)) {
+    return new ServiceUnavailableError('File storage is unavailable');
   }
   const status = error instanceof HttpException ? error.getStatus() : error.statusCode;
   if (status === 404) {

@@ -2,9 +2,12 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import fastifyStatic from '@fastify/static';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { millisecondsInHour } from 'date-fns/constants';
 import { LogController } from 'fastify';
 import helmet from 'helmet';
+import { closeIdleConnections, limitLargeBodies } from './connection-limits.js';
 import { MAX_JSON_BODY_MEGABYTES, sendError } from './error.filter.js';
+import { registerSlotRelease } from './request-queues.js';
 import { createResponseSerializer } from './route-decorators.js';
 
 const COMPRESSION_THRESHOLD_BYTES = 8192;
@@ -34,6 +37,9 @@ export async function createHttpAdapter(config, logger) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
     bodyLimit: MAX_JSON_BODY_MEGABYTES * 1024 * 1024,
+    connectionTimeout: config.transferIdleTimeoutMs,
+    // Allows a media file of 1 GB at 2.5 Mbit/s.
+    requestTimeout: millisecondsInHour,
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => sendError(error, reply),
   });
@@ -43,6 +49,9 @@ export async function createHttpAdapter(config, logger) {
   fastify.addHook('onRequest', (request, reply, done) =>
     setSecurityHeaders(request.raw, reply.raw, done),
   );
+  closeIdleConnections(fastify);
+  limitLargeBodies(fastify);
+  registerSlotRelease(fastify);
   fastify.setSerializerCompiler(createResponseSerializer);
   if (config.corsOrigins.length > 0) {
     await fastify.register(cors, {

@@ -5,15 +5,20 @@ import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
+import { DailyQuotas } from '../../infrastructure/quotas/daily-quotas.js';
 import { BookingMessagesService } from './booking-messages.service.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { assertBookable, assertCancellable, canAccessBooking } from './event-rules.js';
 import { EventsService } from './events.service.js';
 import { SeatsService } from './seats.service.js';
 
+// Counts the seats that one user books, since each of them sends a mail.
+const BOOKING_QUOTA = { name: 'bookings', limit: 300 };
+
 @Injectable()
 @Dependencies(
   Clock,
+  DailyQuotas,
   Database,
   IdempotencyService,
   CompaniesService,
@@ -25,6 +30,7 @@ import { SeatsService } from './seats.service.js';
 export class BookingsService {
   constructor(
     clock,
+    dailyQuotas,
     database,
     idempotencyService,
     companiesService,
@@ -34,6 +40,7 @@ export class BookingsService {
     bookingsRepository,
   ) {
     this.clock = clock;
+    this.dailyQuotas = dailyQuotas;
     this.database = database;
     this.idempotencyService = idempotencyService;
     this.companiesService = companiesService;
@@ -82,6 +89,7 @@ export class BookingsService {
     await this.assertUsersBookable(transaction, eventId, user.companyId, userIds);
 
     const bookingIds = await this.seatsService.reserveSeats(transaction, event, user, userIds);
+    await this.dailyQuotas.consumeQuota(transaction, BOOKING_QUOTA, user.id, userIds.length);
     await this.messagesService.notifyParticipants(
       transaction,
       'bookingConfirmed',

@@ -1,8 +1,8 @@
-import { readdir } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { rename } from 'node:fs/promises';
 import http from 'node:http';
-import path from 'node:path';
 import sharp from 'sharp';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DomainEvent } from '../../../src/infrastructure/common/domain-events.js';
 import { ServiceUnavailableError } from '../../../src/infrastructure/common/errors.js';
 import { TicketMessagesRepository } from '../../../src/after-sales/tickets/ticket-messages.repository.js';
@@ -14,6 +14,7 @@ import {
   postTicket,
   TICKET_FIELDS,
 } from '../../factories/tickets.js';
+import { countFiles, getStoragePath } from '../../support/stored-files.js';
 import {
   countStatuses,
   createClient,
@@ -28,10 +29,6 @@ const POLL_OPTIONS = { timeout: 10_000 };
 const photo = await createPhoto().toBuffer();
 
 useTestServer();
-
-async function countFiles(directoryName) {
-  return (await readdir(path.join(testServer.config.storageDirectory, directoryName))).length;
-}
 
 async function uploadPhoto(buffer) {
   const ticket = await createTicket(await createUser(), { photos: [buffer] });
@@ -115,6 +112,35 @@ it.each([
   expect(await countFiles('private-files')).toBe(fileCount);
   await expect.poll(() => countFiles('uploads'), POLL_OPTIONS).toBe(0);
 });
+
+it('refuses a reply to an unknown ticket before it decodes a photo', async () => {
+  const photos = [Buffer.from('Not an image')];
+
+  const response = await postReply(await createUser(), { id: randomUUID() }, { photos });
+
+  expect(response.status).toBe(404);
+});
+
+it('names a text field above the size limit, even one that the route ignores', async () => {
+  const response = await postTicket(await createUser(), { note: 'x'.repeat(17 * 1024) });
+
+  expect(response.body.fieldErrors).toEqual({ note: 'Exceeds the limit of 16 kB per text field' });
+});
+
+it.each(['uploads', 'private-files'])(
+  'answers 503 and stores nothing while %s cannot be written',
+  async (directoryName) => {
+    const user = await createUser();
+    const directory = getStoragePath(directoryName);
+    await rename(directory, `${directory}-unmounted`);
+    onTestFinished(() => rename(`${directory}-unmounted`, directory));
+
+    const response = await postTicket(user, { photos: [photo] });
+
+    expect([response.status, response.body.code]).toEqual([503, 'SERVICE_UNAVAILABLE']);
+    expect((await createClient(user).get('/tickets')).body.items).toEqual([]);
+  },
+);
 
 it('deletes the photos of a message that cannot be stored', async () => {
   const fileCount = await countFiles('private-files');

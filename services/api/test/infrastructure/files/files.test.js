@@ -7,6 +7,7 @@ import {
   UPLOAD_DIRECTORY_NAME,
   Visibility,
 } from '../../../src/infrastructure/files/file-storage.js';
+import { countFiles, getStoragePath } from '../../support/stored-files.js';
 import {
   createClient,
   runScheduledTask,
@@ -83,7 +84,7 @@ describe('a private file', () => {
 });
 
 it('deletes an upload that a crash left behind, and keeps one in progress', async () => {
-  const directory = path.join(testServer.config.storageDirectory, UPLOAD_DIRECTORY_NAME);
+  const directory = getStoragePath(UPLOAD_DIRECTORY_NAME);
   for (const [fileName, ageHours] of Object.entries({ abandoned: 25, active: 1 })) {
     const modifiedAt = subHours(testServer.clock.getCurrentTime(), ageHours);
     await writeFile(path.join(directory, fileName), 'content');
@@ -93,4 +94,19 @@ it('deletes an upload that a crash left behind, and keeps one in progress', asyn
   await runScheduledTask('deleteAbandonedUploads');
 
   expect(await readdir(directory)).toEqual(['active']);
+});
+
+it('keeps no partial file when the disk fills up during a write', async () => {
+  const fileCount = await countFiles(Visibility.PUBLIC);
+  function* generateContent() {
+    yield 'First block';
+    throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+  }
+
+  const result = testServer.application
+    .get(FileStorage)
+    .saveBuffer(Visibility.PUBLIC, '.pdf', generateContent());
+
+  await expect(result).rejects.toMatchObject({ code: 'ENOSPC' });
+  expect(await countFiles(Visibility.PUBLIC)).toBe(fileCount);
 });

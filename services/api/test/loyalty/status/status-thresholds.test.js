@@ -4,7 +4,12 @@ import { createAdministrator, createCompany, createUser } from '../../factories/
 import { listNotifications } from '../../factories/notifications.js';
 import { addPoints } from '../../factories/points-ledger.js';
 import { waitForBlockedQueries } from '../../support/locks.js';
-import { createClient, testServer, useTestServer } from '../../support/test-server.js';
+import {
+  createClient,
+  runQueuedJobs,
+  testServer,
+  useTestServer,
+} from '../../support/test-server.js';
 import { getStatusSummary, getStatus, resetProgram } from './status-queries.js';
 
 const PATH = '/admin/status-thresholds';
@@ -22,9 +27,10 @@ function startNewYear() {
   testServer.clock.advanceTime({ hours: 5 });
 }
 
-/** Returns the recorded change. */
+/** Returns the recorded change, after its notifications. */
 async function changeThresholds(silverMinPoints, goldMinPoints) {
   await client.put(PATH).send({ silverMinPoints, goldMinPoints }).expect(200);
+  await runQueuedJobs();
   testServer.clock.advanceTime({ minutes: 1 });
   return (await client.get(`${PATH}/changes`)).body.items[0];
 }
@@ -43,6 +49,25 @@ it('promotes and notifies the companies that reach a lowered threshold', async (
   expect(await listNotifications(owner)).toMatchObject([
     { type: 'statusRaised', params: { status: 'Silver' } },
   ]);
+});
+
+it('commits the promotions before it notifies anyone', async () => {
+  const owner = await createUser({ company: { points: 800 } });
+
+  await client.put(PATH).send({ silverMinPoints: 800, goldMinPoints: 3000 }).expect(200);
+
+  expect(await getStatus(owner.companyId)).toBe('Silver');
+  expect(await listNotifications(owner)).toEqual([]);
+});
+
+it('does not announce a promotion that a later one has superseded', async () => {
+  const owner = await createUser({ company: { points: 800 } });
+  await client.put(PATH).send({ silverMinPoints: 800, goldMinPoints: 3000 }).expect(200);
+  await addPoints(owner.companyId, 2200);
+
+  await runQueuedJobs();
+
+  expect(await listNotifications(owner)).toMatchObject([{ params: { status: 'Gold' } }]);
 });
 
 it('previews the promotions without saving', async () => {
@@ -104,6 +129,7 @@ describe('reverting a change', () => {
     await changeThresholds(1100, 3100);
 
     await revertChange(mistakenChange).expect(200);
+    await runQueuedJobs();
 
     expect(await getStatusSummary(owner.companyId)).toMatchObject({
       status: 'Bronze',
