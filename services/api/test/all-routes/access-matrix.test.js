@@ -15,7 +15,7 @@ const OK = '2xx';
 // do not read the declared policies, so a wrong declaration fails here.
 const ACCESS_MATRIX = [
   [
-    / (\/admin)?\/auth\/(code|verify|register)| \/(health|files|private-files|thumbnails|program-settings)/,
+    / (\/admin)?\/auth\/(code|verify|register|delete-account)| \/(health|files|private-files|thumbnails|program-settings)/,
     [OK, OK, OK, OK, OK, OK],
   ],
   [/ \/admin\//, [401, 401, 401, 401, 401, OK]],

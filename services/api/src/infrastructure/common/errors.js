@@ -23,8 +23,8 @@ export class ValidationError extends BadRequestError {
 }
 
 export class UnauthenticatedError extends ApiError {
-  constructor(message = 'Bearer token is missing, invalid or expired') {
-    super(401, 'UNAUTHENTICATED', message);
+  constructor(message = 'Bearer token is missing, invalid or expired', details) {
+    super(401, 'UNAUTHENTICATED', message, details);
   }
 }
 

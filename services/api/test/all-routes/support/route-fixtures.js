@@ -3,7 +3,7 @@ import { FileStorage, Visibility } from '../../../src/infrastructure/files/file-
 import { createAdministrator, createEmailAddress, createUser } from '../../factories/accounts.js';
 import { createProduct, createSerial, createSparePart } from '../../factories/catalog.js';
 import { submitApplication } from '../../factories/certifications.js';
-import { createCustomerRequest } from '../../factories/customer-requests.js';
+import { acceptOffer, createCustomerRequest } from '../../factories/customer-requests.js';
 import { createBooking, createEvent } from '../../factories/events.js';
 import { createInstallationRecord } from '../../factories/installation-records.js';
 import { createFailedMail } from '../../factories/mails.js';
@@ -76,6 +76,7 @@ function createCsvFile(text) {
  */
 const ROUTE_FIXTURES = {
   '/administrators/{id}': () => selectId(createAdministrator()),
+  '/auth/delete-account': createRegistration,
   '/auth/register': createRegistration,
   '/auth/verify': ({ path, administrator }) =>
     requestSignInCode(path.replace('verify', 'code'), administrator.email),
@@ -94,6 +95,9 @@ const ROUTE_FIXTURES = {
     (await createClient(owner).post('/company/invites')).body,
   '/company/users': ({ employee }) => ({ id: employee.id }),
   '/customer-requests': ({ postcode }) => selectId(createCustomerRequest({ postcode })),
+  '/customer-requests/{id}/reopen': async ({ owner, id }) => {
+    await acceptOffer(owner, { id });
+  },
   '/events/{id}': () => selectId(createEvent()),
   '/events/{id}/bookings': ({ actor }) => ({ userIds: [actor?.id ?? randomUUID()] }),
   '/events/{id}/mark-all-attended': async (values) => ({
