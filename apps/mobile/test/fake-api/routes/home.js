@@ -10,6 +10,13 @@ export function addFirstStep(type) {
 export const handlers = {
   'GET /home': () => ({
     level: getStatusSummary(),
+    toDo: {
+      safetyNotices: [],
+      customerRequests: getCollection('customerRequests').filter(
+        ({ state }) => state === 'offered',
+      ),
+      ticketReplies: getCollection('ticketReplies'),
+    },
     upcomingBookings: [],
     news: listNewsPreviews().slice(0, 3),
     unreadNotificationCount: countUnreadNotifications(),

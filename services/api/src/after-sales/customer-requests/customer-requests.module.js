@@ -24,5 +24,6 @@ import { WebsiteCustomerRequestsController } from './website-customer-requests.c
     OffersService,
     OffersRepository,
   ],
+  exports: [OffersService],
 })
 export class CustomerRequestsModule {}

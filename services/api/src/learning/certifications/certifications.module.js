@@ -19,5 +19,6 @@ import { RenewalRemindersService } from './renewal-reminders.service.js';
     RenewalRemindersService,
     CertificationsRepository,
   ],
+  exports: [CertificationsService],
 })
 export class CertificationsModule {}

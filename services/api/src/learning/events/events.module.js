@@ -33,6 +33,6 @@ import { SeatsService } from './seats.service.js';
     BookingsRepository,
     EventsRepository,
   ],
-  exports: [AdminEventsService, BookingsService],
+  exports: [BookingsService, EventsService],
 })
 export class EventsModule {}

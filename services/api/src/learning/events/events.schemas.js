@@ -84,7 +84,9 @@ const detailFields = {
   cancellationReason: z.string().nullable(),
 };
 
-const eventSchema = z.object({ ...eventFields, isBooked: z.boolean() }).meta({ id: 'Event' });
+export const eventSchema = z
+  .object({ ...eventFields, isBooked: z.boolean() })
+  .meta({ id: 'Event' });
 
 export const eventPageSchema = createPageSchema(eventSchema).meta({ id: 'EventPage' });
 

@@ -8,5 +8,6 @@ import { QuizzesService } from './quizzes.service.js';
   imports: [QuestionnairesModule],
   controllers: [QuizzesController, AdminQuizzesController],
   providers: [QuizzesService],
+  exports: [QuizzesService],
 })
 export class QuizzesModule {}

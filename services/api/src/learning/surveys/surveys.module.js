@@ -9,5 +9,6 @@ import { SurveysService } from './surveys.service.js';
   imports: [QuestionnairesModule],
   controllers: [SurveysController, AdminSurveysController, AdminTextAnswersController],
   providers: [SurveysService],
+  exports: [SurveysService],
 })
 export class SurveysModule {}

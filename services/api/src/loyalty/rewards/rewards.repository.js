@@ -27,6 +27,18 @@ export class RewardsRepository {
     );
   }
 
+  /** Prefers the rewards that `status` permits, then those whose cost is nearest to `points`. */
+  listRewardsWithinReach(executor, { points, status }, limit, currentTime) {
+    return executor.queryRows(
+      `SELECT * FROM (
+         SELECT ${COLUMNS} FROM rewards WHERE published_at <= $1
+         ORDER BY min_status > $3, abs(cost_points - $2), id LIMIT $4
+       ) AS nearest_rewards
+       ORDER BY min_status > $3, cost_points, id`,
+      [currentTime, points, status, limit],
+    );
+  }
+
   listRewards(executor, query, currentTime) {
     return queryAdminList(executor, {
       sql: `SELECT ${COLUMNS} FROM rewards

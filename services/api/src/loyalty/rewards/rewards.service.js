@@ -27,6 +27,15 @@ export class RewardsService {
     return createPage(rewards, query.limit, ({ costPoints, id }) => ({ costPoints, id }));
   }
 
+  listRewardsWithinReach(statusSummary, limit) {
+    return this.rewardsRepository.listRewardsWithinReach(
+      this.database,
+      statusSummary,
+      limit,
+      this.clock.getCurrentTime(),
+    );
+  }
+
   async getPublishedReward(rewardId) {
     const reward = await this.getReward(rewardId);
     return requireFound(

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CustomerRequestsModule } from '../../after-sales/customer-requests/customer-requests.module.js';
 import { EventsModule } from '../../learning/events/events.module.js';
 import { StatusModule } from '../../loyalty/status/status.module.js';
 import { NewsModule } from '../news/news.module.js';
@@ -7,10 +8,12 @@ import { FirstStepsRepository } from './first-steps.repository.js';
 import { FirstStepsService } from './first-steps.service.js';
 import { HomeController } from './home.controller.js';
 import { HomeService } from './home.service.js';
+import { ToDoRepository } from './to-do.repository.js';
+import { ToDoService } from './to-do.service.js';
 
 @Module({
-  imports: [EventsModule, StatusModule, NewsModule, NotificationsModule],
+  imports: [CustomerRequestsModule, EventsModule, StatusModule, NewsModule, NotificationsModule],
   controllers: [HomeController],
-  providers: [HomeService, FirstStepsService, FirstStepsRepository],
+  providers: [HomeService, FirstStepsService, FirstStepsRepository, ToDoService, ToDoRepository],
 })
 export class HomeModule {}

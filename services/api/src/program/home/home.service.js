@@ -4,6 +4,7 @@ import { StatusService } from '../../loyalty/status/status.service.js';
 import { NewsService } from '../news/news.service.js';
 import { NotificationInboxService } from '../../infrastructure/notifications/notification-inbox.service.js';
 import { FirstStepsService } from './first-steps.service.js';
+import { ToDoService } from './to-do.service.js';
 
 const BOOKING_COUNT = 3;
 const NEWS_COUNT = 3;
@@ -15,6 +16,7 @@ const NEWS_COUNT = 3;
   NewsService,
   NotificationInboxService,
   FirstStepsService,
+  ToDoService,
 )
 export class HomeService {
   constructor(
@@ -23,23 +25,33 @@ export class HomeService {
     newsService,
     notificationInboxService,
     firstStepsService,
+    toDoService,
   ) {
     this.statusService = statusService;
     this.bookingsService = bookingsService;
     this.newsService = newsService;
     this.notificationInboxService = notificationInboxService;
     this.firstStepsService = firstStepsService;
+    this.toDoService = toDoService;
   }
 
   async getHome(user) {
-    const [level, upcomingBookings, newsPage, unreadNotificationCount, firstSteps] =
+    const [statusSummary, upcomingBookings, newsPage, unreadNotificationCount, firstSteps, toDo] =
       await Promise.all([
         this.statusService.getStatusSummary(user.companyId),
         this.bookingsService.listUpcomingBookings(user, BOOKING_COUNT),
         this.newsService.listPublishedNews({ limit: NEWS_COUNT }),
         this.notificationInboxService.countUnreadNotifications(user.id),
         this.firstStepsService.listFirstSteps(user),
+        this.toDoService.getToDo(user),
       ]);
-    return { level, upcomingBookings, news: newsPage.items, unreadNotificationCount, firstSteps };
+    return {
+      level: statusSummary,
+      upcomingBookings,
+      news: newsPage.items,
+      unreadNotificationCount,
+      firstSteps,
+      toDo,
+    };
   }
 }

@@ -19,12 +19,14 @@ import { FileUpload } from '../../infrastructure/files/file-upload.js';
 import { MAX_IMAGE_MEGABYTES } from '../../infrastructure/files/image-encoder.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
+import { NewsPicturesService } from './news-pictures.service.js';
 import {
   adminNewsItemSchema,
   adminNewsListQuerySchema,
   adminNewsListSchema,
   newsChangesSchema,
   newsInputSchema,
+  newsPictureSchema,
   newsTagListSchema,
 } from './news.schemas.js';
 import { NewsService } from './news.service.js';
@@ -32,10 +34,11 @@ import { NewsService } from './news.service.js';
 const NEWS_SUBJECT = { resource: 'news', tableName: 'news_items', nameSql: 'title' };
 
 @Controller('admin/news')
-@Dependencies(NewsService)
+@Dependencies(NewsService, NewsPicturesService)
 export class AdminNewsController {
-  constructor(newsService) {
+  constructor(newsService, picturesService) {
     this.newsService = newsService;
+    this.picturesService = picturesService;
   }
 
   @Get()
@@ -86,6 +89,16 @@ export class AdminNewsController {
   @Bind(Param('id', { schema: idSchema }))
   deleteNewsItem(newsId) {
     return this.newsService.deleteNewsItem(newsId);
+  }
+
+  @Post('pictures')
+  @RequireStaffRole('editor')
+  @Audit('addNewsPicture', NEWS_SUBJECT)
+  @FileUpload({ fieldName: 'file', maxMegabytes: MAX_IMAGE_MEGABYTES })
+  @ResponseSchema(201, newsPictureSchema)
+  @Bind(UploadedFiles())
+  addNewsPicture(uploads) {
+    return this.picturesService.addPicture(uploads?.[0]);
   }
 
   @Put(':id/image')

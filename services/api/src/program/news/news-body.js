@@ -3,6 +3,8 @@ import sanitizeHtml from 'sanitize-html';
 const LINK_SCHEMES = ['https', 'http', 'mailto', 'tel'];
 // Matches an address that was typed without its scheme, such as `www.example.com/care`.
 const HOST_NAME_PATTERN = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
+const UPLOADED_PICTURE_PATTERN = /^\/files\/[\w-]+\.\w+$/;
+const CELL_ATTRIBUTES = ['colspan', 'rowspan'];
 
 /** Returns a tag that is not allowed, and so leaves only the text, if the app cannot open `href`. */
 function transformLink(tagName, { href = '' }) {
@@ -14,13 +16,21 @@ function transformLink(tagName, { href = '' }) {
 
 // The back office's editor offers exactly these elements, and the app has a style for each.
 const SANITIZER_OPTIONS = {
-  allowedTags: 'p h2 h3 strong em u s a ul ol li blockquote hr br'.split(' '),
-  allowedAttributes: { a: ['href'], ol: ['start'] },
+  allowedTags:
+    'p h2 h3 strong em u s a ul ol li blockquote hr br img table thead tbody tr th td'.split(' '),
+  allowedAttributes: {
+    a: ['href'],
+    ol: ['start'],
+    img: ['src', 'alt'],
+    th: CELL_ATTRIBUTES,
+    td: CELL_ATTRIBUTES,
+  },
   allowedSchemes: LINK_SCHEMES,
   transformTags: {
     a: transformLink,
     b: 'strong',
     i: 'em',
+    tfoot: 'tbody',
     h1: 'h2',
     h4: 'h3',
     h5: 'h3',
@@ -34,4 +44,13 @@ export function sanitizeNewsBody(html) {
 
 export function hasText(html) {
   return sanitizeHtml(html, { allowedTags: [] }).trim() !== '';
+}
+
+/** A picture from another host would tell that host who reads the article, and can disappear. */
+export function hasOnlyUploadedPictures(html) {
+  const pictureUrls = [];
+  sanitizeHtml(html, {
+    onOpenTag: (tagName, { src }) => tagName === 'img' && pictureUrls.push(src),
+  });
+  return pictureUrls.every((url) => UPLOADED_PICTURE_PATTERN.test(url));
 }

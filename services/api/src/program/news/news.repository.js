@@ -84,4 +84,20 @@ export class NewsRepository {
       newsId,
     ]);
   }
+
+  insertPicture(executor, url, uploadedAt) {
+    return executor.queryRow(
+      'INSERT INTO news_pictures (url, uploaded_at) VALUES ($1, $2) RETURNING url',
+      [url, uploadedAt],
+    );
+  }
+
+  deleteUnusedPictures(transaction, cutoffTime) {
+    return transaction.queryRows(
+      `DELETE FROM news_pictures
+       WHERE uploaded_at < $1 AND NOT EXISTS (SELECT FROM news_items WHERE strpos(body, url) > 0)
+       RETURNING url`,
+      [cutoffTime],
+    );
+  }
 }

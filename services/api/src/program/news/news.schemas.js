@@ -18,14 +18,20 @@ import {
   idSchema,
   timestampSchema,
 } from '../../infrastructure/common/schemas.js';
-import { hasText, sanitizeNewsBody } from './news-body.js';
+import { hasOnlyUploadedPictures, hasText, sanitizeNewsBody } from './news-body.js';
 
 const MAX_TAG_LENGTH = 40;
 
 export const newsInputSchema = z.object({
   title: createTextSchema(200),
   summary: createOptionalTextSchema(300),
-  body: createTextSchema(100_000).overwrite(sanitizeNewsBody).refine(hasText, 'Must contain text'),
+  body: createTextSchema(100_000)
+    .overwrite(sanitizeNewsBody)
+    .refine(hasText, 'Must contain text')
+    .refine(
+      hasOnlyUploadedPictures,
+      'A picture from another host cannot be used. Remove it, and upload it with “Add picture”.',
+    ),
   tags: z
     .array(createTextSchema(MAX_TAG_LENGTH))
     .max(10)
@@ -64,6 +70,8 @@ export const newsPageSchema = createPageSchema(newsPreviewSchema).meta({ id: 'Ne
 export const newsItemSchema = newsPreviewSchema
   .extend({ body: z.string().describe('Sanitized HTML') })
   .meta({ id: 'NewsItem' });
+
+export const newsPictureSchema = z.object({ url: z.string() }).meta({ id: 'NewsPicture' });
 
 export const newsTagListSchema = z
   .object({ items: z.array(z.string()).describe('Most frequent first') })

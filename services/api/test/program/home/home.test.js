@@ -1,6 +1,12 @@
 import { addDays } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { createSession, createUser } from '../../factories/accounts.js';
+import { createAdministrator, createSession, createUser } from '../../factories/accounts.js';
+import { createProduct } from '../../factories/catalog.js';
+import {
+  createCustomerRequest,
+  createGoldOwner,
+  generatePostcode,
+} from '../../factories/customer-requests.js';
 import {
   cancelBooking,
   createBooking,
@@ -16,8 +22,19 @@ import {
   submitQuiz,
   submitSurvey,
 } from '../../factories/questionnaires.js';
+import {
+  createPublishedNotice,
+  installSerial,
+  withdrawNotice,
+} from '../../factories/safety-notices.js';
 import { buildScan, sendScans } from '../../factories/scans.js';
-import { createClient, testServer, useTestServer } from '../../support/test-server.js';
+import { createTicket, postStaffReply } from '../../factories/tickets.js';
+import {
+  createClient,
+  runQueuedJobs,
+  testServer,
+  useTestServer,
+} from '../../support/test-server.js';
 
 useTestServer();
 
@@ -127,5 +144,57 @@ describe('first steps', () => {
     testServer.clock.advanceTime({ days });
 
     expect((await getHome(await createSession(owner))).firstSteps).toHaveLength(expectedCount);
+  });
+});
+
+describe('toDo', () => {
+  async function deliverNotice() {
+    const [user, product] = [await createUser(), await createProduct()];
+    await installSerial(user, product);
+    const notice = await createPublishedNotice(product);
+    await runQueuedJobs();
+    return { user, notice };
+  }
+
+  it('keeps a safety notice after it was read', async () => {
+    const { user, notice } = await deliverNotice();
+
+    await createClient(user).post('/notifications/read-all');
+
+    expect((await getHome(user)).toDo.safetyNotices).toMatchObject([{ id: notice.id }]);
+  });
+
+  it('omits a withdrawn safety notice', async () => {
+    const { user, notice } = await deliverNotice();
+
+    await withdrawNotice(notice);
+
+    expect((await getHome(user)).toDo.safetyNotices).toEqual([]);
+  });
+
+  it.each([
+    ['owner', 1],
+    ['employee', 0],
+  ])('lists for an %s %d open customer requests', async (role, expectedCount) => {
+    const postcode = generatePostcode();
+    const { companyId } = await createGoldOwner(postcode);
+    await createCustomerRequest({ postcode });
+
+    const { toDo } = await getHome(await createUser({ role, companyId }));
+
+    expect(toDo.customerRequests).toHaveLength(expectedCount);
+  });
+
+  it('lists only the tickets whose reply is unread', async () => {
+    const [user, administrator] = [await createUser(), await createAdministrator()];
+    const [readTicket, ticket] = [await createTicket(user), await createTicket(user)];
+    await postStaffReply(administrator, readTicket);
+    await postStaffReply(administrator, ticket, 'Replace the seal.');
+
+    await createClient(user).post('/notifications/read-all').query({ subjectId: readTicket.id });
+
+    expect((await getHome(user)).toDo.ticketReplies).toMatchObject([
+      { id: ticket.id, replyExcerpt: 'Replace the seal.' },
+    ]);
   });
 });

@@ -35,6 +35,8 @@ function DetailsPanel({ ticket }) {
             )}
           />
         )}
+        {ticket.serial && <TextField source="serial" label="Serial number" />}
+        {ticket.partNumber && <TextField source="partNumber" />}
         {ticket.scannedCode && <TextField source="scannedCode" />}
         {ticket.waitingSince && <TimestampField source="waitingSince" />}
         <TextField source="assigneeName" label="Assigned to" emptyText="Nobody" />
@@ -79,7 +81,8 @@ function ConversationPanel({ ticket }) {
         <TicketThread messages={ticket.messages ?? []} userName={ticket.userName} />
         {!ticket.isUserActive && (
           <Alert severity="warning">
-            {ticket.userName} no longer has an active account, and will not be notified of a reply.
+            {ticket.userName} no longer has an active account in this company, and will not be
+            notified of a reply.
           </Alert>
         )}
         <ReplyForm key={ticket.id} ticketId={ticket.id} />

@@ -14,6 +14,11 @@ export function ProgramSettingsPage() {
           helperText="With its country code. The app hides “Call service” while this is empty."
         />
         <TextInput
+          source="serviceEmail"
+          label="Service e-mail address"
+          helperText="Told about each new message in a ticket."
+        />
+        <TextInput
           source="appDownloadUrl"
           label="App download link"
           helperText="Added to the invites that owners share. Use a page that leads to both app stores."
@@ -25,6 +30,18 @@ export function ProgramSettingsPage() {
         />
         <TextInput source="termsUrl" label="Terms link" helperText={LEGAL_LINK_HINT} />
         <TextInput source="imprintUrl" label="Imprint link" helperText={LEGAL_LINK_HINT} />
+        <TextInput
+          source="guarantorAddress"
+          label="Guarantor’s address"
+          helperText="Printed on warranty certificates."
+          multiline
+        />
+        <TextInput
+          source="warrantyTerms"
+          helperText="Printed on warranty certificates."
+          multiline
+          minRows={4}
+        />
       </Stack>
     </SettingsPage>
   );

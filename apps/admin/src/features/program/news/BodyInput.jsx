@@ -1,3 +1,5 @@
+import { Image } from '@tiptap/extension-image';
+import { TableKit } from '@tiptap/extension-table';
 import { StarterKit } from '@tiptap/starter-kit';
 import {
   ClearButtons,
@@ -10,6 +12,7 @@ import {
 import { required } from 'react-admin';
 import { tones } from '../../../theme';
 import { HeadingButtons, MarkButtons } from './FormatButtons';
+import { PictureButton, TableButton } from './InsertButtons';
 
 // Limited to the elements that the server keeps, so that pasted text looks as it will in the app.
 const EDITOR_OPTIONS = {
@@ -21,6 +24,9 @@ const EDITOR_OPTIONS = {
       codeBlock: false,
       trailingNode: false,
     }),
+    TableKit,
+    // A pasted picture stays visible, so that the server's refusal can name it.
+    Image.configure({ allowBase64: true }),
   ],
   editorProps: { attributes: { role: 'textbox', 'aria-label': 'Text', 'aria-multiline': 'true' } },
 };
@@ -36,6 +42,9 @@ const EDITOR_STYLE = {
     '&, &:hover, &:focus': { bgcolor: 'background.paper' },
     h2: { mt: 0, mb: 1, fontSize: 18 },
     h3: { mt: 0, mb: 1, fontSize: 16 },
+    img: { maxWidth: '100%' },
+    table: { width: '100%', mb: 2, borderCollapse: 'collapse' },
+    'th, td': { p: 1, border: 1, borderColor: 'divider', textAlign: 'left' },
     a: { color: 'primary.main' },
     blockquote: { mx: 0, p: 2, borderRadius: 1, bgcolor: tones.neutral.backgroundColor },
   },
@@ -56,6 +65,8 @@ export function BodyInput() {
           <ListButtons />
           <LinkButtons />
           <QuoteButtons />
+          <TableButton />
+          <PictureButton />
           <ClearButtons />
         </RichTextInputToolbar>
       }

@@ -1,0 +1,95 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { OffersService } from '../../after-sales/customer-requests/offers.service.js';
+import { WarrantiesService } from '../../after-sales/warranties/warranties.service.js';
+import { MAX_PAGE_SIZE } from '../../infrastructure/common/pagination.js';
+import { CertificationsService } from '../../learning/certifications/certifications.service.js';
+import { EventsService } from '../../learning/events/events.service.js';
+import { QuizzesService } from '../../learning/quizzes/quizzes.service.js';
+import { SurveysService } from '../../learning/surveys/surveys.service.js';
+import { RewardsService } from '../../loyalty/rewards/rewards.service.js';
+import { StatusService } from '../../loyalty/status/status.service.js';
+
+const REWARD_COUNT = 6;
+const CERTIFICATION_COUNT = 3;
+const FIRST_PAGE = { limit: MAX_PAGE_SIZE };
+
+/** Collects what the app's Program tab shows, so that the tab waits for one request. */
+@Injectable()
+@Dependencies(
+  CertificationsService,
+  EventsService,
+  OffersService,
+  QuizzesService,
+  RewardsService,
+  StatusService,
+  SurveysService,
+  WarrantiesService,
+)
+export class OverviewService {
+  constructor(
+    certificationsService,
+    eventsService,
+    offersService,
+    quizzesService,
+    rewardsService,
+    statusService,
+    surveysService,
+    warrantiesService,
+  ) {
+    this.certificationsService = certificationsService;
+    this.eventsService = eventsService;
+    this.offersService = offersService;
+    this.quizzesService = quizzesService;
+    this.rewardsService = rewardsService;
+    this.statusService = statusService;
+    this.surveysService = surveysService;
+    this.warrantiesService = warrantiesService;
+  }
+
+  async getOverview(user) {
+    const [loyalty, learning, benefitCounts] = await Promise.all([
+      this.getLoyaltyOverview(user.companyId),
+      this.getLearningOverview(user),
+      user.role === 'owner' ? this.countBenefits(user.companyId) : null,
+    ]);
+    return { ...loyalty, ...learning, benefitCounts };
+  }
+
+  async getLoyaltyOverview(companyId) {
+    const statusSummary = await this.statusService.getStatusSummary(companyId);
+    const rewards = await this.rewardsService.listRewardsWithinReach(statusSummary, REWARD_COUNT);
+    return { statusSummary, rewards };
+  }
+
+  async getLearningOverview(user) {
+    const [quizzes, surveys, events, productLines] = await Promise.all([
+      this.quizzesService.listQuizzes(user, FIRST_PAGE),
+      this.surveysService.listSurveys(user, FIRST_PAGE),
+      this.eventsService.listEvents(user, FIRST_PAGE),
+      this.certificationsService.listProductLines(user.id, FIRST_PAGE),
+    ]);
+    const appliedLines = productLines.items.filter(({ state }) => state);
+    const otherLines = productLines.items.filter(({ state }) => !state);
+    return {
+      nextQuiz: quizzes.items.find(({ passed, retryAt }) => !passed && !retryAt) ?? null,
+      nextSurvey: surveys.items.find(({ completed }) => !completed) ?? null,
+      nextEvent:
+        events.items.find(
+          ({ isBooked, hasStarted, seatsLeft }) => !isBooked && !hasStarted && seatsLeft > 0,
+        ) ?? null,
+      certifications: [...appliedLines, ...otherLines].slice(0, CERTIFICATION_COUNT),
+    };
+  }
+
+  async countBenefits(companyId) {
+    const [warranties, offers] = await Promise.all([
+      this.warrantiesService.listWarranties(companyId, { limit: 1 }),
+      this.offersService.listOffers(companyId, { ...FIRST_PAGE, state: 'offered' }),
+    ]);
+    return {
+      warrantyYearlyLimit: warranties.yearlyLimit,
+      remainingWarrantyCount: warranties.remainingCount,
+      openRequestCount: offers.items.length,
+    };
+  }
+}
