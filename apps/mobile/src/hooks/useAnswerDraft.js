@@ -1,3 +1,5 @@
+import { getDraft } from '../offline/draftStore';
+import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { answerFormSchema } from '../validation/answers.schemas';
 import { useHasDraft } from './useDraft';
 import { useDraftForm } from './useDraftForm';
@@ -13,6 +15,16 @@ function getDraftKey({ id, revision, lastAttemptAt }) {
 /** Returns whether the user has begun the quiz or survey and not submitted it. */
 export function useHasAnswerDraft(questionnaire) {
   return useHasDraft(getDraftKey(questionnaire));
+}
+
+/** Returns whether the user had begun an earlier revision of the questions, but not the current one. */
+export function useHasOutdatedAnswerDraft(questionnaire) {
+  const { id: userId } = useCurrentUser();
+  const hasCurrentDraft = useHasAnswerDraft(questionnaire);
+  const earlierDraftKeys = Array.from({ length: questionnaire.revision }, (value, revision) =>
+    getDraftKey({ ...questionnaire, revision }),
+  );
+  return !hasCurrentDraft && earlierDraftKeys.some((draftKey) => getDraft(userId, draftKey));
 }
 
 /** `stepIndex` is the current question's index, or the question count during the review. */

@@ -19,7 +19,8 @@ export function useIdempotentMutation({ mutationFn, ...mutationOptions }) {
       idempotencyKey.current = null;
       return result;
     } catch (error) {
-      if (!error.isRetryable) {
+      // A 429 says nothing about an earlier request of this attempt.
+      if (!error.isRetryable && error.status !== 429) {
         idempotencyKey.current = null;
       }
       throw error;

@@ -1,4 +1,6 @@
+import { useRoute } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as notificationsService from '../services/notifications.service';
 import { homeKeys } from './useHome';
@@ -34,4 +36,24 @@ export function useMarkNotificationRead() {
 
 export function useMarkAllNotificationsRead() {
   return useNotificationMutation(notificationsService.markAllNotificationsRead);
+}
+
+/**
+ * Marks the notification in the route's `notification` param as read, once `query` shows current
+ * data or has found that the record is gone. The param is `{id}`, or `{subjectId}` for all of a record.
+ */
+export function useNotificationReceipt({ isFetchedAfterMount, isSuccess, error }) {
+  const notification = useRoute().params?.notification;
+  const { mutate: markRead } = useNotificationMutation(({ id, subjectId }) =>
+    id
+      ? notificationsService.markNotificationRead(id)
+      : notificationsService.markAllNotificationsRead({ subjectId }),
+  );
+  const isContentShown = isFetchedAfterMount && (isSuccess || error?.isUnavailable);
+
+  useEffect(() => {
+    if (notification && isContentShown) {
+      markRead(notification);
+    }
+  }, [isContentShown, markRead, notification]);
 }

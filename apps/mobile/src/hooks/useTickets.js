@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as ticketsService from '../services/tickets.service';
+import { createTicketSubject } from '../utils/ticketSubject';
 import { MAX_PHOTO_COUNT, replySchema, ticketSchema } from '../validation/ticket.schemas';
 import { useDraftForm } from './useDraftForm';
 import { useDraftPhotos } from './useDraftPhotos';
@@ -75,11 +76,22 @@ function useMessageForm({ draftKey, initialValues, schema, sendMessage, onSent }
 export function useTicketForm(onSent) {
   return useMessageForm({
     draftKey: 'ticket',
-    initialValues: { topic: '', product: null, scannedCode: null },
+    initialValues: createTicketSubject({}),
     schema: ticketSchema,
-    sendMessage: ({ topic, text, product, scannedCode, photoUris }, uploadOptions) =>
+    sendMessage: (
+      { topic, text, product, serial, partNumber, scannedCode, photoUris },
+      uploadOptions,
+    ) =>
       ticketsService.createTicket(
-        { topic, text, materialNumber: product?.materialNumber, scannedCode, photoUris },
+        {
+          topic,
+          text,
+          materialNumber: product?.materialNumber,
+          serial,
+          partNumber,
+          scannedCode,
+          photoUris,
+        },
         uploadOptions,
       ),
     onSent,

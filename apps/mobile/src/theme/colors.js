@@ -40,6 +40,12 @@ export const lightColors = {
   silverSoft: '#E2E8F0',
   gold: '#713F12',
   goldSoft: '#FDE047',
+  statusGradients: {
+    Bronze: ['#FCE3CB', '#E2A169'],
+    Silver: ['#F4F7FA', '#B4C0D1'],
+    Gold: ['#FEF3B4', '#F3C02C'],
+  },
+  onStatusOverlay: 'rgba(15, 23, 42, 0.14)',
 };
 
 export const darkColors = {
@@ -62,6 +68,12 @@ export const darkColors = {
   warningSoft: '#42300B',
   danger: '#FCA5A5',
   dangerSoft: '#4C1519',
+  statusGradients: {
+    Bronze: ['#84481D', '#43220C'],
+    Silver: ['#5A6980', '#283345'],
+    Gold: ['#846400', '#453200'],
+  },
+  onStatusOverlay: 'rgba(241, 245, 249, 0.18)',
 };
 
 /** The names of the text and background colors of each tone. */

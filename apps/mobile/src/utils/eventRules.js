@@ -1,10 +1,12 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { endOfDay } from 'date-fns/endOfDay';
 import { isAfter } from 'date-fns/isAfter';
 import { parseISO } from 'date-fns/parseISO';
 
 const CANCELLATION_DEADLINE_HOURS = 24;
+const MIN_MULTI_DAY_HOURS = 12;
 const DAY_COUNTS_BY_PERIOD = { week: 7, month: 30 };
 
 /** `fromDate` is a `YYYY-MM-DD` date while `period` is `custom`. */
@@ -44,7 +46,19 @@ export function getDisplayState({ state, endsAt }, currentTime = new Date()) {
   return state === 'booked' && !isAfter(endsAt, currentTime) ? 'attendancePending' : state;
 }
 
-/** Takes an event or a booking. The server enforces the deadline; the app only explains it. */
-export function hasCancellationDeadlinePassed({ startsAt }, currentTime = new Date()) {
+/** The server enforces the deadline; the app only explains it. */
+export function hasCancellationDeadlinePassed({ cancellationDeadline }, currentTime = new Date()) {
+  return isAfter(currentTime, cancellationDeadline);
+}
+
+/** Returns whether a seat that is booked at `currentTime` cannot be cancelled. */
+export function isBookingBinding({ startsAt }, currentTime = new Date()) {
   return differenceInHours(startsAt, currentTime) < CANCELLATION_DEADLINE_HOURS;
+}
+
+/** An event that only runs past midnight counts as one day. */
+export function countEventDays({ startsAt, endsAt }) {
+  return differenceInHours(endsAt, startsAt) < MIN_MULTI_DAY_HOURS
+    ? 1
+    : differenceInCalendarDays(endsAt, startsAt) + 1;
 }

@@ -7,6 +7,7 @@ import { useStyles } from './TabBar.styles';
 function TabButton({ options, isSelected, onPress }) {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'muted';
+  const emphasisColor = isSelected ? 'onBrand' : 'text';
 
   return (
     <Touchable
@@ -16,11 +17,17 @@ function TabButton({ options, isSelected, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={[styles.icon, options.isEmphasized && styles.emphasizedIcon]}>
+      <View
+        style={[
+          styles.icon,
+          options.isEmphasized && styles.emphasizedIcon,
+          options.isEmphasized && isSelected && styles.selectedIcon,
+        ]}
+      >
         <Icon
           name={isSelected ? options.icon : `${options.icon}-outline`}
           size={24}
-          color={options.isEmphasized ? 'onBrand' : color}
+          color={options.isEmphasized ? emphasisColor : color}
         />
       </View>
       <AppText variant="pill" color={color} numberOfLines={1} allowFontScaling={false}>

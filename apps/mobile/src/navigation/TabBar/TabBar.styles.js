@@ -9,5 +9,11 @@ export const useStyles = createStylesHook((colors) => ({
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
   icon: { width: 56, height: 36, alignItems: 'center', justifyContent: 'center' },
-  emphasizedIcon: { borderRadius: radii.pill, backgroundColor: colors.brand },
+  emphasizedIcon: {
+    width: 48,
+    borderRadius: radii.button,
+    borderWidth: 2,
+    borderColor: colors.text,
+  },
+  selectedIcon: { borderColor: colors.brand, backgroundColor: colors.brand },
 }));

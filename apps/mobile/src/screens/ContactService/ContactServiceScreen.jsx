@@ -1,21 +1,21 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallServiceCard } from '../../components/after-sales/CallServiceCard/CallServiceCard';
 import { AppText } from '../../components/ui/AppText/AppText';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog/ConfirmDialog';
 import { DiscardDraftButton } from '../../components/ui/DiscardDraftButton/DiscardDraftButton';
 import { SendButton } from '../../components/after-sales/MessageForm/SendButton';
 import { DraftNotice } from '../../components/ui/DraftNotice/DraftNotice';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTicketForm } from '../../hooks/useTickets';
+import { createTicketSubject, namesOtherSubject } from '../../utils/ticketSubject';
 import { TicketFields } from './components/TicketFields';
 
-function mergeParams(values, { product, scannedCode, topic }) {
-  return {
-    ...values,
-    product: product ?? values.product,
-    scannedCode: scannedCode ?? values.scannedCode,
-    topic: topic || values.topic || (product || scannedCode ? 'product' : ''),
-  };
+function applyParams(values, { pickedProduct, ...params }) {
+  return pickedProduct
+    ? { ...values, product: pickedProduct, topic: values.topic || 'product' }
+    : { ...values, ...createTicketSubject(params) };
 }
 
 export function ContactServiceScreen({ navigation, route }) {
@@ -27,14 +27,15 @@ export function ContactServiceScreen({ navigation, route }) {
     }
   });
   const { setValues } = form;
+  const hasOtherDraft = form.hasContent && namesOtherSubject(route.params ?? {}, form.values);
 
   // Params are consumed, or a removed product would come back after an expired session.
   useEffect(() => {
-    if (route.params) {
-      setValues((values) => mergeParams(values, route.params));
+    if (route.params && !hasOtherDraft) {
+      setValues((values) => applyParams(values, route.params));
       navigation.replaceParams(undefined);
     }
-  }, [navigation, route.params, setValues]);
+  }, [hasOtherDraft, navigation, route.params, setValues]);
 
   // A product alone is no draft: it would be attached to the next, unrelated ticket.
   const discardEmptyDraft = useEffectEvent(() => {
@@ -57,6 +58,19 @@ export function ContactServiceScreen({ navigation, route }) {
       {form.hasContent && !form.isSubmitting && (
         <DiscardDraftButton form={form} message={t('tickets.discardMessage')} />
       )}
+      <CallServiceCard />
+      <ConfirmDialog
+        isVisible={hasOtherDraft}
+        title={t('tickets.otherDraft.title')}
+        message={t('tickets.otherDraft.message')}
+        confirmLabel={t('tickets.otherDraft.startNew')}
+        cancelLabel={t('tickets.otherDraft.continue')}
+        isDestructive
+        onConfirm={form.discardDraft}
+        onCancel={() => navigation.replaceParams(undefined)}
+      >
+        <AppText numberOfLines={3}>{form.values.text}</AppText>
+      </ConfirmDialog>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import {
   pressButton,
   pressElement,
   pressTab,
+  scanCode,
   setAirplaneMode,
   signInWithCode,
   typeText,
@@ -225,5 +226,29 @@ describe('the draft', () => {
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
     expect(listStoredPhotos()).toEqual([]);
+  });
+});
+
+describe('a draft about something else than the scanned code', () => {
+  beforeEach(async () => {
+    await writeDraft();
+    await restartApp();
+    await pressTab('Scan');
+    await scanCode('UNKNOWN123');
+    await pressButton('Contact service');
+  });
+
+  it('can be continued without that code', async () => {
+    await pressButton('Continue draft');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(TEXT);
+    expect(screen.queryByText('UNKNOWN123')).toBeNull();
+  });
+
+  it('can be replaced by a new ticket with that code', async () => {
+    await pressButton('Start a new ticket');
+
+    expect(await screen.findByText('UNKNOWN123')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 });

@@ -25,7 +25,7 @@ export function ProductPickerScreen({ navigation }) {
           <ListGroup>
             <ProductRow
               product={product}
-              onPress={() => navigation.popTo('ContactService', { product })}
+              onPress={() => navigation.popTo('ContactService', { pickedProduct: product })}
             />
           </ListGroup>
         )}

@@ -6,9 +6,8 @@ import { BookingsSection } from './components/BookingsSection';
 import { FirstStepsSection } from './components/FirstStepsSection';
 import { HomeHeader } from './components/HomeHeader';
 import { NewsSection } from './components/NewsSection';
-import { RejectedRecordsCard } from './components/RejectedRecordsCard';
 import { ScanHero } from './components/ScanHero';
-import { Shortcuts } from './components/Shortcuts';
+import { ToDoSection } from './components/ToDoSection';
 
 export function HomeScreen() {
   const homeQuery = useHome();
@@ -16,11 +15,10 @@ export function HomeScreen() {
   const home = homeQuery.data;
 
   return (
-    <Screen refreshControl={refreshControl}>
+    <Screen query={homeQuery} refreshControl={refreshControl}>
       <HomeHeader unreadCount={home?.unreadNotificationCount ?? 0} />
       <ScanHero statusSummary={home?.level} />
-      <Shortcuts />
-      <RejectedRecordsCard />
+      <ToDoSection toDo={home?.toDo} />
       {home ? (
         <>
           <FirstStepsSection steps={home.firstSteps} />

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { addRecord } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { getCompany } from '../../../test/fake-api/routes/company';
 import { addFirstStep } from '../../../test/fake-api/routes/home';
 import { addNewsItem } from '../../../test/fake-api/routes/news';
 import { addNotification } from '../../../test/fake-api/routes/notifications';
+import { addTicket } from '../../../test/fake-api/routes/tickets';
 import { pressButton, pressTab, setAirplaneMode } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 
@@ -55,7 +57,7 @@ it('opens the notifications from the bell, which counts the unread ones', async 
   expect(await screen.findByRole('button', { name: 'Mark all as read' })).toBeOnTheScreen();
 });
 
-it('ticks off a first step on return from it', async () => {
+it('marks a first step as completed on return from it', async () => {
   const step = addFirstStep('scan');
   addFirstStep('quiz');
   await renderApp();
@@ -75,4 +77,26 @@ it('has no first steps section once the server lists none', async () => {
   await screen.findByText('No news yet');
 
   expect(screen.queryByText('First steps')).toBeNull();
+});
+
+it('opens a ticket from its reply under To do', async () => {
+  const { id, number, excerpt } = addTicket();
+  addRecord('ticketReplies', { id, number, replyExcerpt: 'Replace the seal.' });
+  await renderApp();
+
+  await pressButton(/^Reply to ticket #1001/);
+
+  expect(await screen.findByText(excerpt)).toBeOnTheScreen();
+});
+
+it('reports a failed refresh above the stored content', async () => {
+  await renderApp();
+  await screen.findByText('No news yet');
+  await pressTab('Account');
+  fakeApi.refuseNextRequest('GET /home', 503, { code: 'SERVICE_UNAVAILABLE' });
+
+  await pressTab('Home');
+
+  expect(await screen.findByText(/Couldn’t refresh/)).toBeOnTheScreen();
+  expect(screen.getByText('No news yet')).toBeOnTheScreen();
 });

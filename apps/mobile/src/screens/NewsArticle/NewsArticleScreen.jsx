@@ -12,6 +12,8 @@ import { useDevice } from '../../providers/DeviceProvider';
 import { ArticleBody } from './components/ArticleBody';
 import { useStyles } from './NewsArticleScreen.styles';
 
+const TITLE_OFFSET = 300;
+
 export function NewsArticleScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,7 +23,6 @@ export function NewsArticleScreen({ navigation, route }) {
     url.startsWith('http') ? fileViewer.openInBrowser(url) : linking.openUrl(url),
   );
 
-  // A withdrawn article must not stay readable from the cache.
   if (newsQuery.error?.status === 404) {
     return (
       <Screen>
@@ -40,6 +41,8 @@ export function NewsArticleScreen({ navigation, route }) {
   return (
     <QueryScreen
       query={newsQuery}
+      getTitle={({ title }) => title}
+      titleOffset={TITLE_OFFSET}
       renderFooter={() => linkError && <ErrorNotice error={linkError} />}
     >
       {(newsItem) => (

@@ -18,13 +18,15 @@ export function NotificationListScreen({ navigation }) {
   const markAllRead = useMarkAllNotificationsRead();
 
   function openNotification({ id, type, subjectId, readAt }) {
-    if (!readAt) {
-      markRead.mutate(id);
-    }
     const { routeName, subjectParam, params } = NOTIFICATION_TARGETS[type] ?? {};
-    if (routeName) {
-      navigation.navigate(routeName, subjectParam ? { [subjectParam]: subjectId } : params);
+    if (!routeName) {
+      markRead.mutate(id);
+      return;
     }
+    navigation.navigate(routeName, {
+      ...(subjectParam ? { [subjectParam]: subjectId } : params),
+      notification: readAt ? undefined : { id },
+    });
   }
 
   const markAllButton = (

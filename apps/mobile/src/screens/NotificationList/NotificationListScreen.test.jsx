@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
-import { addNotification } from '../../../test/fake-api/routes/notifications';
+import {
+  addNotification,
+  countUnreadNotifications,
+} from '../../../test/fake-api/routes/notifications';
 import { addTicket } from '../../../test/fake-api/routes/tickets';
 import { pressButton, pressTab } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
@@ -31,6 +34,17 @@ it('opens the subject of a notification and marks it as read', async () => {
       { params: { id } },
     ]),
   );
+});
+
+it('leaves a notification unread if its subject fails to load', async () => {
+  addNotification({ type: 'ticketAnswered', subjectId: addTicket().id, params: { number: 1001 } });
+  await openNotifications();
+  fakeApi.refuseNextRequest('GET /tickets/{id}', 503, { code: 'SERVICE_UNAVAILABLE' });
+
+  await pressButton(/new reply to your ticket #1001/);
+
+  await screen.findByText('That didn’t load');
+  expect(countUnreadNotifications()).toBe(1);
 });
 
 it('marks all notifications as read', async () => {

@@ -1,60 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
+import { RewardCarousel } from '../../components/loyalty/RewardCarousel/RewardCarousel';
+import { StatusCard } from '../../components/loyalty/StatusCard/StatusCard';
 import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
 import { Screen } from '../../components/ui/Screen/Screen';
-import { Section } from '../../components/ui/Section/Section';
-import { StatusHero } from '../../components/loyalty/StatusHero/StatusHero';
-import { useStatusSummary } from '../../hooks/useLoyalty';
+import { useProgramOverview } from '../../hooks/useProgramOverview';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
-import { ProgramEntry } from './components/ProgramEntry';
+import { BusinessSection } from './components/BusinessSection';
+import { LearningSections } from './components/LearningSections';
+import { ProgramSection } from './components/ProgramSection';
 
+/** Each section keeps the link to its list while the overview is missing, since lists open offline. */
 export function ProgramScreen() {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  const statusQuery = useStatusSummary();
-  const refreshControl = useQueryRefresh(statusQuery);
-  const statusSummary = statusQuery.data;
-
-  function findLowestBenefit(type) {
-    return statusSummary?.benefits.find((benefit) => benefit.type === type);
-  }
+  const isOwner = useCurrentUser().role === 'owner';
+  const overviewQuery = useProgramOverview();
+  const refreshControl = useQueryRefresh(overviewQuery);
+  const overview = overviewQuery.data;
 
   return (
-    <Screen title={t('tabs.program')} refreshControl={refreshControl}>
-      {statusSummary ? (
-        <StatusHero statusSummary={statusSummary} />
+    <Screen title={t('tabs.program')} query={overviewQuery} refreshControl={refreshControl}>
+      {overview ? (
+        <StatusCard statusSummary={overview.statusSummary} />
       ) : (
-        <QueryFallback query={statusQuery} />
+        <QueryFallback query={overviewQuery} />
       )}
-      <ListGroup>
-        <ProgramEntry routeName="Rewards" icon="gift-outline" />
-        <ProgramEntry routeName="QuizList" icon="bulb-outline" />
-        <ProgramEntry routeName="SurveyList" icon="chatbox-ellipses-outline" />
-      </ListGroup>
-      <Section title={t('program.qualification')}>
-        <ListGroup>
-          <ProgramEntry routeName="EventList" icon="school-outline" />
-          <ProgramEntry routeName="BookingList" icon="calendar-outline" />
-          <ProgramEntry routeName="CertificationList" icon="ribbon-outline" />
-        </ListGroup>
-      </Section>
-      {user.role === 'owner' && (
-        <Section title={t('program.business')}>
-          <ListGroup>
-            <ProgramEntry
-              routeName="WarrantyList"
-              icon="shield-checkmark-outline"
-              benefit={findLowestBenefit('warrantyExtensions')}
-            />
-            <ProgramEntry
-              routeName="CustomerRequestList"
-              icon="people-outline"
-              benefit={findLowestBenefit('customerRequests')}
-            />
-          </ListGroup>
-        </Section>
-      )}
+      <ProgramSection routeName="Rewards" isEmpty={overview?.rewards.length === 0}>
+        {overview && (
+          <RewardCarousel rewards={overview.rewards} statusSummary={overview.statusSummary} />
+        )}
+      </ProgramSection>
+      <LearningSections overview={overview} />
+      {isOwner && <BusinessSection overview={overview} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getCollection } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
 import { getCompany } from '../../../test/fake-api/routes/company';
@@ -18,7 +19,6 @@ async function openProgram({ role = 'owner', points = 990, status = 'Bronze' } =
 async function openReward(options) {
   const reward = addReward({ title: 'Tool bag', costPoints: 300 });
   await openProgram(options);
-  await pressButton(/Rewards & level/);
   await pressButton(/Tool bag/);
   return reward;
 }
@@ -43,13 +43,22 @@ it("hides an owner's entries from an employee", async () => {
   expect(screen.queryByText('Customer requests')).toBeNull();
 });
 
-it('keeps its entries when the status summary does not load', async () => {
-  fakeApi.refuseNextRequest('GET /level', 503, { code: 'SERVICE_UNAVAILABLE' });
+it('keeps its entries when the overview does not load', async () => {
+  fakeApi.refuseNextRequest('GET /program', 503, { code: 'SERVICE_UNAVAILABLE' });
 
   await openProgram();
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByText('Quizzes')).toBeOnTheScreen();
+});
+
+it('shows an owner the counts of the unlocked benefits', async () => {
+  await openProgram({ points: 3000, status: 'Gold' });
+
+  expect(
+    await screen.findByRole('button', { name: /^Warranty extensions.*47$/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Customer requests.*2$/ })).toBeOnTheScreen();
 });
 
 it('shows who earned points for what', async () => {
@@ -81,18 +90,37 @@ describe('redemption', () => {
     expect(screen.getByText('Your status for 2028 would fall to Silver')).toBeOnTheScreen();
   });
 
-  it('repeats its Idempotency-Key after a lost response', async () => {
-    await openReward();
-    fakeApi.dropNextResponse(REDEMPTION_ROUTE);
-    await confirmRedemption();
+  describe('whose response was lost and whose dialog was cancelled', () => {
+    beforeEach(async () => {
+      await openReward();
+      fakeApi.dropNextResponse(REDEMPTION_ROUTE);
+      await confirmRedemption();
+      await screen.findByText(/No connection/);
+      await pressButton('Cancel');
+    });
 
-    await pressButton('Retry');
+    it('is shown as ordered', async () => {
+      expect(await screen.findByText(/Your company ordered this reward/)).toBeOnTheScreen();
+    });
 
-    await screen.findByText('Reward requested');
-    const keys = fakeApi
-      .listRequests(REDEMPTION_ROUTE)
-      .map((request) => request.headers['idempotency-key']);
-    expect(keys).toEqual([expect.any(String), keys[0]]);
+    it('does not share its idempotency key with the next one', async () => {
+      await confirmRedemption();
+
+      await screen.findByText('Reward requested');
+      expect(getCollection('redemptions')).toHaveLength(2);
+    });
+  });
+
+  it('is not offered once the server answers 404 for the reward', async () => {
+    fakeApi.refuseNextRequest('GET /rewards/{id}', 404, { code: 'NOT_FOUND' });
+    addReward({ title: 'Tool bag' });
+    await openProgram();
+    await pressButton(/Rewards & level/);
+
+    await pressButton(/Tool bag/);
+
+    expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Redeem' })).toBeNull();
   });
 
   it('shows the new cost after the server refused the old one', async () => {

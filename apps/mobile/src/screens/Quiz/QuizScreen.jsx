@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { OutdatedDraftNotice } from '../../components/learning/Questionnaire/OutdatedDraftNotice';
 import { Notice } from '../../components/ui/Notice/Notice';
-import { OverviewScreen } from '../../components/learning/Questionnaire/OverviewScreen';
 import { QuestionnaireHero } from '../../components/learning/Questionnaire/QuestionnaireHero';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useQuiz } from '../../hooks/useQuizzes';
 import { QuizActions } from './components/QuizActions';
 import { QuizRules } from './components/QuizRules';
@@ -11,10 +12,15 @@ export function QuizScreen({ route }) {
   const query = useQuiz(route.params.quizId);
 
   return (
-    <OverviewScreen query={query} renderFooter={(quiz) => <QuizActions quiz={quiz} />}>
+    <QueryScreen
+      query={query}
+      getTitle={({ title }) => title}
+      renderFooter={(quiz) => <QuizActions quiz={quiz} />}
+    >
       {(quiz) => (
         <>
           <QuestionnaireHero questionnaire={quiz} />
+          <OutdatedDraftNotice questionnaire={quiz} />
           {quiz.lastScorePct !== null && (
             <Notice
               tone={quiz.passed ? 'success' : 'warning'}
@@ -25,6 +31,6 @@ export function QuizScreen({ route }) {
           <QuizRules quiz={quiz} />
         </>
       )}
-    </OverviewScreen>
+    </QueryScreen>
   );
 }

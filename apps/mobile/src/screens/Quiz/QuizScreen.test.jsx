@@ -27,7 +27,7 @@ async function answerQuestions(startLabel = 'Start quiz') {
 }
 
 /** Starts the app, and answers a new quiz up to the review. */
-async function reachReview(quizFields, startLabel) {
+async function navigateToReview(quizFields, startLabel) {
   const quiz = addQuiz(quizFields);
   const user = await renderApp();
   await openQuiz();
@@ -54,7 +54,7 @@ describe('answering', () => {
   });
 
   it('submits an answer that was changed from the review', async () => {
-    await reachReview();
+    await navigateToReview();
 
     await pressButton(/safety stop/);
     await pressElement('radio', '45 °C');
@@ -83,7 +83,7 @@ describe('answering', () => {
   });
 
   it('leads back to a new start when the questions have changed', async () => {
-    const { quiz } = await reachReview();
+    const { quiz } = await navigateToReview();
     quiz.revision += 1;
     fakeApi.refuseNextRequest(ATTEMPT_ROUTE, 409, { code: 'QUESTIONS_CHANGED' });
 
@@ -97,7 +97,7 @@ describe('answering', () => {
 
 describe('the draft', () => {
   it('survives a restart', async () => {
-    await reachReview();
+    await navigateToReview();
     await restartApp();
 
     await openQuiz();
@@ -109,7 +109,7 @@ describe('the draft', () => {
   });
 
   it('survives an expired session', async () => {
-    const { user } = await reachReview();
+    const { user } = await navigateToReview();
     fakeApi.refuseNextRequest(ATTEMPT_ROUTE, 401, { code: 'UNAUTHENTICATED' });
     await pressButton('Submit answers');
 
@@ -121,7 +121,7 @@ describe('the draft', () => {
   });
 
   it('repeats its idempotency key on Retry, and shows the original result', async () => {
-    await reachReview({ result: { companyPoints: 1010, status: 'Silver' } });
+    await navigateToReview({ result: { companyPoints: 1010, status: 'Silver' } });
     await submitWithLostResponse();
 
     await pressButton('Retry');
@@ -134,7 +134,7 @@ describe('the draft', () => {
   });
 
   it('does not carry over to the attempt after one whose response was lost', async () => {
-    const { quiz } = await reachReview({ result: { scorePct: 50, passed: false } });
+    const { quiz } = await navigateToReview({ result: { scorePct: 50, passed: false } });
     await submitWithLostResponse();
     quiz.retryAt = null;
     await restartApp();
@@ -148,7 +148,7 @@ describe('the draft', () => {
 
 describe('the result', () => {
   it('shows the points of a pass, and no promotion while the status stays', async () => {
-    await reachReview();
+    await navigateToReview();
 
     await pressButton('Submit answers');
 
@@ -158,7 +158,7 @@ describe('the result', () => {
   });
 
   it('names only the benefits that the new status unlocks', async () => {
-    await reachReview({ result: { companyPoints: 1010, status: 'Silver' } });
+    await navigateToReview({ result: { companyPoints: 1010, status: 'Silver' } });
 
     await pressButton('Submit answers');
 
@@ -167,7 +167,7 @@ describe('the result', () => {
   });
 
   it('leads from a pass to the correct answers and their explanations', async () => {
-    await reachReview({ passMark: 50, result: { scorePct: 50 } });
+    await navigateToReview({ passMark: 50, result: { scorePct: 50 } });
     await pressButton('Submit answers');
 
     await pressButton('See correct answers');
@@ -178,7 +178,7 @@ describe('the result', () => {
   });
 
   it('gives the retry time and no solution after a failure', async () => {
-    await reachReview({ result: { scorePct: 50, passed: false, pointsAwarded: 0 } });
+    await navigateToReview({ result: { scorePct: 50, passed: false, pointsAwarded: 0 } });
 
     await pressButton('Submit answers');
 
@@ -188,7 +188,7 @@ describe('the result', () => {
   });
 
   it('labels a retake after a pass as practice', async () => {
-    await reachReview(
+    await navigateToReview(
       { passed: true, lastScorePct: 100, result: { pointsAwarded: 0 } },
       'Practice without points',
     );

@@ -8,6 +8,7 @@ import { useRewardDetail, useRewardRedemption } from '../../hooks/useLoyalty';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 import { useDevice } from '../../providers/DeviceProvider';
 import { getRewardAvailability } from '../../utils/rewardRules';
+import { OpenRedemptionNotice } from './components/OpenRedemptionNotice';
 import { RedemptionDialog } from './components/RedemptionDialog';
 import { RewardSummary } from './components/RewardSummary';
 
@@ -19,6 +20,8 @@ export function RewardDetailScreen({ route, navigation }) {
   const detailQuery = useRewardDetail(rewardId);
   const redemption = useRewardRedemption(rewardId);
   const [isConfirming, setIsConfirming] = useState(false);
+  // Retry repeats the cost that the owner confirmed, even if a refetch has changed it.
+  const unresolvedReward = redemption.error?.isRetryable ? redemption.variables : null;
 
   function closeDialog() {
     if (!redemption.isPending) {
@@ -58,6 +61,7 @@ export function RewardDetailScreen({ route, navigation }) {
     <QueryScreen query={detailQuery} renderFooter={isOwner ? renderRedeemButton : undefined}>
       {({ reward, statusSummary }) => (
         <>
+          <OpenRedemptionNotice rewardId={rewardId} />
           <RewardSummary reward={reward} statusSummary={statusSummary} isOwner={isOwner} />
           <RedemptionDialog
             reward={reward}
@@ -66,7 +70,9 @@ export function RewardDetailScreen({ route, navigation }) {
             isPending={redemption.isPending}
             error={redemption.error}
             onConfirm={() =>
-              redemption.mutate(reward, { onSuccess: () => haptics.signalSuccess() })
+              redemption.mutate(unresolvedReward ?? reward, {
+                onSuccess: () => haptics.signalSuccess(),
+              })
             }
             onCancel={closeDialog}
           />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StatusBadge } from '../../components/loyalty/StatusBadge/StatusBadge';
 import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../components/ui/ListRow/ListRow';
 import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
 import { Screen } from '../../components/ui/Screen/Screen';
-import { StatusHero } from '../../components/loyalty/StatusHero/StatusHero';
 import { useStatusSummary, useLoyaltyRefetch } from '../../hooks/useLoyalty';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { BenefitSection } from './components/BenefitSection';
@@ -15,14 +15,21 @@ import { StatusProjection } from './components/StatusProjection';
 export function RewardsScreen({ navigation }) {
   const { t } = useTranslation();
   const statusQuery = useStatusSummary();
-  const refreshControl = useQueryRefresh({ refetch: useLoyaltyRefetch() });
+  const refreshControl = useQueryRefresh({ ...statusQuery, refetch: useLoyaltyRefetch() });
   const statusSummary = statusQuery.data;
 
   return (
-    <Screen refreshControl={refreshControl}>
+    <Screen query={statusQuery} refreshControl={refreshControl}>
       {statusSummary ? (
         <>
-          <StatusHero statusSummary={statusSummary} />
+          <ListGroup>
+            <ListRow
+              icon="wallet-outline"
+              title={t('common.points', { count: statusSummary.points })}
+              subtitle={t('rewards.balance')}
+              trailing={<StatusBadge status={statusSummary.status} />}
+            />
+          </ListGroup>
           <StatusProjection statusSummary={statusSummary} />
           <RewardSection statusSummary={statusSummary} />
           <ListGroup>

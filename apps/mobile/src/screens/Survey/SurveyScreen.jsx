@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { OutdatedDraftNotice } from '../../components/learning/Questionnaire/OutdatedDraftNotice';
 import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../components/ui/ListRow/ListRow';
 import { Notice } from '../../components/ui/Notice/Notice';
-import { OverviewScreen } from '../../components/learning/Questionnaire/OverviewScreen';
 import { QuestionnaireHero } from '../../components/learning/Questionnaire/QuestionnaireHero';
 import { StartButton } from '../../components/learning/Questionnaire/StartButton';
+import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useSurvey } from '../../hooks/useSurveys';
 
 function SurveyRules({ points }) {
@@ -43,10 +44,11 @@ export function SurveyScreen({ navigation, route }) {
   }
 
   return (
-    <OverviewScreen query={query} renderFooter={renderFooter}>
+    <QueryScreen query={query} getTitle={({ title }) => title} renderFooter={renderFooter}>
       {(survey) => (
         <>
           <QuestionnaireHero questionnaire={survey} />
+          <OutdatedDraftNotice questionnaire={survey} />
           {survey.completed ? (
             <Notice
               tone="success"
@@ -58,6 +60,6 @@ export function SurveyScreen({ navigation, route }) {
           )}
         </>
       )}
-    </OverviewScreen>
+    </QueryScreen>
   );
 }

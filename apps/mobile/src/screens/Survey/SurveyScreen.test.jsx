@@ -1,17 +1,22 @@
 import { screen } from '@testing-library/react-native';
+import { getCollection } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addSurvey } from '../../../test/fake-api/routes/questionnaires';
 import { pressButton, pressElement, pressTab, typeText } from '../../../test/interactions';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
 
 const ATTEMPT_ROUTE = 'POST /surveys/{id}/attempts';
 
-async function reachTextQuestion() {
-  addSurvey();
-  await renderApp();
+async function openSurvey() {
   await pressTab('Program');
   await pressButton(/Surveys/);
   await pressButton(/Spare parts service/);
+}
+
+async function navigateToTextQuestion() {
+  addSurvey();
+  await renderApp();
+  await openSurvey();
   await pressButton('Start survey');
   await pressElement('radio', 'Online');
   await pressButton('Next');
@@ -20,7 +25,7 @@ async function reachTextQuestion() {
 }
 
 it('submits an option index, a scale value and text, also text of digits', async () => {
-  await reachTextQuestion();
+  await navigateToTextQuestion();
   await typeText('Your answer', '24');
 
   await pressButton('Review answers');
@@ -31,7 +36,7 @@ it('submits an option index, a scale value and text, also text of digits', async
 });
 
 it('lists a survey as completed after its text question was skipped', async () => {
-  await reachTextQuestion();
+  await navigateToTextQuestion();
 
   await pressButton('Review answers');
   await pressButton('Submit answers');
@@ -41,7 +46,7 @@ it('lists a survey as completed after its text question was skipped', async () =
 });
 
 it('stops offering a survey that was unpublished after it was loaded', async () => {
-  await reachTextQuestion();
+  await navigateToTextQuestion();
   fakeApi.refuseNextRequest(ATTEMPT_ROUTE, 404, { code: 'NOT_FOUND' });
   fakeApi.refuseNextRequest('GET /surveys/{id}', 404, { code: 'NOT_FOUND' });
 
@@ -50,4 +55,14 @@ it('stops offering a survey that was unpublished after it was loaded', async () 
   await pressButton('Back to the overview');
 
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+});
+
+it('says that the questions of a begun survey have changed', async () => {
+  await navigateToTextQuestion();
+  getCollection('surveys')[0].revision += 1;
+
+  await restartApp();
+  await openSurvey();
+
+  expect(await screen.findByText(/The questions have changed/)).toBeOnTheScreen();
 });

@@ -26,6 +26,7 @@ export function TicketThreadScreen({ navigation, route }) {
   const { mutate: markNotificationsRead } = useMarkAllNotificationsRead();
   const ticket = ticketQuery.data;
   const { number, status, updatedAt } = ticket ?? {};
+  const isCurrent = ticketQuery.isFetchedAfterMount && ticketQuery.isSuccess;
 
   useLayoutEffect(() => {
     if (number) {
@@ -34,10 +35,10 @@ export function TicketThreadScreen({ navigation, route }) {
   }, [navigation, number, t]);
 
   useEffect(() => {
-    if (status === 'answered' || status === 'closed') {
+    if (isCurrent) {
       markNotificationsRead({ subjectId: ticketId });
     }
-  }, [markNotificationsRead, status, ticketId, updatedAt]);
+  }, [isCurrent, markNotificationsRead, ticketId, updatedAt]);
 
   function scrollToLatestMessage() {
     scrollViewRef.current?.scrollToEnd({ animated: false });
@@ -59,7 +60,7 @@ export function TicketThreadScreen({ navigation, route }) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.container}
     >
-      <ScreenFrame footer={composer}>
+      <ScreenFrame query={ticketQuery} footer={composer}>
         <ScrollView
           ref={scrollViewRef}
           refreshControl={refreshControl}

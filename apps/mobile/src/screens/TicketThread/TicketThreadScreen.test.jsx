@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addTicket, createMessage } from '../../../test/fake-api/routes/tickets';
-import { pressButton, pressTab, typeText } from '../../../test/interactions';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import { pressButton, pressElement, pressTab, typeText } from '../../../test/interactions';
+import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
 import { restartAppDuringCapture } from '../../../test/restartAppDuringCapture';
 
 async function openThread() {
@@ -63,4 +63,20 @@ it("marks the ticket's notifications as read", async () => {
       { query: { subjectId: ticket.id } },
     ]),
   );
+});
+
+it('opens a link in a reply, without the punctuation after it', async () => {
+  const replies = ['Please send a photo.', 'See www.example.com/care?a=1.'];
+  addTicket({
+    status: 'answered',
+    messages: replies.map((text) => createMessage({ fromStaff: true, text })),
+  });
+  await renderApp();
+  await openThread();
+
+  await pressElement('link', 'www.example.com/care?a=1');
+
+  expect(testDevice.controls.listEvents('openUrl')).toMatchObject([
+    { url: 'https://www.example.com/care?a=1' },
+  ]);
 });

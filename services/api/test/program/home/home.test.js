@@ -86,13 +86,13 @@ describe('upcoming bookings', () => {
     ]);
   });
 
-  it("omit a cancelled booking and a colleague's", async () => {
+  it("omit a cancelled booking and, for an employee, a colleague's", async () => {
     const { owner, employee } = await createOwnerWithEmployee();
     const event = await createEvent();
-    await createBooking(employee, event);
-    await cancelBooking(owner, await createBooking(owner, event));
+    await createBooking(owner, event);
+    await cancelBooking(employee, await createBooking(employee, event));
 
-    expect((await getHome(owner)).upcomingBookings).toEqual([]);
+    expect((await getHome(employee)).upcomingBookings).toEqual([]);
   });
 });
 

@@ -1,8 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isThisYear } from 'date-fns/isThisYear';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { countEventDays } from '../../../utils/eventRules';
 import { AppText } from '../../ui/AppText/AppText';
 import { Icon } from '../../ui/Icon/Icon';
 import { ListRow } from '../../ui/ListRow/ListRow';
@@ -49,7 +49,7 @@ export function EventRow({ title, schedule, participantName, pills, isMuted = fa
   const styles = useStyles();
   const { formatPattern, formatTime } = useFormatters();
   const { mode, startsAt, endsAt, location } = schedule;
-  const dayCount = differenceInCalendarDays(endsAt, startsAt) + 1;
+  const dayCount = countEventDays(schedule);
   const startText = formatPattern(startsAt, 'EEE, p');
   const timeText =
     dayCount > 1

@@ -3,7 +3,7 @@ import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Section.styles';
 
-/** A titled part of a screen. `action` is `{label, onPress}`. */
+/** A titled part of a screen. `action` is `{label, accessibleName?, onPress}`. */
 export function Section({ title, action, children }) {
   const styles = useStyles();
 
@@ -14,7 +14,11 @@ export function Section({ title, action, children }) {
           {title}
         </AppText>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
+          <Touchable
+            aria-label={action.accessibleName}
+            onPress={action.onPress}
+            style={styles.action}
+          >
             <AppText variant="label" color="primary">
               {action.label}
             </AppText>

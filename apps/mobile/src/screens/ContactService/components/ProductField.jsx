@@ -6,11 +6,12 @@ import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
+import { TICKET_REFERENCE_NAMES } from '../../../validation/ticket.schemas';
 
 export function ProductField({ form }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { product, scannedCode } = form.values;
+  const { product } = form.values;
 
   function renderRemoveButton(fieldName, label) {
     return (
@@ -34,16 +35,16 @@ export function ProductField({ form }) {
           onPress={() => navigation.navigate('TicketProductPicker')}
         />
       )}
-      {Boolean(scannedCode) && (
-        <ListGroup>
+      {TICKET_REFERENCE_NAMES.filter((name) => form.values[name]).map((name) => (
+        <ListGroup key={name}>
           <ListRow
             icon="barcode-outline"
-            title={t('tickets.scannedCode')}
-            subtitle={scannedCode}
-            action={renderRemoveButton('scannedCode', t('tickets.removeScannedCode'))}
+            title={t(`tickets.references.${name}`)}
+            subtitle={form.values[name]}
+            action={renderRemoveButton(name, t(`tickets.removeReference.${name}`))}
           />
         </ListGroup>
-      )}
+      ))}
     </Field>
   );
 }

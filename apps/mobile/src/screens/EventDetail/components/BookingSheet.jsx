@@ -9,11 +9,7 @@ import { Notice } from '../../../components/ui/Notice/Notice';
 import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useBookEvent } from '../../../hooks/useEvents';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
-import {
-  getEventAvailability,
-  hasCancellationDeadlinePassed,
-  hasSeat,
-} from '../../../utils/eventRules';
+import { getEventAvailability, isBookingBinding, hasSeat } from '../../../utils/eventRules';
 import { ParticipantPicker } from './ParticipantPicker';
 
 /** Visible while it is mounted. A refusal refetches `event`, which then explains it. */
@@ -48,7 +44,7 @@ export function BookingSheet({ event, onBooked, onClose }) {
           <EventRow title={event.title} schedule={event} />
         </ListGroup>
       )}
-      {hasCancellationDeadlinePassed(event) ? (
+      {isBookingBinding(event) ? (
         <Notice tone="warning" message={t('bookings.bindingBooking')} />
       ) : (
         <AppText color="muted">{t('bookings.cancellationRule')}</AppText>

@@ -4,10 +4,12 @@ import { BookingCard } from '../../../components/learning/BookingCard/BookingCar
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { Section } from '../../../components/ui/Section/Section';
+import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 
 export function BookingsSection({ bookings }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const user = useCurrentUser();
 
   if (bookings.length === 0) {
     return (
@@ -29,7 +31,11 @@ export function BookingsSection({ bookings }) {
       action={{ label: t('home.bookings.all'), onPress: () => navigation.navigate('BookingList') }}
     >
       {bookings.map((booking) => (
-        <BookingCard key={booking.id} booking={booking} />
+        <BookingCard
+          key={booking.id}
+          booking={booking}
+          isParticipantVisible={booking.userId !== user.id}
+        />
       ))}
     </Section>
   );

@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ArticleBody } from './ArticleBody';
+import { createTableGrid } from './createTableGrid';
+import { parseArticle } from './parseArticle';
 
 const EXACT_TEXT = { normalizer: (text) => text };
 
@@ -43,4 +45,18 @@ it('reports the URL of a formatted link', () => {
   fireEvent.press(screen.getByRole('link', { name: 'Call' }));
 
   expect(onLinkPress).toHaveBeenCalledWith('tel:+49301234');
+});
+
+it('renders each table cell as a text of its own', () => {
+  render(<ArticleBody html="<table><tbody><tr><td>20</td><td>9</td></tr></tbody></table>" />);
+
+  expect(screen.getByText('20')).toBeOnTheScreen();
+});
+
+it('keeps a cell in its column below a merged cell', () => {
+  const [table] = parseArticle(
+    '<table><tr><td rowspan="2">a</td><td>b</td></tr><tr><td>c</td></tr></table>',
+  );
+
+  expect(createTableGrid(table)[1]).toMatchObject([null, { blocks: [{ spans: [{ text: 'c' }] }] }]);
 });

@@ -1,6 +1,6 @@
 import { parseDocument } from 'htmlparser2';
 
-const BLOCK_TAGS = ['p', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'hr'];
+const BLOCK_TAGS = 'p h2 h3 ul ol li blockquote hr img table thead tbody tr th td'.split(' ');
 
 /** Flattens inline nodes to `{text, tags, url}`, where `tags` are the enclosing elements. */
 function listSpans(node, tags = [], url) {
@@ -52,7 +52,10 @@ function listBlocks(nodes) {
   return [...blocks, ...createTextBlocks(inlineNodes)];
 }
 
-/** Parses the server's sanitized HTML to blocks: `{spans}` or `{tag, attributes, blocks}`. */
+/**
+ * Parses the server's sanitized HTML to blocks: `{spans}` or `{tag, attributes, blocks}`.
+ * @native-html/render would add about 570 modules to the bundle.
+ */
 export function parseArticle(html) {
   return listBlocks(parseDocument(html).children);
 }

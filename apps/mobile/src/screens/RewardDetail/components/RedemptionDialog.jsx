@@ -12,7 +12,11 @@ export function RedemptionDialog({ reward, statusSummary, ...dialogProps }) {
     { label: t('rewards.cost'), value: t('common.points', { count: reward.costPoints }) },
     {
       label: t('rewards.remainingBalance'),
-      value: remainingPoints >= 0 && t('common.points', { count: remainingPoints }),
+      // After an unknown outcome, the refetched balance may already lack the cost.
+      value:
+        !dialogProps.error?.isRetryable &&
+        remainingPoints >= 0 &&
+        t('common.points', { count: remainingPoints }),
     },
   ];
 

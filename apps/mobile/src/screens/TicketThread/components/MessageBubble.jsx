@@ -6,6 +6,7 @@ import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { Touchable } from '../../../components/ui/Touchable/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { PHOTO_SIZE, useStyles } from './MessageBubble.styles';
+import { MessageText } from './MessageText';
 
 function MessagePhoto({ url, title }) {
   const navigation = useNavigation();
@@ -33,9 +34,7 @@ export function MessageBubble({ message }) {
       </AppText>
       {Boolean(text) && (
         <View style={[styles.bubble, fromStaff ? styles.staffBubble : styles.ownBubble]}>
-          <AppText selectable color={fromStaff ? 'text' : 'onBrand'}>
-            {text}
-          </AppText>
+          <MessageText text={text} color={fromStaff ? 'text' : 'onBrand'} />
         </View>
       )}
       {photoUrls.length > 0 && (

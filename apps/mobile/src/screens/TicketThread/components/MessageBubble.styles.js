@@ -15,5 +15,6 @@ export const useStyles = createStylesHook((colors) => ({
   },
   staffBubble: { borderTopLeftRadius: spacing.xs, backgroundColor: colors.track },
   ownBubble: { borderTopRightRadius: spacing.xs, backgroundColor: colors.brand },
+  link: { textDecorationLine: 'underline' },
   photos: { flexDirection: 'row', gap: spacing.xs },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '../../../components/ui/DraftNotice/DraftNotice';
 import { TextField } from '../../../components/ui/Field/TextField';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { DraftPhotos } from '../../../components/after-sales/MessageForm/DraftPhotos';
@@ -33,6 +34,7 @@ export function ReplyComposer({ ticketId, onSent }) {
 
   return (
     <>
+      <DraftNotice form={form} />
       <TextField
         form={form}
         name="text"

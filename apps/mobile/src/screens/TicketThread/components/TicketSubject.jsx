@@ -4,13 +4,14 @@ import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
 import { TicketHeading } from '../../../components/after-sales/TicketHeading/TicketHeading';
+import { TICKET_REFERENCE_NAMES } from '../../../validation/ticket.schemas';
 import { useStyles } from './TicketSubject.styles';
 
 export function TicketSubject({ ticket }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { product, materialNumber, scannedCode } = ticket;
+  const { product, materialNumber } = ticket;
 
   return (
     <ListGroup>
@@ -21,9 +22,14 @@ export function TicketSubject({ ticket }) {
           onPress={() => navigation.navigate('ProductDetail', { materialNumber })}
         />
       )}
-      {Boolean(scannedCode) && (
-        <ListRow icon="barcode-outline" title={t('tickets.scannedCode')} subtitle={scannedCode} />
-      )}
+      {TICKET_REFERENCE_NAMES.filter((name) => ticket[name]).map((name) => (
+        <ListRow
+          key={name}
+          icon="barcode-outline"
+          title={t(`tickets.references.${name}`)}
+          subtitle={ticket[name]}
+        />
+      ))}
     </ListGroup>
   );
 }

@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
+import * as programOverviewService from '../services/programOverview.service';
+import { loyaltyKeys } from './useLoyalty';
+
+export function useProgramOverview() {
+  return useQuery({
+    queryKey: [...loyaltyKeys.all, 'programOverview'],
+    queryFn: programOverviewService.getProgramOverview,
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+}

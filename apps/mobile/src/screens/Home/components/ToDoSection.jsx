@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { OfferStatePill } from '../../../components/after-sales/CustomerRequestCard/OfferStatePill';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Section } from '../../../components/ui/Section/Section';
+import { useQueuedRecordCounts } from '../../../hooks/useInstallationRecords';
+import { formatProductName } from '../../../utils/productNames';
+
+// Further requests are on the list, so that they do not push the other entries off the screen.
+const MAX_REQUEST_COUNT = 3;
+
+function ToDoRow({ text, routeName, params, children, ...rowProps }) {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow onPress={() => navigation.navigate(routeName, params)} {...rowProps}>
+      {Boolean(text) && (
+        <AppText variant="metadata" color="muted" numberOfLines={2}>
+          {text}
+        </AppText>
+      )}
+      {children}
+    </ListRow>
+  );
+}
+
+/** `toDo` is missing until Home has loaded, but rejected changes are known on the phone. */
+export function ToDoSection({ toDo = {} }) {
+  const { t } = useTranslation();
+  const { rejectedCount } = useQueuedRecordCounts();
+  const { safetyNotices = [], customerRequests = [], ticketReplies = [] } = toDo;
+  const furtherRequestCount = customerRequests.length - MAX_REQUEST_COUNT;
+
+  if (Object.values(toDo).flat().length + rejectedCount === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('home.toDo.title')}>
+      <ListGroup>
+        {safetyNotices.map(({ id, title, product }) => (
+          <ToDoRow
+            key={id}
+            icon="warning-outline"
+            tone="danger"
+            title={title}
+            text={t('home.toDo.safetyNotice', { productName: formatProductName(product) })}
+            routeName="SafetyNotice"
+            params={{ noticeId: id, notification: { subjectId: id } }}
+          />
+        ))}
+        {customerRequests.slice(0, MAX_REQUEST_COUNT).map((request) => (
+          <ToDoRow
+            key={request.id}
+            icon="people-outline"
+            title={t('home.toDo.customerRequest', { postcode: request.postcode })}
+            text={request.description}
+            routeName="CustomerRequestDetail"
+            params={{ requestId: request.id }}
+          >
+            <OfferStatePill request={request} />
+          </ToDoRow>
+        ))}
+        {furtherRequestCount > 0 && (
+          <ToDoRow
+            icon="people-outline"
+            title={t('home.toDo.furtherRequests', { count: furtherRequestCount })}
+            routeName="CustomerRequestList"
+          />
+        )}
+        {ticketReplies.map(({ id, number, replyExcerpt }) => (
+          <ToDoRow
+            key={id}
+            icon="chatbubbles-outline"
+            title={t('home.toDo.ticketReply', { number })}
+            text={replyExcerpt}
+            routeName="TicketThread"
+            params={{ ticketId: id }}
+          />
+        ))}
+        {rejectedCount > 0 && (
+          <ToDoRow
+            icon="alert-circle-outline"
+            tone="danger"
+            title={t('home.toDo.rejectedChanges', { count: rejectedCount })}
+            text={t('home.toDo.rejectedChangesHint')}
+            routeName="InstallationRecordList"
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}
