@@ -1,6 +1,7 @@
 import sharp from 'sharp';
+import { DomainEvent } from '../../src/infrastructure/common/domain-events.js';
 import { createAdministrator } from '../factories/accounts.js';
-import { createClient, testServer } from '../support/test-server.js';
+import { createClient, publishDomainEvent, testServer } from '../support/test-server.js';
 
 export async function sendRequest(method, path, body) {
   const client = createClient(await createAdministrator());
@@ -8,6 +9,8 @@ export async function sendRequest(method, path, body) {
 }
 
 export async function listIds(path, query) {
+  // Indexes the rows that factories have inserted.
+  await publishDomainEvent(DomainEvent.CATALOG_CHANGED);
   const response = await sendRequest('get', `${path}?${new URLSearchParams(query)}`);
   return response.body.items.map((item) => item.id);
 }

@@ -24,7 +24,7 @@ function listFittingProducts(partNumber) {
     .map(summarizeProduct);
 }
 
-function listSpareParts() {
+export function listSpareParts() {
   const parts = getCollection('products').flatMap((product) => product.spareParts);
   const partsByNumber = new Map(parts.map((part) => [part.partNumber, part]));
   return [...partsByNumber.values()].map(
@@ -32,7 +32,12 @@ function listSpareParts() {
       const products = listFittingProducts(partNumber);
       const fitsProducts = products
         .slice(0, 5)
-        .map((product) => ({ materialNumber: product.materialNumber, name: product.name }));
+        .map(({ materialNumber, name, series, finish }) => ({
+          materialNumber,
+          name,
+          series,
+          finish,
+        }));
       return {
         partNumber,
         name,
@@ -47,27 +52,7 @@ function listSpareParts() {
   );
 }
 
-function searchByName(records, query) {
-  const matches = records.filter((record) => record.name.includes(query.q ?? ''));
-  return { ...createPage(matches, query), isSpellingCorrected: false };
-}
-
-function listProducts(category) {
-  return getCollection('products')
-    .filter((product) => !category || product.category === category)
-    .map(summarizeProduct);
-}
-
 export const handlers = {
-  'GET /products': ({ query }) => searchByName(listProducts(query.category), query),
-  'GET /product-categories': ({ query }) => {
-    const names = new Set(listProducts().flatMap((product) => product.category ?? []));
-    return createPage(
-      [...names].map((name) => ({ name, productCount: listProducts(name).length, imageUrl: null })),
-      query,
-    );
-  },
-  'GET /spare-parts': ({ query }) => searchByName(listSpareParts(), query),
   'GET /spare-parts/{partNumber}': ({ params }) => {
     const part = listSpareParts().find(({ partNumber }) => partNumber === params.partNumber);
     if (!part) {

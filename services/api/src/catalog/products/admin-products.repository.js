@@ -6,15 +6,20 @@ import {
   createSearchConditionValues,
   queryCatalogList,
 } from './catalog-lists.js';
-import { normalizeEan } from './ean.js';
 import { MEDIA_ASSET_JSON, PRODUCT_IMAGE_URL } from './products.sql.js';
 
 // Each is the column list of an index.
 const SORT_COLUMNS = {
   materialNumber: ['material_key'],
-  name: ['search_text', 'id'],
-  category: ['category', 'search_text', 'id'],
+  name: ['sort_name', 'material_key'],
+  category: ['category', 'sort_name', 'material_key'],
 };
+
+const SEARCH_CONDITION = createSearchCondition(
+  'material_key',
+  'product_search_entries',
+  'own_words || category_words',
+);
 
 const SUMMARY_COLUMNS = `
   material_number AS id, material_number, name, series, finish, model_number, ean, category,
@@ -43,13 +48,9 @@ export class AdminProductsRepository {
   listProducts(executor, query) {
     return queryCatalogList(executor, {
       sql: `SELECT id FROM products
-            WHERE (${createSearchCondition('material_key')} OR gtin = lpad($3, 14, '0'))
+            WHERE ${SEARCH_CONDITION}
               AND ($4::text IS NULL OR category = $4)`,
-      values: [
-        ...createSearchConditionValues(query.q),
-        normalizeEan(query.q ?? '').ean,
-        query.category,
-      ],
+      values: [...createSearchConditionValues(query.q), query.category],
       orderColumns: SORT_COLUMNS[query.sort],
       query,
       selectRows: `SELECT ${SUMMARY_COLUMNS} FROM products`,

@@ -1,17 +1,34 @@
 import { createPrefixPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
+import {
+  createNumberPrefix,
+  createWordPattern,
+  listNumberGroups,
+  listWords,
+} from '../search-rules/words.js';
 
-/** The values $1 and $2 of `createSearchCondition`. */
+/** The values $1 to $3 of `createSearchCondition`. */
 export function createSearchConditionValues(searchText) {
-  return [searchText, createPrefixPattern(normalizeIdentifier(searchText ?? ''))];
+  const words = listWords(searchText ?? '');
+  const keyPattern = searchText && (createPrefixPattern(normalizeIdentifier(searchText)) ?? '');
+  if (words.length === 0) {
+    return [keyPattern, null, null];
+  }
+  return [
+    keyPattern,
+    `% ${createNumberPrefix(listNumberGroups(searchText))}%`,
+    words.map((word) => `%${createWordPattern(word)}%`),
+  ];
 }
 
-/** Matches the start of `keyColumn`, or every word anywhere in `search_text`. */
-export function createSearchCondition(keyColumn) {
-  const patterns = 'create_search_patterns(normalize_search_text($1))';
-  // LIKE ALL cannot use an index, so the longest word is also a condition of its own.
-  return `($1::text IS NULL OR ${keyColumn} LIKE $2
-    OR (search_text LIKE (${patterns})[1] AND search_text LIKE ALL (${patterns})))`;
+/**
+ * Matches the start of a number, or every word in the row's entry of `entryTable`. Staff look for
+ * one record, so neither synonyms nor similar spellings match.
+ */
+export function createSearchCondition(keyColumn, entryTable, wordsSql = 'own_words') {
+  return `($1::text IS NULL OR ${keyColumn} LIKE $1 OR id IN (
+    SELECT id FROM ${entryTable} WHERE own_words LIKE $2 OR ${wordsSql} LIKE ALL ($3)
+  ))`;
 }
 
 /**

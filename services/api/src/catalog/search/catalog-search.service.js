@@ -1,28 +1,34 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
+import { CONFIG } from '../../infrastructure/config/config.js';
 import { Database } from '../../infrastructure/database/database.js';
+import { Dictionary } from '../search-rules/dictionary.js';
+import { tokenizeQuery } from '../search-rules/numbers.js';
+import { createSearch } from '../search-rules/terms.js';
+import { MissedSearchesService } from '../synonyms/missed-searches.service.js';
 import { CatalogSearchRepository } from './catalog-search.repository.js';
+import { createTsquery } from './catalog-search.sql.js';
+import { SearchIndexService } from './search-index.service.js';
+import { findSimilarWords } from './similar-words.js';
+import { VersionedCache } from './versioned-cache.js';
 
-function createSearchPage(rows, limit, correctedQuery) {
-  return {
-    ...createPage(rows, limit, ({ tier, sortKey, id }) => ({ tier, sortKey, id, correctedQuery })),
-    isSpellingCorrected: Boolean(correctedQuery) && rows.length > 0,
-  };
-}
+const OTHER_LIST_NAMES = { products: 'spareParts', spareParts: 'products' };
 
 @Injectable()
-@Dependencies(Database, CatalogSearchRepository)
+@Dependencies(CONFIG, Database, CatalogSearchRepository, SearchIndexService, MissedSearchesService)
 export class CatalogSearchService {
-  constructor(database, searchRepository) {
+  dictionaryCache = new VersionedCache(() => this.loadDictionary());
+
+  constructor(config, database, searchRepository, searchIndexService, missedSearchesService) {
+    this.config = config;
     this.database = database;
     this.searchRepository = searchRepository;
+    this.searchIndexService = searchIndexService;
+    this.missedSearchesService = missedSearchesService;
   }
 
   async searchSpareParts(pageQuery) {
-    const page = await this.searchWithCorrection(['spare_parts', 'products'], pageQuery, (search) =>
-      this.searchRepository.searchSpareParts(this.database, search),
-    );
+    const page = await this.searchList('spareParts', pageQuery);
     for (const part of page.items) {
       part.fitsMaterialNumbers = part.fitsProducts.map((product) => product.materialNumber);
     }
@@ -30,13 +36,13 @@ export class CatalogSearchService {
   }
 
   async searchProducts(pageQuery) {
-    if (!pageQuery.q) {
-      const rows = await this.searchRepository.listProducts(this.database, pageQuery);
-      return createSearchPage(rows, pageQuery.limit);
+    if (pageQuery.q) {
+      return this.searchList('products', pageQuery);
     }
-    return this.searchWithCorrection(['products'], pageQuery, (search) =>
-      this.searchRepository.searchProducts(this.database, search, pageQuery.category),
-    );
+    const rows = await this.searchRepository.listProducts(this.database, pageQuery);
+    const getSortKey = ({ sortName, materialKey }) => ({ sortName, materialKey });
+    const page = createPage(rows, pageQuery.limit, getSortKey);
+    return { ...page, matchCount: null, isSpellingCorrected: false, ignoredWords: [] };
   }
 
   async listCategories(pageQuery) {
@@ -44,15 +50,60 @@ export class CatalogSearchService {
     return createPage(rows, pageQuery.limit, ({ name }) => ({ name }));
   }
 
-  /** Corrects the spelling only if `q` matches nothing. The cursor keeps that for later pages. */
-  async searchWithCorrection(tableNames, { q, cursor, limit }, findRows) {
-    const search = { key: normalizeIdentifier(q), cursor, limit };
-    const rows = await findRows({ ...search, query: cursor?.correctedQuery ?? q });
-    if (cursor || rows.length > 0) {
-      return createSearchPage(rows, limit, cursor?.correctedQuery);
-    }
+  async listSeries(pageQuery) {
+    const rows = await this.searchRepository.listSeries(this.database, pageQuery);
+    return createPage(rows, pageQuery.limit, ({ name }) => ({ name }));
+  }
 
-    const query = await this.searchRepository.findCorrectedQuery(this.database, tableNames, q);
-    return createSearchPage(query ? await findRows({ ...search, query }) : [], limit, query);
+  async searchList(listName, pageQuery) {
+    const search = await this.parseQuery(pageQuery.q);
+    const rows = await this.findRows(listName, search, pageQuery);
+    if (!pageQuery.cursor && !pageQuery.category && !pageQuery.series) {
+      await this.recordMiss(listName, pageQuery.q, search, rows);
+    }
+    return {
+      ...createPage(rows, pageQuery.limit, ({ rank, weight, id }) => ({ rank, weight, id })),
+      matchCount: rows[0]?.totalCount ?? 0,
+      isSpellingCorrected: search.isSpellingCorrected && rows.length > 0,
+      ignoredWords: search.ignoredWords,
+    };
+  }
+
+  async parseQuery(query) {
+    const tokenizedQuery = tokenizeQuery(query);
+    const state = await this.searchIndexService.getCurrentState(tokenizedQuery.numberPrefixes);
+    const dictionary = await this.dictionaryCache.getValue(state.dictionaryVersion);
+    const search = createSearch(tokenizedQuery, state.knownPrefixes, dictionary);
+    const tsqueries = search.terms.map((term) =>
+      createTsquery(term.alternatives, dictionary.vocabulary),
+    );
+    return { ...search, tsqueries };
+  }
+
+  async loadDictionary() {
+    const { manufacturerName } = this.config;
+    const source = await this.searchIndexService.getDictionarySource();
+    return new Dictionary({ ...source, manufacturerName }, findSimilarWords);
+  }
+
+  async findRows(listName, search, pageQuery) {
+    if (search.terms.length === 0) {
+      return [];
+    }
+    return listName === 'products'
+      ? this.searchRepository.searchProducts(this.database, search, pageQuery)
+      : this.searchRepository.searchSpareParts(this.database, search, pageQuery);
+  }
+
+  /** Records `query` if neither list has a match, and otherwise the words that were left out. */
+  async recordMiss(listName, query, search, rows) {
+    const matches =
+      rows.length > 0
+        ? rows
+        : await this.findRows(OTHER_LIST_NAMES[listName], search, { limit: 0 });
+    const missedText = matches.length > 0 ? search.ignoredWords.join(' ') : query;
+    if (missedText) {
+      await this.missedSearchesService.recordMissedSearch(listName, missedText);
+    }
   }
 }

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { createSearchConditionValues, queryCatalogList } from '../products/catalog-lists.js';
+import { createPrefixPattern } from '../../infrastructure/common/admin-list.js';
+import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
+import { queryCatalogList } from '../products/catalog-lists.js';
 
 const SORT_COLUMNS = {
   serial: ['serial'],
@@ -18,7 +20,11 @@ export class SerialsRepository {
       sql: `SELECT serial AS id FROM serials
             WHERE ($1::text IS NULL OR serial LIKE $2)
               AND ($3::text IS NULL OR product_id = (SELECT id FROM products WHERE material_key = $3))`,
-      values: [...createSearchConditionValues(query.q), query.materialNumber],
+      values: [
+        query.q,
+        createPrefixPattern(normalizeIdentifier(query.q ?? '')),
+        query.materialNumber,
+      ],
       orderColumns: SORT_COLUMNS[query.sort],
       query,
       selectRows: SELECT_SERIALS,

@@ -6,7 +6,7 @@ import {
 } from '../products/catalog-lists.js';
 
 // Each is the column list of an index.
-const SORT_COLUMNS = { partNumber: ['part_key'], name: ['search_text', 'id'] };
+const SORT_COLUMNS = { partNumber: ['part_key'], name: ['sort_name', 'id'] };
 
 const SELECT_SPARE_PARTS = `
   SELECT part_number AS id, id AS spare_part_id, part_number, name, image_url, successor_id,
@@ -21,8 +21,8 @@ export class AdminSparePartsRepository {
   listSpareParts(executor, query) {
     return queryCatalogList(executor, {
       sql: `SELECT id FROM spare_parts
-            WHERE ${createSearchCondition('part_key')}
-              AND ($3::text IS NULL OR (successor_id IS NOT NULL) = ($3 = 'discontinued'))`,
+            WHERE ${createSearchCondition('part_key', 'spare_part_search_entries')}
+              AND ($4::text IS NULL OR (successor_id IS NOT NULL) = ($4 = 'discontinued'))`,
       values: [...createSearchConditionValues(query.q), query.state],
       orderColumns: SORT_COLUMNS[query.sort],
       query,

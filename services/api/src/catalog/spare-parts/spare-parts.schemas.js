@@ -14,7 +14,7 @@ export const sparePartSummarySchema = z
     ...sparePartFields,
     fitsMaterialNumbers: z.array(z.string()).max(MAX_LISTED_PRODUCTS),
     fitsProducts: z
-      .array(z.object({ materialNumber: z.string(), name: z.string() }))
+      .array(productSummarySchema.omit({ category: true, imageUrl: true }))
       .max(MAX_LISTED_PRODUCTS),
   })
   .meta({ id: 'SparePartSummary' });

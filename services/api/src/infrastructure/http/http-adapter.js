@@ -57,7 +57,7 @@ export async function createHttpAdapter(config, logger) {
     await fastify.register(cors, {
       origin: config.corsOrigins,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['Content-Disposition'],
+      exposedHeaders: ['Content-Disposition', 'ETag'],
       maxAge: 600,
     });
   }

@@ -154,6 +154,10 @@ const ROUTE_FIXTURES = {
   },
   '/scans/{id}': async ({ owner }) =>
     selectId((await sendScans(owner, [buildScan('AB123456')]))[0]),
+  '/search-misses/{id}': async ({ owner, administrator }) => {
+    await createClient(owner).get('/spare-parts').query({ q: 'zzzz' });
+    return selectId((await createClient(administrator).get('/admin/search-misses')).body.items[0]);
+  },
   '/serials': async () => ({ materialNumber: (await createProduct()).materialNumber }),
   '/serials/{serial}': async () => ({ serial: (await createSerial()).serial }),
   '/spare-part-fits': async () => ({ partNumber: (await createSparePart()).partNumber }),
@@ -172,6 +176,12 @@ const ROUTE_FIXTURES = {
     const { id, revision } = await questionnaires.createSurvey();
     return { id, revision, answers: [0, 4, 'More videos'] };
   },
+  '/synonyms': async ({ administrator }) =>
+    (
+      await createClient(administrator)
+        .post('/admin/synonyms')
+        .send({ words: ['Hahn', 'Kran'] })
+    ).body,
   '/thumbnails': async ({ administrator }) =>
     uploadProductFile({ administrator, ...(await createProduct()) }, 'images'),
   '/tickets': async ({ owner, administrator }) => ({

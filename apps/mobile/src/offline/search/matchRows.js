@@ -1,0 +1,78 @@
+import { listFittingProductIndexes } from '../catalog/snapshotRows';
+
+const joinedTextsByColumn = new WeakMap();
+
+/** Without a JIT compiler, one native search of a whole column is much faster than one a row. */
+function getJoinedText(column) {
+  if (!joinedTextsByColumn.has(column)) {
+    joinedTextsByColumn.set(column, column.join(''));
+  }
+  return joinedTextsByColumn.get(column);
+}
+
+/** Adds the index of each text of `column` that contains `pattern` to `matches`. */
+function addMatchingRows(matches, column, pattern) {
+  const text = getJoinedText(column);
+  let rowIndex = -1;
+  let rowEnd = 0;
+  for (let offset = text.indexOf(pattern); offset >= 0; offset = text.indexOf(pattern, rowEnd)) {
+    while (rowEnd <= offset) {
+      rowIndex += 1;
+      rowEnd += column[rowIndex].length;
+    }
+    matches.add(rowIndex);
+  }
+}
+
+export function hasPattern({ products, spareParts }, pattern) {
+  return [products, spareParts].some(({ words }) => getJoinedText(words).includes(pattern));
+}
+
+function findProducts({ products }, patterns) {
+  const matches = new Set();
+  for (const pattern of patterns) {
+    addMatchingRows(matches, products.words, pattern);
+    addMatchingRows(matches, products.categoryWords, pattern);
+  }
+  return matches;
+}
+
+function findSpareParts(snapshot, patterns) {
+  const { words } = snapshot.spareParts;
+  const matches = new Set();
+  for (const pattern of patterns) {
+    addMatchingRows(matches, words, pattern);
+  }
+  const productMatches = findProducts(snapshot, patterns);
+  const isMatchingProduct = (productIndex) => productMatches.has(productIndex);
+  for (let index = 0; productMatches.size > 0 && index < words.length; index += 1) {
+    if (listFittingProductIndexes(snapshot, index).some(isMatchingProduct)) {
+      matches.add(index);
+    }
+  }
+  return matches;
+}
+
+/** `findRows(snapshot, patterns)` returns the rows that have any of `patterns`. */
+function matchAlternatives(snapshot, alternatives, findRows) {
+  const matches = findRows(snapshot, alternatives.filter(({ length }) => length === 1).flat());
+  for (const patterns of alternatives.filter(({ length }) => length > 1)) {
+    const [firstRows, ...otherRows] = patterns.map((pattern) => findRows(snapshot, [pattern]));
+    for (const index of firstRows) {
+      if (otherRows.every((rows) => rows.has(index))) {
+        matches.add(index);
+      }
+    }
+  }
+  return matches;
+}
+
+/** Returns the set of the indexes of the products that match one of a term's `alternatives`. */
+export function matchProducts(snapshot, alternatives) {
+  return matchAlternatives(snapshot, alternatives, findProducts);
+}
+
+/** As `matchProducts`. A part also has the words of the products that it fits. */
+export function matchSpareParts(snapshot, alternatives) {
+  return matchAlternatives(snapshot, alternatives, findSpareParts);
+}
