@@ -26,6 +26,10 @@ export async function sendAdminRequest(method, path, body) {
   return client[method](`/admin${path}`).send(body);
 }
 
+export function sendCompanyAction({ companyId }, action, body) {
+  return sendAdminRequest('post', `/companies/${companyId}/${action}`, body);
+}
+
 export function createRequestInput(fields) {
   return {
     country: 'DE',

@@ -3,7 +3,11 @@ import { SessionsService } from '../../infrastructure/access/sessions.service.js
 import { AdministratorsService } from '../administrators/administrators.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { createNoAdministratorMail, createSignInCodeMail } from './auth.mails.js';
-import { createInvalidCodeError, SignInCodesService } from './sign-in-codes.service.js';
+import {
+  createInvalidCodeError,
+  createRequester,
+  SignInCodesService,
+} from './sign-in-codes.service.js';
 
 @Injectable()
 @Dependencies(Database, AdministratorsService, SessionsService, SignInCodesService)
@@ -21,13 +25,13 @@ export class AdminAuthService {
       this.database,
       email,
     );
-    const requester = { audience: 'administrator', email, clientIp };
+    const requester = createRequester('administrator', email, clientIp);
     const createMail = administrator ? createSignInCodeMail : createNoAdministratorMail;
     return this.signInCodesService.sendCode(requester, language, createMail);
   }
 
   verifyCode({ email, code }, clientIp) {
-    const requester = { audience: 'administrator', email, clientIp };
+    const requester = createRequester('administrator', email, clientIp);
     return this.signInCodesService.consumeCode(requester, code, async (transaction) => {
       const administrator = await this.administratorsService.findActiveAdministrator(
         transaction,

@@ -7,6 +7,7 @@ import {
 import { SessionsService } from '../../infrastructure/access/sessions.service.js';
 import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
 import {
+  accountDeletionRequestSchema,
   codeRequestSchema,
   codeResultSchema,
   registrationRequestSchema,
@@ -48,6 +49,14 @@ export class AuthController {
   @Bind(Body({ schema: registrationRequestSchema }))
   registerUser(body) {
     return this.registrationService.registerUser(body);
+  }
+
+  @Post('delete-account')
+  @AllowAnonymous()
+  @EmptyResponse()
+  @Bind(Body({ schema: accountDeletionRequestSchema }))
+  deleteInactiveAccount({ registrationToken }) {
+    return this.registrationService.deleteInactiveAccount(registrationToken);
   }
 
   @Post('sign-out')

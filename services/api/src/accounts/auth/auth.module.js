@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from '../../infrastructure/access/access.module.js';
 import { AdministratorsModule } from '../administrators/administrators.module.js';
 import { CompaniesModule } from '../companies/companies.module.js';
+import { ErasureModule } from '../erasure/erasure.module.js';
 import { InvitesModule } from '../invites/invites.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AdminAuthController } from './admin-auth.controller.js';
@@ -16,7 +17,14 @@ import { SignInLimitsRepository } from './sign-in-limits.repository.js';
 import { SignInLimitsService } from './sign-in-limits.service.js';
 
 @Module({
-  imports: [AccessModule, AdministratorsModule, CompaniesModule, InvitesModule, UsersModule],
+  imports: [
+    AccessModule,
+    AdministratorsModule,
+    CompaniesModule,
+    ErasureModule,
+    InvitesModule,
+    UsersModule,
+  ],
   controllers: [AuthController, AdminAuthController],
   providers: [
     AdminAuthService,

@@ -10,12 +10,26 @@ export class RegistrationTokensRepository {
     );
   }
 
-  consumeToken(transaction, tokenHash, currentTime) {
+  findTokenForUpdate(transaction, tokenHash, currentTime) {
     return transaction.queryRow(
-      `DELETE FROM registration_tokens WHERE token_hash = $1 AND expires_at > $2
-       RETURNING email, language`,
+      `SELECT token_hash, email, language, user_id, request_hash FROM registration_tokens
+       WHERE token_hash = $1 AND expires_at > $2 FOR UPDATE`,
       [tokenHash, currentTime],
     );
+  }
+
+  markTokenUsed(transaction, tokenHash, { userId, requestHash, expiresAt }) {
+    return transaction.executeStatement(
+      `UPDATE registration_tokens SET user_id = $2, request_hash = $3, expires_at = $4
+       WHERE token_hash = $1`,
+      [tokenHash, userId, requestHash, expiresAt],
+    );
+  }
+
+  deleteToken(transaction, tokenHash) {
+    return transaction.executeStatement('DELETE FROM registration_tokens WHERE token_hash = $1', [
+      tokenHash,
+    ]);
   }
 
   deleteTokensOfEmail(executor, email, cutoffTime) {

@@ -3,35 +3,31 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { addMinutes, minutesToSeconds, subHours } from 'date-fns';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
-import {
-  BadRequestError,
-  ServiceUnavailableError,
-  ValidationError,
-} from '../../infrastructure/common/errors.js';
+import { BadRequestError } from '../../infrastructure/common/errors.js';
 import { signText } from '../../infrastructure/common/tokens.js';
 import { CONFIG } from '../../infrastructure/config/config.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { JobQueue } from '../../infrastructure/jobs/job-queue.js';
 import { MailService } from '../../infrastructure/mail/mail.service.js';
+import { getClientNetwork } from './client-network.js';
 import { SignInCodesRepository } from './sign-in-codes.repository.js';
 import { SignInLimitsService } from './sign-in-limits.service.js';
+import { translateSmtpError } from './smtp-errors.js';
 
 const CODE_LENGTH = 6;
 const CODE_LIFETIME_MINUTES = 10;
-// Mail can arrive late, so the previous code stays valid.
-const VALID_CODE_COUNT = 2;
+// The number of codes that one guess is checked against. Mail can arrive late, so it is above 1.
+const CANDIDATE_CODE_COUNT = 2;
 
-/** @typedef {{audience: 'user' | 'administrator', email: string, clientIp: string}} Requester */
+/** @typedef {{audience: 'user' | 'administrator', email: string, clientNetwork: string}} Requester */
+
+/** @returns {Requester} */
+export function createRequester(audience, email, clientIp) {
+  return { audience, email, clientNetwork: getClientNetwork(clientIp) };
+}
 
 export function createInvalidCodeError() {
   return new BadRequestError('INVALID_OTP', 'code is wrong, expired or already used');
-}
-
-function translateSmtpError(error) {
-  if (error.command === 'RCPT TO' && error.responseCode >= 500) {
-    return new ValidationError({ email: 'The mail server rejected this address' });
-  }
-  return new ServiceUnavailableError(`SMTP delivery failed with ${error.code}`);
 }
 
 @Injectable()
@@ -88,14 +84,15 @@ export class SignInCodesService {
   async sendCode(requester, language, createMail) {
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const createdAt = this.clock.getCurrentTime();
+    const expiresAt = addMinutes(createdAt, CODE_LIFETIME_MINUTES);
     const { id: codeId } = await this.database.runInTransaction(async (transaction) => {
-      await this.limitsService.enforceRequestLimits(transaction, requester);
+      await this.limitsService.enforceRequestLimits(transaction, requester, expiresAt);
       return this.codesRepository.insertCode(transaction, {
         ...requester,
         codeHash: this.hashCode(requester, code),
         language,
         createdAt,
-        expiresAt: addMinutes(createdAt, CODE_LIFETIME_MINUTES),
+        expiresAt,
       });
     });
 
@@ -118,21 +115,25 @@ export class SignInCodesService {
     const result = await this.database.runInTransaction(async (transaction) => {
       await this.limitsService.enforceFailureLimits(transaction, requester);
 
-      const validCodes = await this.codesRepository.listNewestCodes(
+      const candidates = await this.codesRepository.listCandidateCodes(
         transaction,
         requester,
         this.clock.getCurrentTime(),
-        VALID_CODE_COUNT,
+        CANDIDATE_CODE_COUNT,
       );
       const codeHash = this.hashCode(requester, code);
-      const matchingCode = validCodes.find((validCode) => validCode.codeHash.equals(codeHash));
+      const matchingCode = candidates.find((candidate) => candidate.codeHash.equals(codeHash));
       if (!matchingCode) {
         await this.limitsService.recordFailure(transaction, requester);
         return null;
       }
 
-      await this.codesRepository.deleteCodesOfEmail(transaction, requester);
-      await this.limitsService.resetFailures(transaction, requester);
+      await this.codesRepository.deleteCodesOfNetwork(
+        transaction,
+        requester,
+        matchingCode.clientNetwork,
+      );
+      await this.limitsService.recordSuccess(transaction, requester);
       return onVerified(transaction, matchingCode.language);
     });
 

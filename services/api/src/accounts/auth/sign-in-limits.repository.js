@@ -2,69 +2,53 @@ import { Injectable } from '@nestjs/common';
 
 @Injectable()
 export class SignInLimitsRepository {
-  countCodesOfEmail(executor, { audience, email }, windowStart) {
-    return executor.queryRow(
-      `SELECT count(*) AS code_count, min(created_at) AS oldest_created_at
-       FROM sign_in_codes WHERE audience = $1 AND email = $2 AND created_at > $3`,
-      [audience, email, windowStart],
+  /** Lists the unused codes that share the requester's address or network, newest first. */
+  listCodeRequests(executor, { audience, email, clientNetwork }) {
+    return executor.queryRows(
+      `SELECT created_at AS at, audience = $1 AND email = $2 AS has_same_email,
+         client_network = $3 AS has_same_network
+       FROM sign_in_codes WHERE email = $2 OR client_network = $3 ORDER BY created_at DESC`,
+      [audience, email, clientNetwork],
     );
   }
 
-  countCodesOfIp(executor, { clientIp }, windowStart) {
-    return executor.queryRow(
-      `SELECT count(*) AS code_count, min(created_at) AS oldest_created_at
-       FROM sign_in_codes WHERE client_ip = $1 AND created_at > $2`,
-      [clientIp, windowStart],
+  /** Lists the wrong codes that share the requester's address or network, newest first. */
+  listFailures(executor, { audience, email, clientNetwork }) {
+    return executor.queryRows(
+      `SELECT failed_at AS at, failed_on AS date, audience = $1 AND email = $2 AS has_same_email,
+         client_network = $3 AS has_same_network, is_superseded
+       FROM sign_in_failures WHERE email = $2 OR client_network = $3
+       ORDER BY failed_at DESC, is_superseded`,
+      [audience, email, clientNetwork],
     );
   }
 
-  findEmailFailures(executor, { audience, email }) {
-    return executor.queryRow(
-      `SELECT failure_count, last_failed_at FROM sign_in_email_failures
-       WHERE audience = $1 AND email = $2`,
-      [audience, email],
-    );
-  }
-
-  findIpFailures(executor, { clientIp }, day) {
-    return executor.queryRow(
-      'SELECT failure_count FROM sign_in_ip_failures WHERE client_ip = $1 AND day = $2',
-      [clientIp, day],
-    );
-  }
-
-  incrementEmailFailures(executor, { audience, email }, failedAt) {
+  insertFailure(executor, { audience, email, clientNetwork }, failedAt, failedOn) {
     return executor.executeStatement(
-      `INSERT INTO sign_in_email_failures AS stored (audience, email, failure_count, last_failed_at)
-       VALUES ($1, $2, 1, $3)
-       ON CONFLICT (email, audience)
-       DO UPDATE SET failure_count = stored.failure_count + 1, last_failed_at = $3`,
-      [audience, email, failedAt],
+      `INSERT INTO sign_in_failures (audience, email, client_network, failed_at, failed_on)
+       VALUES ($1, $2, $3, $4, $5)`,
+      [audience, email, clientNetwork, failedAt, failedOn],
     );
   }
 
-  incrementIpFailures(executor, { clientIp }, day) {
+  markFailuresSuperseded(executor, { audience, email, clientNetwork }) {
     return executor.executeStatement(
-      `INSERT INTO sign_in_ip_failures AS stored (client_ip, day, failure_count) VALUES ($1, $2, 1)
-       ON CONFLICT (client_ip, day) DO UPDATE SET failure_count = stored.failure_count + 1`,
-      [clientIp, day],
+      `UPDATE sign_in_failures SET is_superseded = true
+       WHERE audience = $1 AND email = $2 AND client_network = $3`,
+      [audience, email, clientNetwork],
     );
   }
 
-  deleteEmailFailures(executor, { audience, email }, cutoffTime = 'infinity') {
+  deleteEmailFailures(executor, { audience, email }, cutoffTime) {
     return executor.executeStatement(
-      'DELETE FROM sign_in_email_failures WHERE audience = $1 AND email = $2 AND last_failed_at <= $3',
+      'DELETE FROM sign_in_failures WHERE audience = $1 AND email = $2 AND failed_at <= $3',
       [audience, email, cutoffTime],
     );
   }
 
-  async deleteFailuresBefore(executor, emailCutoffTime, ipCutoffDay) {
-    await executor.executeStatement(
-      'DELETE FROM sign_in_email_failures WHERE last_failed_at < $1',
-      [emailCutoffTime],
-    );
-    await executor.executeStatement('DELETE FROM sign_in_ip_failures WHERE day < $1', [
-      ipCutoffDay,
+  deleteFailuresBefore(executor, cutoffTime) {
+    return executor.executeStatement('DELETE FROM sign_in_failures WHERE failed_at < $1', [
+      cutoffTime,
     ]);
   }
 }

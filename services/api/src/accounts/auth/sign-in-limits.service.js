@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { addMinutes, differenceInSeconds, isAfter, subDays, subMinutes } from 'date-fns';
+import { addMinutes, compareDesc, differenceInSeconds, isAfter, isBefore, subDays } from 'date-fns';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { RateLimitError } from '../../infrastructure/common/errors.js';
@@ -7,11 +7,25 @@ import { Database } from '../../infrastructure/database/database.js';
 import { JobQueue } from '../../infrastructure/jobs/job-queue.js';
 import { SignInLimitsRepository } from './sign-in-limits.repository.js';
 
-const WINDOW_MINUTES = 15;
-const MAX_UNUSED_CODES_PER_EMAIL = 5;
-const MAX_UNUSED_CODES_PER_IP = 100;
-const MAX_FAILURES_PER_EMAIL = 5;
-const MAX_DAILY_FAILURES_PER_IP = 100;
+const SCOPE_FILTERS = {
+  email: (attempt) => attempt.hasSameEmail,
+  network: (attempt) => attempt.hasSameNetwork,
+  emailAndNetwork: (attempt) => attempt.hasSameEmail && attempt.hasSameNetwork,
+};
+
+// The strict limits apply per network, so that one client cannot exhaust those of an address.
+// A limit without `windowMinutes` applies to the calendar day.
+const CODE_REQUEST_LIMITS = [
+  { scope: 'emailAndNetwork', maxCount: 5, windowMinutes: 15 },
+  { scope: 'email', maxCount: 40, windowMinutes: 60 },
+  { scope: 'network', maxCount: 100, windowMinutes: 15 },
+];
+const FAILURE_LIMITS = [
+  { scope: 'emailAndNetwork', maxCount: 5, windowMinutes: 15 },
+  { scope: 'emailAndNetwork', maxCount: 20 },
+  { scope: 'email', maxCount: 200 },
+  { scope: 'network', maxCount: 100 },
+];
 
 @Injectable()
 @Dependencies(Clock, Database, DomainEvents, JobQueue, SignInLimitsRepository)
@@ -29,7 +43,6 @@ export class SignInLimitsService {
       this.limitsRepository.deleteFailuresBefore(
         this.database,
         subDays(this.clock.getCurrentTime(), 1),
-        this.clock.getCurrentDate(),
       ),
     );
     this.domainEvents.subscribeToEvent(
@@ -43,83 +56,76 @@ export class SignInLimitsService {
     );
   }
 
-  async enforceRequestLimits(transaction, requester) {
-    await this.lockRequester(transaction, requester);
-    const windowStart = subMinutes(this.clock.getCurrentTime(), WINDOW_MINUTES);
-
-    const emailCodes = await this.limitsRepository.countCodesOfEmail(
-      transaction,
-      requester,
-      windowStart,
-    );
-    if (emailCodes.codeCount >= MAX_UNUSED_CODES_PER_EMAIL) {
-      throw this.createLimitError(
-        `${MAX_UNUSED_CODES_PER_EMAIL} unused codes per email`,
-        addMinutes(emailCodes.oldestCreatedAt, WINDOW_MINUTES),
-      );
+  /** Also refuses a code that would expire before a block by wrong codes ends. */
+  async enforceRequestLimits(transaction, requester, codeExpiresAt) {
+    const failureBlock = await this.findFailureBlock(transaction, requester);
+    if (failureBlock && !isBefore(failureBlock.endsAt, codeExpiresAt)) {
+      throw this.createLimitError('wrong codes', failureBlock);
     }
-
-    const ipCodes = await this.limitsRepository.countCodesOfIp(transaction, requester, windowStart);
-    if (ipCodes.codeCount >= MAX_UNUSED_CODES_PER_IP) {
-      throw this.createLimitError(
-        `${MAX_UNUSED_CODES_PER_IP} unused codes per client IP`,
-        addMinutes(ipCodes.oldestCreatedAt, WINDOW_MINUTES),
-      );
+    const codeRequests = await this.limitsRepository.listCodeRequests(transaction, requester);
+    const requestBlock = this.findLongestBlock(CODE_REQUEST_LIMITS, codeRequests);
+    if (requestBlock) {
+      throw this.createLimitError('unused codes', requestBlock);
     }
   }
 
   async enforceFailureLimits(transaction, requester) {
-    await this.lockRequester(transaction, requester);
-
-    const emailFailures = await this.limitsRepository.findEmailFailures(transaction, requester);
-    if (emailFailures?.failureCount >= MAX_FAILURES_PER_EMAIL) {
-      const lockedUntil = addMinutes(emailFailures.lastFailedAt, WINDOW_MINUTES);
-      if (isAfter(lockedUntil, this.clock.getCurrentTime())) {
-        throw this.createLimitError(`${MAX_FAILURES_PER_EMAIL} wrong codes per email`, lockedUntil);
-      }
-      await this.resetFailures(transaction, requester);
-    }
-
-    const ipFailures = await this.limitsRepository.findIpFailures(
-      transaction,
-      requester,
-      this.clock.getCurrentDate(),
-    );
-    if (ipFailures?.failureCount >= MAX_DAILY_FAILURES_PER_IP) {
-      throw this.createLimitError(
-        `${MAX_DAILY_FAILURES_PER_IP} wrong codes per client IP and day`,
-        this.clock.getStartOfNextDay(),
-      );
+    const failureBlock = await this.findFailureBlock(transaction, requester);
+    if (failureBlock) {
+      throw this.createLimitError('wrong codes', failureBlock);
     }
   }
 
-  async recordFailure(transaction, requester) {
-    await this.limitsRepository.incrementEmailFailures(
+  recordFailure(transaction, requester) {
+    return this.limitsRepository.insertFailure(
       transaction,
       requester,
       this.clock.getCurrentTime(),
-    );
-    await this.limitsRepository.incrementIpFailures(
-      transaction,
-      requester,
       this.clock.getCurrentDate(),
     );
   }
 
-  resetFailures(transaction, requester) {
-    return this.limitsRepository.deleteEmailFailures(transaction, requester);
+  recordSuccess(transaction, requester) {
+    return this.limitsRepository.markFailuresSuperseded(transaction, requester);
   }
 
-  /** The locks last until the caller commits, so concurrent requests see each other's counts. */
-  async lockRequester(transaction, { email, clientIp }) {
-    await transaction.acquireAdvisoryLock(`sign-in-email:${email}`);
-    await transaction.acquireAdvisoryLock(`sign-in-ip:${clientIp}`);
+  /** Takes locks that last until the caller commits, so concurrent requests see each other's counts. */
+  async findFailureBlock(transaction, requester) {
+    await transaction.acquireAdvisoryLock(`sign-in-email:${requester.email}`);
+    await transaction.acquireAdvisoryLock(`sign-in-network:${requester.clientNetwork}`);
+    const failures = await this.limitsRepository.listFailures(transaction, requester);
+    return this.findLongestBlock(FAILURE_LIMITS, failures);
   }
 
-  createLimitError(limitDescription, retryAt) {
-    const retryAfterSeconds = differenceInSeconds(retryAt, this.clock.getCurrentTime(), {
+  /** Of the `limits` that `attempts` have reached, returns the one with the latest `endsAt`. */
+  findLongestBlock(limits, attempts) {
+    return limits
+      .map((limit) => ({ ...limit, endsAt: this.findBlockEnd(limit, attempts) }))
+      .filter(({ endsAt }) => endsAt && isAfter(endsAt, this.clock.getCurrentTime()))
+      .sort((first, second) => compareDesc(first.endsAt, second.endsAt))[0];
+  }
+
+  /** `attempts` are sorted newest first. */
+  findBlockEnd({ scope, maxCount, windowMinutes }, attempts) {
+    const oldestAttempt = attempts.filter(SCOPE_FILTERS[scope])[maxCount - 1];
+    if (!oldestAttempt) {
+      return null;
+    }
+    if (windowMinutes) {
+      return oldestAttempt.isSuperseded ? null : addMinutes(oldestAttempt.at, windowMinutes);
+    }
+    return oldestAttempt.date === this.clock.getCurrentDate()
+      ? this.clock.getStartOfNextDay()
+      : null;
+  }
+
+  createLimitError(attemptsName, { scope, maxCount, endsAt }) {
+    const retryAfterSeconds = differenceInSeconds(endsAt, this.clock.getCurrentTime(), {
       roundingMethod: 'ceil',
     });
-    return new RateLimitError(`Limit of ${limitDescription} reached`, retryAfterSeconds);
+    return new RateLimitError(
+      `Limit of ${maxCount} ${attemptsName} reached for scope ${scope}`,
+      retryAfterSeconds,
+    );
   }
 }

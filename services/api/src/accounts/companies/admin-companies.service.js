@@ -37,6 +37,14 @@ export class AdminCompaniesService {
     );
   }
 
+  listPendingCompanies(query) {
+    return this.adminCompaniesRepository.listPendingCompanies(
+      this.database,
+      query,
+      this.clock.getCurrentYear(),
+    );
+  }
+
   async exportCompanies(filter) {
     const companies = await this.adminCompaniesRepository.listAllCompanies(
       this.database,

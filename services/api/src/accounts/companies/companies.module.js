@@ -8,6 +8,7 @@ import { CompaniesRepository } from './companies.repository.js';
 import { CompaniesService } from './companies.service.js';
 import { CompanyStatusesRepository } from './company-statuses.repository.js';
 import { CompanyStatusesService } from './company-statuses.service.js';
+import { CompanyVerificationService } from './company-verification.service.js';
 
 @Module({
   imports: [UsersModule],
@@ -17,9 +18,10 @@ import { CompanyStatusesService } from './company-statuses.service.js';
     CompaniesRepository,
     CompanyStatusesService,
     CompanyStatusesRepository,
+    CompanyVerificationService,
     AdminCompaniesService,
     AdminCompaniesRepository,
   ],
-  exports: [CompaniesService, CompanyStatusesService],
+  exports: [CompaniesService, CompanyStatusesService, CompanyVerificationService],
 })
 export class CompaniesModule {}

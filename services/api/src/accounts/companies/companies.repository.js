@@ -35,6 +35,20 @@ export class CompaniesRepository {
     );
   }
 
+  updateVerifiedAt(transaction, companyId, verifiedAt) {
+    return transaction.executeStatement('UPDATE companies SET verified_at = $2 WHERE id = $1', [
+      companyId,
+      verifiedAt,
+    ]);
+  }
+
+  updateSuspendedAt(transaction, companyId, suspendedAt) {
+    return transaction.executeStatement('UPDATE companies SET suspended_at = $2 WHERE id = $1', [
+      companyId,
+      suspendedAt,
+    ]);
+  }
+
   updateClosedAt(transaction, companyId, closedAt) {
     return transaction.executeStatement('UPDATE companies SET closed_at = $2 WHERE id = $1', [
       companyId,

@@ -1,6 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
-import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import {
   OwnerOnlyError,
   requireFound,
@@ -12,6 +11,7 @@ import { parseBody } from '../../infrastructure/http/validation.pipe.js';
 import { UsersService } from '../users/users.service.js';
 import { CompaniesRepository } from './companies.repository.js';
 import { companyInputSchema } from './companies.schemas.js';
+import { isSamePostcodeArea } from './postcode-area.js';
 
 function addFormattedPhone(company) {
   return { ...company, formattedPhone: formatPhoneNumber(company.phone) };
@@ -23,12 +23,11 @@ function mergeCompanyChanges(company, changes) {
 }
 
 @Injectable()
-@Dependencies(Clock, Database, DomainEvents, CompaniesRepository, UsersService)
+@Dependencies(Clock, Database, CompaniesRepository, UsersService)
 export class CompaniesService {
-  constructor(clock, database, domainEvents, companiesRepository, usersService) {
+  constructor(clock, database, companiesRepository, usersService) {
     this.clock = clock;
     this.database = database;
-    this.domainEvents = domainEvents;
     this.companiesRepository = companiesRepository;
     this.usersService = usersService;
   }
@@ -103,12 +102,11 @@ export class CompaniesService {
     return this.runOwnerTransaction(user, async (transaction, company) => {
       const fields = mergeCompanyChanges(company, changes);
       await this.companiesRepository.updateCompany(transaction, company.id, fields);
-      if (fields.postcode !== company.postcode || fields.country !== company.country) {
-        await this.domainEvents.publishEvent(transaction, DomainEvent.COMPANY_RELOCATED, {
-          companyId: company.id,
-        });
+      const isVerified = company.isVerified && isSamePostcodeArea(company, fields);
+      if (isVerified !== company.isVerified) {
+        await this.companiesRepository.updateVerifiedAt(transaction, company.id, null);
       }
-      return addFormattedPhone({ ...company, ...fields });
+      return addFormattedPhone({ ...company, ...fields, isVerified });
     });
   }
 

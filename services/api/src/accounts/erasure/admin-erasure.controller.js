@@ -2,9 +2,14 @@ import { Bind, Body, Controller, Delete, Dependencies, Param, Post, Query } from
 import { RequireAdministrator } from '../../infrastructure/access/access-policy.js';
 import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
-import { EmptyResponse } from '../../infrastructure/http/route-decorators.js';
+import { EmptyResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { USER_SUBJECT } from '../users/users.audit.js';
-import { consumerErasureSchema, userErasureQuerySchema } from './erasure.schemas.js';
+import {
+  consumerErasureResultSchema,
+  consumerErasureSchema,
+  userErasureQuerySchema,
+} from './erasure.schemas.js';
 import { ErasureService } from './erasure.service.js';
 
 @Controller('admin')
@@ -27,9 +32,9 @@ export class AdminErasureController {
   @Post('consumer-erasures')
   @RequireAdministrator()
   @Audit('eraseConsumer', { resource: 'consumer-erasures' })
-  @EmptyResponse()
-  @Bind(Body({ schema: consumerErasureSchema }))
-  eraseConsumer({ email }) {
-    return this.erasureService.eraseConsumer(email);
+  @ResponseSchema(200, consumerErasureResultSchema)
+  @Bind(Body({ schema: consumerErasureSchema }), IdempotencyKey())
+  eraseConsumer({ email }, idempotencyKey) {
+    return this.erasureService.eraseConsumer(email, idempotencyKey);
   }
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AccessModule } from '../../infrastructure/access/access.module.js';
 import { CompaniesModule } from '../companies/companies.module.js';
 import { MembershipsModule } from '../memberships/memberships.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -8,8 +9,9 @@ import { ErasureRepository } from './erasure.repository.js';
 import { ErasureService } from './erasure.service.js';
 
 @Module({
-  imports: [CompaniesModule, MembershipsModule, UsersModule],
+  imports: [AccessModule, CompaniesModule, MembershipsModule, UsersModule],
   controllers: [ErasureController, AdminErasureController],
   providers: [ErasureService, ErasureRepository],
+  exports: [ErasureService],
 })
 export class ErasureModule {}

@@ -15,11 +15,13 @@ export class ErasureRepository {
     return executor.queryRows('SELECT id FROM users WHERE deletion_requested_at IS NOT NULL');
   }
 
-  /** Includes previous companies, since their bookings can still add points entries for the user. */
+  /** Includes previous companies, whose entries can name the user, and whose bookings can add more. */
   listAffectedCompanies(executor, userId) {
     return executor.queryRows(
       `SELECT company_id AS id FROM users WHERE id = $1
        UNION SELECT company_id FROM bookings WHERE user_id = $1
+       UNION SELECT company_id FROM points_entries WHERE user_id = $1
+       UNION SELECT company_id FROM invites WHERE used_by = $1
        ORDER BY id`,
       [userId],
     );

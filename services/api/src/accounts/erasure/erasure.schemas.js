@@ -7,3 +7,13 @@ export const userErasureQuerySchema = z.object({ closeCompany: z.stringbool().op
 export const consumerErasureSchema = z
   .object({ email: emailInputSchema })
   .meta({ id: 'ConsumerErasure' });
+
+export const consumerErasureResultSchema = z
+  .object({
+    customerRequestCount: z.int(),
+    warrantyCount: z.int(),
+    projectCount: z.int(),
+    recordCount: z.int(),
+    mailCount: z.int(),
+  })
+  .meta({ id: 'ConsumerErasureResult', description: 'Every count is 0 if nothing was found' });

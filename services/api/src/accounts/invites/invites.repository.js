@@ -2,11 +2,11 @@ import { Injectable } from '@nestjs/common';
 
 @Injectable()
 export class InvitesRepository {
-  insertInvite(executor, { code, companyId, expiresAt }) {
+  insertInvite(executor, { code, companyId, createdBy, expiresAt }) {
     return executor.queryRow(
-      `INSERT INTO invites (code, company_id, expires_at) VALUES ($1, $2, $3)
+      `INSERT INTO invites (code, company_id, created_by, expires_at) VALUES ($1, $2, $3, $4)
        RETURNING code, expires_at`,
-      [code, companyId, expiresAt],
+      [code, companyId, createdBy, expiresAt],
     );
   }
 
@@ -36,10 +36,23 @@ export class InvitesRepository {
     return rowCount === 1;
   }
 
-  deleteUnusedInvite(executor, companyId, code) {
-    return executor.queryRow(
-      'DELETE FROM invites WHERE company_id = $1 AND code = $2 AND used_at IS NULL RETURNING code',
-      [companyId, code],
+  findCompanyInvite(executor, companyId, code) {
+    return executor.queryRow('SELECT used_at FROM invites WHERE company_id = $1 AND code = $2', [
+      companyId,
+      code,
+    ]);
+  }
+
+  deleteInvite(executor, code) {
+    return executor.executeStatement('DELETE FROM invites WHERE code = $1', [code]);
+  }
+
+  /** Includes invites whose creator is unknown. */
+  deleteUnusedInvitesOfUsers(executor, companyId, userIds) {
+    return executor.executeStatement(
+      `DELETE FROM invites
+       WHERE company_id = $1 AND used_at IS NULL AND (created_by = ANY($2) OR created_by IS NULL)`,
+      [companyId, userIds],
     );
   }
 }

@@ -2,16 +2,24 @@ import { randomInt } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours } from 'date-fns';
 import { Clock } from '../../infrastructure/common/clock.js';
-import { BadRequestError, requireFound } from '../../infrastructure/common/errors.js';
+import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
+import {
+  BadRequestError,
+  ConflictError,
+  requireFound,
+} from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
+import { NotificationsService } from '../../infrastructure/notifications/notifications.service.js';
+import { DailyQuotas } from '../../infrastructure/quotas/daily-quotas.js';
 import { InvitesRepository } from './invites.repository.js';
 
 // Omits the look-alike groups 0/O, 1/I/L, 2/Z, 5/S and 8/B.
 const CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
 const CODE_LENGTH = 8;
 const INVITE_LIFETIME_HOURS = 7 * 24;
+const INVITE_QUOTA = { name: 'invites', limit: 100 };
 
 function generateInviteCode() {
   return Array.from(
@@ -25,23 +33,52 @@ function createInvalidInviteError() {
 }
 
 @Injectable()
-@Dependencies(Clock, Database, CompaniesService, InvitesRepository)
+@Dependencies(
+  Clock,
+  DailyQuotas,
+  Database,
+  DomainEvents,
+  NotificationsService,
+  CompaniesService,
+  InvitesRepository,
+)
 export class InvitesService {
-  constructor(clock, database, companiesService, invitesRepository) {
+  constructor(
+    clock,
+    dailyQuotas,
+    database,
+    domainEvents,
+    notificationsService,
+    companiesService,
+    invitesRepository,
+  ) {
     this.clock = clock;
+    this.dailyQuotas = dailyQuotas;
     this.database = database;
+    this.domainEvents = domainEvents;
+    this.notificationsService = notificationsService;
     this.companiesService = companiesService;
     this.invitesRepository = invitesRepository;
   }
 
+  onModuleInit() {
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.USERS_DEACTIVATED,
+      (transaction, { companyId, userIds }) =>
+        this.invitesRepository.deleteUnusedInvitesOfUsers(transaction, companyId, userIds),
+    );
+  }
+
   createInvite(user) {
-    return this.companiesService.runOwnerTransaction(user, (transaction) =>
-      this.invitesRepository.insertInvite(transaction, {
+    return this.companiesService.runOwnerTransaction(user, async (transaction) => {
+      await this.dailyQuotas.consumeQuota(transaction, INVITE_QUOTA, user.companyId);
+      return this.invitesRepository.insertInvite(transaction, {
         code: generateInviteCode(),
         companyId: user.companyId,
+        createdBy: user.id,
         expiresAt: addHours(this.clock.getCurrentTime(), INVITE_LIFETIME_HOURS),
-      }),
-    );
+      });
+    });
   }
 
   async listUsableInvites(companyId, query) {
@@ -54,11 +91,17 @@ export class InvitesService {
     return createPage(invites, query.limit, ({ expiresAt, code }) => ({ expiresAt, code }));
   }
 
-  async revokeInvite(user, code) {
-    const invite = await this.companiesService.runOwnerTransaction(user, (transaction) =>
-      this.invitesRepository.deleteUnusedInvite(transaction, user.companyId, code),
-    );
-    requireFound(invite, `invite code ${code}`);
+  revokeInvite(user, code) {
+    return this.companiesService.runOwnerTransaction(user, async (transaction) => {
+      const { usedAt } = requireFound(
+        await this.invitesRepository.findCompanyInvite(transaction, user.companyId, code),
+        `invite code ${code}`,
+      );
+      if (usedAt) {
+        throw new ConflictError('INVITE_ALREADY_USED', `Invite code ${code} was used at ${usedAt}`);
+      }
+      await this.invitesRepository.deleteInvite(transaction, code);
+    });
   }
 
   /** Returns the user that `createUser(companyId)` adds to the inviting company. */
@@ -84,6 +127,10 @@ export class InvitesService {
     if (!wasUnused) {
       throw createInvalidInviteError();
     }
+    await this.notificationsService.notifyCompany(transaction, company.id, ['owner'], {
+      type: 'memberJoined',
+      subjectId: user.id,
+    });
     return user;
   }
 }

@@ -77,6 +77,7 @@ export class MembershipsService {
     await this.domainEvents.publishEvent(transaction, DomainEvent.USERS_DEACTIVATED, {
       companyId,
       userIds: [userId],
+      reason: 'userRemoved',
     });
   }
 
@@ -86,6 +87,7 @@ export class MembershipsService {
     await this.domainEvents.publishEvent(transaction, DomainEvent.USERS_DEACTIVATED, {
       companyId,
       userIds,
+      reason: 'companyClosed',
     });
     await this.domainEvents.publishEvent(transaction, DomainEvent.COMPANY_CLOSED, { companyId });
   }

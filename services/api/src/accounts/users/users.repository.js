@@ -4,10 +4,12 @@ const USER_COLUMNS = 'id, company_id, role, name, email, language, active';
 
 @Injectable()
 export class UsersRepository {
-  findActiveUserByEmail(executor, email) {
+  /** Includes an inactive user, unless their erasure has been requested. */
+  findUserByEmail(executor, email) {
     return executor.queryRow(
-      `SELECT ${USER_COLUMNS} FROM users
-       WHERE email = $1 AND active AND deletion_requested_at IS NULL`,
+      `SELECT ${USER_COLUMNS}, deactivation_reason,
+         (SELECT name FROM companies WHERE id = company_id) AS company_name
+       FROM users WHERE email = $1 AND deletion_requested_at IS NULL`,
       [email],
     );
   }
@@ -18,7 +20,8 @@ export class UsersRepository {
       `INSERT INTO users (company_id, role, name, email, language, created_at)
        VALUES ($1, $2, $3, $4, $5, $6)
        ON CONFLICT (email) WHERE deletion_requested_at IS NULL
-       DO UPDATE SET company_id = $1, role = $2, name = $3, language = $5, active = true
+       DO UPDATE SET company_id = $1, role = $2, name = $3, language = $5, active = true,
+         deactivation_reason = NULL
        WHERE NOT users.active
        RETURNING ${USER_COLUMNS}`,
       [companyId, role, name, email, language, createdAt],
@@ -70,7 +73,8 @@ export class UsersRepository {
 
   deactivateUser(transaction, companyId, userId) {
     return transaction.queryRow(
-      'UPDATE users SET active = false WHERE company_id = $1 AND id = $2 AND active RETURNING id',
+      `UPDATE users SET active = false, deactivation_reason = 'userRemoved'
+       WHERE company_id = $1 AND id = $2 AND active RETURNING id`,
       [companyId, userId],
     );
   }
@@ -78,7 +82,8 @@ export class UsersRepository {
   /** Returns the IDs of the users that were active. */
   async deactivateCompanyUsers(transaction, companyId) {
     const users = await transaction.queryRows(
-      'UPDATE users SET active = false WHERE company_id = $1 AND active RETURNING id',
+      `UPDATE users SET active = false, deactivation_reason = 'companyClosed'
+       WHERE company_id = $1 AND active RETURNING id`,
       [companyId],
     );
     return users.map((user) => user.id);

@@ -30,8 +30,8 @@ export class UsersService {
     return this.usersRepository.findUser(executor, userId);
   }
 
-  findActiveUserByEmail(executor, email) {
-    return this.usersRepository.findActiveUserByEmail(executor, email);
+  findUserByEmail(executor, email) {
+    return this.usersRepository.findUserByEmail(executor, email);
   }
 
   findActiveCompanyUser(executor, companyId, userId) {

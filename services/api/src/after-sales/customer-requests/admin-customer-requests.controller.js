@@ -22,6 +22,7 @@ import {
   requestInputSchema,
 } from './customer-requests.schemas.js';
 import { CustomerRequestsService } from './customer-requests.service.js';
+import { RequestReopeningService } from './request-reopening.service.js';
 
 const CUSTOMER_REQUEST_SUBJECT = {
   resource: 'customer-requests',
@@ -31,10 +32,11 @@ const CUSTOMER_REQUEST_SUBJECT = {
 };
 
 @Controller('admin/customer-requests')
-@Dependencies(CustomerRequestsService)
+@Dependencies(CustomerRequestsService, RequestReopeningService)
 export class AdminCustomerRequestsController {
-  constructor(requestsService) {
+  constructor(requestsService, reopeningService) {
     this.requestsService = requestsService;
+    this.reopeningService = reopeningService;
   }
 
   @Get()
@@ -78,5 +80,14 @@ export class AdminCustomerRequestsController {
   @Bind(Param('id', { schema: idSchema }))
   withdrawRequest(requestId) {
     return this.requestsService.withdrawRequest(requestId);
+  }
+
+  @Post(':id/reopen')
+  @RequireStaffRole('service')
+  @Audit('reopenRequest', CUSTOMER_REQUEST_SUBJECT)
+  @ResponseSchema(200, adminRequestSchema)
+  @Bind(Param('id', { schema: idSchema }), IdempotencyKey())
+  reopenRequest(requestId, idempotencyKey) {
+    return this.reopeningService.reopenRequest(requestId, idempotencyKey);
   }
 }

@@ -8,6 +8,9 @@ import { CustomerRequestsService } from './customer-requests.service.js';
 import { OfferDistributionService } from './offer-distribution.service.js';
 import { OffersRepository } from './offers.repository.js';
 import { OffersService } from './offers.service.js';
+import { RedactionRepository } from './redaction.repository.js';
+import { RedactionService } from './redaction.service.js';
+import { RequestReopeningService } from './request-reopening.service.js';
 import { WebsiteCustomerRequestsController } from './website-customer-requests.controller.js';
 
 @Module({
@@ -23,6 +26,9 @@ import { WebsiteCustomerRequestsController } from './website-customer-requests.c
     OfferDistributionService,
     OffersService,
     OffersRepository,
+    RedactionService,
+    RedactionRepository,
+    RequestReopeningService,
   ],
   exports: [OffersService],
 })

@@ -61,8 +61,15 @@ export class CustomerRequestsRepository {
                 OR consumer_contact ->> 'name' ~* $2 OR consumer_contact ->> 'email' ~* $2
                 OR assigned_company_name ~* $2)
               AND ($3::text IS NULL OR state = $3)
-              AND ($4::text IS NULL OR source = $4)`,
-      values: [currentTime, createSearchPattern(query.q), query.state, query.source],
+              AND ($4::text IS NULL OR source = $4)
+              AND ($5::uuid IS NULL OR assigned_company_id = $5)`,
+      values: [
+        currentTime,
+        createSearchPattern(query.q),
+        query.state,
+        query.source,
+        query.assignedCompanyId,
+      ],
       orderColumns: [...SORT_COLUMNS[query.sort], 'id'],
       query,
     });
@@ -72,6 +79,14 @@ export class CustomerRequestsRepository {
     return transaction.executeStatement(
       'UPDATE customer_requests SET assigned_company_id = $2, accepted_at = $3 WHERE id = $1',
       [requestId, companyId, acceptedAt],
+    );
+  }
+
+  markRequestReopened(transaction, requestId, reopenedAt) {
+    return transaction.executeStatement(
+      `UPDATE customer_requests SET assigned_company_id = NULL, accepted_at = NULL, reopened_at = $2
+       WHERE id = $1`,
+      [requestId, reopenedAt],
     );
   }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { companySchema } from '../../accounts/companies/companies.schemas.js';
 import {
   createAdminListQuerySchema,
   createAdminListSchema,
@@ -37,6 +38,7 @@ const offerStateSchema = z.enum([
   'taken',
   'withdrawn',
   'ineligible',
+  'revoked',
 ]);
 
 const contactFieldsSchema = z.object({
@@ -82,7 +84,11 @@ export const offerPageQuerySchema = timelinePageQuerySchema.extend({
 export const adminRequestListQuerySchema = createAdminListQuerySchema(
   ['state', 'createdAt', 'postcode', 'consumerContact.name', 'assignedCompanyName'],
   'DESC',
-).extend({ state: requestStateSchema.optional(), source: sourceSchema.optional() });
+).extend({
+  state: requestStateSchema.optional(),
+  source: sourceSchema.optional(),
+  assignedCompanyId: idSchema.optional(),
+});
 
 const contactSchema = z.object({
   name: z.string(),
@@ -125,6 +131,7 @@ const adminRequestSummarySchema = requestSchema.extend({
   assignedCompanyName: z.string().nullable(),
   acceptedAt: timestampSchema.nullable(),
   withdrawnAt: timestampSchema.nullable(),
+  reopenedAt: timestampSchema.nullable(),
 });
 
 const adminOfferSchema = z.object({
@@ -137,11 +144,24 @@ const adminOfferSchema = z.object({
   answeredAt: timestampSchema.nullable(),
 });
 
+const pendingCompanySchema = companySchema.pick({
+  id: true,
+  name: true,
+  vatId: true,
+  street: true,
+  postcode: true,
+  city: true,
+  country: true,
+});
+
 export const adminRequestSchema = adminRequestSummarySchema
   .extend({
     redactedDescription: z.string(),
     formattedPhone: z.string().nullable(),
     offers: z.array(adminOfferSchema),
+    pendingCompanies: z
+      .array(pendingCompanySchema)
+      .describe('Nearby Gold companies that get an offer once they are verified'),
   })
   .meta({ id: 'AdminCustomerRequest' });
 

@@ -9,16 +9,17 @@ import {
 import { Database } from '../../infrastructure/database/database.js';
 import { parseBody } from '../../infrastructure/http/validation.pipe.js';
 import { IdempotencyService } from '../../infrastructure/idempotency/idempotency.service.js';
+import { DailyQuotas } from '../../infrastructure/quotas/daily-quotas.js';
 import { CustomerRequestsRepository } from './customer-requests.repository.js';
 import { requestInputSchema } from './customer-requests.schemas.js';
 import { addFormattedPhone } from './formatted-phone.js';
 import { OfferDistributionService } from './offer-distribution.service.js';
 import { OffersRepository } from './offers.repository.js';
-import { redactDescription } from './redaction.js';
+import { RedactionService } from './redaction.service.js';
 
-function addRedactedDescription(fields) {
-  return { ...fields, redactedDescription: redactDescription(fields) };
-}
+const WEBSITE_QUOTA = { name: 'customer requests', limit: 1000 };
+// The website has no account, so its quota is counted under the nil UUID.
+const WEBSITE_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Validates the merged fields, since `postcode` and `phone` depend on `country`. */
 function mergeRequestChanges(request, changes) {
@@ -46,35 +47,47 @@ function assertChangesAllowed(request, fields) {
 @Injectable()
 @Dependencies(
   Clock,
+  DailyQuotas,
   Database,
   DomainEvents,
   IdempotencyService,
   OfferDistributionService,
+  RedactionService,
   CustomerRequestsRepository,
   OffersRepository,
 )
 export class CustomerRequestsService {
   constructor(
     clock,
+    dailyQuotas,
     database,
     domainEvents,
     idempotencyService,
     distributionService,
+    redactionService,
     requestsRepository,
     offersRepository,
   ) {
     this.clock = clock;
+    this.dailyQuotas = dailyQuotas;
     this.database = database;
     this.domainEvents = domainEvents;
     this.idempotencyService = idempotencyService;
     this.distributionService = distributionService;
+    this.redactionService = redactionService;
     this.requestsRepository = requestsRepository;
     this.offersRepository = offersRepository;
   }
 
   onModuleInit() {
-    this.domainEvents.subscribeToEvent(DomainEvent.CONSUMER_ERASING, (transaction, { email }) =>
-      this.requestsRepository.deleteConsumerRequests(transaction, email),
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.CONSUMER_ERASING,
+      async (transaction, { email }) => ({
+        customerRequestCount: await this.requestsRepository.deleteConsumerRequests(
+          transaction,
+          email,
+        ),
+      }),
     );
   }
 
@@ -84,6 +97,7 @@ export class CustomerRequestsService {
 
   async getRequest(requestId, executor = this.database) {
     const currentTime = this.clock.getCurrentTime();
+    const currentYear = this.clock.getCurrentYear();
     const request = requireFound(
       await this.requestsRepository.findRequest(executor, requestId, currentTime),
       `requestId ${requestId}`,
@@ -92,9 +106,15 @@ export class CustomerRequestsService {
       executor,
       requestId,
       currentTime,
-      this.clock.getCurrentYear(),
+      currentYear,
     );
-    return { ...addFormattedPhone(request), offers };
+    const pendingCompanies = await this.offersRepository.listPendingCompanies(
+      executor,
+      requestId,
+      currentTime,
+      currentYear,
+    );
+    return { ...addFormattedPhone(request), offers, pendingCompanies };
   }
 
   async createRequest(fields, source, idempotencyKey) {
@@ -102,9 +122,12 @@ export class CustomerRequestsService {
       idempotencyKey,
       fields,
       async (transaction) => {
+        if (source === 'website') {
+          await this.dailyQuotas.consumeQuota(transaction, WEBSITE_QUOTA, WEBSITE_ID);
+        }
         const { id } = await this.requestsRepository.insertRequest(
           transaction,
-          addRedactedDescription(fields),
+          await this.redactionService.addRedactedDescription(transaction, fields),
           source,
           this.clock.getCurrentTime(),
         );
@@ -125,7 +148,7 @@ export class CustomerRequestsService {
       await this.requestsRepository.updateRequest(
         transaction,
         requestId,
-        addRedactedDescription(fields),
+        await this.redactionService.addRedactedDescription(transaction, fields),
       );
       await this.distributionService.distributeOffers(transaction, fields);
       return this.getRequest(requestId, transaction);

@@ -1,3 +1,4 @@
+import { AREA_PREFIX_LENGTH } from '../../accounts/companies/postcode-area.js';
 import { STATUS_BENEFITS, STATUSES } from '../../loyalty/status/status-benefits.js';
 
 // These fragments use the aliases `requests`, `offers` and `companies`.
@@ -8,12 +9,18 @@ const OFFERING_PERIOD_DAYS = 30;
 const MIN_STATUS = STATUSES.find((status) => STATUS_BENEFITS[status].receivesCustomerRequests);
 
 export const IS_IN_OFFERING_PERIOD = `
-  requests.created_at > $1::timestamptz - interval '${OFFERING_PERIOD_DAYS} days'`;
+  coalesce(requests.reopened_at, requests.created_at)
+    > $1::timestamptz - interval '${OFFERING_PERIOD_DAYS} days'`;
+
+export const IS_COMPANY_IN_AREA = `
+  companies.country = requests.country
+  AND left(companies.postcode, ${AREA_PREFIX_LENGTH}) = left(requests.postcode, ${AREA_PREFIX_LENGTH})`;
 
 export const IS_COMPANY_ELIGIBLE = `(
   companies.closed_at IS NULL
-  AND companies.country = requests.country
-  AND left(companies.postcode, 2) = left(requests.postcode, 2)
+  AND companies.verified_at IS NOT NULL
+  AND companies.suspended_at IS NULL
+  AND ${IS_COMPANY_IN_AREA}
   AND get_company_status(companies, $2) >= '${MIN_STATUS}'
 )`;
 
@@ -28,7 +35,7 @@ export const REQUEST_STATE = `
         WHEN bool_and(declined_at IS NOT NULL) THEN 'declined'
         ELSE 'expired'
       END
-      FROM customer_request_offers WHERE request_id = requests.id
+      FROM customer_request_offers WHERE request_id = requests.id AND revoked_at IS NULL
     )
   END`;
 
@@ -37,6 +44,7 @@ export const OFFER_STATE = `
   CASE
     WHEN requests.assigned_company_id = offers.company_id THEN 'accepted'
     WHEN offers.declined_at IS NOT NULL THEN 'declined'
+    WHEN offers.revoked_at IS NOT NULL THEN 'revoked'
     WHEN offers.expires_at <= coalesce(requests.accepted_at, requests.withdrawn_at, $1)
       THEN 'expired'
     WHEN requests.accepted_at IS NOT NULL THEN 'taken'

@@ -7,6 +7,12 @@ import { NotificationsService } from '../../infrastructure/notifications/notific
 import { createOfferMail } from './customer-requests.mails.js';
 import { OffersRepository } from './offers.repository.js';
 
+const ELIGIBILITY_EVENTS = [
+  DomainEvent.COMPANY_STATUS_CHANGED,
+  DomainEvent.COMPANY_VERIFIED,
+  DomainEvent.COMPANY_REINSTATED,
+];
+
 /** Creates and removes offers as requests and companies change. */
 @Injectable()
 @Dependencies(Clock, DomainEvents, CompaniesService, NotificationsService, OffersRepository)
@@ -20,14 +26,16 @@ export class OfferDistributionService {
   }
 
   onModuleInit() {
-    for (const eventName of [DomainEvent.COMPANY_STATUS_CHANGED, DomainEvent.COMPANY_RELOCATED]) {
+    for (const eventName of ELIGIBILITY_EVENTS) {
       this.domainEvents.subscribeToEvent(eventName, (transaction, { companyId }) =>
         this.createLateOffers(transaction, companyId),
       );
     }
-    this.domainEvents.subscribeToEvent(DomainEvent.COMPANY_CLOSED, (transaction, { companyId }) =>
-      this.deletePendingOffers(transaction, companyId),
-    );
+    for (const eventName of [DomainEvent.COMPANY_CLOSED, DomainEvent.COMPANY_SUSPENDED]) {
+      this.domainEvents.subscribeToEvent(eventName, (transaction, { companyId }) =>
+        this.deletePendingOffers(transaction, companyId),
+      );
+    }
   }
 
   /**
@@ -48,19 +56,32 @@ export class OfferDistributionService {
       this.clock.getCurrentTime(),
       this.clock.getCurrentYear(),
     );
-    for (const { requestId, companyId, postcode } of offers) {
+    for (const { requestId, companyId, postcode, redactedDescription } of offers) {
       await this.notificationsService.notifyCompany(transaction, companyId, ['owner'], {
         type: 'customerRequestOffered',
         subjectId: requestId,
         params: { postcode },
-        mail: createOfferMail(postcode),
+        mail: createOfferMail(postcode, redactedDescription),
       });
     }
   }
 
+  /** Replaces the offers of `request`, which `assignedCompanyId` had accepted before its reopening. */
+  async redistributeOffers(transaction, request) {
+    const { id, assignedCompanyId, postcode } = request;
+    const revokedAt = this.clock.getCurrentTime();
+    await this.offersRepository.resetRequestOffers(transaction, id, assignedCompanyId, revokedAt);
+    await this.notificationsService.notifyCompany(transaction, assignedCompanyId, ['owner'], {
+      type: 'customerRequestRevoked',
+      subjectId: id,
+      params: { postcode },
+    });
+    await this.distributeOffers(transaction, request);
+  }
+
   async createLateOffers(transaction, companyId) {
     const company = await this.companiesService.getCompanyForUpdate(transaction, companyId);
-    if (STATUS_BENEFITS[company.status].receivesCustomerRequests) {
+    if (company.isVerified && STATUS_BENEFITS[company.status].receivesCustomerRequests) {
       await this.distributeOffers(transaction, company);
     }
   }

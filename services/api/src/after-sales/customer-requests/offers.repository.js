@@ -1,8 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import { createVerificationStateSql } from '../../accounts/companies/companies.sql.js';
+import { AREA_PREFIX_LENGTH } from '../../accounts/companies/postcode-area.js';
 import { NEWEST_FIRST_CURSOR } from '../../infrastructure/common/pagination.js';
 import {
   FROM_OFFERS,
   IS_COMPANY_ELIGIBLE,
+  IS_COMPANY_IN_AREA,
   IS_IN_OFFERING_PERIOD,
   OFFER_STATE,
   OFFER_VALIDITY_HOURS,
@@ -18,20 +21,20 @@ const SELECT_COMPANY_OFFERS = `
   ${FROM_OFFERS}
   LEFT JOIN customer_requests AS assigned
     ON assigned.id = offers.request_id AND assigned.assigned_company_id = offers.company_id
-  WHERE offers.company_id = $3`;
+  WHERE offers.company_id = $3 AND companies.suspended_at IS NULL`;
 
 @Injectable()
 export class OffersRepository {
   /**
    * Offers each open or offered request of an area to the eligible companies that have no offer
-   * for it yet. Returns `{requestId, companyId, postcode}` per new offer.
+   * for it yet. Returns `{requestId, companyId, postcode, redactedDescription}` per new offer.
    */
   insertMissingOffers(transaction, { country, postcode }, currentTime, currentYear) {
     return transaction.queryRows(
       `WITH requests AS (
-         SELECT id, country, postcode FROM customer_requests AS requests
-         WHERE country = $3 AND left(postcode, 2) = left($4, 2) AND ${IS_IN_OFFERING_PERIOD}
-           AND ${REQUEST_STATE} IN ('open', 'offered')
+         SELECT id, country, postcode, redacted_description FROM customer_requests AS requests
+         WHERE country = $3 AND left(postcode, ${AREA_PREFIX_LENGTH}) = left($4, ${AREA_PREFIX_LENGTH})
+           AND ${IS_IN_OFFERING_PERIOD} AND ${REQUEST_STATE} IN ('open', 'offered')
          ORDER BY id FOR SHARE
        ), offers AS (
          INSERT INTO customer_request_offers (request_id, company_id, offered_at, expires_at)
@@ -39,7 +42,8 @@ export class OffersRepository {
          FROM requests JOIN companies ON ${IS_COMPANY_ELIGIBLE}
          ON CONFLICT DO NOTHING RETURNING request_id, company_id
        )
-       SELECT request_id, company_id, postcode FROM offers JOIN requests ON id = request_id`,
+       SELECT request_id, company_id, postcode, redacted_description
+       FROM offers JOIN requests ON id = request_id`,
       [currentTime, currentYear, country, postcode],
     );
   }
@@ -83,6 +87,32 @@ export class OffersRepository {
     );
   }
 
+  /** Lists the companies that only lack verification for an offer of the request. */
+  listPendingCompanies(executor, requestId, currentTime, currentYear) {
+    return executor.queryRows(
+      `SELECT companies.id, name, vat_id, street, companies.postcode, city, companies.country
+       FROM customer_requests AS requests
+       JOIN companies ON closed_at IS NULL AND ${IS_COMPANY_IN_AREA}
+       WHERE requests.id = $3 AND ${IS_IN_OFFERING_PERIOD} AND ${REQUEST_STATE} IN ('open', 'offered')
+         AND ${createVerificationStateSql('$2')} = 'pending'
+       ORDER BY name, companies.id`,
+      [currentTime, currentYear, requestId],
+    );
+  }
+
+  /** Revokes the answered offers and deletes the others, so that their companies get a new one. */
+  async resetRequestOffers(transaction, requestId, assignedCompanyId, revokedAt) {
+    await transaction.executeStatement(
+      `UPDATE customer_request_offers SET revoked_at = $3
+       WHERE request_id = $1 AND revoked_at IS NULL AND (company_id = $2 OR declined_at IS NOT NULL)`,
+      [requestId, assignedCompanyId, revokedAt],
+    );
+    await transaction.executeStatement(
+      'DELETE FROM customer_request_offers WHERE request_id = $1 AND revoked_at IS NULL',
+      [requestId],
+    );
+  }
+
   markOfferDeclined(transaction, requestId, companyId, declinedAt) {
     return transaction.executeStatement(
       `UPDATE customer_request_offers SET declined_at = $3
@@ -94,7 +124,7 @@ export class OffersRepository {
   deletePendingOffers(transaction, companyId, currentTime) {
     return transaction.executeStatement(
       `DELETE FROM customer_request_offers USING customer_requests
-       WHERE company_id = $1 AND expires_at > $2 AND declined_at IS NULL
+       WHERE company_id = $1 AND expires_at > $2 AND declined_at IS NULL AND revoked_at IS NULL
          AND id = request_id AND accepted_at IS NULL AND withdrawn_at IS NULL`,
       [companyId, currentTime],
     );

@@ -3,8 +3,9 @@ import { Clock } from '../../infrastructure/common/clock.js';
 import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
+import { isSamePostcodeArea } from '../../accounts/companies/postcode-area.js';
 import { Database } from '../../infrastructure/database/database.js';
-import { STATUS_BENEFITS } from '../../loyalty/status/status-benefits.js';
+import { assertNotSuspended, STATUS_BENEFITS } from '../../loyalty/status/status-benefits.js';
 import { CustomerRequestsRepository } from './customer-requests.repository.js';
 import { addFormattedPhone } from './formatted-phone.js';
 import { OffersRepository } from './offers.repository.js';
@@ -25,11 +26,14 @@ function assertCompanyEligible(offer, company) {
       `Company status ${company.status} does not receive customer requests`,
     );
   }
-  if (offer.state === 'ineligible') {
+  if (!isSamePostcodeArea(company, offer)) {
     throw new ConflictError(
       'OUTSIDE_REQUEST_AREA',
       `Company postcode ${company.country}-${company.postcode} is outside the area of requestId ${offer.id}`,
     );
+  }
+  if (!company.isVerified) {
+    throw new ConflictError('COMPANY_NOT_VERIFIED', `companyId ${company.id} is not verified`);
   }
 }
 
@@ -72,6 +76,7 @@ export class OffersService {
 
   acceptOffer(owner, requestId) {
     return this.companiesService.runOwnerTransaction(owner, async (transaction, company) => {
+      assertNotSuspended(company);
       const offer = await this.getOfferForUpdate(transaction, company.id, requestId);
       if (offer.state === 'accepted') {
         return offer;

@@ -1,57 +1,55 @@
-import { findPhoneNumbersInText, parseDigits } from 'libphonenumber-js';
+import { findPrivateNumbers } from './number-redaction.js';
 
 const PLACEHOLDER = '[…]';
 const EMAIL_PATTERN = /[\p{L}\p{N}._%+-]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+/gu;
-// A date or a material number with a leading zero has up to 8 digits.
-const MIN_PHONE_DIGIT_COUNT = 9;
 const WORD_PATTERN = /\p{L}{2,}/gu;
 const HOUSE_NUMBER = '\\d+\\p{L}?';
+// Includes combining marks, so that accents are ignored in decomposed text.
+const STREET_SEPARATOR = '[\\s\\p{P}\\p{M}\\p{Cf}]*';
+// The units of a street name that have several spellings, and any other letter or digit.
+const STREET_TOKEN_PATTERN = /(?<=s)tr(asse|eet)?(?!\p{L})|s([ -]*s)*|[aou]e?|[\p{L}\d]/gu;
 // These identify nobody, and most are also ordinary words of a description.
 const TITLE_OR_PARTICLE_PATTERN =
   /^(herr|frau|familie|mr|mrs|ms|dr|und|and|von|vom|van|zu|zum|zur|de|den|der)$/i;
 // Ignores case and accents, and equates "ü" with "ue" and "ß" with "ss".
 const nameCollator = new Intl.Collator('de', { collation: 'phonebk', sensitivity: 'base' });
 
-/** Excludes serials and EANs, which only become phone numbers once a prefix is added. */
-function isDialableAsWritten(writtenNumber, phoneNumber) {
-  const digits = parseDigits(writtenNumber);
-  return (
-    digits.length >= MIN_PHONE_DIGIT_COUNT &&
-    (/^\(?(\+|00)/.test(writtenNumber) || digits === parseDigits(phoneNumber.formatNational()))
+function redactNumbers(text, catalogKeys, consumerPhone) {
+  return findPrivateNumbers(text, catalogKeys, consumerPhone).reduceRight(
+    (result, { start, end }) => result.slice(0, start) + PLACEHOLDER + result.slice(end),
+    text,
   );
 }
 
-function redactPhoneNumbers(text, country, consumerPhone) {
-  return findPhoneNumbersInText(text, country)
-    .filter(
-      ({ number, startsAt, endsAt }) =>
-        number.number === consumerPhone ||
-        isDialableAsWritten(text.slice(startsAt, endsAt), number),
-    )
-    .reduceRight(
-      (result, { startsAt, endsAt }) =>
-        result.slice(0, startsAt) + PLACEHOLDER + result.slice(endsAt),
-      text,
-    );
+function createStreetTokenPattern(token) {
+  if (token.startsWith('tr')) {
+    return 't(r(a[sß]+e|eet)?)?';
+  }
+  if (token.startsWith('s')) {
+    return `[sß](${STREET_SEPARATOR}[sß])*`;
+  }
+  return /^[aou]/.test(token) ? `${token[0]}(${STREET_SEPARATOR}e)?` : token;
 }
 
-/** Matches the words of `phrase` in order, with any punctuation and an optional house number. */
+/**
+ * Matches `phrase` with an optional house number, whatever its spaces, punctuation, umlaut spelling
+ * and abbreviation of "Straße".
+ */
 function redactStreetPhrase(text, phrase) {
-  const words = phrase?.match(/\p{L}+|\d+/gu);
-  if (!words) {
+  const foldedPhrase = phrase.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  const tokens = foldedPhrase.replaceAll('ß', 'ss').match(STREET_TOKEN_PATTERN);
+  if (!tokens) {
     return text;
   }
-  const phrasePattern = words
-    .map((word) => word.replace(/str(aße|asse)?$/i, 'str(aße|asse)?'))
-    .join('[^\\p{L}\\d]*');
-  const pattern = `(?<![\\p{L}\\d])(${HOUSE_NUMBER} +)?${phrasePattern}(\\.? *${HOUSE_NUMBER})?(?!\\p{L})`;
-  return text.replace(new RegExp(pattern, 'giu'), PLACEHOLDER);
+  const phrasePattern = tokens.map(createStreetTokenPattern).join(STREET_SEPARATOR);
+  const pattern = `(?<![\\p{L}\\p{M}\\d])(${HOUSE_NUMBER} +)?${phrasePattern}\\p{M}*(\\.? *${HOUSE_NUMBER})?(?![\\p{L}\\p{M}])`;
+  return text.normalize('NFD').replace(new RegExp(pattern, 'giu'), PLACEHOLDER).normalize();
 }
 
 function redactStreet(text, street) {
-  // From the first word to the house number or a comma.
-  const streetName = street?.match(/(?<!\d)\p{L}[^\d,]*/u)?.[0];
-  return redactStreetPhrase(redactStreetPhrase(text, street), streetName);
+  // In each comma-separated part, from the first word to the house number.
+  const streetNames = street.split(',').flatMap((part) => part.match(/(?<!\d)\p{L}\D*/u) ?? []);
+  return [street, ...streetNames].reduce(redactStreetPhrase, text);
 }
 
 /** Matches each word of `name` separately, also with a genitive "s". */
@@ -68,9 +66,13 @@ function mergePlaceholders(text) {
   return text.replace(/\[…\]([ -]*\[…\])+/g, PLACEHOLDER);
 }
 
-/** Returns `description` without e-mail addresses, phone numbers and the consumer's name and street. */
-export function redactDescription({ description, country, consumerContact }) {
+/**
+ * Returns `description` without e-mail addresses, long numbers and the consumer's name and street.
+ * @param {string[]} catalogKeys The normalized catalog numbers that the description contains.
+ */
+export function redactDescription({ description, consumerContact }, catalogKeys = []) {
   const { name, street, phone } = consumerContact;
-  const text = redactPhoneNumbers(description.replace(EMAIL_PATTERN, PLACEHOLDER), country, phone);
-  return mergePlaceholders(redactName(redactStreet(text, street), name));
+  const textWithoutEmails = description.normalize().replace(EMAIL_PATTERN, PLACEHOLDER);
+  const text = redactNumbers(textWithoutEmails, catalogKeys, phone);
+  return mergePlaceholders(redactName(redactStreet(text, street ?? ''), name.normalize()));
 }

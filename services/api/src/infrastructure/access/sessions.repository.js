@@ -30,8 +30,26 @@ export class SessionsRepository {
     return executor.executeStatement('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
   }
 
-  deleteSessionsOfUsers(executor, userIds) {
-    return executor.executeStatement('DELETE FROM sessions WHERE user_id = ANY($1)', [userIds]);
+  revokeSessionsOfUsers(executor, userIds, reason, revokedAt) {
+    return executor.executeStatement(
+      `WITH deleted AS (DELETE FROM sessions WHERE user_id = ANY($1) RETURNING token_hash)
+       INSERT INTO revoked_tokens (token_hash, reason, revoked_at)
+       SELECT token_hash, $2, $3 FROM deleted`,
+      [userIds, reason, revokedAt],
+    );
+  }
+
+  insertRevokedToken(executor, tokenHash, reason, revokedAt) {
+    return executor.executeStatement(
+      'INSERT INTO revoked_tokens (token_hash, reason, revoked_at) VALUES ($1, $2, $3)',
+      [tokenHash, reason, revokedAt],
+    );
+  }
+
+  findRevokedToken(executor, tokenHash) {
+    return executor.queryRow('SELECT reason FROM revoked_tokens WHERE token_hash = $1', [
+      tokenHash,
+    ]);
   }
 
   insertAdministratorSession(executor, tokenHash, administratorId, expiresAt) {
@@ -66,6 +84,9 @@ export class SessionsRepository {
 
   async deleteExpiredSessions(executor, idleCutoffTime, currentTime) {
     await executor.executeStatement('DELETE FROM sessions WHERE last_used_at <= $1', [
+      idleCutoffTime,
+    ]);
+    await executor.executeStatement('DELETE FROM revoked_tokens WHERE revoked_at <= $1', [
       idleCutoffTime,
     ]);
     await executor.executeStatement('DELETE FROM administrator_sessions WHERE expires_at <= $1', [

@@ -34,8 +34,10 @@ export class SessionsService {
     this.jobQueue.registerScheduledTask('deleteExpiredSessions', '10 2 * * *', () =>
       this.deleteExpiredSessions(),
     );
-    this.domainEvents.subscribeToEvent(DomainEvent.USERS_DEACTIVATED, (transaction, { userIds }) =>
-      this.sessionsRepository.deleteSessionsOfUsers(transaction, userIds),
+    this.domainEvents.subscribeToEvent(
+      DomainEvent.USERS_DEACTIVATED,
+      (transaction, { userIds, reason }) =>
+        this.revokeSessionsOfUsers(transaction, userIds, reason),
     );
   }
 
@@ -54,7 +56,10 @@ export class SessionsService {
     const tokenHash = hashText(token);
     const user = await this.sessionUserLoader.load(tokenHash.toString('hex'));
     if (!user) {
-      throw new UnauthenticatedError();
+      const reason = await this.findRevocationReason(this.database, token);
+      throw reason
+        ? new UnauthenticatedError('Bearer token is revoked', { reason })
+        : new UnauthenticatedError();
     }
 
     const currentTime = this.clock.getCurrentTime();
@@ -70,6 +75,21 @@ export class SessionsService {
 
   async endUserSession(token) {
     await this.sessionsRepository.deleteUserSession(this.database, hashText(token));
+  }
+
+  /** @param {'userRemoved' | 'companyClosed' | 'accountDeleted'} reason Sent with each later 401. */
+  revokeSessionsOfUsers(executor, userIds, reason) {
+    const revokedAt = this.clock.getCurrentTime();
+    return this.sessionsRepository.revokeSessionsOfUsers(executor, userIds, reason, revokedAt);
+  }
+
+  recordRevocation(executor, token, reason) {
+    const revokedAt = this.clock.getCurrentTime();
+    return this.sessionsRepository.insertRevokedToken(executor, hashText(token), reason, revokedAt);
+  }
+
+  async findRevocationReason(executor, token) {
+    return (await this.sessionsRepository.findRevokedToken(executor, hashText(token)))?.reason;
   }
 
   async createAdministratorSession(executor, administratorId) {

@@ -1,14 +1,12 @@
 import { Injectable } from '@nestjs/common';
 
 export const DomainEvent = Object.freeze({
-  /** `{companyId, userIds}`: users were removed, deleted their account or lost a closed company. */
+  /** `{companyId, userIds, reason}`, with the reason `userRemoved` or `companyClosed`. */
   USERS_DEACTIVATED: 'usersDeactivated',
   /** `{companyId}`; follows `USERS_DEACTIVATED`. */
   COMPANY_CLOSED: 'companyClosed',
   /** `{companyId, previousStatus, status}` */
   COMPANY_STATUS_CHANGED: 'companyStatusChanged',
-  /** `{companyId}`: the postcode or the country has changed. */
-  COMPANY_RELOCATED: 'companyRelocated',
   /** `{companyId}`: staff have verified the company. */
   COMPANY_VERIFIED: 'companyVerified',
   /** `{companyId}`: the company has lost its benefits and the contacts of its customer requests. */
@@ -27,7 +25,10 @@ export const DomainEvent = Object.freeze({
   SERIALS_UPDATED: 'serialsUpdated',
   /** `{noticeId}`: a safety notice was published, corrected or withdrawn. */
   SAFETY_NOTICE_ISSUED: 'safetyNoticeIssued',
-  /** `{userId, email, requestedAt}`; precedes the deletion of the `users` row, which cascades. */
+  /**
+   * `{userId, email, requestedAt, companyIds, mentionPattern}`; precedes the deletion of the `users`
+   * row, which cascades. With SQL's `~*`, `mentionPattern` finds a text that names the user.
+   */
   USER_ERASING: 'userErasing',
   /** `{email}`. A handler returns what it has erased as counts, such as `{projectCount: 2}`. */
   CONSUMER_ERASING: 'consumerErasing',

@@ -17,8 +17,23 @@ export class PointsLedgerRepository {
     );
   }
 
+  async getStatusForPoints(executor, points) {
+    const { status } = await executor.queryRow('SELECT get_status_for_points($1) AS status', [
+      points,
+    ]);
+    return status;
+  }
+
   findEntry(executor, entryId) {
     return executor.queryRow(`${SELECT_ENTRIES} WHERE entries.id = $1`, [entryId]);
+  }
+
+  clearAdjustmentReasons(transaction, { userId, companyIds, mentionPattern }) {
+    return transaction.executeStatement(
+      `UPDATE points_entries SET description = NULL
+       WHERE company_id = ANY($2) AND source = 'adjustment' AND (user_id = $1 OR description ~* $3)`,
+      [userId, companyIds, mentionPattern],
+    );
   }
 
   listEntries(executor, companyId, { limit, cursor = NEWEST_FIRST_CURSOR }) {

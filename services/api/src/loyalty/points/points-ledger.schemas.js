@@ -22,6 +22,10 @@ export const pointsAdjustmentInputSchema = z.object({
     .max(MAX_POINTS_AMOUNT)
     .refine((delta) => delta !== 0, 'Must not be 0'),
   reason: createTextSchema(200),
+  verifyCompany: z
+    .boolean()
+    .optional()
+    .describe('A delta of at least the Gold threshold verifies the company regardless'),
 });
 
 export const adminPointsEntryListQuerySchema = createAdminListQuerySchema(['at'], 'DESC').extend({

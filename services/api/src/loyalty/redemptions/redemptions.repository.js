@@ -7,7 +7,9 @@ const SELECT_REDEMPTIONS = `
   SELECT redemptions.id, reward_id, reward_title, rewards.image_url, redemptions.cost_points, state,
     note, requested_at, resolved_at, users.name AS user_name, users.email AS user_email,
     redemptions.company_id, companies.name AS company_name,
-    companies.closed_at IS NOT NULL AS is_company_closed, street, postcode, city, country, phone
+    companies.closed_at IS NOT NULL AS is_company_closed,
+    companies.verified_at IS NOT NULL AS is_company_verified,
+    companies.suspended_at IS NOT NULL AS is_company_suspended, street, postcode, city, country, phone
   FROM redemptions
   LEFT JOIN companies ON companies.id = redemptions.company_id
   LEFT JOIN users ON users.id = user_id
@@ -63,6 +65,13 @@ export class RedemptionsRepository {
   listAllRedemptions(executor, filters) {
     const { sql, values } = createSearchStatement(filters);
     return executor.queryRowsUnprepared(`${sql} ORDER BY requested_at, redemptions.id`, values);
+  }
+
+  clearNotes(transaction, { userId, companyIds, mentionPattern }) {
+    return transaction.executeStatement(
+      'UPDATE redemptions SET note = NULL WHERE company_id = ANY($2) AND (user_id = $1 OR note ~* $3)',
+      [userId, companyIds, mentionPattern],
+    );
   }
 
   /** Returns whether the redemption was still requested. */

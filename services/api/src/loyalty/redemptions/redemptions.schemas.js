@@ -70,6 +70,8 @@ export const adminRedemptionSchema = redemptionSchema
     companyId: idSchema,
     companyName: z.string(),
     isCompanyClosed: z.boolean(),
+    isCompanyVerified: z.boolean(),
+    isCompanySuspended: z.boolean(),
     street: z.string(),
     postcode: z.string(),
     city: z.string(),

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
+import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { ConflictError } from '../../infrastructure/common/errors.js';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
@@ -30,6 +31,7 @@ function assertRedeemable(reward, company, { expectedCostPoints = reward.costPoi
 @Dependencies(
   Clock,
   Database,
+  DomainEvents,
   IdempotencyService,
   CompaniesService,
   PointsLedgerService,
@@ -40,6 +42,7 @@ export class RedemptionsService {
   constructor(
     clock,
     database,
+    domainEvents,
     idempotencyService,
     companiesService,
     pointsLedgerService,
@@ -48,11 +51,18 @@ export class RedemptionsService {
   ) {
     this.clock = clock;
     this.database = database;
+    this.domainEvents = domainEvents;
     this.idempotencyService = idempotencyService;
     this.companiesService = companiesService;
     this.pointsLedgerService = pointsLedgerService;
     this.rewardsService = rewardsService;
     this.redemptionsRepository = redemptionsRepository;
+  }
+
+  onModuleInit() {
+    this.domainEvents.subscribeToEvent(DomainEvent.USER_ERASING, (transaction, erasure) =>
+      this.redemptionsRepository.clearNotes(transaction, erasure),
+    );
   }
 
   async listRedemptions(companyId, query) {

@@ -29,6 +29,38 @@ describe('POST /auth/code', () => {
     expect(testServer.inbox.listMails(email)[0].subject).toBe(`${code} ist Ihr Fitterly-Code`);
   });
 
+  it('mails the code in the language of an existing account', async () => {
+    const { email } = await createUser({ language: 'de' });
+
+    const code = await requestCode(email, { language: 'en' });
+
+    expect(testServer.inbox.listMails(email)[0].subject).toBe(`${code} ist Ihr Fitterly-Code`);
+  });
+
+  it.each([
+    [554, '5.7.1 Relay access denied', 503],
+    [550, 'relay not permitted', 503],
+    [550, '5.1.0 Sender address rejected', 503],
+    [530, 'Must issue a STARTTLS command first', 503],
+    [550, '5.1.1 User unknown in relay recipient table', 400],
+    [550, 'No such user here', 400],
+  ])('answers the SMTP reply %i %s with %i', async (responseCode, message, status) => {
+    testServer.inbox.recipientRejection = { responseCode, message };
+
+    expect((await sendCodeRequest(createEmailAddress())).status).toBe(status);
+  });
+
+  it('logs a refusal to relay, without the address', async () => {
+    const email = createEmailAddress();
+    const message = `5.7.1 <${email}>: Relay access denied`;
+    testServer.inbox.recipientRejection = { responseCode: 554, message };
+
+    await sendCodeRequest(email);
+
+    expect(testServer.logLines.join()).toContain('554 5.7.1 <address> Relay access denied');
+    expect(testServer.logLines.join()).not.toContain(email);
+  });
+
   it('returns 503 and stores no code while SMTP is down', async () => {
     const email = createEmailAddress();
     testServer.inbox.isAvailable = false;

@@ -12,8 +12,10 @@ import {
   verifyCode,
 } from '../auth/sign-in-requests.js';
 import { createAdministrator, createEmailAddress, createUser } from '../../factories/accounts.js';
+import { sendAdminRequest } from '../../factories/customer-requests.js';
 import { createTeam } from '../../factories/memberships.js';
 import { addPoints } from '../../factories/points-ledger.js';
+import { createReward, redeemReward } from '../../factories/rewards.js';
 import { createPhoto, createTicket, postStaffReply } from '../../factories/tickets.js';
 import { findStoredText } from '../../support/stored-text.js';
 import {
@@ -62,12 +64,13 @@ async function deleteEmployeeAccount() {
 }
 
 describe('requesting deletion', () => {
-  it('deactivates the account at once', async () => {
+  it('revokes the token, and names the reason also after the erasure', async () => {
     const { owner } = await createTeam({ role: 'owner' });
 
     await createClient(owner).delete('/me').expect(204);
+    await runQueuedJobs();
 
-    expect((await createClient(owner).get('/me')).status).toBe(401);
+    expect((await createClient(owner).get('/me').expect(401)).body.reason).toBe('accountDeleted');
   });
 
   it('refuses the last owner and keeps the account', async () => {
@@ -99,7 +102,90 @@ describe('requesting deletion', () => {
   });
 });
 
+describe('POST /auth/delete-account', () => {
+  function deleteInactiveAccount(registrationToken) {
+    return createClient().post('/auth/delete-account').send({ registrationToken });
+  }
+
+  async function createRemovedUser() {
+    const { owner, colleague } = await createTeam();
+    await createClient(owner).delete(`/company/users/${colleague.id}`);
+    return { ...colleague, registrationToken: await requestRegistrationToken(colleague.email) };
+  }
+
+  it('erases a removed user', async () => {
+    const { email, registrationToken } = await createRemovedUser();
+
+    await deleteInactiveAccount(registrationToken).expect(204);
+    await runQueuedJobs();
+
+    expect(await findStoredText(email)).toEqual([]);
+  });
+
+  it('succeeds when it is retried after the erasure', async () => {
+    const { registrationToken } = await createRemovedUser();
+    await deleteInactiveAccount(registrationToken);
+    await runQueuedJobs();
+
+    expect((await deleteInactiveAccount(registrationToken)).status).toBe(204);
+  });
+
+  it('refuses an unknown token', async () => {
+    expect((await deleteInactiveAccount('unknown')).status).toBe(401);
+  });
+
+  it('keeps a user who has joined a company since the token was issued', async () => {
+    const { email, registrationToken } = await createRemovedUser();
+    const newToken = await requestRegistrationToken(email);
+    await registerUser({ registrationToken: newToken, company: COMPANY_FIELDS });
+
+    expect((await deleteInactiveAccount(registrationToken)).status).toBe(401);
+  });
+});
+
 describe('the erasure job', () => {
+  it('clears the reasons of adjustments that name the user, and no other', async () => {
+    const { owner, colleague, companyId } = await createTeam({ name: 'Tim Löwenherz' });
+    const adminClient = createClient(await createAdministrator());
+    const reasons = ['For Mr Loewenherz', `Mail of ${colleague.email}`, 'Bonus for overtime'];
+    for (const [index, reason] of reasons.entries()) {
+      await adminClient
+        .post(`/admin/companies/${companyId}/points-adjustments`)
+        .set('Idempotency-Key', `attempt-${index}`)
+        .send({ delta: 10, reason });
+    }
+
+    await createClient(colleague).delete('/me');
+    await runQueuedJobs();
+
+    const { body } = await createClient(owner).get('/points-entries');
+    expect(body.items.flatMap((entry) => entry.description ?? [])).toEqual(['Bonus for overtime']);
+    expect(await findStoredText('Loewenherz')).toEqual([]);
+  });
+
+  it("clears the notes of the user's redemptions and those that name the user", async () => {
+    const { owner, colleague } = await createTeam({ role: 'owner', name: 'Ulla Zander' });
+    await addPoints(owner.companyId, 300);
+    const reward = await createReward({ costPoints: 100 });
+    for (const [user, note] of [
+      [colleague, 'Sent to Amselweg 3'],
+      [owner, 'Handed to Ulla'],
+      [owner, 'Parcel 42'],
+    ]) {
+      const { body: redemption } = await redeemReward(user, reward);
+      await sendAdminRequest('patch', `/redemptions/${redemption.id}`, {
+        state: 'fulfilled',
+        note,
+      });
+    }
+
+    await createClient(colleague).delete('/me');
+    await runQueuedJobs();
+
+    const { body } = await createClient(owner).get('/redemptions');
+    expect(body.items.flatMap((redemption) => redemption.note ?? [])).toEqual(['Parcel 42']);
+  });
+
   it('leaves the name and e-mail address in no table, queued job or stored file', async () => {
     const employee = await registerEmployeeWithHistory('Ottilie Quandt');
     expect(await findStoredText(employee.email)).toEqual([
@@ -107,7 +193,7 @@ describe('the erasure job', () => {
       'public.outgoing_mails.recipient',
       'public.registration_tokens.email',
       'public.sign_in_codes.email',
-      'public.sign_in_email_failures.email',
+      'public.sign_in_failures.email',
       'public.users.email',
     ]);
     testServer.inbox.isAvailable = false;
@@ -178,7 +264,7 @@ describe('the erasure job', () => {
 
     await runQueuedJobs();
 
-    expect(await findStoredText(email)).toEqual(['public.sign_in_email_failures.email']);
+    expect(await findStoredText(email)).toEqual(['public.sign_in_failures.email']);
   });
 
   it('is enqueued again after it has used up its retries', async () => {

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { DomainEvent } from '../../../src/infrastructure/common/domain-events.js';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
+import { createCustomerRequest } from '../../factories/customer-requests.js';
 import { createTeam } from '../../factories/memberships.js';
-import { recordDomainEvents } from '../../support/domain-events.js';
 import { findStoredText } from '../../support/stored-text.js';
 import { createClient, runQueuedJobs, useTestServer } from '../../support/test-server.js';
 
@@ -48,17 +47,28 @@ describe('erasing a user', () => {
 });
 
 describe('erasing a consumer', () => {
-  it('publishes the normalized address', async () => {
-    const listEvents = recordDomainEvents();
+  it('reports what it erased, also when it is retried', async () => {
+    await createCustomerRequest({
+      consumerContact: { name: 'Eva Lang', email: 'eva.lang@home.example' },
+    });
+    function sendErasure() {
+      return client
+        .post('/admin/consumer-erasures')
+        .set('Idempotency-Key', 'attempt-1')
+        .send({ email: ' Eva.Lang@Home.example ' });
+    }
 
-    await client
+    const responses = [await sendErasure(), await sendErasure()];
+
+    expect(responses.map(({ body }) => body.customerRequestCount)).toEqual([1, 1]);
+  });
+
+  it('reports that it found nothing for a mistyped address', async () => {
+    const response = await client
       .post('/admin/consumer-erasures')
-      .send({ email: ' Eva.Lang@Home.example ' })
-      .expect(204);
+      .send({ email: 'eva.lnag@home.example' });
 
-    expect(listEvents()).toEqual([
-      [DomainEvent.CONSUMER_ERASING, { email: 'eva.lang@home.example' }],
-    ]);
+    expect(new Set(Object.values(response.body))).toEqual(new Set([0]));
   });
 
   it('keeps an installer account with the same address', async () => {

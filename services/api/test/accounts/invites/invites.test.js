@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { createUser } from '../../factories/accounts.js';
 import { createClient, sendConcurrentRequests, useTestServer } from '../../support/test-server.js';
+import { registerUser } from '../auth/sign-in-requests.js';
 
 useTestServer();
 
@@ -32,4 +33,14 @@ it("returns 404 when an owner revokes another company's invite", async () => {
   const response = await createClient(await createUser()).delete(`/company/invites/${invite.code}`);
 
   expect(response.status).toBe(404);
+});
+
+it('refuses to revoke an invite that has been used', async () => {
+  const client = createClient(await createUser());
+  const { body: invite } = await client.post('/company/invites');
+  await registerUser({ inviteCode: invite.code });
+
+  const response = await client.delete(`/company/invites/${invite.code}`);
+
+  expect([response.status, response.body.code]).toEqual([409, 'INVITE_ALREADY_USED']);
 });

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { DomainEvent } from '../../../src/infrastructure/common/domain-events.js';
 import {
   COMPANY_FIELDS,
   registerUser,
+  requestCode,
   requestRegistrationToken,
+  verifyCode,
 } from '../auth/sign-in-requests.js';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
 import { createTeam } from '../../factories/memberships.js';
-import { recordDomainEvents } from '../../support/domain-events.js';
 import { createClient, testServer, useTestServer } from '../../support/test-server.js';
 import { changeRole, removeUser } from './membership-requests.js';
 
@@ -80,23 +80,35 @@ describe('changing a role', () => {
 });
 
 describe('removing a user', () => {
-  it('stops their token at once', async () => {
+  it('revokes their token, and names the reason', async () => {
     const { owner, colleague } = await createTeam();
 
     await removeUser(owner, colleague).expect(204);
 
-    expect((await createClient(colleague).get('/me')).status).toBe(401);
+    expect((await createClient(colleague).get('/me').expect(401)).body.reason).toBe('userRemoved');
   });
 
-  it('publishes their deactivation', async () => {
-    const { owner, colleague, companyId } = await createTeam();
-    const listEvents = recordDomainEvents();
+  it("revokes the invites that they created as an owner, and no other owner's", async () => {
+    const { owner, colleague } = await createTeam({ role: 'owner' });
+    const { body: remainingInvite } = await createClient(owner).post('/company/invites');
+    await createClient(colleague).post('/company/invites');
+    await changeRole(owner, colleague, 'employee');
 
     await removeUser(owner, colleague);
 
-    expect(listEvents()).toEqual([
-      [DomainEvent.USERS_DEACTIVATED, { companyId, userIds: [colleague.id] }],
+    expect((await createClient(owner).get('/company/invites')).body.items).toEqual([
+      remainingInvite,
     ]);
+  });
+
+  it('revokes invites whose creator is unknown', async () => {
+    const { owner, colleague } = await createTeam({ role: 'owner' });
+    const { body: invite } = await createClient(colleague).post('/company/invites');
+    await testServer.database.sendQuery('UPDATE invites SET created_by = NULL');
+
+    await removeUser(owner, colleague);
+
+    expect((await registerUser({ inviteCode: invite.code })).body.code).toBe('INVALID_INVITE');
   });
 
   it('lets them register again under the same ID, without reviving the old token', async () => {
@@ -131,22 +143,8 @@ describe('closing a company', () => {
 
     await createClient(team.owner).delete('/company').expect(204);
 
-    expect((await createClient(team[memberKey]).get('/me')).status).toBe(401);
-  });
-
-  it('publishes the deactivation of all users, then the closure', async () => {
-    const { owner, colleague, companyId } = await createTeam();
-    const listEvents = recordDomainEvents();
-
-    await createClient(owner).delete('/company');
-
-    expect(listEvents()).toEqual([
-      [
-        DomainEvent.USERS_DEACTIVATED,
-        { companyId, userIds: expect.arrayContaining([owner.id, colleague.id]) },
-      ],
-      [DomainEvent.COMPANY_CLOSED, { companyId }],
-    ]);
+    const response = await createClient(team[memberKey]).get('/me').expect(401);
+    expect(response.body.reason).toBe('companyClosed');
   });
 
   it('invalidates its invites', async () => {
@@ -158,3 +156,23 @@ describe('closing a company', () => {
     expect((await registerUser({ inviteCode: invite.code })).body.code).toBe('INVALID_INVITE');
   });
 });
+
+it.each([
+  ['colleague', 'userRemoved'],
+  ['owner', 'companyClosed'],
+])(
+  'tells the %s at the next sign-in that the membership ended by %s',
+  async (memberKey, reason) => {
+    const team = await createTeam();
+    await removeUser(team.owner, team.colleague);
+    await createClient(team.owner).delete('/company');
+    const { email } = team[memberKey];
+
+    const response = await verifyCode(email, await requestCode(email));
+
+    expect(response.body).toMatchObject({
+      needsRegistration: true,
+      endedMembership: { reason, companyName: 'Berger Haustechnik' },
+    });
+  },
+);

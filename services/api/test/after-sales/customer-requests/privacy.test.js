@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { RedactionService } from '../../../src/after-sales/customer-requests/redaction.service.js';
+import { createProduct, createSerial, createSparePart } from '../../factories/catalog.js';
 import {
   acceptOffer,
   createCustomerRequest,
@@ -54,7 +56,7 @@ describe('contact details', () => {
     ).toMatchObject([Array(3).fill({ state: 'accepted', description: DESCRIPTION })]);
   });
 
-  it('and the description are in no notification, mail or log line', async () => {
+  it('are in no notification, mail or log line', async () => {
     const { request, owners } = await createOfferedRequest({
       companyCount: 10,
       description: DESCRIPTION,
@@ -67,7 +69,38 @@ describe('contact details', () => {
     const text = JSON.stringify([mails, notifications, testServer.logLines]);
     expect([mails.length, notifications.length]).toEqual([10, 10]);
     expect(text).not.toMatch(CONTACT_PATTERN);
-    expect(text).not.toContain('mixer');
+  });
+});
+
+describe('the redacted description', () => {
+  it("is in the offer's mail", async () => {
+    const { owner } = await createOfferedRequest({ description: DESCRIPTION });
+
+    await runQueuedJobs();
+
+    expect(testServer.inbox.listMails(owner.email)[0].text).toContain(
+      'The mixer drips. Call […] on […], […].',
+    );
+  });
+
+  it('keeps the numbers of the catalog, and no other long number', async () => {
+    await createProduct({ materialNumber: '458.103.00.1', ean: '4005176000003' });
+    await createSparePart({ partNumber: '08565000' });
+    await createSerial({ serial: 'AB123456' });
+    const catalogNumbers = '458103001, EAN 4005176000003, part 08 565 000, serial ab123456';
+
+    const request = await createCustomerRequest({ description: `${catalogNumbers}, or 08565001` });
+
+    expect(request.redactedDescription).toBe(`${catalogNumbers}, or […]`);
+  });
+
+  it('is computed at start-up after a migration has cleared it', async () => {
+    const { owner } = await createOfferedRequest({ description: 'Call 0171 2345678 9am to 5pm' });
+    await testServer.database.sendQuery('UPDATE customer_requests SET redacted_description = NULL');
+
+    await testServer.application.get(RedactionService).onApplicationBootstrap();
+
+    expect(await listOffers(owner)).toMatchObject([{ description: 'Call […] 9am to 5pm' }]);
   });
 });
 

@@ -1,10 +1,25 @@
 import { expect, it } from 'vitest';
 import { redactDescription } from '../../../src/after-sales/customer-requests/redaction.js';
-import { CONSUMER_CONTACT } from '../../factories/customer-requests.js';
+
+const CONSUMER_CONTACT = {
+  name: 'Eva Lindqvist',
+  phone: '+493023125777',
+  street: 'Kastanienallee 77',
+};
+const CATALOG_KEYS = [
+  '08565000',
+  '458103001',
+  '4005176000003',
+  'AB123456',
+  '7654321',
+  '23125777',
+  '234',
+  '5678',
+];
 
 function redactText(description, contactFields) {
   const consumerContact = { ...CONSUMER_CONTACT, ...contactFields };
-  return redactDescription({ description, country: 'DE', consumerContact });
+  return redactDescription({ description, consumerContact }, CATALOG_KEYS);
 }
 
 it.each([
@@ -12,6 +27,14 @@ it.each([
   '+43 1 2345678',
   '0049 171 3920045',
   '(030) 23125-777',
+  '0221 23125333, 0171 2345678',
+  '0 1 7 1 - 2 3 4 5 6 7 8',
+  '0171\u200b234\n5678',
+  '０１７１ ２３４５６７８',
+  '06.12.10.12.11',
+  '0171 12.10.27',
+  '234567',
+  '4005176000010',
   'jörg.b@müller-bau.example',
   'EVA  LINDQVIST',
   'Lindqvist',
@@ -38,6 +61,15 @@ it.each([
   ['John F Kennedy Platz', { street: 'John-F.-Kennedy-Platz 1' }],
   ['Straße des 17. Juni 135', { street: 'Straße des 17. Juni 135' }],
   ['Q7, 12', { street: 'Q7 12' }],
+  ['Goethe Str. 12', { street: 'Goethestraße 12' }],
+  ['Goethe-Straße', { street: 'Goethestr. 12' }],
+  ['Goethestr.12', { street: 'Hinterhaus, Goethe Straße 12' }],
+  ['Muehlenweg', { street: 'Mühlenweg 3' }],
+  ['Mühlen Weg 3', { street: 'Muehlenweg 3' }],
+  ['Muhlenweg', { street: 'Mu\u0308hlenweg 3' }],
+  ['Schloß-Str. 1', { street: 'Schlossstrasse 1' }],
+  ['Kreis Straße', { street: 'Kreisstraße 4' }],
+  ['Baker St', { street: '221b Baker Street' }],
   ['Baker Street', { street: '221b Baker Street' }],
   ['221b Baker Street', { street: '221b Baker Street' }],
 ])('removes %s for the contact %j', (contactDetail, contactFields) => {
@@ -46,7 +78,18 @@ it.each([
 
 it.each([
   '01.03.2027',
+  '1. 3. 2027',
+  '2027-03-01',
+  '3/28/2027',
+  '01.03.27',
+  '03/2019',
+  '01.03.2027-05.03.2027',
+  '01.03.2027, 08:00 - 12:00',
+  '01.03.2027 10 Uhr',
   '08565000',
+  '2 08565000, 7654321',
+  'Art.Nr.08 565 000',
+  'ab123456',
   '458.103.00.1',
   '4005176000003',
   '1200 x 900 mm',
@@ -65,3 +108,18 @@ it.each([
 ])('keeps "%s" for the contact %j', (description, contactFields) => {
   expect(redactText(description, contactFields)).toBe(description);
 });
+
+it.each([
+  ['Please call 0171 2345678 9am to 5pm', 'Please call […] 9am to 5pm'],
+  ['From 01.03.2027 0171 2345678', 'From 01.03.2027 […]'],
+  ['Part 08565000, 0171 2345678', 'Part 08565000, […]'],
+])('separates the phone number in "%s"', (description, expectedText) => {
+  expect(redactText(description)).toBe(expectedText);
+});
+
+it.each(['0171 7654321', '0049 171 7654321', '234 5678', '23125777'])(
+  'removes the phone number %s although the catalog has its digit groups',
+  (phoneNumber) => {
+    expect(redactText(`Call ${phoneNumber}`)).toBe('Call […]');
+  },
+);

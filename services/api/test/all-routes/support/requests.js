@@ -13,7 +13,7 @@ const STAFF_ROLES = ['service', 'editor'];
 async function resetGlobalState() {
   await testServer.database.sendQuery(`
     DELETE FROM sign_in_codes;
-    DELETE FROM sign_in_ip_failures;
+    DELETE FROM sign_in_failures;
     DELETE FROM outgoing_mails;
     SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs;
     DELETE FROM customer_requests;
