@@ -31,12 +31,20 @@ const scanSchema = z
     id: idSchema,
     userId: idSchema,
     code: z.string(),
+    gtin: z.string().nullable(),
+    serial: z.string().nullable().meta({ description: 'As scanned beside the GTIN, known or not' }),
     materialNumber: z.string().nullable(),
     at: timestampSchema,
     pendingSync: z.boolean(),
     pointsAwarded: z.int(),
     product: productSummarySchema.nullable(),
     serialRecord: serialRecordSchema.nullable(),
+    alternativeProducts: z
+      .array(productSummarySchema)
+      .meta({
+        description:
+          'The other products with the GTIN, until a serial or a repeat with materialNumber decides',
+      }),
   })
   .meta({ id: 'Scan' });
 

@@ -46,11 +46,13 @@ export class ScansService {
     this.scansRepository = scansRepository;
   }
 
-  /** Returns one result per item, in order. A repeated ID gets the result of its first arrival. */
+  /**
+   * Returns one result per item, in order. A repeated ID earns no further point, but can add the
+   * user's choice of product or a serial that the camera read late.
+   */
   async recordScans(user, items) {
     const validItems = items.filter((item) => !item.errorCode);
-    const matches = await this.productsService.findMatches(this.database, validItems);
-    const scans = validItems.map((item, index) => ({ ...item, ...matches[index] }));
+    const scans = await this.matchScans(validItems);
     const scanIds = scans.map((scan) => scan.id);
 
     const storedScans = await this.database.runInTransaction(async (transaction) => {
@@ -61,9 +63,26 @@ export class ScansService {
           scanIds.indexOf(id) === index && !repeatedScans.some((scan) => scan.id === id),
       );
       await this.insertScansWithPoints(transaction, user, newScans);
+      if (repeatedScans.length > 0) {
+        await this.scansRepository.refineScans(transaction, user.id, scans);
+      }
       return this.scansRepository.findScans(transaction, user.id, scanIds);
     });
     return { items: items.map((item) => createResult(item, storedScans)) };
+  }
+
+  /** Adds the `productId` and `serial` of the catalog's match, which are null without one. */
+  async matchScans(items) {
+    const matches = await this.productsService.findMatches(this.database, items);
+    return items.map(({ id, code, gtin, serial, at, materialNumber }, index) => ({
+      id,
+      code,
+      at,
+      materialNumber,
+      gtin: gtin?.padStart(14, '0'),
+      scannedSerial: serial,
+      ...matches[index],
+    }));
   }
 
   /** The caller's lock on the company keeps concurrent requests within the daily cap. */
@@ -92,8 +111,30 @@ export class ScansService {
     });
   }
 
+  /** Returns those of the stored scans whose product or serial has since entered the catalog. */
+  async findLateMatches(storedScans) {
+    const openScans = storedScans.filter(
+      ({ product, serial, serialRecord }) => !product || (serial && !serialRecord),
+    );
+    if (openScans.length === 0) {
+      return [];
+    }
+    const scans = await this.matchScans(
+      openScans.map(({ id, code, gtin, serial }) => ({ id, code, gtin, serial })),
+    );
+    return scans.filter(({ productId, serial }, index) =>
+      openScans[index].product ? serial : productId,
+    );
+  }
+
+  /** Stores late matches, which earn no point, so that no catalog change has to read all scans. */
   async listScans(userId, query) {
-    const rows = await this.scansRepository.listScans(this.database, userId, query);
+    let rows = await this.scansRepository.listScans(this.database, userId, query);
+    const lateMatches = await this.findLateMatches(rows);
+    if (lateMatches.length > 0) {
+      await this.scansRepository.refineScans(this.database, userId, lateMatches);
+      rows = await this.scansRepository.listScans(this.database, userId, query);
+    }
     return createPage(rows, query.limit, ({ at, id }) => ({ at, id }));
   }
 

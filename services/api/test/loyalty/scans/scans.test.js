@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createUser } from '../../factories/accounts.js';
 import { createProduct, createSerial } from '../../factories/catalog.js';
 import { buildScan, sendScans } from '../../factories/scans.js';
@@ -109,7 +109,105 @@ describe('POST /scans', () => {
   });
 });
 
+describe('a scan of a shared EAN', () => {
+  let user;
+  let cistern;
+  let cisternSet;
+  let scan;
+  let eanCount = 0;
+
+  beforeEach(async () => {
+    eanCount += 1;
+    const ean = String(9522000000000 + eanCount);
+    user = await createUser();
+    cistern = await createProduct({ ean });
+    cisternSet = await createProduct({ ean });
+    scan = buildScan(ean, { gtin: ean });
+    await sendScans(user, [scan]);
+  });
+
+  it('lists the other products until the user chooses', async () => {
+    expect((await getHistory(user)).items).toMatchObject([
+      {
+        materialNumber: cistern.materialNumber,
+        alternativeProducts: [{ materialNumber: cisternSet.materialNumber }],
+      },
+    ]);
+  });
+
+  it('takes a late choice from a repeat, without a second point', async () => {
+    const { materialNumber } = cisternSet;
+
+    await sendScans(user, [{ ...scan, materialNumber }]);
+
+    expect((await getHistory(user)).items).toMatchObject([
+      { materialNumber, alternativeProducts: [] },
+    ]);
+    expect((await createClient(user).get('/company')).body.points).toBe(1);
+  });
+
+  it('keeps the choice when the first request arrives again', async () => {
+    const { materialNumber } = cisternSet;
+    await sendScans(user, [{ ...scan, materialNumber }]);
+
+    expect(await sendScans(user, [scan])).toMatchObject([
+      { materialNumber, scan: { alternativeProducts: [] } },
+    ]);
+  });
+
+  it('lets a serial that is read late overrule the choice', async () => {
+    const { serial } = await createSerial({ product: cisternSet });
+
+    const results = await sendScans(user, [
+      { ...scan, code: serial, serial, materialNumber: cistern.materialNumber },
+    ]);
+
+    expect(results).toMatchObject([
+      { materialNumber: cisternSet.materialNumber, scan: { serialRecord: { serial } } },
+    ]);
+  });
+
+  it('ignores a repeat with the code of another product', async () => {
+    const { serial } = await createSerial({ product: await createProduct() });
+
+    const results = await sendScans(user, [{ ...scan, code: serial, gtin: null }]);
+
+    expect(results).toMatchObject([{ materialNumber: cistern.materialNumber }]);
+  });
+
+  it('ignores the choice of another user', async () => {
+    const colleague = await createUser({ companyId: user.companyId });
+    await sendScans(colleague, [scan]);
+
+    await sendScans(colleague, [{ ...scan, materialNumber: cisternSet.materialNumber }]);
+
+    expect((await getHistory(user)).items).toMatchObject([
+      { materialNumber: cistern.materialNumber },
+    ]);
+  });
+});
+
 describe('GET /scans', () => {
+  it('resolves a scan whose product was added later, without a point', async () => {
+    const user = await createUser();
+    await sendScans(user, [buildScan('LATE-100')]);
+    const { materialNumber } = await createProduct({ materialNumber: 'LATE.100' });
+
+    expect((await getHistory(user)).items).toMatchObject([
+      { product: { materialNumber }, pointsAwarded: 0 },
+    ]);
+  });
+
+  it('resolves a scanned serial that was imported later', async () => {
+    const user = await createUser();
+    const ean = '9521000000032';
+    const product = await createProduct({ ean });
+    await sendScans(user, [buildScan(`(01)0${ean}(21)LATE01`, { gtin: ean, serial: 'LATE01' })]);
+    await createSerial({ product, serial: 'LATE01' });
+
+    expect((await getHistory(user)).items).toMatchObject([{ serialRecord: { serial: 'LATE01' } }]);
+  });
+
   it('returns the product and the serial record of a scan', async () => {
     const user = await createUser();
     const product = await createProduct({ name: 'Flush valve' });
@@ -161,15 +259,18 @@ describe('DELETE /scans/:id', () => {
 
   it('erases the scanned text and keeps an unmatched GTIN for statistics', async () => {
     const user = await createUser();
-    const [{ id }] = await sendScans(user, [buildScan('9529999999993', { gtin: '9529999999993' })]);
+    const [{ id }] = await sendScans(user, [
+      buildScan('9529999999993', { gtin: '9529999999993', serial: 'AB123456' }),
+    ]);
 
     await createClient(user).delete(`/scans/${id}`).expect(204);
 
     expect(
-      await testServer.database.queryRow('SELECT code, unmatched_code FROM scans WHERE id = $1', [
-        id,
-      ]),
-    ).toEqual({ code: null, unmatchedCode: '09529999999993' });
+      await testServer.database.queryRow(
+        'SELECT code, scanned_serial, unmatched_code FROM scans WHERE id = $1',
+        [id],
+      ),
+    ).toEqual({ code: null, scannedSerial: null, unmatchedCode: '09529999999993' });
   });
 
   it('refuses the scan of a colleague', async () => {
