@@ -5,8 +5,9 @@ global.self = global;
 global.FormData = ReactNativeFormData;
 global.XMLHttpRequest = NodeXMLHttpRequest;
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => require('./fakeAsyncStorage').fakeAsyncStorage,
 );
 jest.mock(
   'react-native-safe-area-context',

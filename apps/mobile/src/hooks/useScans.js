@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { isPendingItem } from '../offline/offlineQueue';
@@ -15,23 +16,45 @@ import { useQueueItems, useQueueSynchronization } from './useOfflineQueue';
 export function useScanActions() {
   const userId = useCurrentUser().id;
 
+  function sendScan(scan) {
+    enqueueScan(userId, scan);
+    scanQueue.synchronizeItems();
+  }
+
+  function deleteScan(scanId) {
+    scanDeletionQueue.addItem(userId, { id: scanId });
+    scanDeletionQueue.synchronizeItems();
+  }
+
+  /** Unlike `deleteScan`, this does not send an unsent scan for its point. */
+  function discardScan(scanId) {
+    if (scanQueue.getItems(userId).some(({ id }) => id === scanId)) {
+      scanQueue.removeItem(userId, scanId);
+    } else {
+      deleteScan(scanId);
+    }
+  }
+
   return {
     recordScan: (scan) => enqueueScan(userId, scan),
+    sendScan,
+    sendChoice: (scan, product) =>
+      sendScan({ ...scan, product, alternativeProducts: [], isProductChosen: true }),
+    deleteScan,
+    discardScan,
+  };
+}
 
-    /** Lets the history show `product`, a summary or a full product, while the scan is pending. */
-    identifyScan(scanId, { materialNumber, name, imageUrl, imageUrls }, serialRecord) {
-      const product = { materialNumber, name, imageUrl: imageUrl ?? imageUrls?.[0] };
-      scanQueue.updateItem(userId, scanId, { product, serialRecord });
-    },
+/** Returns a function that opens the product of a scan, with its serial. */
+export function useScanNavigation() {
+  const navigation = useNavigation();
 
-    synchronizeScans() {
-      scanQueue.synchronizeItems();
-    },
-
-    deleteScan(scanId) {
-      scanDeletionQueue.addItem(userId, { id: scanId });
-      scanDeletionQueue.synchronizeItems();
-    },
+  return function openProduct({ product, serialRecord, serial }) {
+    navigation.navigate('ProductDetail', {
+      materialNumber: product.materialNumber,
+      serialRecord,
+      scannedSerial: serial,
+    });
   };
 }
 
@@ -46,7 +69,7 @@ export function useStoredScans() {
     const isVisible = (scan) => !deletions.some((deletion) => deletion.id === scan.id);
     const visibleQueuedScans = queuedScans.filter(isVisible).reverse();
     return {
-      items: mergeScans((confirmedScans ?? []).filter(isVisible), visibleQueuedScans),
+      items: mergeScans(visibleQueuedScans, (confirmedScans ?? []).filter(isVisible)),
       pendingCount: visibleQueuedScans.filter(isPendingItem).length,
       isAvailable: confirmedScans !== null || queuedScans.length > 0,
     };

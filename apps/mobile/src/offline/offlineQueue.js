@@ -32,7 +32,7 @@ export class OfflineQueue {
    * @param {() => void} [options.onSynchronized]
    */
   constructor({ name, batchSize = MAX_BATCH_SIZE, sendItems, onAccepted, onSynchronized }) {
-    this.store = createPersistentStore(name, { itemsByAccount: {} });
+    this.store = createPersistentStore(name, { itemsByAccount: {} }, { isInFile: true });
     this.batchSize = batchSize;
     this.sendItems = sendItems;
     this.onAccepted = onAccepted;

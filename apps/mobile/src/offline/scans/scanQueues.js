@@ -1,23 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 import * as scansService from '../../services/scans.service';
+import { summarizeProduct } from '../../utils/summarizeProduct';
 import { isPendingItem, OfflineQueue } from '../offlineQueue';
 import { addConfirmedScans, removeConfirmedScan } from './scanHistoryStore';
 
 async function sendScans(scans) {
   const { items } = await scansService.recordScans(
-    scans.map(({ id, code, gtin, serial, at, product }) => ({
+    // Items that version 1.0 queued have no `isProductChosen`.
+    scans.map(({ id, code, gtin, serial, at, product, isProductChosen = true }) => ({
       id,
       code,
       gtin,
       serial,
       at,
-      materialNumber: product?.materialNumber,
+      materialNumber: isProductChosen ? product?.materialNumber : undefined,
     })),
   );
   return items;
 }
 
-/** Waits for a pending scan to be sent first, because a deletion must not cost its point. */
+/** Sends a pending scan before its deletion, so that the server awards its point. */
 async function sendDeletion([{ id }], userId) {
   if (scanQueue.getItems(userId).some((scan) => scan.id === id && isPendingItem(scan))) {
     return [];
@@ -48,7 +50,7 @@ export const scanDeletionQueue = new OfflineQueue({
   onAccepted: removeDeletedScans,
 });
 
-/** An item gains `product` and `serialRecord` when a lookup identifies it. */
+/** An item has the fields of `Scan` that the history shows. */
 export const scanQueue = new OfflineQueue({
   name: 'scanQueue',
   sendItems: sendScans,
@@ -60,10 +62,23 @@ export const scanQueue = new OfflineQueue({
   onSynchronized: () => scanDeletionQueue.synchronizeItems(),
 });
 
-/** Replaces an unsent scan with the same `id`. Returns the queued item. */
-export function enqueueScan(userId, { id = randomUUID(), code, gtin, serial }) {
-  const scan = { id, code, gtin, serial, at: new Date().toISOString(), pendingSync: true };
-  scanQueue.removeItem(userId, id);
-  scanQueue.addItem(userId, scan);
-  return scan;
+/**
+ * Returns the queued item. With the `id` of an earlier scan, it replaces that one in the queue, or
+ * refines it on the server if it was already sent.
+ */
+export function enqueueScan(userId, scan) {
+  const item = {
+    id: scan.id ?? randomUUID(),
+    code: scan.code,
+    gtin: scan.gtin,
+    serial: scan.serial,
+    at: scan.at ?? new Date().toISOString(),
+    pendingSync: true,
+    product: scan.product && summarizeProduct(scan.product),
+    serialRecord: scan.serialRecord,
+    alternativeProducts: scan.alternativeProducts?.map(summarizeProduct),
+    isProductChosen: scan.isProductChosen ?? false,
+  };
+  scanQueue.saveItem(userId, item);
+  return item;
 }

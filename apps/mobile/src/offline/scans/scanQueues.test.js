@@ -1,11 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { getCollection } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser, createToken } from '../../../test/fake-api/routes/auth';
 import { addScan, listScans } from '../../../test/fake-api/routes/scans';
+import { testDevice } from '../../../test/testDevice';
 import { apiClient } from '../../api/apiClient';
 import { endSession, startSession } from '../../auth/sessionStore';
+import { clearUserData } from '../clearUserData';
 import { restorePersistentStores } from '../persistentStore';
 import { getHistory, refreshConfirmedScans } from './scanHistoryStore';
 import { enqueueScan, scanDeletionQueue, scanQueue } from './scanQueues';
@@ -34,7 +35,7 @@ function deleteScan({ id }) {
 }
 
 beforeEach(async () => {
-  await restorePersistentStores();
+  await restorePersistentStores(testDevice.fileSystem);
   user = signInUser(addUser());
 });
 
@@ -42,7 +43,9 @@ describe('sending scans', () => {
   it('stores a scan on the phone without a request', async () => {
     const scan = enqueueScan(user.id, { code: 'CODE01' });
 
-    expect(await AsyncStorage.getItem('fitterly.scanQueue')).toContain(scan.id);
+    await restorePersistentStores(testDevice.fileSystem);
+
+    expect(scanQueue.getItems(user.id)).toEqual([scan]);
     expect(listBatchSizes()).toEqual([]);
   });
 
@@ -96,6 +99,44 @@ describe('sending scans', () => {
     expect(scanQueue.getItems(user.id)).toEqual([scan]);
   });
 
+  it('replaces an unsent scan that has the same ID', () => {
+    const scan = enqueueScan(user.id, { code: 'CODE01' });
+
+    enqueueScan(user.id, { ...scan, serial: 'AB123456' });
+
+    expect(scanQueue.getItems(user.id)).toEqual([{ ...scan, serial: 'AB123456' }]);
+  });
+
+  it.each([
+    ['a chosen product', { isProductChosen: true }, '450.100'],
+    ['a product that the phone matched', {}, undefined],
+  ])('sends materialNumber only as a choice: %s', async (description, fields, expectedNumber) => {
+    enqueueScan(user.id, { code: 'CODE01', product: { materialNumber: '450.100' }, ...fields });
+
+    await scanQueue.synchronizeItems();
+
+    expect(fakeApi.listRequests(BATCH_ROUTE)[0].body.items[0].materialNumber).toBe(expectedNumber);
+  });
+
+  it('sends a scan again whose product is chosen while its request is in flight', async () => {
+    const scan = enqueueScan(user.id, { code: 'CODE01' });
+    const releaseResponse = fakeApi.delayNextResponse(BATCH_ROUTE);
+    scanQueue.synchronizeItems();
+    await waitForRequest(BATCH_ROUTE);
+
+    enqueueScan(user.id, {
+      ...scan,
+      product: { materialNumber: '450.100' },
+      isProductChosen: true,
+    });
+    releaseResponse();
+    await scanQueue.synchronizeItems();
+
+    expect(fakeApi.listRequests(BATCH_ROUTE)[1].body.items).toMatchObject([
+      { id: scan.id, materialNumber: '450.100' },
+    ]);
+  });
+
   it('also sends a scan that is made during a synchronization', async () => {
     enqueueScan(user.id, { code: 'CODE01' });
     const releaseResponse = fakeApi.delayNextResponse(BATCH_ROUTE);
@@ -143,6 +184,7 @@ describe('changing accounts', () => {
     await waitForRequest(BATCH_ROUTE);
 
     endSession();
+    await clearUserData(testDevice, user.id);
     releaseResponse();
     await synchronization;
 

@@ -2,6 +2,7 @@ import { BarcodeCamera } from '../../components/catalog/BarcodeCamera/BarcodeCam
 import { ProductChoiceSheet } from '../../components/catalog/ProductChoiceSheet/ProductChoiceSheet';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { formatScanCode } from '../../utils/formatScanCode';
+import { listProductChoices } from '../../utils/listProductChoices';
 import { CodeEntry } from './components/CodeEntry';
 import { ScanHeader } from './components/ScanHeader';
 import { ScanStatus } from './components/ScanStatus';
@@ -27,7 +28,7 @@ export function ScanScreen({ navigation }) {
           scan={scan}
           onRetry={actions.retryScan}
           onDismiss={actions.dismissScan}
-          onOpenProduct={() => actions.openProduct(scan)}
+          onOpenProduct={() => actions.openResult(scan)}
           onContactService={() =>
             navigation.navigate('ContactService', { scannedCode: formatScanCode(scan) })
           }
@@ -36,7 +37,7 @@ export function ScanScreen({ navigation }) {
       <CodeEntry form={codeEntry.form} onSubmit={codeEntry.submitCode} />
       {ambiguousScan && (
         <ProductChoiceSheet
-          products={[ambiguousScan.product, ...ambiguousScan.alternativeProducts]}
+          products={listProductChoices(ambiguousScan)}
           onSelect={actions.chooseProduct}
           onClose={actions.closeChoice}
         />

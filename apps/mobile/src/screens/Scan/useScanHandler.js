@@ -3,8 +3,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announceMessage } from '../../components/ui/LiveRegion/announcements';
 import { useCodeLookup } from '../../hooks/useCodeLookup';
-import { useScanActions, useStoredScans } from '../../hooks/useScans';
+import { useScanActions, useScanNavigation, useStoredScans } from '../../hooks/useScans';
 import { useDevice } from '../../providers/DeviceProvider';
+import { listProductChoices } from '../../utils/listProductChoices';
+import { formatProductName } from '../../utils/productNames';
 
 /** Replaces `unreachable` once the background synchronization has the server's answer. */
 function applyStoredResult(scan, storedScans) {
@@ -25,36 +27,25 @@ export function useScanHandler() {
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const lookUpCode = useCodeLookup();
-  const { recordScan, identifyScan, synchronizeScans } = useScanActions();
+  const { recordScan, sendScan, sendChoice, discardScan } = useScanActions();
+  const openProduct = useScanNavigation();
   const storedScans = useStoredScans().items;
   const [scan, setScan] = useState(null);
   const [ambiguousScan, setAmbiguousScan] = useState(null);
   const latestRequest = useRef(null);
 
-  function openProduct({ product, serialRecord, serial }) {
+  function openResult(result) {
     setScan(null);
-    setAmbiguousScan(null);
-    navigation.navigate('ProductDetail', {
-      materialNumber: product.materialNumber,
-      serialRecord,
-      scannedSerial: serial,
-    });
-  }
-
-  function presentResult(result) {
-    const { product, sparePart, alternativeProducts } = result;
-    if (!product && !sparePart) {
-      haptics.signalWarning();
-      return;
-    }
-    haptics.signalSuccess();
-    if (alternativeProducts?.length > 0) {
+    if (listProductChoices(result).length > 0) {
       setAmbiguousScan(result);
       return;
     }
-    announceMessage(t('scan.found', { name: (product ?? sparePart).name }));
-    if (sparePart) {
-      navigation.navigate('SparePartDetail', { partNumber: sparePart.partNumber });
+    setAmbiguousScan(null);
+    announceMessage(
+      t('scan.found', { name: formatProductName(result.sparePart ?? result.product) }),
+    );
+    if (result.sparePart) {
+      navigation.navigate('SparePartDetail', { partNumber: result.sparePart.partNumber });
     } else {
       openProduct(result);
     }
@@ -63,46 +54,48 @@ export function useScanHandler() {
   async function lookUpScan(request) {
     latestRequest.current = request;
     setScan({ ...request, outcome: 'loading' });
-    const result = await lookUpCode(request);
+    const result = { ...(await lookUpCode(request)), at: request.at };
     if (latestRequest.current !== request && latestRequest.current.id === request.id) {
       // The camera has read the serial of the same label in the meantime.
       return result.outcome;
     }
 
-    const nextScan = result.product || result.sparePart ? null : result;
+    if (result.sparePart) {
+      discardScan(request.id);
+    } else {
+      sendScan(result);
+    }
+    const isFound = Boolean(result.product ?? result.sparePart);
+    const nextScan = isFound ? null : result;
     setScan((latestScan) => (latestScan?.id === request.id ? nextScan : latestScan));
-    const isAmbiguous = result.alternativeProducts?.length > 0;
-    if (result.product && !isAmbiguous) {
-      identifyScan(request.id, result.product, result.serialRecord);
-    }
-    if (!isAmbiguous) {
-      synchronizeScans();
-    }
-    if (navigation.isFocused()) {
-      presentResult(result);
+    if (navigation.isFocused() && isFound) {
+      haptics.signalSuccess();
+      openResult(result);
+    } else if (navigation.isFocused()) {
+      haptics.signalWarning();
     }
     return result.outcome;
   }
 
-  function closeChoice() {
-    setAmbiguousScan(null);
-    synchronizeScans();
+  function handleScan(newScan) {
+    const { id, at } = recordScan(newScan);
+    return lookUpScan({ ...newScan, id, at });
   }
 
   function chooseProduct(product) {
-    identifyScan(ambiguousScan.id, product, null);
-    closeChoice();
+    sendChoice(ambiguousScan, product);
+    setAmbiguousScan(null);
     openProduct({ ...ambiguousScan, product });
   }
 
   return {
     scan: applyStoredResult(scan, storedScans),
     ambiguousScan,
-    handleScan: (newScan) => lookUpScan({ ...newScan, ...recordScan(newScan) }),
+    handleScan,
     retryScan: () => lookUpScan(latestRequest.current),
     dismissScan: () => setScan(null),
-    openProduct,
+    openResult,
     chooseProduct,
-    closeChoice,
+    closeChoice: () => setAmbiguousScan(null),
   };
 }

@@ -3,20 +3,32 @@ import { addRecord, createPage, getCollection } from '../collections';
 import { FakeApiError } from '../FakeApiError';
 import { matchProducts, summarizeProduct } from './products';
 
+function matchScan({ code, gtin = null, serial = null, materialNumber }) {
+  const { products, serialRecord } = matchProducts({ code, gtin, serial });
+  const chosenProducts = products.filter((product) => product.materialNumber === materialNumber);
+  const [product = null, ...alternativeProducts] = (materialNumber ? chosenProducts : products).map(
+    summarizeProduct,
+  );
+  return {
+    code,
+    gtin,
+    serial,
+    materialNumber: product?.materialNumber ?? null,
+    product,
+    serialRecord,
+    alternativeProducts,
+  };
+}
+
 export function addScan(user, { id = randomUUID(), at = new Date().toISOString(), ...fields }) {
-  const { products, serialRecord } = matchProducts(fields);
-  const product =
-    products.find(({ materialNumber }) => materialNumber === fields.materialNumber) ?? products[0];
+  const match = matchScan(fields);
   return addRecord('scans', {
     id,
     userId: user.id,
-    code: fields.code,
-    materialNumber: product?.materialNumber ?? null,
     at,
     pendingSync: false,
-    pointsAwarded: product ? 1 : 0,
-    product: product ? summarizeProduct(product) : null,
-    serialRecord,
+    pointsAwarded: match.product ? 1 : 0,
+    ...match,
   });
 }
 
@@ -32,7 +44,7 @@ function recordScan(user, item) {
   if (item.code.includes('\0')) {
     return { id: item.id, materialNumber: null, pointsAwarded: 0, errorCode: 'VALIDATION_FAILED' };
   }
-  const scan = findScan(item.id) ?? addScan(user, item);
+  const scan = Object.assign(findScan(item.id) ?? addScan(user, item), matchScan(item));
   const { id, materialNumber, pointsAwarded } = scan;
   return { id, materialNumber, pointsAwarded, scan: scan.isDeleted ? undefined : scan };
 }

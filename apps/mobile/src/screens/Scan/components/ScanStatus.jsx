@@ -10,6 +10,8 @@ import { ProductRow } from '../../../components/catalog/ProductRow/ProductRow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useColors } from '../../../theme';
 import { formatScanCode } from '../../../utils/formatScanCode';
+import { listProductChoices } from '../../../utils/listProductChoices';
+import { formatProductName } from '../../../utils/productNames';
 import { useStyles } from './ScanStatus.styles';
 
 /** `action` holds the props of a Button. VoiceOver speaks `announcement`. */
@@ -39,6 +41,21 @@ export function ScanStatus({ scan, onRetry, onDismiss, onOpenProduct, onContactS
   const misreadHint = scan.hasInvalidCheckDigit && t('scan.misread');
   const closeButton = <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />;
 
+  if (listProductChoices(scan).length > 0) {
+    return (
+      <StatusCard
+        announcement={t('scan.severalProducts')}
+        action={{ label: t('scan.choose'), onPress: onOpenProduct }}
+      >
+        <ListRow
+          icon="copy-outline"
+          title={t('scan.severalProducts')}
+          subtitle={code}
+          action={closeButton}
+        />
+      </StatusCard>
+    );
+  }
   switch (scan.outcome) {
     case 'loading':
       return (
@@ -91,7 +108,7 @@ export function ScanStatus({ scan, onRetry, onDismiss, onOpenProduct, onContactS
     default:
       return (
         <StatusCard
-          announcement={t('scan.found', { name: scan.product.name })}
+          announcement={t('scan.found', { name: formatProductName(scan.product) })}
           action={{ label: t('scan.openProduct'), onPress: onOpenProduct }}
         >
           <ProductRow product={scan.product} action={closeButton} />
