@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { renderBarcodePage } from './seed/catalog/barcodePage.js';
 import { BARCODE_PAGE_FILE_NAME } from './seed/catalog/sampleCodes.js';
 import { seedDatabase } from './seed/seedDatabase.js';
@@ -30,7 +31,7 @@ function printSummary({ apiUrl, inboxUrl }) {
 Fitterly is running. Ctrl-C stops it.
 
   App preview   ${previewUrl}
-  On a phone    exp://${lanAddress}:${ports.expo}
+  On a phone    exp://${lanAddress}:${ports.expo} (Expo Go on an iPhone needs: npm run dev -- --online)
   Barcodes      ${previewUrl}/${BARCODE_PAGE_FILE_NAME}
   Back office   ${backOfficeUrl}
   Mail inbox    ${inboxUrl}
@@ -57,6 +58,7 @@ async function writeBarcodePage() {
 }
 
 async function main() {
+  const { values: options } = parseArgs({ options: { online: { type: 'boolean' } } });
   await checkPrerequisites();
   const needsSeed = await prepareDevelopmentDatabase();
 
@@ -74,7 +76,7 @@ async function main() {
   await Promise.all([startPreview(backend), startBackOffice(backend)]);
   printSummary(backend);
 
-  const { exitCode } = await runExpoForPhone();
+  const { exitCode } = await runExpoForPhone({ isOnline: options.online });
   process.exit(exitCode ?? 0);
 }
 

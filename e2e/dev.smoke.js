@@ -7,6 +7,7 @@ import getPort from 'get-port';
 import { TEST_LOGINS } from '../dev/seed/testLogins.js';
 import { dropDatabase, generateTestDatabaseUrl } from '../dev/stack/databases.js';
 import { PORT_VARIABLE_NAMES } from '../dev/stack/developmentSettings.js';
+import { createExpoVariables } from '../dev/stack/processes.js';
 
 async function createEnvironment() {
   const environment = { DATABASE_URL: generateTestDatabaseUrl(), LAN_ADDRESS: '127.0.0.1' };
@@ -71,4 +72,9 @@ test('npm run dev names PostgreSQL when it is unreachable', async () => {
   const { stderr } = await execa('npm', ['run', 'dev'], { env, reject: false });
 
   expect(stderr).toContain('Cannot connect to PostgreSQL');
+});
+
+test('Expo stays offline unless the developer chooses online mode', () => {
+  expect(createExpoVariables({ hasTerminal: true }).EXPO_OFFLINE).toBe('1');
+  expect(createExpoVariables({ hasTerminal: true, isOnline: true }).EXPO_OFFLINE).toBe('0');
 });

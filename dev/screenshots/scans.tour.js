@@ -7,7 +7,8 @@ test('scanning and the scan history', async ({ backend, openPhone }) => {
   await phone.getTab('Scan').click();
   await captureScreen(phone, 'scan');
 
-  await phone.scanCode(createEan('99999999'));
+  await phone.getButton('Zoom in').click();
+  await phone.scanCode('9529999999990');
   await phone.getText('Product not found').waitFor();
   await captureScreen(phone, 'scan-not-found', { height: 667 });
 
@@ -26,7 +27,7 @@ test('scanning and the scan history', async ({ backend, openPhone }) => {
   await phone.restartApp();
   await phone.getTab('Scan').click();
   await phone.setAirplaneMode(true);
-  await phone.scanCode(createEan('41010100'));
+  await phone.scanCode('ZZ99999999');
   await captureScreen(phone, 'scan-pending');
 
   await phone.getButton('History').click();

@@ -3,7 +3,12 @@ import { startBackend } from './backend.js';
 import { DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { lanAddress, ports, storageDirectory } from './developmentSettings.js';
 import { ADMIN_DIRECTORY, API_DIRECTORY, MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from './paths.js';
-import { EXPO_OFFLINE_VARIABLES, startProcess, waitForUrl } from './processes.js';
+import {
+  createExpoVariables,
+  EXPO_OFFLINE_VARIABLES,
+  startProcess,
+  waitForUrl,
+} from './processes.js';
 import { SetupError } from './SetupError.js';
 
 export const previewUrl = `http://localhost:${ports.preview}`;
@@ -76,12 +81,12 @@ export async function startPreview({ apiUrl, inboxUrl }) {
 }
 
 /** On a terminal, Expo takes it over to show its QR code. Resolves when Expo exits. */
-export function runExpoForPhone() {
+export function runExpoForPhone({ isOnline }) {
   const hasTerminal = Boolean(process.stdin.isTTY && process.stdout.isTTY);
   return startProcess('expo', ['start', '--port', String(ports.expo)], {
     cwd: MOBILE_DIRECTORY,
     env: {
-      ...(hasTerminal ? { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } : EXPO_OFFLINE_VARIABLES),
+      ...createExpoVariables({ isOnline, hasTerminal }),
       EXPO_PUBLIC_API_URL: `http://${lanAddress}:${ports.api}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
     },

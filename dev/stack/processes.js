@@ -12,6 +12,15 @@ export const EXPO_OFFLINE_VARIABLES = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+/** Expo Go on an iPhone needs a signed-in CLI, which `EXPO_OFFLINE` prevents. */
+export function createExpoVariables({ isOnline, hasTerminal }) {
+  return {
+    ...EXPO_OFFLINE_VARIABLES,
+    ...(isOnline && { EXPO_OFFLINE: '0' }),
+    ...(hasTerminal && { EXPO_UNSTABLE_HEADLESS: '0' }),
+  };
+}
+
 /** Starts a long-running process that ends with this one. Only its error output is shown. */
 export function startProcess(command, commandArguments, options) {
   return execa(command, commandArguments, {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import {
   BARCODE_PAGE_FILE_NAME,
-  SAMPLE_BARCODES,
+  SAMPLE_LABELS,
   SAMPLE_SERIALS,
 } from '../../seed/catalog/sampleCodes';
 import { TEST_LOGINS } from '../../seed/testLogins';
@@ -22,12 +22,12 @@ export function ControlPanel() {
     }
   }
 
-  function emitBarcode(code) {
+  function showLabel(codes) {
     return controlPhone((phone) => {
       if (!phone.isCameraActive()) {
         throw new Error('The camera is off. Open the Scan tab first.');
       }
-      phone.emitBarcode(code);
+      return phone.showLabel(codes);
     });
   }
 
@@ -51,12 +51,15 @@ export function ControlPanel() {
         </section>
         <section>
           <h2>Point the camera at</h2>
-          {SAMPLE_BARCODES.map(({ code, description }) => (
-            <button key={code} title={code} onClick={() => emitBarcode(code)}>
-              {description}
-            </button>
-          ))}
-          <form action={(formData) => emitBarcode(formData.get('code'))}>
+          {SAMPLE_LABELS.map(({ barcodes, description }) => {
+            const codes = barcodes.map(({ code }) => code);
+            return (
+              <button key={description} title={codes.join('\n')} onClick={() => showLabel(codes)}>
+                {description}
+              </button>
+            );
+          })}
+          <form action={(formData) => showLabel([formData.get('code')])}>
             <input name="code" aria-label="Other barcode" placeholder="Other barcode" required />
             <button>Scan</button>
           </form>

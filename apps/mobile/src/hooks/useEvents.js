@@ -92,5 +92,5 @@ export function useAddToCalendar({ eventTitle, startsAt, endsAt, location }, joi
     calendar.openEventDialog({ title: eventTitle, startsAt, endsAt, location, url: joiningUrl }),
   );
 
-  return { runAction, error: error && { code: 'NO_CALENDAR_APP' } };
+  return { runAction, error: error && { code: 'CALENDAR_UNAVAILABLE' } };
 }
