@@ -3,29 +3,11 @@ import { View } from 'react-native';
 import { AppText } from '../../ui/AppText/AppText';
 import { EmptyState } from '../../ui/EmptyState/EmptyState';
 import { ListGroup } from '../../ui/ListGroup/ListGroup';
+import { Notice } from '../../ui/Notice/Notice';
 import { PagedList } from '../../ui/PagedList/PagedList';
 import { ProductLinkRow } from '../ProductRow/ProductLinkRow';
-import { SparePartRow } from '../SparePartRow/SparePartRow';
 import { useStyles } from './ResultList.styles';
-
-const NAMED_PRODUCT_COUNT = 2;
-
-function SparePartResult({ part }) {
-  const { t } = useTranslation();
-  const { fitsProducts, fitsProductCount = fitsProducts.length } = part;
-  const names = fitsProducts.slice(0, NAMED_PRODUCT_COUNT).map((product) => product.name);
-  const count = fitsProductCount - names.length;
-
-  return (
-    <SparePartRow part={part}>
-      {names.length > 0 && (
-        <AppText variant="metadata">
-          {t(count > 0 ? 'search.fitsMore' : 'search.fits', { names: names.join(', '), count })}
-        </AppText>
-      )}
-    </SparePartRow>
-  );
-}
+import { SparePartResult } from './SparePartResult';
 
 const LIST_PROPS_BY_SCOPE = {
   spareParts: {
@@ -46,39 +28,67 @@ const LIST_PROPS_BY_SCOPE = {
   },
 };
 
-export function ResultList({ search, query, header, emptyMessage, renderItem }) {
-  const { scope } = search;
+/** Returns the elements that say how the results differ from what was asked for, or null. */
+function useResultNotes({ data, isOfflineResult }) {
+  const { t } = useTranslation();
+  if (!data || data.isCatalogMissing) {
+    return null;
+  }
+
+  const notes = [
+    isOfflineResult && (
+      <Notice
+        key="offline"
+        tone="neutral"
+        icon="phone-portrait-outline"
+        message={t('search.offlineResults')}
+      />
+    ),
+    data.items.length > 0 && data.ignoredWords?.length > 0 && (
+      <Notice
+        key="ignored"
+        tone="warning"
+        message={t('search.ignoredWords', { words: data.ignoredWords.join(' ') })}
+      />
+    ),
+    data.isSpellingCorrected && (
+      <AppText key="corrected" color="muted">
+        {t('search.spellingCorrected')}
+      </AppText>
+    ),
+  ].filter(Boolean);
+  return notes.length > 0 ? notes : null;
+}
+
+/** `emptyStateProps` override those of the default `EmptyState`. */
+export function ResultList({ search, resultsQuery, emptyStateProps, renderItem }) {
+  const { scope, query } = search;
+  const { data, isPlaceholderData } = resultsQuery;
   const listProps = LIST_PROPS_BY_SCOPE[scope];
   const { t } = useTranslation();
   const styles = useStyles();
-  const spellingHint = query.data?.isSpellingCorrected && (
-    <AppText color="muted">{t('search.spellingCorrected')}</AppText>
-  );
+  const notes = useResultNotes(resultsQuery);
 
   return (
     <View
-      aria-busy={query.isPlaceholderData}
-      style={[styles.list, query.isPlaceholderData && styles.outdatedList]}
+      aria-busy={isPlaceholderData}
+      style={[styles.list, isPlaceholderData && styles.outdatedList]}
     >
       <PagedList
         // A new search starts at the top of the list.
-        key={search.query}
-        query={query}
-        header={
-          (header || spellingHint) && (
-            <>
-              {header}
-              {spellingHint}
-            </>
-          )
-        }
+        key={`${scope} ${query}`}
+        query={resultsQuery}
+        header={notes}
         emptyState={
           // The wrapper keeps the message at the top, above the keyboard.
           <View>
             <EmptyState
               icon="search-outline"
               title={t(`search.${scope}.emptyTitle`)}
-              message={emptyMessage}
+              message={t(
+                data?.isCatalogMissing ? 'search.catalogMissing' : `search.${scope}.emptyMessage`,
+              )}
+              {...emptyStateProps}
             />
           </View>
         }

@@ -1,0 +1,46 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import * as snapshotSearch from '../offline/search/searchSnapshot';
+import * as searchService from '../services/search.service';
+import { useOfflineFallback } from './useCatalogQuery';
+import { useIsOnline } from './useIsOnline';
+import { usePagedQuery } from './usePagedQuery';
+
+const SCOPES = {
+  spareParts: {
+    fetchPage: searchService.searchSpareParts,
+    searchOffline: snapshotSearch.searchSpareParts,
+  },
+  products: {
+    fetchPage: searchService.searchProducts,
+    searchOffline: snapshotSearch.searchProducts,
+  },
+};
+const MISSING_CATALOG_RESULTS = { items: [], isCatalogMissing: true };
+
+const searchKeys = { getResults: (search) => ['catalog', 'search', search] };
+
+/** `scope` is `spareParts` or `products`. Only products have a `category` and a `series`. */
+export function useCatalogSearch({ scope, query, category, series }) {
+  const isOnline = useIsOnline();
+  const { fetchPage, searchOffline } = SCOPES[scope];
+  const queryKey = searchKeys.getResults({ scope, query, category, series });
+  const serverQuery = usePagedQuery({
+    queryKey,
+    fetchPage: (pageRequest) => fetchPage({ q: query, category, series, ...pageRequest }),
+    enabled: isOnline,
+    placeholderData: keepPreviousData,
+  });
+
+  function readOffline({ catalog }) {
+    if (!catalog) {
+      return isOnline ? null : MISSING_CATALOG_RESULTS;
+    }
+    return searchOffline(catalog.snapshot, { query, category, series });
+  }
+
+  return useOfflineFallback(serverQuery, {
+    queryKey: [...queryKey, isOnline],
+    readOffline,
+    placeholderData: keepPreviousData,
+  });
+}
