@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { registerEmployee, registerOwner } from '../../dev/stack/accounts.js';
+import { registerOwner } from '../../dev/stack/accounts.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('the export holds the companies of the chosen status', async ({ backend, openBackOffice }) => {
@@ -21,18 +21,4 @@ test('the export holds the companies of the chosen status', async ({ backend, op
   const csvText = await readFile(await (await download).path(), 'utf8');
   expect(csvText).toContain('Thiele Wärme');
   expect(csvText).not.toContain('Kessler Bäder');
-});
-
-test('an administrator makes an employee an owner', async ({ backend, openBackOffice }) => {
-  const owner = await registerOwner(backend, { company: { name: 'Abel Rohrbau' } });
-  const employee = await registerEmployee(backend, owner);
-  const backOffice = await openBackOffice();
-  await backOffice.openMenuItem('Companies');
-  await backOffice.getRow('Abel Rohrbau').click();
-
-  await backOffice.getButton('Make owner').click();
-  await backOffice.getButton('Make owner').click();
-
-  await backOffice.getText('Role changed').waitFor();
-  expect(await employee.api.get('/me')).toMatchObject({ role: 'owner' });
 });

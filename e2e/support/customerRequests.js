@@ -13,6 +13,16 @@ export function registerGoldOwner(backend, postcode, name = 'Vogel Sanitär') {
   return registerOwnerWithPoints(backend, 5000, { company: { name, postcode } });
 }
 
+/** Reaches Gold through two adjustments, neither of which verifies the company. */
+export async function registerUnverifiedGoldOwner(backend, postcode, name) {
+  const owner = await registerOwnerWithPoints(backend, 2500, { company: { name, postcode } });
+  await backend.administrator.api.post(`/admin/companies/${owner.companyId}/points-adjustments`, {
+    delta: 2500,
+    reason: 'Reference project',
+  });
+  return owner;
+}
+
 export function submitWebsiteRequest(backend, fields) {
   return createApiClient(backend.apiUrl, WEBSITE_API_KEY).post('/website/customer-requests', {
     country: 'DE',

@@ -17,6 +17,7 @@ const HISTORIES = {
   },
   goldOwner: {
     points: 4200,
+    isVerified: true,
     bonuses: [
       { delta: 1200, reason: 'Hotel reference project' },
       { delta: 600, reason: 'Showroom display' },
@@ -38,6 +39,7 @@ const HISTORIES = {
   },
   secondGoldOwner: {
     points: 3100,
+    isVerified: true,
     bonuses: [{ delta: 1200, reason: 'Care home reference project' }],
     redemptions: [
       { reward: REWARDS.mug, state: 'cancelled', note: 'Cancelled at your request.' },
@@ -80,6 +82,10 @@ async function redeemRewards(administrator, owner, { redemptions = [] }) {
 
 export async function seedStep(backend, accounts) {
   for (const [loginKey, history] of Object.entries(HISTORIES)) {
+    if (history.isVerified) {
+      const { companyId } = accounts[loginKey];
+      await accounts.administrator.api.post(`/admin/companies/${companyId}/verify`);
+    }
     await adjustBalance(accounts.administrator, accounts[loginKey], history);
     await redeemRewards(accounts.administrator, accounts[loginKey], history);
   }

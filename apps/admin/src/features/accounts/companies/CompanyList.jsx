@@ -4,7 +4,7 @@ import { DownloadButton } from '../../../components/DownloadButton';
 import { ListPage } from '../../../components/ListPage';
 import { StateField } from '../../../components/StateField';
 import { STATUS_CHOICES, StatusField } from '../../../components/StatusField';
-import { MEMBERSHIP_CHOICES } from './choices';
+import { MEMBERSHIP_CHOICES, VERIFICATION_CHOICES } from './choices';
 
 const FILTERS = [
   <SelectInput key="status" source="status" choices={STATUS_CHOICES} alwaysOn />,
@@ -13,6 +13,13 @@ const FILTERS = [
     source="isClosed"
     label="Membership"
     choices={MEMBERSHIP_CHOICES}
+    alwaysOn
+  />,
+  <SelectInput
+    key="verificationState"
+    source="verificationState"
+    label="Verification"
+    choices={VERIFICATION_CHOICES}
     alwaysOn
   />,
 ];
@@ -37,6 +44,9 @@ export function CompanyList() {
       <DataTable.NumberCol source="userCount" label="Users" />
       <DataTable.Col source="isClosed" label="Membership">
         <StateField source="isClosed" choices={MEMBERSHIP_CHOICES} />
+      </DataTable.Col>
+      <DataTable.Col label="Verification">
+        <StateField source="verificationState" choices={VERIFICATION_CHOICES} />
       </DataTable.Col>
       <DataTable.Col source="createdAt" label="Registered" field={TimestampField} />
     </ListPage>

@@ -3,6 +3,13 @@ export const MEMBERSHIP_CHOICES = [
   { id: true, name: 'Closed', tone: 'neutral' },
 ];
 
+export const VERIFICATION_CHOICES = [
+  { id: 'verified', name: 'Verified', tone: 'success' },
+  { id: 'pending', name: 'Waiting', tone: 'warning' },
+  { id: 'unverified', name: 'Not verified', tone: 'neutral' },
+  { id: 'suspended', name: 'Suspended', tone: 'danger' },
+];
+
 export const ROLE_CHOICES = [
   { id: 'owner', name: 'Owner' },
   { id: 'employee', name: 'Employee' },

@@ -11,7 +11,7 @@ export function ConsumerErasurePanel() {
     >
       <Typography variant="body2" color="text.secondary">
         Consumers have no account. Their names and contact details are in warranty extensions,
-        installation records and customer requests, and are found by e-mail address.
+        projects and customer requests, and are found by e-mail address.
       </Typography>
     </Panel>
   );

@@ -15,13 +15,15 @@ import { DetailPage } from '../../../components/DetailPage';
 import { FieldGrid } from '../../../components/FieldGrid';
 import { Panel } from '../../../components/Panel';
 import { StateField } from '../../../components/StateField';
+import { PendingCompanyTable } from '../../accounts/companies/PendingCompanyTable';
 import { REQUEST_STATE_CHOICES, SOURCE_CHOICES } from './choices';
 import { OffersPanel } from './OffersPanel';
+import { ReopenRequestButton } from './ReopenRequestButton';
 
 const DESCRIPTION_STYLE = { whiteSpace: 'pre-wrap', overflowWrap: 'anywhere', maxWidth: 760 };
 
 const WARNINGS_BY_STATE = {
-  open: 'No Gold company is in this area. The request is offered as soon as there is one, for up to 30 days after it was received.',
+  open: 'No verified Gold company in this area can take this request. It is offered as soon as one can, for up to 30 days after it was received or reopened.',
   declined:
     'Every company has declined. Fitterly does not write to the consumer, so please let them know.',
   expired:
@@ -36,6 +38,7 @@ function RequestActions({ request }) {
       <Button size="small" variant="outlined" component={RouteLink} to={path}>
         Edit
       </Button>
+      {request.state === 'accepted' && <ReopenRequestButton />}
       {['open', 'offered'].includes(request.state) && (
         <ActionButton
           label="Withdraw"
@@ -65,6 +68,7 @@ function JobPanel({ request }) {
           />
           <TimestampField source="createdAt" label="Received" />
           <SelectField source="source" choices={SOURCE_CHOICES} />
+          {request.reopenedAt && <TimestampField source="reopenedAt" label="Reopened" />}
           {request.withdrawnAt && <TimestampField source="withdrawnAt" label="Withdrawn" />}
         </FieldGrid>
         <Labeled>
@@ -91,6 +95,11 @@ export function CustomerRequestDetail() {
         <>
           {request.state in WARNINGS_BY_STATE && (
             <Alert severity="warning">{WARNINGS_BY_STATE[request.state]}</Alert>
+          )}
+          {request.pendingCompanies?.length > 0 && (
+            <Panel title="Nearby Gold companies waiting for verification">
+              <PendingCompanyTable companies={request.pendingCompanies} />
+            </Panel>
           )}
           <JobPanel request={request} />
           <Panel title="Consumer">

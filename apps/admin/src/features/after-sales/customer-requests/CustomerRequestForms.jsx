@@ -1,5 +1,6 @@
 import { Stack, Typography } from '@mui/material';
 import { required, TextInput, useRecordContext } from 'react-admin';
+import { getChangedFields } from '../../../api/getChangedFields';
 import { CountryInput } from '../../../components/CountryInput';
 import { CreatePage, EditPage } from '../../../components/FormPages';
 
@@ -34,7 +35,7 @@ function RequestInputs() {
         hint={
           hasOffers
             ? 'The location is fixed once a request is offered, and the description once it is accepted.'
-            : 'Saving offers it to the country’s Gold companies whose postcode starts with the same two characters.'
+            : 'Saving offers it to the country’s verified Gold companies whose postcode starts with the same two characters.'
         }
       />
       <Stack {...ROW_PROPS}>
@@ -74,9 +75,17 @@ export function CustomerRequestCreate() {
   );
 }
 
+/** `EditPage` would send the whole contact, and so overwrite a concurrent change to another field. */
+function omitUnchangedContactFields({ consumerContact, ...fields }, request) {
+  const contactChanges = getChangedFields(request.consumerContact, consumerContact);
+  return Object.keys(contactChanges).length > 0
+    ? { ...fields, consumerContact: contactChanges }
+    : fields;
+}
+
 export function CustomerRequestEdit() {
   return (
-    <EditPage redirect="show">
+    <EditPage redirect="show" transform={omitUnchangedContactFields}>
       <RequestInputs />
     </EditPage>
   );

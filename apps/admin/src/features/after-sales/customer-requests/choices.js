@@ -14,6 +14,7 @@ export const REQUEST_STATE_CHOICES = [
 export const OFFER_STATE_CHOICES = [
   ...COMMON_STATE_CHOICES,
   { id: 'taken', name: 'Taken by another company', tone: 'neutral' },
+  { id: 'revoked', name: 'Taken back', tone: 'neutral' },
   { id: 'ineligible', name: 'No longer eligible', tone: 'neutral' },
 ];
 

@@ -3,86 +3,28 @@ import {
   DataTable,
   NumberField,
   RecordContextProvider,
-  required,
-  SelectInput,
   TextField,
-  TextInput,
   useRecordContext,
 } from 'react-admin';
-import { httpClient } from '../../../api/httpClient';
-import { ActionButton } from '../../../components/ActionButton';
 import { TimestampField } from '../../../components/DateFields';
 import { FieldGrid } from '../../../components/FieldGrid';
-import { IntegerInput } from '../../../components/IntegerInput';
 import { Panel } from '../../../components/Panel';
 import { QueryResult } from '../../../components/QueryResult';
 import { RelatedTable } from '../../../components/RelatedTable';
 import { StateField } from '../../../components/StateField';
-import { STATUS_CHOICES, StatusField } from '../../../components/StatusField';
+import { StatusField } from '../../../components/StatusField';
 import { useApiQuery } from '../../../hooks/useApi';
-
-const SOURCE_CHOICES = [
-  { id: 'scan', name: 'Scan', tone: 'success' },
-  { id: 'quiz', name: 'Quiz', tone: 'success' },
-  { id: 'survey', name: 'Survey', tone: 'success' },
-  { id: 'event', name: 'Training', tone: 'success' },
-  { id: 'redemption', name: 'Redemption', tone: 'neutral' },
-  { id: 'refund', name: 'Refund', tone: 'neutral' },
-  { id: 'adjustment', name: 'Adjustment', tone: 'warning' },
-];
-
-function AdjustPointsButton({ companyPath }) {
-  return (
-    <ActionButton
-      label="Adjust points"
-      title="Adjust points"
-      message="The owners are notified. A deduction does not lower this year’s status."
-      successMessage="Points adjusted"
-      onSubmit={(values) => httpClient.post(`${companyPath}/points-adjustments`, values)}
-    >
-      <IntegerInput
-        source="delta"
-        label="Points to add"
-        helperText="A negative number deducts points."
-        validate={required()}
-      />
-      <TextInput
-        source="reason"
-        label="Reason"
-        helperText="The company sees this in its points history."
-        validate={required()}
-      />
-    </ActionButton>
-  );
-}
-
-function CorrectStatusButton({ companyPath }) {
-  return (
-    <ActionButton
-      label="Correct status"
-      title="Correct status"
-      message="Replaces the status that the company holds until 31 December, for example after points were credited by mistake. Its users are notified."
-      successMessage="Status corrected"
-      onSubmit={(values) => httpClient.post(`${companyPath}/status-corrections`, values)}
-    >
-      <SelectInput
-        source="status"
-        label="New status"
-        choices={STATUS_CHOICES}
-        validate={required()}
-      />
-    </ActionButton>
-  );
-}
+import { AdjustPointsButton, CorrectStatusButton } from './PointsButtons';
+import { SOURCE_CHOICES } from './sourceChoices';
 
 /** The balance, status and points history of the company in the record context. */
 export function CompanyPointsPanel() {
   const companyPath = `/companies/${useRecordContext().id}`;
   const statusQuery = useApiQuery(`${companyPath}/level`);
-  const actions = (
+  const actions = statusQuery.data && (
     <>
-      <CorrectStatusButton companyPath={companyPath} />
-      <AdjustPointsButton companyPath={companyPath} />
+      <CorrectStatusButton companyPath={companyPath} statusSummary={statusQuery.data} />
+      <AdjustPointsButton companyPath={companyPath} statusSummary={statusQuery.data} />
     </>
   );
 

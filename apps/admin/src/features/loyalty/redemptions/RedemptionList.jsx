@@ -4,6 +4,8 @@ import { TimestampField } from '../../../components/DateFields';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { ListPage } from '../../../components/ListPage';
 import { StateField } from '../../../components/StateField';
+import { VERIFICATION_CHOICES } from '../../accounts/companies/choices';
+import { formatAddress } from '../../accounts/companies/formatAddress';
 import { RedemptionActions } from './RedemptionActions';
 
 const STATE_CHOICES = [
@@ -16,20 +18,27 @@ const FILTERS = [
   <SelectInput key="state" source="state" choices={STATE_CHOICES} emptyText="All" alwaysOn />,
 ];
 
-function renderCompany({
-  companyId,
-  companyName,
-  isCompanyClosed,
-  street,
-  postcode,
-  city,
-  country,
-}) {
+function getVerificationState({ isCompanySuspended, isCompanyVerified }) {
+  if (isCompanySuspended) {
+    return 'suspended';
+  }
+  return isCompanyVerified ? 'verified' : 'unverified';
+}
+
+function renderCompany(redemption) {
+  const { companyId, companyName, isCompanyClosed } = redemption;
   return (
-    <CaptionedCell caption={`${street}, ${postcode} ${city}, ${country}`}>
-      <Link to={`/companies/${companyId}/show`}>{companyName}</Link>
-      {isCompanyClosed && ' (closed)'}
-    </CaptionedCell>
+    <>
+      <CaptionedCell caption={formatAddress(redemption)}>
+        <Link to={`/companies/${companyId}/show`}>{companyName}</Link>
+        {isCompanyClosed && ' (closed)'}
+      </CaptionedCell>
+      <StateField
+        source="state"
+        record={{ state: getVerificationState(redemption) }}
+        choices={VERIFICATION_CHOICES}
+      />
+    </>
   );
 }
 

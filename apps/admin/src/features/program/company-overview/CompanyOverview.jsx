@@ -1,6 +1,7 @@
 import { DetailPage } from '../../../components/DetailPage';
 import { CompanyPanel } from '../../accounts/companies/CompanyPanel';
 import { CompanyRecordsPanel } from '../../after-sales/projects/CompanyRecordsPanel';
+import { CompanyRequestsPanel } from '../../after-sales/customer-requests/CompanyRequestsPanel';
 import { CompanyPointsPanel } from '../../loyalty/points/CompanyPointsPanel';
 import { CompanyWarrantiesPanel } from '../../after-sales/warranties/CompanyWarrantiesPanel';
 import { CompanyUsersPanel } from '../../accounts/companies/CompanyUsersPanel';
@@ -14,6 +15,7 @@ export function CompanyOverview() {
           <CompanyPanel company={company} />
           <CompanyUsersPanel />
           <CompanyPointsPanel />
+          <CompanyRequestsPanel />
           <CompanyWarrantiesPanel />
           <CompanyRecordsPanel />
         </>

@@ -2,10 +2,12 @@ import { Box } from '@mui/material';
 import { Title } from 'react-admin';
 import { Panel } from '../../../components/Panel';
 import { QueryResult } from '../../../components/QueryResult';
+import { RoleGate } from '../../../components/RoleGate';
 import { useApiQuery } from '../../../hooks/useApi';
 import { ScanChart, StatusChart } from './DashboardCharts';
 import { QueueTiles } from './QueueTiles';
 import { UnmatchedCodeTable } from './UnmatchedCodeTable';
+import { VerificationPanel } from './VerificationPanel';
 
 const GRID_STYLE = {
   display: 'grid',
@@ -21,6 +23,9 @@ export function Dashboard() {
     <>
       <Title title="Dashboard" />
       <QueueTiles />
+      <RoleGate staffRole="service">
+        <VerificationPanel />
+      </RoleGate>
       <QueryResult query={query}>
         {({ scansPerDay, companiesPerStatus, unmatchedCodes }) => (
           <Box sx={GRID_STYLE}>

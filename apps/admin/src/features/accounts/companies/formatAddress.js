@@ -1,0 +1,3 @@
+export function formatAddress({ street, postcode, city, country }) {
+  return `${street}, ${postcode} ${city}, ${country}`;
+}
