@@ -30,8 +30,13 @@ const ACCESS_MATRIX = [
   [/POST \/rewards\/\{id\}\/redemptions/, [401, 401, 403, OK, OK, 401]],
   // One record of the owner as a user.
   [/ \/(bookings|notifications|scans|tickets)\/\{/, [401, 401, 404, OK, 404, 401]],
-  // The body of the POST repeats the ID of the owner's record.
-  [/POST \/installation-records| \/installation-records\/\{/, [401, 401, 404, OK, 404, 401]],
+  // The team shares the owner's project and record, but an employee does not delete or extend them.
+  [/DELETE \/(installation-records|projects)| \/projects\/\{id\}\//, [401, 401, 403, OK, 404, 401]],
+  // The body of each POST repeats the ID of the owner's project or record.
+  [
+    /POST \/(installation-records|projects)| \/(installation-records|projects)\/\{/,
+    [401, 401, OK, OK, 404, 401],
+  ],
   // The last owner must first hand the company over or close it.
   [/DELETE \/me$/, [401, 401, OK, 409, 409, 401]],
   [/./, [401, 401, OK, OK, OK, 401]],
@@ -46,7 +51,10 @@ const STAFF_MATRIX = [
   [/\/(quizzes|surveys)\/\{id\}\/export/, [403, 403]],
   // Operations and companies.
   [/admin\/(bookings|certifications|customer-requests|redemptions|tickets)/, [OK, 403]],
-  [/admin\/(companies|installation-records|points-entries|warranty-extensions)/, [OK, 403]],
+  [
+    /admin\/(companies|installation-records|points-entries|projects|warranty-extensions)/,
+    [OK, 403],
+  ],
   [/GET \/admin\/users/, [OK, 403]],
   // Catalog and publishing.
   [/admin\/(catalog-|file-matches|import|product|search|serials|spare-part|synonym)/, [403, OK]],
@@ -60,6 +68,7 @@ const PRIVATE_LIST_PATHS = [
   '/customer-requests',
   '/installation-records',
   '/notifications',
+  '/projects',
   '/redemptions',
   '/tickets',
   '/warranty-extensions',

@@ -40,6 +40,7 @@ it.each([
   '/notifications',
   '/points-entries',
   '/products',
+  '/projects',
   '/quizzes',
   '/rewards',
   '/scans',
@@ -144,13 +145,27 @@ it('creates a customer request and accepts it without a body', async () => {
   });
 });
 
-it.each([
-  ['/installation-records', { id: randomUUID() }],
-  ['/warranty-extensions', { consumerEmail: 'eva@lang.example' }],
-])('returns the record that POST %s creates', async (path, extraFields) => {
+it('records a product in a new project', async () => {
+  const { serial } = await createSerial();
+  const project = await createRecord(ownerClient, '/projects', {
+    id: randomUUID(),
+    consumerName: 'Eva Lang',
+  });
+  const installDate = testServer.clock.getCurrentDate();
+  const fields = { id: randomUUID(), projectId: project.id, installDate, serial };
+
+  expect(await createRecord(ownerClient, '/installation-records', fields)).toMatchObject(fields);
+});
+
+it('returns the record that POST /warranty-extensions creates', async () => {
   const { serial } = await createSerial();
   const installDate = testServer.clock.getCurrentDate();
-  const fields = { serial, installDate, consumerName: 'Eva Lang', ...extraFields };
+  const fields = {
+    serial,
+    installDate,
+    consumerName: 'Eva Lang',
+    consumerEmail: 'eva@lang.example',
+  };
 
-  expect(await createRecord(ownerClient, path, fields)).toMatchObject(fields);
+  expect(await createRecord(ownerClient, '/warranty-extensions', fields)).toMatchObject(fields);
 });

@@ -109,8 +109,8 @@ const ROUTE_FIXTURES = {
   '/imports/serials': () => createCsvFile('serial,materialNumber\nAB123456,100'),
   '/imports/spare-parts': () => createCsvFile('partNumber,name\n200,Cartridge'),
   '/installation-records': async ({ owner }) => {
-    const { id, serial } = await createInstallationRecord(owner);
-    return { id, serial };
+    const { id, projectId, serial, materialNumber } = await createInstallationRecord(owner);
+    return { id, projectId, serial, materialNumber };
   },
   '/news/{id}': () => selectId(createNewsItem()),
   '/notifications': async ({ owner }) => {
@@ -131,6 +131,10 @@ const ROUTE_FIXTURES = {
   },
   '/products/{materialNumber}/images': (values) => uploadProductFile(values, 'images'),
   '/products/{materialNumber}/media': (values) => uploadProductFile(values, 'media'),
+  '/projects': async ({ owner }) => {
+    const { id, projectId } = await createInstallationRecord(owner);
+    return { id: projectId, recordIds: [id] };
+  },
   '/quizzes': () => ({ ...questionnaires.QUIZ_FIELDS, productLine: null }),
   '/quizzes/{id}': async () => {
     const { id, revision } = await questionnaires.createQuiz();

@@ -1,0 +1,8 @@
+import { createStylesHook, spacing } from '../../../theme';
+
+export const useStyles = createStylesHook(() => ({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { gap: spacing.sm },
+  detail: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,8 @@
+import { createStylesHook, spacing } from '../../theme';
+
+export const useStyles = createStylesHook(() => ({
+  camera: { minHeight: 240 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summaryTexts: { flex: 1 },
+  doneButton: { minWidth: 120 },
+}));
