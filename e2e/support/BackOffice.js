@@ -33,13 +33,40 @@ export class BackOffice {
     return this.page.getByRole('row').filter({ hasText: text });
   }
 
-  async signInAs({ email }) {
+  async submitMailedCode({ email }) {
     await this.getField('E-mail address').fill(email);
     await this.getButton('Send code').click();
     await this.getField('Code').waitFor();
     await this.getField('Code').fill(await fetchLatestCode(this.backend.inboxUrl, email));
     await this.getButton('Sign in').click();
+    await this.getButton('Sign in').waitFor({ state: 'hidden' });
+  }
+
+  async signInAs(administrator) {
+    await this.submitMailedCode(administrator);
     await this.page.getByRole('menu').waitFor();
+  }
+
+  async openWithToken(token) {
+    await this.page.addInitScript(
+      (value) => localStorage.setItem('fitterly.administratorToken', value),
+      token,
+    );
+    await this.openPath('/');
+    await this.page.getByRole('menu').waitFor();
+  }
+
+  /** Lets the next write reach the server, and aborts its response. */
+  async dropNextWriteResponse() {
+    let hasDropped = false;
+    await this.page.route('**/admin/**', async (route) => {
+      if (hasDropped || route.request().method() === 'GET') {
+        return route.continue();
+      }
+      hasDropped = true;
+      await route.fetch();
+      return route.abort('connectionaborted');
+    });
   }
 
   /** The previous page stays visible while the router renders the next one. */
