@@ -1,8 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as certificationsService from '../services/certifications.service';
 import { useFileOpening, useFileSharing } from './useFiles';
+import { useListedRecordQuery } from './useListedRecordQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 const certificationKeys = {
@@ -23,10 +24,10 @@ export function useCertifications() {
 export function useCertification(productLineId) {
   const queryClient = useQueryClient();
 
-  return useQuery({
+  return useListedRecordQuery({
     queryKey: certificationKeys.getDetail(productLineId),
     queryFn: () => certificationsService.getCertification(productLineId),
-    initialData: () =>
+    findListedRecord: () =>
       queryClient
         .getQueryData(certificationKeys.list)
         ?.pages.flatMap((page) => page.items)

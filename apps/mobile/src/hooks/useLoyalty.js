@@ -5,11 +5,13 @@ import * as loyaltyService from '../services/loyalty.service';
 import { groupByDay } from '../utils/groupByDay';
 import { companyKeys } from './useCompany';
 import { useIdempotentMutation } from './useIdempotentMutation';
+import { useListedRecordQuery } from './useListedRecordQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 export const loyaltyKeys = {
   all: ['loyalty'],
   statusSummary: ['loyalty', 'level'],
+  programOverview: ['loyalty', 'programOverview'],
   pointsEntries: ['loyalty', 'pointsEntries'],
   rewards: ['loyalty', 'rewards'],
   redemptions: ['loyalty', 'redemptions'],
@@ -61,7 +63,7 @@ export function useRedemptions() {
   });
 }
 
-/** Loads `{reward, statusSummary}`, and meanwhile shows what the reward list already holds. */
+/** Loads `{reward, statusSummary}`, and meanwhile shows what the cached lists hold. */
 export function useRewardDetail(rewardId) {
   const queryClient = useQueryClient();
 
@@ -74,16 +76,19 @@ export function useRewardDetail(rewardId) {
   }
 
   function findCachedDetail() {
-    const statusSummary = queryClient.getQueryData(loyaltyKeys.statusSummary);
+    const overview = queryClient.getQueryData(loyaltyKeys.programOverview);
+    const statusSummary =
+      overview?.statusSummary ?? queryClient.getQueryData(loyaltyKeys.statusSummary);
     const pages = queryClient.getQueryData(loyaltyKeys.rewards)?.pages ?? [];
-    const reward = pages.flatMap((page) => page.items).find(({ id }) => id === rewardId);
+    const rewards = [...(overview?.rewards ?? []), ...pages.flatMap((page) => page.items)];
+    const reward = rewards.find(({ id }) => id === rewardId);
     return reward && statusSummary && { reward, statusSummary };
   }
 
-  return useQuery({
+  return useListedRecordQuery({
     queryKey: loyaltyKeys.getRewardDetail(rewardId),
     queryFn: fetchDetail,
-    initialData: findCachedDetail,
+    findListedRecord: findCachedDetail,
     gcTime: 0,
   });
 }

@@ -5,7 +5,7 @@ import { loyaltyKeys } from './useLoyalty';
 
 export function useProgramOverview() {
   return useQuery({
-    queryKey: [...loyaltyKeys.all, 'programOverview'],
+    queryKey: loyaltyKeys.programOverview,
     queryFn: programOverviewService.getProgramOverview,
     ...PERSISTED_QUERY_OPTIONS,
   });

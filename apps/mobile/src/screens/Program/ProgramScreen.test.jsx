@@ -55,10 +55,9 @@ it('keeps its entries when the overview does not load', async () => {
 it('shows an owner the counts of the unlocked benefits', async () => {
   await openProgram({ points: 3000, status: 'Gold' });
 
-  expect(
-    await screen.findByRole('button', { name: /^Warranty extensions.*47$/ }),
-  ).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Customer requests.*2$/ })).toBeOnTheScreen();
+  await screen.findByText('Open in your area');
+  expect(screen.getByRole('button', { name: /^Warranty extensions/ })).toHaveTextContent(/47$/);
+  expect(screen.getByRole('button', { name: /^Customer requests/ })).toHaveTextContent(/2$/);
 });
 
 it('shows who earned points for what', async () => {

@@ -12,6 +12,7 @@ export const handlers = {
     level: getStatusSummary(),
     toDo: {
       safetyNotices: [],
+      lapsingWarranties: [],
       customerRequests: getCollection('customerRequests').filter(
         ({ state }) => state === 'offered',
       ),

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CustomerRequestsModule } from '../../after-sales/customer-requests/customer-requests.module.js';
+import { ProjectsModule } from '../../after-sales/projects/projects.module.js';
 import { EventsModule } from '../../learning/events/events.module.js';
 import { StatusModule } from '../../loyalty/status/status.module.js';
 import { NewsModule } from '../news/news.module.js';
@@ -12,7 +13,14 @@ import { ToDoRepository } from './to-do.repository.js';
 import { ToDoService } from './to-do.service.js';
 
 @Module({
-  imports: [CustomerRequestsModule, EventsModule, StatusModule, NewsModule, NotificationsModule],
+  imports: [
+    CustomerRequestsModule,
+    EventsModule,
+    StatusModule,
+    NewsModule,
+    NotificationsModule,
+    ProjectsModule,
+  ],
   controllers: [HomeController],
   providers: [HomeService, FirstStepsService, FirstStepsRepository, ToDoService, ToDoRepository],
 })

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { offerSchema } from '../../after-sales/customer-requests/customer-requests.schemas.js';
+import { lapsingProjectSchema } from '../../after-sales/projects/projects.schemas.js';
 import { productSummarySchema } from '../../catalog/products/products.schemas.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { bookingSchema } from '../../learning/events/bookings.schemas.js';
@@ -16,6 +17,7 @@ const toDoSchema = z
       z.object({ id: idSchema, title: z.string(), product: productSummarySchema }),
     ),
     customerRequests: z.array(offerSchema),
+    lapsingWarranties: z.array(lapsingProjectSchema),
     ticketReplies: z.array(z.object({ id: idSchema, number: z.int(), replyExcerpt: z.string() })),
   })
   .meta({ id: 'ToDo' });

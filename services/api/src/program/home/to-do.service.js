@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns';
 import { OffersService } from '../../after-sales/customer-requests/offers.service.js';
+import { ProjectWarrantiesService } from '../../after-sales/projects/project-warranties.service.js';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { MAX_PAGE_SIZE } from '../../infrastructure/common/pagination.js';
 import { Database } from '../../infrastructure/database/database.js';
@@ -10,12 +11,13 @@ import { ToDoRepository } from './to-do.repository.js';
 const SAFETY_NOTICE_DAYS = 30;
 
 @Injectable()
-@Dependencies(Clock, Database, OffersService, ToDoRepository)
+@Dependencies(Clock, Database, OffersService, ProjectWarrantiesService, ToDoRepository)
 export class ToDoService {
-  constructor(clock, database, offersService, toDoRepository) {
+  constructor(clock, database, offersService, projectWarrantiesService, toDoRepository) {
     this.clock = clock;
     this.database = database;
     this.offersService = offersService;
+    this.projectWarrantiesService = projectWarrantiesService;
     this.toDoRepository = toDoRepository;
   }
 
@@ -23,12 +25,13 @@ export class ToDoService {
   async getToDo({ id: userId, companyId, role }) {
     const isOwner = role === 'owner';
     const noticeCutoffTime = subDays(this.clock.getCurrentTime(), SAFETY_NOTICE_DAYS);
-    const [safetyNotices, customerRequests, ticketReplies] = await Promise.all([
+    const [safetyNotices, customerRequests, lapsingWarranties, ticketReplies] = await Promise.all([
       this.toDoRepository.listSafetyNotices(this.database, userId, noticeCutoffTime),
       isOwner ? this.listOpenRequests(companyId) : [],
+      isOwner ? this.projectWarrantiesService.listLapsingProjects(companyId) : [],
       this.toDoRepository.listTicketsWithUnreadReply(this.database, userId),
     ]);
-    return { safetyNotices, customerRequests, ticketReplies };
+    return { safetyNotices, customerRequests, lapsingWarranties, ticketReplies };
   }
 
   /** The offer that expires first comes first. */

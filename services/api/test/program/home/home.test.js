@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays, formatISO } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { createAdministrator, createSession, createUser } from '../../factories/accounts.js';
 import { createProduct } from '../../factories/catalog.js';
@@ -13,6 +13,7 @@ import {
   createEvent,
   createOwnerWithEmployee,
 } from '../../factories/events.js';
+import { createInstallationRecord } from '../../factories/installation-records.js';
 import { createDailyNewsItems, createNewsItem } from '../../factories/news.js';
 import { notifyUser } from '../../factories/notifications.js';
 import {
@@ -183,6 +184,17 @@ describe('toDo', () => {
     const { toDo } = await getHome(await createUser({ role, companyId }));
 
     expect(toDo.customerRequests).toHaveLength(expectedCount);
+  });
+
+  it('lists a project whose period for a warranty extension is about to end', async () => {
+    const owner = await createGoldOwner();
+    const installDate = formatISO(addDays(testServer.clock.getCurrentTime(), -80), {
+      representation: 'date',
+    });
+
+    const { projectId } = await createInstallationRecord(owner, { installDate });
+
+    expect((await getHome(owner)).toDo.lapsingWarranties).toMatchObject([{ projectId }]);
   });
 
   it('lists only the tickets whose reply is unread', async () => {

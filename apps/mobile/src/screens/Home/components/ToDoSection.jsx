@@ -8,8 +8,8 @@ import { Section } from '../../../components/ui/Section/Section';
 import { useQueuedRecordCounts } from '../../../hooks/useInstallationRecords';
 import { formatProductName } from '../../../utils/productNames';
 
-// Further requests are on the list, so that they do not push the other entries off the screen.
-const MAX_REQUEST_COUNT = 3;
+// Limits requests and projects, so that the other entries stay within reach.
+const MAX_ROW_COUNT = 3;
 
 function ToDoRow({ text, routeName, params, children, ...rowProps }) {
   const navigation = useNavigation();
@@ -30,8 +30,14 @@ function ToDoRow({ text, routeName, params, children, ...rowProps }) {
 export function ToDoSection({ toDo = {} }) {
   const { t } = useTranslation();
   const { rejectedCount } = useQueuedRecordCounts();
-  const { safetyNotices = [], customerRequests = [], ticketReplies = [] } = toDo;
-  const furtherRequestCount = customerRequests.length - MAX_REQUEST_COUNT;
+  const {
+    safetyNotices = [],
+    customerRequests = [],
+    lapsingWarranties = [],
+    ticketReplies = [],
+  } = toDo;
+  const furtherRequestCount = customerRequests.length - MAX_ROW_COUNT;
+  const furtherProjectCount = lapsingWarranties.length - MAX_ROW_COUNT;
 
   if (Object.values(toDo).flat().length + rejectedCount === 0) {
     return null;
@@ -50,7 +56,7 @@ export function ToDoSection({ toDo = {} }) {
             params={{ noticeId: id, notification: { subjectId: id } }}
           />
         ))}
-        {customerRequests.slice(0, MAX_REQUEST_COUNT).map((request) => (
+        {customerRequests.slice(0, MAX_ROW_COUNT).map((request) => (
           <ToDoRow
             key={request.id}
             icon="people-outline"
@@ -67,6 +73,28 @@ export function ToDoSection({ toDo = {} }) {
             icon="people-outline"
             title={t('home.toDo.furtherRequests', { count: furtherRequestCount })}
             routeName="CustomerRequestList"
+          />
+        )}
+        {lapsingWarranties
+          .slice(0, MAX_ROW_COUNT)
+          .map(({ projectId, consumerName, recordCount, lastGrantDate }) => (
+            <ToDoRow
+              key={projectId}
+              icon="hourglass-outline"
+              tone="warning"
+              title={t('home.toDo.lapsingWarranties', { count: recordCount, lastGrantDate })}
+              text={consumerName}
+              routeName="ProjectDetail"
+              params={{ projectId }}
+            />
+          ))}
+        {furtherProjectCount > 0 && (
+          <ToDoRow
+            icon="hourglass-outline"
+            tone="warning"
+            title={t('home.toDo.furtherProjects', { count: furtherProjectCount })}
+            routeName="ProjectList"
+            params={{ filter: 'extendable' }}
           />
         )}
         {ticketReplies.map(({ id, number, replyExcerpt }) => (
