@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { loadOfflineCatalog } from '../offline/catalog/snapshotFile';
+import { loadAvailableCatalog } from '../offline/catalog/availableCatalog';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { useDevice } from '../providers/DeviceProvider';
 import { useHasLasted } from './useHasLasted';
@@ -12,7 +12,7 @@ const FALLBACK_DELAY_MS = 1500;
  * Returns `serverQuery`, or a stand-in for it with `isOfflineResult` whose data is the result of
  * `readOffline({catalog, fileSystem, userId})`. The stand-in applies while the server has not answered:
  * offline, after an error for which `isFallbackError` is true, or after `delayMs`.
- * `catalog` is null without a snapshot, and `readOffline` returns null for "not on the phone".
+ * `catalog` can be null, and `readOffline` returns null for "not on the phone".
  * @template Query
  * @param {Query} serverQuery
  * @returns {Query & {isOfflineResult?: boolean}}
@@ -39,8 +39,11 @@ export function useOfflineFallback(
   const offlineQuery = useQuery({
     queryKey: ['offlineCatalog', useSnapshotVersion(), ...queryKey],
     queryFn: async () =>
-      (await readOffline({ catalog: await loadOfflineCatalog(fileSystem), fileSystem, userId })) ??
-      null,
+      (await readOffline({
+        catalog: await loadAvailableCatalog(fileSystem, userId),
+        fileSystem,
+        userId,
+      })) ?? null,
     enabled: needsFallback,
     placeholderData,
     // A result can hold every product of the catalog.

@@ -3,18 +3,24 @@ import { subscribeToSignOut } from '../auth/sessionStore';
 import { deleteExportedFiles } from '../offline/files/exportFile';
 import { refreshLibrary } from '../offline/library/libraryRefresh';
 import { findEntry, useLibraryStore } from '../offline/library/libraryStore';
-import { cleanUpLibrary, deletePartialDownloads } from '../offline/library/libraryWriter';
-import { cleanUpRecentProducts } from '../offline/library/recentProducts';
+import { deletePartialDownloads } from '../offline/library/libraryWriter';
+import {
+  cleanUpRecentProducts,
+  getRecentEntries,
+  useRecentProductStore,
+} from '../offline/library/recentProducts';
 import {
   cancelSave,
   changeSavedProduct,
+  deleteReplacedFiles,
   deleteSavedProduct,
+  retrySave,
   saveProduct,
-  useSaveJobStore,
 } from '../offline/library/savedProducts';
+import { useSaveJobStore } from '../offline/library/saveJobStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { useDevice } from '../providers/DeviceProvider';
-import { useSynchronizationTriggers } from './useSynchronizationTriggers';
+import { useSnapshotRenewal } from './useSnapshot';
 
 export function useSavedEntries() {
   return useLibraryStore((state) => state.savedEntries);
@@ -26,11 +32,15 @@ export function useSavedEntry(materialNumber) {
 
 export function useRecentEntries() {
   const { id: userId } = useCurrentUser();
-  return useLibraryStore((state) => state.recentEntriesByAccount[userId]) ?? [];
+  return useRecentProductStore(() => getRecentEntries(userId));
 }
 
 export function useSaveJobs() {
   return useSaveJobStore((state) => state.jobs);
+}
+
+export function useFailedSaveCount() {
+  return useSaveJobStore((state) => state.jobs.filter((job) => job.error).length);
 }
 
 export function useSaveJob(materialNumber) {
@@ -47,27 +57,32 @@ export function useLibraryActions() {
         changeSavedProduct(fileSystem, product, includesVideos),
       cancelSave: (materialNumber) => cancelSave(fileSystem, materialNumber),
       deleteSavedProduct: (materialNumber) => deleteSavedProduct(fileSystem, materialNumber),
-      refreshLibrary: () => refreshLibrary(fileSystem),
+      retrySave: (job) => retrySave(fileSystem, job),
     }),
     [fileSystem],
   );
 }
 
-/** Keeps saved products current, and deletes leftover files at the start and on sign-out. */
+/** Keeps the snapshot and the saved products current, and deletes orphaned files. */
 export function useLibrarySynchronization() {
   const { fileSystem } = useDevice();
+  const renewedAt = useSnapshotRenewal().dataUpdatedAt;
 
   useEffect(() => {
-    function deleteAccountFiles() {
+    function deleteUserFiles() {
       cleanUpRecentProducts(fileSystem);
       deleteExportedFiles(fileSystem);
     }
 
     deletePartialDownloads(fileSystem);
-    cleanUpLibrary(fileSystem);
-    deleteAccountFiles();
-    return subscribeToSignOut(deleteAccountFiles);
+    deleteReplacedFiles(fileSystem);
+    deleteUserFiles();
+    return subscribeToSignOut(deleteUserFiles);
   }, [fileSystem]);
 
-  useSynchronizationTriggers(() => refreshLibrary(fileSystem));
+  useEffect(() => {
+    if (renewedAt) {
+      refreshLibrary(fileSystem);
+    }
+  }, [fileSystem, renewedAt]);
 }

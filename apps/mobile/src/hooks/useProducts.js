@@ -1,44 +1,48 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { findOutdatedEntry, refreshLibrary } from '../offline/library/libraryRefresh';
-import { loadOfflineProduct } from '../offline/library/offlineProducts';
+import { loadOfflineProduct } from '../offline/catalog/offlineLookup';
+import { recordProductRemoval, updateSavedCopy } from '../offline/library/libraryRefresh';
 import { recordRecentProduct } from '../offline/library/recentProducts';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { useDevice } from '../providers/DeviceProvider';
 import * as productsService from '../services/products.service';
+import { useOfflineFallback } from './useCatalogQuery';
+import { useSavedEntry } from './useLibrary';
 
 // Lets Product detail use the lookup's response instead of sending a second request.
 const PRODUCT_STALE_TIME_MS = 30_000;
+// With a good connection, the server's response arrives before the snapshot's data would show.
+const SNAPSHOT_DELAY_MS = 700;
 
 export const productKeys = {
   all: ['products'],
   getDetail: (materialNumber) => ['products', 'detail', materialNumber],
   getSerialRecord: (serial) => ['products', 'serialRecord', serial],
-  getOfflineCopy: (materialNumber) => ['products', 'offlineCopy', materialNumber],
 };
 
-/** `data` is the phone's copy until the server answers, so a hanging request delays nothing. */
+/** A saved product shows at once, and also after it has left the catalog. */
 export function useProduct(materialNumber) {
-  const { fileSystem } = useDevice();
-  const { id: userId } = useCurrentUser();
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: productKeys.getDetail(materialNumber),
+  const isSaved = Boolean(useSavedEntry(materialNumber));
+  const queryKey = productKeys.getDetail(materialNumber);
+  const serverQuery = useQuery({
+    queryKey,
     queryFn: () => productsService.getProduct(materialNumber),
     staleTime: PRODUCT_STALE_TIME_MS,
   });
-  const offlineQuery = useQuery({
-    queryKey: productKeys.getOfflineCopy(materialNumber),
-    queryFn: () => loadOfflineProduct(fileSystem, userId, materialNumber),
-    enabled: data === undefined,
-    gcTime: 0,
-  });
+  const isRemoved = serverQuery.error?.code === 'PRODUCT_NOT_FOUND';
 
-  return {
-    data: data ?? offlineQuery.data ?? undefined,
-    error,
-    isFetching: isFetching || offlineQuery.isFetching,
-    refetch,
-  };
+  useEffect(() => {
+    if (isRemoved) {
+      recordProductRemoval(materialNumber);
+    }
+  }, [isRemoved, materialNumber]);
+
+  return useOfflineFallback(serverQuery, {
+    queryKey,
+    readOffline: ({ fileSystem, userId }) => loadOfflineProduct(fileSystem, userId, materialNumber),
+    delayMs: isSaved ? 0 : SNAPSHOT_DELAY_MS,
+    isFallbackError: (error) => isSaved || error.isRetryable,
+  });
 }
 
 /** Looks `scannedSerial` up if the scan was resolved on the phone, which holds no serials. */
@@ -58,10 +62,8 @@ export function useProductViewRecording(product) {
   const { id: userId } = useCurrentUser();
 
   useEffect(() => {
-    // A full phone must not disturb viewing a product, which the user has not asked to save.
+    // A write error is not shown, because the user has not asked to save the product.
     recordRecentProduct(fileSystem, userId, product).catch(() => {});
-    if (findOutdatedEntry(product)) {
-      refreshLibrary(fileSystem);
-    }
+    updateSavedCopy(fileSystem, product);
   }, [fileSystem, userId, product]);
 }

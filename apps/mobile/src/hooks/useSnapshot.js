@@ -8,7 +8,7 @@ const RENEWAL_INTERVAL_MS = 60 * 60_000;
 // A weak signal can recover without a reconnect event.
 const RETRY_INTERVAL_MS = 5 * 60_000;
 
-export const snapshotKeys = { renewal: ['snapshotRenewal'] };
+const snapshotKeys = { renewal: ['snapshotRenewal'] };
 
 export function useSnapshotFile() {
   return useSnapshotStore((state) => state.snapshotFile);
@@ -19,7 +19,7 @@ export function useSnapshotVersion() {
   return useSnapshotStore((state) => state.snapshotFile?.path ?? null);
 }
 
-/** Renews the snapshot on mount, on reconnect, on return to the foreground and at an interval. */
+/** Renews the snapshot at the start, on reconnect, on return to the foreground and at an interval. */
 export function useSnapshotRenewal() {
   const { fileSystem } = useDevice();
 
@@ -27,6 +27,9 @@ export function useSnapshotRenewal() {
     queryKey: snapshotKeys.renewal,
     queryFn: ({ signal }) => renewSnapshot(fileSystem, signal),
     enabled: useIsOnline(),
+    // Opening the Offline library shows the last result instead of starting another request.
+    refetchOnMount: false,
+    retryOnMount: false,
     refetchInterval: (query) => (query.state.error ? RETRY_INTERVAL_MS : RENEWAL_INTERVAL_MS),
   });
 }

@@ -2,19 +2,12 @@ import { apiClient } from '../api/apiClient';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-// Shorter than the default, because these requests fall back to the data on the phone.
-const FALLBACK_TIMEOUT_MS = 8000;
 // Allows for a few megabytes on a weak signal.
 const SNAPSHOT_TIMEOUT_MS = 10 * 60_000;
 
-/** @returns {Promise<Schemas['SparePartSearchPage']>} */
-export function searchSpareParts({ signal, ...params }) {
-  return apiClient.get('/spare-parts', { params, signal, timeout: FALLBACK_TIMEOUT_MS });
-}
-
-/** @returns {Promise<Schemas['ProductSearchPage']>} */
-export function searchProducts({ signal, ...params }) {
-  return apiClient.get('/products', { params, signal, timeout: FALLBACK_TIMEOUT_MS });
+/** @returns {Promise<Schemas['ProductSeriesPage']>} */
+export function listSeries({ signal, ...params }) {
+  return apiClient.get('/product-series', { params, signal });
 }
 
 /** @returns {Promise<Schemas['ProductCategoryPage']>} */
@@ -24,9 +17,7 @@ export function listCategories({ cursor, signal }) {
 
 /** @returns {Promise<Schemas['SparePart']>} */
 export function getSparePart(partNumber) {
-  return apiClient.get(`/spare-parts/${encodeURIComponent(partNumber)}`, {
-    timeout: FALLBACK_TIMEOUT_MS,
-  });
+  return apiClient.get(`/spare-parts/${encodeURIComponent(partNumber)}`);
 }
 
 /** @returns {Promise<Schemas['FittingProductPage']>} */

@@ -19,11 +19,3 @@ export function lookUpProduct(params, requestOptions) {
 export function getProduct(materialNumber) {
   return apiClient.get(`/products/${encodeURIComponent(materialNumber)}`);
 }
-
-/**
- * @param {string[]} materialNumbers 100 at most
- * @returns {Promise<Schemas['ProductVersionList']>}
- */
-export function listProductVersions(materialNumbers) {
-  return apiClient.post('/products/versions', { materialNumbers });
-}

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import http from 'node:http';
@@ -18,7 +19,10 @@ const handlers = Object.assign(
 );
 
 function sendResponse(response, status, body) {
-  response.writeHead(status).end(Buffer.isBuffer(body) ? body : JSON.stringify(body));
+  const content = Buffer.isBuffer(body) ? body : (JSON.stringify(body) ?? '');
+  const etag = `"${hash('sha1', content)}"`;
+  const isUnchanged = response.req.headers['if-none-match'] === etag;
+  response.writeHead(isUnchanged ? 304 : status, { etag }).end(isUnchanged ? '' : content);
 }
 
 /** An HTTP server that answers the API's routes from memory, and can delay, drop or refuse. */

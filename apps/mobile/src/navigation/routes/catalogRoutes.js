@@ -1,9 +1,11 @@
 import { FittingProductListScreen } from '../../screens/FittingProductList/FittingProductListScreen';
-import { ProductCategoryScreen } from '../../screens/Products/ProductCategoryScreen';
+import { ProductListScreen } from '../../screens/ProductList/ProductListScreen';
+import { SeriesListScreen } from '../../screens/SeriesList/SeriesListScreen';
 import { SparePartDetailScreen } from '../../screens/SparePartDetail/SparePartDetailScreen';
 
 export const catalogRoutes = [
-  { name: 'ProductCategory', component: ProductCategoryScreen, titleKey: 'search.allProducts' },
+  { name: 'ProductList', component: ProductListScreen, titleKey: 'browse.allProducts' },
+  { name: 'SeriesList', component: SeriesListScreen, titleKey: 'browse.series' },
   { name: 'SparePartDetail', component: SparePartDetailScreen, titleKey: 'sparePart.title' },
   {
     name: 'FittingProductList',

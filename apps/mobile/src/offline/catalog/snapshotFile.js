@@ -41,12 +41,13 @@ export function loadOfflineCatalog(fileSystem) {
 }
 
 /** Writes `text` to a new file and updates the store last, so a failure keeps the previous one. */
-export function storeSnapshot(fileSystem, text, { etag, confirmedAt }) {
+export function storeSnapshot(fileSystem, text, { snapshot, etag, confirmedAt }) {
   return enqueueFileAccess(async () => {
     const path = `${SNAPSHOT_DIRECTORY}/${randomUUID()}.json`;
     await requireFreeSpace(fileSystem, text.length);
     await fileSystem.writeText(path, text);
     const sizeBytes = await fileSystem.getFileSize(path);
+    cache = { path, catalog: new OfflineCatalog(snapshot) };
     await useSnapshotStore.setState({ snapshotFile: { path, etag, sizeBytes, confirmedAt } });
     await deleteUnreferencedFiles(fileSystem, SNAPSHOT_DIRECTORY, [path]);
   });

@@ -1,51 +1,75 @@
 import { ApiError } from '../../api/ApiError';
 import * as productsService from '../../services/products.service';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { findEntry, getSavedEntries } from './libraryStore';
+import { normalizeIdentifier } from '../../utils/normalizeIdentifier';
+import { loadOfflineCatalog } from '../catalog/snapshotFile';
+import { getSnapshotFile } from '../catalog/snapshotStore';
+import { findEntry, getSavedEntries, markEntryRemoved, useLibraryStore } from './libraryStore';
+import { filterRecentEntries } from './recentProducts';
 import { deleteReplacedFiles, saveProduct } from './savedProducts';
-
-const VERSION_BATCH_SIZE = 100;
+import { findJob } from './saveJobStore';
 
 const enqueueRefresh = createTaskQueue();
 
-/** Returns the index entry of the saved copy if it is older than `updatedAt`. */
-export function findOutdatedEntry({ materialNumber, updatedAt }) {
-  const entry = findEntry(getSavedEntries(), materialNumber);
-  return entry && entry.updatedAt < updatedAt ? entry : undefined;
-}
-
-async function listChangedVersions() {
-  const materialNumbers = getSavedEntries().map((entry) => entry.materialNumber);
-  const versions = [];
-  for (let index = 0; index < materialNumbers.length; index += VERSION_BATCH_SIZE) {
-    const batch = materialNumbers.slice(index, index + VERSION_BATCH_SIZE);
-    versions.push(...(await productsService.listProductVersions(batch)).items);
+/** Replaces the saved copy of `product` if that is older. */
+export async function updateSavedCopy(fileSystem, product) {
+  const entry = findEntry(getSavedEntries(), product.materialNumber);
+  if (entry && entry.updatedAt < product.updatedAt && !product.missingFileCounts) {
+    const { includesVideos } = findJob(product.materialNumber) ?? entry;
+    await saveProduct(fileSystem, product, includesVideos);
   }
-  return versions.filter(findOutdatedEntry);
 }
 
-async function refreshChangedProducts(fileSystem) {
-  const changedVersions = await listChangedVersions();
-  for (const { materialNumber } of changedVersions) {
-    const product = await productsService.getProduct(materialNumber);
-    // The user may have deleted the product during the request.
-    const entry = findOutdatedEntry(product);
-    if (entry) {
-      await saveProduct(fileSystem, product, entry.includesVideos);
+/** Marks the saved copy of a product that has left the catalog, and discards its viewed copy. */
+export function recordProductRemoval(materialNumber) {
+  markEntryRemoved(materialNumber);
+  filterRecentEntries((entry) => entry.materialKey !== normalizeIdentifier(materialNumber));
+}
+
+function listDifferingEntries(catalog) {
+  return getSavedEntries().filter((entry) => {
+    const updatedAt = catalog.getUpdatedAt(entry.materialNumber);
+    return updatedAt ? entry.updatedAt < updatedAt : !entry.isRemoved;
+  });
+}
+
+/** The server decides, because a product can be newer than the snapshot. */
+async function refreshEntry(fileSystem, { materialNumber }) {
+  try {
+    await updateSavedCopy(fileSystem, await productsService.getProduct(materialNumber));
+  } catch (error) {
+    if (error.code !== 'PRODUCT_NOT_FOUND') {
+      throw error;
     }
+    recordProductRemoval(materialNumber);
   }
-  if (changedVersions.length > 0) {
-    await deleteReplacedFiles(fileSystem);
+}
+
+async function refreshCopies(fileSystem) {
+  const snapshotPath = getSnapshotFile()?.path;
+  const isCompared = snapshotPath === useLibraryStore.getState().comparedSnapshotPath;
+  const catalog = isCompared ? null : await loadOfflineCatalog(fileSystem);
+  if (!catalog) {
+    return;
+  }
+
+  filterRecentEntries((entry) => catalog.getUpdatedAt(entry.materialNumber));
+  for (const entry of listDifferingEntries(catalog)) {
+    await refreshEntry(fileSystem, entry);
+  }
+  await deleteReplacedFiles(fileSystem);
+  if (listDifferingEntries(catalog).length === 0) {
+    useLibraryStore.setState({ comparedSnapshotPath: snapshotPath });
   }
 }
 
 /**
- * Updates the saved products that changed in the catalog, and keeps those that have left it.
- * A failed request ends the refresh, and the next one continues with what is still outdated.
+ * Brings the saved and viewed products up to the snapshot. A failed request ends the refresh, and
+ * the next one continues with what is still outdated.
  */
 export async function refreshLibrary(fileSystem) {
   try {
-    await enqueueRefresh(() => refreshChangedProducts(fileSystem));
+    await enqueueRefresh(() => refreshCopies(fileSystem));
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;

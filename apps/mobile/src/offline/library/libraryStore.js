@@ -1,24 +1,21 @@
 import { normalizeIdentifier } from '../../utils/normalizeIdentifier';
-import { omitKey } from '../../utils/omitKey';
+import { summarizeProduct } from '../../utils/summarizeProduct';
 import { createPersistentStore } from '../persistentStore';
 
 /**
- * The index of the products on the phone, newest first. Their payloads are files, because
- * AsyncStorage holds only 6 MB on Android. All accounts on the phone share `savedEntries`.
+ * The index of the saved products, newest first, which all users of the phone share.
+ * `comparedSnapshotPath` names the snapshot with which all of them are known to agree.
  */
-export const useLibraryStore = createPersistentStore('library', {
-  savedEntries: [],
-  recentEntriesByAccount: {},
-  needsCleanup: false,
-});
+export const useLibraryStore = createPersistentStore(
+  'library',
+  { savedEntries: [], needsCleanup: false, comparedSnapshotPath: null },
+  { isInFile: true },
+);
 
 /** An index entry is a product summary, with the keys to find it by and its payload's path. */
 export function createIndexEntry(product, payloadPath) {
   return {
-    materialNumber: product.materialNumber,
-    name: product.name,
-    category: product.category,
-    imageUrl: product.imageUrls[0] ?? null,
+    ...summarizeProduct(product),
     materialKey: normalizeIdentifier(product.materialNumber),
     gtin: product.ean?.padStart(14, '0') ?? null,
     updatedAt: product.updatedAt,
@@ -40,12 +37,14 @@ export function getSavedEntries() {
   return useLibraryStore.getState().savedEntries;
 }
 
-export function getRecentEntries(userId) {
-  return useLibraryStore.getState().recentEntriesByAccount[userId] ?? [];
-}
-
-export function deleteRecentEntries(userId) {
-  useLibraryStore.setState(({ recentEntriesByAccount }) => ({
-    recentEntriesByAccount: omitKey(recentEntriesByAccount, userId),
-  }));
+/** Records that a saved product has left the catalog. Saving it again replaces the entry. */
+export function markEntryRemoved(materialNumber) {
+  const changedEntry = findEntry(getSavedEntries(), materialNumber);
+  if (changedEntry && !changedEntry.isRemoved) {
+    useLibraryStore.setState({
+      savedEntries: getSavedEntries().map((entry) =>
+        entry === changedEntry ? { ...entry, isRemoved: true } : entry,
+      ),
+    });
+  }
 }

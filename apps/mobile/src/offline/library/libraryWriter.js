@@ -13,7 +13,7 @@ import {
   omitEntry,
   useLibraryStore,
 } from './libraryStore';
-import { readPayload } from './offlineProducts';
+import { readPayload } from './productCopies';
 import { downloadProductFiles, listProductFiles } from './productFiles';
 
 const PAYLOADS_DIRECTORY = 'library/products';
@@ -60,11 +60,12 @@ export function writeProduct(fileSystem, product, options) {
       includesVideos,
       hasSafetyNotice: product.safetyNotices.length > 0,
     };
-    useLibraryStore.setState({
+    await useLibraryStore.setState({
       savedEntries: previousEntry
         ? getSavedEntries().map((savedEntry) => (savedEntry === previousEntry ? entry : savedEntry))
         : [entry, ...getSavedEntries()],
       needsCleanup: needsCleanup || Boolean(previousEntry),
+      comparedSnapshotPath: null,
     });
   });
 }

@@ -1,33 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import {
   FILE_ROUTE,
   interruptNextDownload,
   listDevicePaths,
   pauseNextDownload,
 } from '../../../test/downloads';
+import { getCollection } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addFile, createMediaAsset } from '../../../test/fake-api/routes/library';
 import { addProduct } from '../../../test/fake-api/routes/products';
 import { testDevice } from '../../../test/testDevice';
+import { renewSnapshot } from '../catalog/renewSnapshot';
 import { STALL_TIMEOUT_MS } from '../files/runWithStallTimeout';
+import { restoreOfflineState } from '../restoreOfflineState';
 import { getSavedFilePath } from './libraryFiles';
 import { refreshLibrary } from './libraryRefresh';
 import { MAX_LIBRARY_BYTES } from './librarySize';
 import { getSavedEntries, useLibraryStore } from './libraryStore';
-import { loadOfflineProduct } from './offlineProducts';
-import {
-  cancelSave,
-  changeSavedProduct,
-  deleteSavedProduct,
-  saveProduct,
-  useSaveJobStore,
-} from './savedProducts';
+import { loadProductCopy } from './productCopies';
+import { cancelSave, changeSavedProduct, deleteSavedProduct, saveProduct } from './savedProducts';
+import { listJobs } from './saveJobStore';
 
 let fileSystem;
 
-beforeEach(() => {
+beforeEach(async () => {
   ({ fileSystem } = testDevice);
-  useLibraryStore.setState(useLibraryStore.getInitialState());
-  useSaveJobStore.setState(useSaveJobStore.getInitialState());
+  await restoreOfflineState(fileSystem);
 });
 
 function addProductWithManual(fields) {
@@ -45,8 +44,13 @@ function replaceManual(product) {
   Object.assign(product, { media, updatedAt: '2026-02-01T09:00:00.000Z' });
 }
 
+async function renewAndRefresh() {
+  await renewSnapshot(fileSystem);
+  await refreshLibrary(fileSystem);
+}
+
 function listErrorCodes() {
-  return useSaveJobStore.getState().jobs.map((job) => job.error?.code);
+  return listJobs().map((job) => job.error?.code);
 }
 
 describe('saving', () => {
@@ -57,7 +61,7 @@ describe('saving', () => {
 
     expect(listErrorCodes()).toEqual(['DOWNLOAD_FAILED']);
     expect(getSavedEntries()).toEqual([]);
-    expect(testDevice.controls.files.size).toBe(0);
+    expect(listDevicePaths('library', 'partial-downloads')).toEqual([]);
   });
 
   it('rejects a file that ends early without an error', async () => {
@@ -68,20 +72,39 @@ describe('saving', () => {
     expect(listErrorCodes()).toEqual(['DOWNLOAD_FAILED']);
   });
 
-  it('fails when a download stalls', async () => {
+  it.each([
+    ['active', 'DOWNLOAD_FAILED'],
+    ['background', undefined],
+  ])('ends a download without progress in app state %s with %s', async (appState, errorCode) => {
     jest.useFakeTimers();
+    AppState.currentState = appState;
     jest
       .spyOn(fileSystem, 'downloadFile')
       .mockImplementation(
         (url, path, { signal }) =>
           new Promise((resolve, reject) => signal.addEventListener('abort', reject)),
       );
+    const product = addProductWithManual();
 
-    addSavedProduct();
+    saveProduct(fileSystem, product, false);
     await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
-    jest.useRealTimers();
 
-    expect(listErrorCodes()).toEqual(['DOWNLOAD_FAILED']);
+    const errorCodes = listErrorCodes();
+    AppState.currentState = 'active';
+    jest.useRealTimers();
+    await cancelSave(fileSystem, product.materialNumber);
+    expect(errorCodes).toEqual([errorCode]);
+  });
+
+  it('starts all downloads of a product before the first completes', async () => {
+    const imageUrls = Array.from({ length: 8 }, () => addFile('.jpg'));
+    Promise.all(imageUrls.map(pauseNextDownload)).then((responses) =>
+      responses.forEach((response) => response.end()),
+    );
+
+    await addSavedProduct({ imageUrls, media: [] });
+
+    expect(listDevicePaths('library/files')).toHaveLength(8);
   });
 
   it('downloads only the missing file on retry', async () => {
@@ -112,7 +135,7 @@ describe('saving', () => {
 
     expect(listErrorCodes()).toEqual([]);
     expect(getSavedEntries()).toEqual([]);
-    expect(testDevice.controls.files.size).toBe(0);
+    expect(listDevicePaths('library', 'partial-downloads')).toEqual([]);
   });
 
   it('refuses the second of two saves that exceed the cap together', async () => {
@@ -160,35 +183,65 @@ describe('deleting', () => {
     const product = await addSavedProduct();
     replaceManual(product);
     const pausedDownload = pauseNextDownload();
-    const refresh = refreshLibrary(fileSystem);
+    const refresh = renewAndRefresh();
     await pausedDownload;
 
     await Promise.all([deleteSavedProduct(fileSystem, product.materialNumber), refresh]);
 
     expect(getSavedEntries()).toEqual([]);
-    expect(testDevice.controls.files.size).toBe(0);
+    expect(listDevicePaths('library', 'partial-downloads')).toEqual([]);
   });
 });
 
 describe('refreshing', () => {
-  it('requests only the versions while the catalog is unchanged', async () => {
+  it('requests only the snapshot while the catalog is unchanged', async () => {
     await addSavedProduct({ media: [] });
+
+    await renewAndRefresh();
+
+    expect(fakeApi.requests.map(({ route }) => route)).toEqual(['GET /catalog-snapshot']);
+  });
+
+  it('marks a product that has left the catalog, and keeps its files', async () => {
+    await addSavedProduct();
+    getCollection('products').pop();
+
+    await renewAndRefresh();
+
+    expect(getSavedEntries()).toMatchObject([{ isRemoved: true }]);
+    expect(listDevicePaths('library/files')).toHaveLength(1);
+  });
+
+  it('does not mark a product that is newer than the snapshot', async () => {
+    await renewSnapshot(fileSystem);
+    await addSavedProduct();
 
     await refreshLibrary(fileSystem);
 
-    expect(fakeApi.requests.map(({ route }) => route)).toEqual(['POST /products/versions']);
+    expect(getSavedEntries()[0]).not.toHaveProperty('isRemoved');
+  });
+
+  it('clears the mark of a product that returns to the catalog', async () => {
+    const product = await addSavedProduct();
+    getCollection('products').pop();
+    await renewAndRefresh();
+    addProduct({ ...product, updatedAt: '2026-02-01T09:00:00.000Z' });
+
+    await renewAndRefresh();
+
+    expect(getSavedEntries()[0]).not.toHaveProperty('isRemoved');
   });
 
   it('replaces a changed file without downloading an unchanged one', async () => {
     const product = await addSavedProduct({ imageUrls: [addFile('.jpg')] });
     replaceManual(product);
 
-    await refreshLibrary(fileSystem);
+    await renewAndRefresh();
 
     const expectedPaths = [product.imageUrls[0], product.media[0].url].map(getSavedFilePath);
     expect(listDevicePaths('library/files')).toEqual(expectedPaths);
     expect(fakeApi.listRequests(FILE_ROUTE)).toHaveLength(3);
-    expect(await loadOfflineProduct(fileSystem, null, product.materialNumber)).toEqual(product);
+    expect(await loadProductCopy(fileSystem, null, product.materialNumber)).toEqual(product);
   });
 
   it('keeps the previous copy when a download is cut halfway', async () => {
@@ -197,11 +250,9 @@ describe('refreshing', () => {
     replaceManual(product);
     interruptNextDownload();
 
-    await refreshLibrary(fileSystem);
+    await renewAndRefresh();
 
-    expect(await loadOfflineProduct(fileSystem, null, product.materialNumber)).toEqual(
-      previousCopy,
-    );
+    expect(await loadProductCopy(fileSystem, null, product.materialNumber)).toEqual(previousCopy);
     expect(listDevicePaths('library/files')).toEqual([getSavedFilePath(previousCopy.media[0].url)]);
   });
 
@@ -210,9 +261,9 @@ describe('refreshing', () => {
     replaceManual(product);
     product.imageUrls = [addFile('.jpg')];
     interruptNextDownload();
-    await refreshLibrary(fileSystem);
+    await renewAndRefresh();
 
-    await refreshLibrary(fileSystem);
+    await renewAndRefresh();
 
     expect(fakeApi.listRequests(FILE_ROUTE)).toHaveLength(3);
   });
@@ -220,11 +271,36 @@ describe('refreshing', () => {
   it('continues after a refresh whose response was lost', async () => {
     const product = await addSavedProduct();
     replaceManual(product);
-    fakeApi.dropNextResponse('POST /products/versions');
-    await refreshLibrary(fileSystem);
+    fakeApi.dropNextResponse('GET /products/{materialNumber}');
+    await renewAndRefresh();
 
-    await refreshLibrary(fileSystem);
+    await renewAndRefresh();
 
     expect(getSavedEntries()).toMatchObject([{ updatedAt: product.updatedAt }]);
+  });
+});
+
+describe('the index', () => {
+  it('stays out of AsyncStorage with 2 GB of 100 KB products', async () => {
+    await addSavedProduct({ name: 'Concealed cistern with dual flush for drywall, 112 cm' });
+    const savedEntries = Array.from({ length: MAX_LIBRARY_BYTES / 1e5 }, (value, index) => ({
+      ...getSavedEntries()[0],
+      materialKey: String(index),
+    }));
+
+    await useLibraryStore.setState({ savedEntries });
+    await restoreOfflineState(fileSystem);
+
+    expect(getSavedEntries()).toHaveLength(20_000);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('is restored after a termination during the replacement of its file', async () => {
+    await addSavedProduct();
+    await fileSystem.moveFile('stores/fitterly.library.json', 'stores/fitterly.library.tmp');
+
+    await restoreOfflineState(fileSystem);
+
+    expect(getSavedEntries()).toHaveLength(1);
   });
 });

@@ -8,26 +8,23 @@ import { PagedList } from '../../components/ui/PagedList/PagedList';
 import { ProductRow } from '../../components/catalog/ProductRow/ProductRow';
 import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { SegmentedControl } from '../../components/ui/SegmentedControl/SegmentedControl';
-import {
-  useLibraryActions,
-  useRecentEntries,
-  useSavedEntries,
-  useSaveJobs,
-} from '../../hooks/useLibrary';
+import { useRecentEntries, useSavedEntries, useSaveJobs } from '../../hooks/useLibrary';
+import { useSnapshotRenewal } from '../../hooks/useSnapshot';
 import { findEntry } from '../../offline/library/libraryStore';
 import { MAX_RECENT_PRODUCT_COUNT } from '../../offline/library/recentProducts';
+import { CatalogStatus } from './components/CatalogStatus';
 import { SavedProductRow } from './components/SavedProductRow';
 import { StorageUsage } from './components/StorageUsage';
 
 const TABS = ['saved', 'recent'];
 
-export function OfflineLibraryScreen({ navigation }) {
+export function OfflineLibraryScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { refreshLibrary } = useLibraryActions();
+  const renewalQuery = useSnapshotRenewal();
   const savedEntries = useSavedEntries();
   const recentEntries = useRecentEntries();
   const newJobs = useSaveJobs().filter((job) => !findEntry(savedEntries, job.materialNumber));
-  const [selectedTab, setSelectedTab] = useState(TABS[0]);
+  const [selectedTab, setSelectedTab] = useState(route.params?.tab ?? TABS[0]);
   const [entryToDelete, setEntryToDelete] = useState(null);
 
   const isSavedTab = selectedTab === 'saved';
@@ -50,13 +47,11 @@ export function OfflineLibraryScreen({ navigation }) {
     const openProduct = () =>
       navigation.navigate('ProductDetail', { materialNumber: product.materialNumber });
 
-    return (
+    return isSavedTab ? (
+      <SavedProductRow product={product} onPress={openProduct} onDelete={setEntryToDelete} />
+    ) : (
       <ListGroup>
-        {isSavedTab ? (
-          <SavedProductRow product={product} onPress={openProduct} onDelete={setEntryToDelete} />
-        ) : (
-          <ProductRow product={product} onPress={openProduct} />
-        )}
+        <ProductRow product={product} onPress={openProduct} />
       </ListGroup>
     );
   }
@@ -64,11 +59,12 @@ export function OfflineLibraryScreen({ navigation }) {
   return (
     <ScreenFrame>
       <PagedList
-        query={{ data: { items: products }, refetch: refreshLibrary }}
+        query={{ data: { items: products }, refetch: renewalQuery.refetch }}
         getItemKey={(product) => product.materialKey}
         renderItem={renderProduct}
         header={
           <>
+            <CatalogStatus renewalQuery={renewalQuery} />
             <SegmentedControl
               options={TABS.map((tab) => ({ value: tab, label: t(`library.${tab}`) }))}
               value={selectedTab}

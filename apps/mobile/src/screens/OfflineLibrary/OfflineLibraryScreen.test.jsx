@@ -1,29 +1,51 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { listDevicePaths } from '../../../test/downloads';
+import { listDevicePaths, pauseNextDownload } from '../../../test/downloads';
+import { getCollection } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
 import { createMediaAsset } from '../../../test/fake-api/routes/library';
 import { addProduct } from '../../../test/fake-api/routes/products';
-import { pressButton, pressTab, setAirplaneMode, signInWithCode } from '../../../test/interactions';
+import {
+  pressButton,
+  pressTab,
+  setAirplaneMode,
+  signInWithCode,
+  typeText,
+} from '../../../test/interactions';
+import { loadDrawing } from '../../../test/partsListInteractions';
 import {
   openOfflineLibrary,
   openProduct,
   saveOpenProduct,
 } from '../../../test/productInteractions';
+import { writeReleasedCatalogStorage } from '../../../test/releasedCatalogStorage';
 import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
+import { restartOffline } from '../../../test/snapshots';
 import { endSession } from '../../auth/sessionStore';
 import { useLibraryStore } from '../../offline/library/libraryStore';
-import { saveProduct } from '../../offline/library/savedProducts';
+import { cancelSave, saveProduct } from '../../offline/library/savedProducts';
+import { restoreOfflineState } from '../../offline/restoreOfflineState';
 
 async function restartWithSavedProduct() {
   const product = addProduct({ media: [createMediaAsset('drawing', 'Dimensions', '.png')] });
   await renderApp();
   await openProduct(product);
   await saveOpenProduct();
-  await setAirplaneMode(true);
-  await restartApp();
+  await restartOffline();
   return product;
+}
+
+/** Leaves the device's files as they were halfway through a download. */
+async function terminateDuringSave(product) {
+  const { fileSystem, controls } = testDevice;
+  await restoreOfflineState(fileSystem);
+  const pausedDownload = pauseNextDownload();
+  saveProduct(fileSystem, product, false);
+  await pausedDownload;
+  const filesAtTermination = new Map(controls.files);
+  await cancelSave(fileSystem, product.materialNumber);
+  await restoreOfflineState(fileSystem);
+  filesAtTermination.forEach((chunks, path) => controls.files.set(path, chunks));
 }
 
 it('reaches Home on a cold start without a network', async () => {
@@ -67,21 +89,49 @@ it('shows a saved drawing after the documents directory has moved', async () => 
   });
 });
 
-it('opens a recently viewed product while its request hangs', async () => {
+it('shows the date and size of the catalog, whose download Home does not wait for', async () => {
+  const releaseResponse = fakeApi.delayNextResponse('GET /catalog-snapshot');
   await renderApp();
-  await openProduct(addProduct({ specs: { Finish: 'Chrome' } }));
-  await waitFor(() => expect(listDevicePaths('recent-products')).toHaveLength(1));
-  await restartApp();
   await openOfflineLibrary();
-  await pressTab('Recently viewed');
-  const pendingResponse = new Promise((resolve) =>
-    fakeApi.interceptNextResponse('GET /products/{materialNumber}', resolve),
-  );
+  await screen.findByText('Downloading …');
 
-  await pressButton(/^Basin mixer/);
+  releaseResponse();
 
-  expect(await screen.findByText('Chrome')).toBeOnTheScreen();
-  expect((await pendingResponse).response.closed).toBe(false);
+  expect(await screen.findByText(/1 KB · as of \d+ \w+ \d{4}/)).toBeOnTheScreen();
+});
+
+it('downloads the catalog on Retry after a lost response', async () => {
+  fakeApi.dropNextResponse('GET /catalog-snapshot');
+  await renderApp();
+  await openOfflineLibrary();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Catalog on this phone')).toBeOnTheScreen();
+});
+
+it('opens a saved product that has left the catalog with a warning', async () => {
+  await restartWithSavedProduct();
+  getCollection('products').pop();
+  await setAirplaneMode(false);
+  await openOfflineLibrary();
+
+  await pressButton('No longer in the catalog');
+
+  expect(await screen.findByText(/^This is your saved copy/)).toBeOnTheScreen();
+});
+
+it('reports a save that a restart interrupted, and completes it on Retry', async () => {
+  const product = addProduct({ media: [createMediaAsset('pdf', 'Manual', '.pdf')] });
+  await terminateDuringSave(product);
+  await renderApp();
+  await pressTab('Products');
+  await pressButton('Saving 1 product didn’t finish');
+  await screen.findByText('Saving was interrupted when the app closed.');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Delete Basin mixer' })).toBeOnTheScreen();
 });
 
 it('updates a saved product on reconnect', async () => {
@@ -111,7 +161,7 @@ it('shows another user the saved products, but not the viewed ones', async () =>
 it('deletes the leftovers of a terminated save at the next start', async () => {
   await restartWithSavedProduct();
   const expectedPaths = listDevicePaths('library');
-  useLibraryStore.setState({ needsCleanup: true });
+  await useLibraryStore.setState({ needsCleanup: true });
   await testDevice.fileSystem.writeText('library/files/orphan.pdf', 'complete');
   await testDevice.fileSystem.writeText('partial-downloads/1', 'partial');
 
@@ -122,30 +172,47 @@ it('deletes the leftovers of a terminated save at the next start', async () => {
   );
 });
 
-describe('with 500 saved products', () => {
+it('starts without reading the snapshot or a payload', async () => {
+  await restartWithSavedProduct();
+  const readText = jest.spyOn(testDevice.fileSystem, 'readText');
+
+  await restartApp();
+
+  expect(readText.mock.calls.flat().filter((path) => !path.startsWith('stores/'))).toEqual([]);
+});
+
+describe('offline, with the storage of version 1.0', () => {
   beforeEach(async () => {
-    useLibraryStore.setState(useLibraryStore.getInitialState());
-    const name = 'Concealed cistern with dual flush for drywall installation, 112 cm';
-    for (let index = 0; index < 500; index += 1) {
-      const product = addProduct({ name, specs: { Description: 'x'.repeat(20_000) } });
-      await saveProduct(testDevice.fileSystem, product, false);
-    }
+    const user = addUser();
+    await writeReleasedCatalogStorage(user);
+    await setAirplaneMode(true);
+    await renderApp({ user });
+    await restartApp();
   });
 
-  it('keeps AsyncStorage below 2 MB', async () => {
-    const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-
-    expect(useLibraryStore.getState().savedEntries).toHaveLength(500);
-    expect(Buffer.byteLength(storedItems.join())).toBeLessThan(2e6);
-  });
-
-  it('starts and opens the library without reading a payload', async () => {
-    const readText = jest.spyOn(testDevice.fileSystem, 'readText');
-    await renderApp();
-
+  it('opens a saved product with its drawing', async () => {
     await openOfflineLibrary();
 
-    expect(screen.getByText(/^500 products, /)).toBeOnTheScreen();
-    expect(readText).not.toHaveBeenCalled();
+    await pressButton(/^Saved cistern/);
+    await loadDrawing();
+
+    expect(screen.getByRole('button', { name: 'Position 1' })).toBeOnTheScreen();
+  });
+
+  it('opens a recently viewed product', async () => {
+    await pressTab('Products');
+
+    await pressButton(/^Viewed mixer/);
+
+    expect(await screen.findByText('2 kg')).toBeOnTheScreen();
+  });
+
+  it('finds and opens an earlier search result', async () => {
+    await pressTab('Products');
+
+    await typeText('Search spare parts and products', 'aerator');
+    await pressButton(/^Found aerator/);
+
+    expect(await screen.findByRole('heading', { name: 'Found aerator' })).toBeOnTheScreen();
   });
 });

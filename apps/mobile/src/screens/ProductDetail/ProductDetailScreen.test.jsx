@@ -7,18 +7,16 @@ import {
 } from '../../../test/downloads';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { createMediaAsset } from '../../../test/fake-api/routes/library';
-import { addProduct } from '../../../test/fake-api/routes/products';
+import { addProduct, summarizeProduct } from '../../../test/fake-api/routes/products';
 import { pressButton, pressElement, pressTab, setAirplaneMode } from '../../../test/interactions';
 import { openProduct, saveOpenProduct } from '../../../test/productInteractions';
 import { renderApp, testDevice } from '../../../test/renderApp';
-import { useSaveJobStore } from '../../offline/library/savedProducts';
+import { restartOffline, waitForSnapshot } from '../../../test/snapshots';
 
 const READABLE_PDF = {
   uri: expect.stringMatching(/^file:.*\/Manual - Basin mixer\.pdf$/),
   mimeType: 'application/pdf',
 };
-
-beforeEach(() => useSaveJobStore.setState(useSaveJobStore.getInitialState()));
 
 async function openProductTab(tabName, { videoBytes = 2e6 } = {}) {
   const manual = createMediaAsset('pdf', 'Manual', '.pdf', 1e6);
@@ -40,6 +38,69 @@ it('shows the rest of a long specification table on request', async () => {
   await pressButton('Show all');
 
   expect(screen.getByText('2 kg')).toBeOnTheScreen();
+});
+
+it("keeps a numeric specification label at the catalog's index", async () => {
+  const specs = { Weight: 'Value 1', 2024: 'Value 2' };
+  await renderApp();
+
+  await openProduct(addProduct({ specs, specLabels: ['Weight', '2024'] }));
+
+  expect(screen.getAllByText(/^Value/)[1]).toHaveTextContent('Value 2');
+});
+
+it('opens another finish of the model', async () => {
+  const blackMixer = addProduct({ series: 'Lumera', finish: 'Matte black' });
+  await renderApp();
+  await openProduct(addProduct({ otherFinishes: [summarizeProduct(blackMixer)] }));
+
+  await pressButton(/^Matte black/);
+
+  expect(await screen.findByRole('heading', { name: 'Lumera Basin mixer' })).toBeOnTheScreen();
+});
+
+describe('a product that was never opened', () => {
+  let product;
+
+  beforeEach(async () => {
+    const media = [createMediaAsset('pdf', 'Manual', '.pdf')];
+    product = addProduct({ category: 'Taps', specs: { Weight: '2 kg' }, media });
+    await renderApp();
+  });
+
+  it('opens offline, and says that its files are not on the phone', async () => {
+    await restartOffline();
+
+    await openProduct(product);
+    await pressTab('Files');
+
+    expect(screen.getByText('2 kg')).toBeOnTheScreen();
+    expect(screen.getByText(/^1 file is not on this phone/)).toBeOnTheScreen();
+  });
+
+  it('shows its files when the network returns', async () => {
+    await restartOffline();
+    await openProduct(product);
+    await pressTab('Files');
+
+    await setAirplaneMode(false);
+
+    expect(await screen.findByText('Manual')).toBeOnTheScreen();
+  });
+
+  it('opens while its request hangs', async () => {
+    await waitForSnapshot();
+    const pendingResponse = new Promise((resolve) =>
+      fakeApi.interceptNextResponse('GET /products/{materialNumber}', resolve),
+    );
+    await pressTab('Products');
+    await pressButton(/^Taps/);
+
+    await pressButton(/^Basin mixer/);
+
+    expect(await screen.findByText('2 kg')).toBeOnTheScreen();
+    expect((await pendingResponse).response.closed).toBe(false);
+  });
 });
 
 describe('files', () => {

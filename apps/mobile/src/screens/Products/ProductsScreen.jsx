@@ -1,19 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CatalogSearch } from '../../components/catalog/CatalogSearch/CatalogSearch';
 import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { SearchBar } from '../../components/ui/SearchBar/SearchBar';
-import { SearchResults } from '../../components/catalog/SearchResults/SearchResults';
-import { SegmentedControl } from '../../components/ui/SegmentedControl/SegmentedControl';
 import { useSearchInput } from '../../hooks/useSearchInput';
-import { CategoryGrid } from './components/CategoryGrid';
-import { ProductShortcuts } from './components/ProductShortcuts';
-
-const SCOPES = ['spareParts', 'products'];
+import { CatalogOverview } from './components/CatalogOverview';
 
 export function ProductsScreen() {
   const { t } = useTranslation();
   const { text, setText, query } = useSearchInput();
-  const [scope, setScope] = useState(SCOPES[0]);
 
   return (
     <ScreenFrame title={t('tabs.products')}>
@@ -22,20 +16,8 @@ export function ProductsScreen() {
         placeholder={t('search.placeholder')}
         text={text}
         onChangeText={setText}
-      >
-        {query !== '' && (
-          <SegmentedControl
-            options={SCOPES.map((value) => ({ value, label: t(`search.${value}.title`) }))}
-            value={scope}
-            onChange={setScope}
-          />
-        )}
-      </SearchBar>
-      {query === '' ? (
-        <CategoryGrid header={<ProductShortcuts />} />
-      ) : (
-        <SearchResults scope={scope} query={query} />
-      )}
+      />
+      {query === '' ? <CatalogOverview /> : <CatalogSearch query={query} />}
     </ScreenFrame>
   );
 }

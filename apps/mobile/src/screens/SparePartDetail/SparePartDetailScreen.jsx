@@ -21,7 +21,7 @@ const IMAGE_HEIGHT = 200;
 export function SparePartDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const partQuery = useSparePart(route.params.partNumber);
+  const partQuery = useSparePart(route.params);
   const { addPart, confirmation } = usePartAddition();
   const { titleOffset, handleHeadingLayout } = useTitleOffset();
 

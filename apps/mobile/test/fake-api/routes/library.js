@@ -34,9 +34,4 @@ export const handlers = {
   'GET /files/{fileName}': getFileContent,
   'GET /thumbnails/{fileName}': getFileContent,
   'GET /private-files/{fileName}': getFileContent,
-  'POST /products/versions': ({ body }) => ({
-    items: getCollection('products')
-      .filter((product) => body.materialNumbers.includes(product.materialNumber))
-      .map(({ materialNumber, updatedAt }) => ({ materialNumber, updatedAt })),
-  }),
 };

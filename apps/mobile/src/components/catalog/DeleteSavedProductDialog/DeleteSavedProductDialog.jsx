@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLibraryActions } from '../../../hooks/useLibrary';
+import { formatProductName } from '../../../utils/productNames';
 import { ConfirmDialog } from '../../ui/ConfirmDialog/ConfirmDialog';
 
 /** Visible while `entry` is set. */
@@ -17,7 +18,7 @@ export function DeleteSavedProductDialog({ entry, onClose }) {
       isVisible={Boolean(entry)}
       isDestructive
       title={t('library.deleteTitle')}
-      message={t('library.deleteMessage', { name: entry?.name })}
+      message={t('library.deleteMessage', { name: entry && formatProductName(entry) })}
       confirmLabel={t('common.delete')}
       onConfirm={handleConfirm}
       onCancel={onClose}

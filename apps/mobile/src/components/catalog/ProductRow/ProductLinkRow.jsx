@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ProductRow } from './ProductRow';
 
 /** A `ProductRow` that opens the product's detail. */
-export function ProductLinkRow({ product }) {
+export function ProductLinkRow({ product, ...rowProps }) {
   const navigation = useNavigation();
   const { materialNumber } = product;
 
@@ -10,6 +10,7 @@ export function ProductLinkRow({ product }) {
     <ProductRow
       product={product}
       onPress={() => navigation.navigate('ProductDetail', { materialNumber })}
+      {...rowProps}
     />
   );
 }

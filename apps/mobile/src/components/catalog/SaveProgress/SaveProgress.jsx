@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatProductName } from '../../../utils/productNames';
 import { AppText } from '../../ui/AppText/AppText';
 import { ProgressBar } from '../../ui/ProgressBar/ProgressBar';
 import { useStyles } from './SaveProgress.styles';
 
-export function SaveProgress({ job: { name, percentage } }) {
+export function SaveProgress({ job }) {
+  const { percentage } = job;
+  const name = formatProductName(job);
   const { t } = useTranslation();
   const styles = useStyles();
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/ui/AppText/AppText';
-import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { LiveRegion } from '../../../components/ui/LiveRegion/LiveRegion';
@@ -10,6 +9,7 @@ import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFileOpening, useFileSharing } from '../../../hooks/useFiles';
 import { isImageUrl } from '../../../utils/fileNames';
 import { createFileTitle, listDocuments } from '../../../utils/productMedia';
+import { EmptyMediaList } from './EmptyMediaList';
 import { MediaRow } from './MediaRow';
 
 function FileRow({ product, asset }) {
@@ -59,7 +59,14 @@ export function FileList({ product }) {
   const documents = listDocuments(product);
 
   if (documents.length === 0) {
-    return <EmptyState icon="folder-open-outline" message={t('product.noFiles')} />;
+    return (
+      <EmptyMediaList
+        product={product}
+        mediaGroup="documents"
+        icon="folder-open-outline"
+        message={t('product.noFiles')}
+      />
+    );
   }
   return (
     <ListGroup>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pill } from '../../../components/ui/Pill/Pill';
 import { Thumbnail } from '../../../components/ui/Thumbnail/Thumbnail';
 import { Touchable } from '../../../components/ui/Touchable/Touchable';
 import { spacing } from '../../../theme';
@@ -31,7 +32,9 @@ export function ImageGallery({ product }) {
   const images = [...pictures, ...drawings];
 
   if (images.length === 0) {
-    return null;
+    return product.missingFileCounts?.images > 0 ? (
+      <Pill icon="cloud-offline-outline" label={t('product.missing.images')} />
+    ) : null;
   }
   return (
     <View>

@@ -6,6 +6,7 @@ import { ChoiceRow } from '../../../components/ui/ChoiceRow/ChoiceRow';
 import { DeleteSavedProductDialog } from '../../../components/catalog/DeleteSavedProductDialog/DeleteSavedProductDialog';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { SaveProgress } from '../../../components/catalog/SaveProgress/SaveProgress';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLibraryActions, useSavedEntry, useSaveJob } from '../../../hooks/useLibrary';
@@ -47,13 +48,16 @@ export function SaveOfflinePanel({ product }) {
         subtitle: t('library.contents'),
       };
 
+  if (product.missingFileCounts) {
+    return <Notice tone="neutral" message={t('library.needsConnection')} />;
+  }
   return (
     <View style={styles.panel}>
       <ListGroup>
         <ListRow {...summary} subtitle={isSaving ? null : summary.subtitle}>
           {isSaving && <SaveProgress job={job} />}
         </ListRow>
-        {videos.length > 0 && (
+        {videos.length > 0 && !savedEntry?.isRemoved && (
           <ChoiceRow
             role="checkbox"
             label={t('library.includeVideos')}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { listVideos } from '../../../utils/productMedia';
+import { EmptyMediaList } from './EmptyMediaList';
 import { MediaRow } from './MediaRow';
 
 export function VideoList({ product }) {
@@ -11,7 +11,14 @@ export function VideoList({ product }) {
   const videos = listVideos(product);
 
   if (videos.length === 0) {
-    return <EmptyState icon="videocam-outline" message={t('product.noVideos')} />;
+    return (
+      <EmptyMediaList
+        product={product}
+        mediaGroup="videos"
+        icon="videocam-outline"
+        message={t('product.noVideos')}
+      />
+    );
   }
   return (
     <ListGroup>

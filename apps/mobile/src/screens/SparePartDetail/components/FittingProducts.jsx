@@ -9,8 +9,7 @@ import { Section } from '../../../components/ui/Section/Section';
 export function FittingProducts({ part }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { partNumber, fitsProducts, fitsProductCount, isOfflineCopy } = part;
-  const isIncomplete = fitsProducts.length !== fitsProductCount;
+  const { partNumber, fitsProducts, fitsProductCount, hasUnknownProducts } = part;
 
   return (
     <Section title={t('sparePart.fittingProducts')}>
@@ -21,11 +20,11 @@ export function FittingProducts({ part }) {
           ))}
         </ListGroup>
       )}
-      {fitsProductCount === 0 && <AppText color="muted">{t('sparePart.noProducts')}</AppText>}
-      {isIncomplete && isOfflineCopy && (
-        <AppText color="muted">{t('sparePart.offlineProducts')}</AppText>
+      {fitsProductCount === 0 && !hasUnknownProducts && (
+        <AppText color="muted">{t('sparePart.noProducts')}</AppText>
       )}
-      {isIncomplete && !isOfflineCopy && (
+      {hasUnknownProducts && <AppText color="muted">{t('sparePart.offlineProducts')}</AppText>}
+      {fitsProductCount > fitsProducts.length && (
         <Button
           variant="text"
           label={t('sparePart.showAllProducts', { total: fitsProductCount })}
