@@ -19,6 +19,7 @@ function ActionDialog({
   message,
   confirmLabel,
   color,
+  maxWidth = 'xs',
   successMessage,
   defaultValues,
   onSubmit,
@@ -29,6 +30,8 @@ function ActionDialog({
   const showNotification = useNotify();
   const refreshPage = useRefresh();
   const mutation = useApiMutation(onSubmit);
+  // New default values would reset the form after a refetch of the page.
+  const [initialValues] = useState(defaultValues);
 
   function cancelAction() {
     abandonAttempts();
@@ -58,13 +61,13 @@ function ActionDialog({
     <Dialog
       open
       fullWidth
-      maxWidth="xs"
+      maxWidth={maxWidth}
       onClose={children || mutation.isPending ? undefined : cancelAction}
       onClick={(event) => event.stopPropagation()}
     >
       <Form
         record={EMPTY_RECORD}
-        defaultValues={defaultValues}
+        defaultValues={initialValues}
         onSubmit={submitValues}
         disableInvalidFormNotification
       >

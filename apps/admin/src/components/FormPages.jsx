@@ -69,11 +69,15 @@ function ChangesForm({ transform = (values) => values, ...formProps }) {
  * Sends only the changed fields of `transform(values, loadedRecord)`. Waits for the server, so that
  * its validation errors appear at their fields.
  */
-export function EditPage({ isDeletable, transform, children, ...editProps }) {
+export function EditPage({ isDeletable, transform, queryOptions, children, ...editProps }) {
   return (
     <EditBase
       mutationMode="pessimistic"
-      queryOptions={{ onError: useMissingRecordRedirect(), refetchOnMount: 'always' }}
+      queryOptions={{
+        onError: useMissingRecordRedirect(),
+        refetchOnMount: 'always',
+        ...queryOptions,
+      }}
       // `requireAuth` has checked the session. A second check would delay the fetch of the record.
       disableAuthentication
       {...editProps}

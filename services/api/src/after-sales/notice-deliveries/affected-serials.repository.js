@@ -1,9 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { PRODUCT_SUMMARY_JSON } from '../../catalog/products/products.sql.js';
-import {
-  IS_SERIAL_AFFECTED,
-  SAFETY_NOTICE_JSON,
-} from '../../catalog/safety-notices/safety-notices.sql.js';
+import { PRODUCT_SUMMARY_JSON, SAFETY_NOTICE_JSON } from '../../catalog/products/products.sql.js';
+import { IS_SERIAL_AFFECTED } from '../../catalog/safety-notices/safety-notices.sql.js';
 
 // Takes the notice ID, the company ID, and whether to include warranty extensions. An extension
 // is left out if a record of its serial has the same consumer.

@@ -1,5 +1,3 @@
-import { PRODUCT_SAFETY_NOTICES } from '../safety-notices/safety-notices.sql.js';
-
 // SQL fragments that describe the row of `products` in scope.
 
 /** The thumbnail of the first picture. */
@@ -18,6 +16,23 @@ export const PRODUCT_SUMMARY_JSON = `json_build_object(
 /** Matches `mediaAssetSchema`, for the row of `media_assets` in scope. */
 export const MEDIA_ASSET_JSON = `json_build_object(
   'id', id, 'kind', kind, 'title', title, 'url', url, 'sizeBytes', size_bytes
+)`;
+
+/** Matches `safetyNoticeSchema`, for the row of `safety_notices` that is in scope as `notice`. */
+export const SAFETY_NOTICE_JSON = `json_build_object(
+  'id', notice.id, 'title', notice.title, 'description', notice.description,
+  'instructions', notice.instructions,
+  'producedFrom', notice.produced_from, 'producedUntil', notice.produced_until,
+  'issuedAt', to_char(
+    coalesce(notice.corrected_at, notice.published_at) AT TIME ZONE 'UTC',
+    'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+  )
+)`;
+
+/** The published notices of the row of `products` in scope, newest first. */
+export const PRODUCT_SAFETY_NOTICES = `(
+  SELECT coalesce(json_agg(${SAFETY_NOTICE_JSON} ORDER BY notice.published_at DESC, notice.id), '[]')
+  FROM safety_notices notice WHERE notice.product_id = products.id AND notice.state = 'published'
 )`;
 
 const MAX_OTHER_FINISH_COUNT = 50;

@@ -13,7 +13,7 @@ const SORT_COLUMNS = {
 };
 
 const SELECT_NOTICES = `
-  SELECT notice.*, material_number, products.name AS product_name, (
+  SELECT notice.*, material_number, products.name AS product_name, series, finish, (
     SELECT count(DISTINCT company_id) FROM safety_notice_deliveries WHERE notice_id = notice.id
   ) AS notified_company_count
   FROM safety_notices notice JOIN products ON products.id = notice.product_id`;
@@ -28,7 +28,8 @@ export class AdminSafetyNoticesRepository {
   listNotices(executor, query) {
     return queryAdminList(executor, {
       sql: `${SELECT_NOTICES}
-            WHERE ($1::text IS NULL OR title ~* $1 OR products.name ~* $1 OR material_key LIKE $2)
+            WHERE ($1::text IS NULL OR title ~* $1 OR material_key LIKE $2
+                OR concat_ws(' ', series, products.name, finish) ~* $1)
               AND ($3::text IS NULL OR state = $3)`,
       values: [
         createSearchPattern(query.q),

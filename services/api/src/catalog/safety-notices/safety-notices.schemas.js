@@ -8,7 +8,11 @@ import {
   dateInputSchema,
   timestampSchema,
 } from '../../infrastructure/common/schemas.js';
-import { identifierKeySchema, safetyNoticeSchema } from '../products/products.schemas.js';
+import {
+  identifierKeySchema,
+  safetyNoticeSchema,
+  productNameFields,
+} from '../products/products.schemas.js';
 
 const noticeStateSchema = z.enum(['draft', 'published', 'withdrawn']);
 
@@ -53,7 +57,7 @@ export const adminNoticeSchema = safetyNoticeSchema
   .omit({ issuedAt: true })
   .extend({
     materialNumber: z.string(),
-    productName: z.string(),
+    ...productNameFields,
     state: noticeStateSchema,
     createdAt: timestampSchema,
     publishedAt: timestampSchema.nullable(),

@@ -1,4 +1,4 @@
-import { SAFETY_NOTICE_JSON } from '../safety-notices/safety-notices.sql.js';
+import { SAFETY_NOTICE_JSON } from '../products/products.sql.js';
 import { DICTIONARY_COLUMNS } from '../search/search-index.sql.js';
 
 // In both statements, $1 is the format version and $2 the manufacturer's name.

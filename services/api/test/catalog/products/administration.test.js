@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { formatProductName } from '../../../src/catalog/products/product-name.js';
 import { createUser } from '../../factories/accounts.js';
 import { createProduct } from '../../factories/catalog.js';
 import { getProduct, importFile, useEmptyCatalog } from '../imports/import-requests.js';
@@ -128,4 +129,55 @@ it('lists each category once', async () => {
   }
 
   expect(await listIds('product-categories')).toEqual(['Cisterns', 'Taps']);
+});
+
+describe('the finishes of a model', () => {
+  const MODEL = { name: 'Mixer', series: 'Velora', modelNumber: '410' };
+
+  it('list each other', async () => {
+    await createProduct({ ...MODEL, materialNumber: '4102', finish: 'Black' });
+    await createProduct({ ...MODEL, modelNumber: '411' });
+
+    await sendRequest('post', 'products', { ...MODEL, materialNumber: '4101', finish: 'Chrome' });
+
+    expect(await getProduct('4101')).toMatchObject({
+      ...MODEL,
+      finish: 'Chrome',
+      otherFinishes: [{ materialNumber: '4102', series: 'Velora', finish: 'Black' }],
+    });
+  });
+
+  it.each([
+    ['added', 'post', 'products', { ...MODEL, materialNumber: '4103' }],
+    ['moved to another model', 'patch', 'products/4102', { modelNumber: '411' }],
+    ['deleted', 'delete', 'products/4102'],
+  ])('advance updatedAt when one is %s', async (description, method, path, body) => {
+    await createProduct({ ...MODEL, materialNumber: '4101' });
+    await createProduct({ ...MODEL, materialNumber: '4102' });
+    const updatedAt = advanceClock();
+
+    await sendRequest(method, path, body);
+
+    expect((await getProduct('4101')).updatedAt).toBe(updatedAt);
+  });
+
+  it.each([
+    [{ name: 'Mixer', series: 'Velora', finish: 'Chrome' }, 'Velora Mixer, Chrome'],
+    [
+      { name: 'Velora mixer (chrome)', series: 'Velora', finish: 'Chrome' },
+      'Velora mixer (chrome)',
+    ],
+    [{ name: 'Mixer', series: 'Mix', finish: null }, 'Mix Mixer'],
+  ])('format %j as %s', (product, expectedName) => {
+    expect(formatProductName(product)).toBe(expectedName);
+  });
+});
+
+it('keeps the index of a numeric specification label, also after another change', async () => {
+  const specs = { Height: '90 mm', 2024: 'Revised' };
+  await sendRequest('post', 'products', { ...FIELDS, specs, specLabels: ['Height', '2024'] });
+
+  await sendRequest('patch', 'products/410.1', { name: 'Tap' });
+
+  expect(await getProduct('410.1')).toMatchObject({ specs, specLabels: ['Height', '2024'] });
 });

@@ -1,23 +1,28 @@
-import { Autocomplete, MenuItem, TextField } from '@mui/material';
+import { Autocomplete, Button, MenuItem, TextField, Typography } from '@mui/material';
 import { useState } from 'react';
 import { useRecordContext } from 'react-admin';
+import { formatCount } from '../../../formatters';
 import { useSuggestions } from '../../../hooks/useSuggestions';
-import { PRODUCT_SORT } from '../products/ProductReferences';
+import { formatProductName } from '../products/productNames';
+import { formatProduct, PRODUCT_SORT } from '../products/ProductReferences';
 import { FILE_KIND_CHOICES } from './fileKinds';
 
 // Each input edits the draft of its table row through `onChange(draftId, changes)`.
 
 const MAX_TITLE_LENGTH = 200;
 
-function describeMissingProduct({ length }) {
+function describeMissingProduct({ length }, unconfirmedProducts) {
+  if (unconfirmedProducts.length > 0) {
+    return 'The number in the name could also be a counter or a year.';
+  }
   if (length === 0) {
     return 'The name has no known material number.';
   }
   return length === 1 ? 'Required' : `The name matches ${length} products. Choose one or more.`;
 }
 
-export function DraftProductsInput({ onChange }) {
-  const { id, candidates, products } = useRecordContext();
+function ProductsAutocomplete({ onChange }) {
+  const { id, candidates, unconfirmedProducts, products } = useRecordContext();
   const [isOpen, setIsOpen] = useState(false);
   const { suggestions, isLoading, searchText, setSearchText } = useSuggestions(
     'products',
@@ -34,7 +39,7 @@ export function DraftProductsInput({ onChange }) {
       value={products}
       options={candidates.length > 1 && !searchText ? candidates : suggestions}
       filterOptions={(options) => options}
-      getOptionLabel={({ materialNumber, name }) => `${materialNumber} ${name}`}
+      getOptionLabel={(product) => `${product.materialNumber} ${formatProductName(product)}`}
       isOptionEqualToValue={(option, value) => option.materialNumber === value.materialNumber}
       loading={isLoading}
       noOptionsText="No product matches"
@@ -48,7 +53,7 @@ export function DraftProductsInput({ onChange }) {
           margin="none"
           placeholder={isMissing ? 'Choose a product' : undefined}
           error={isMissing}
-          helperText={isMissing && describeMissingProduct(candidates)}
+          helperText={isMissing && describeMissingProduct(candidates, unconfirmedProducts)}
           slotProps={{ htmlInput: { ...inputProps, 'aria-label': 'Products' } }}
         />
       )}
@@ -57,8 +62,38 @@ export function DraftProductsInput({ onChange }) {
   );
 }
 
+export function DraftProductsInput({ onChange }) {
+  const { id, products, unconfirmedProducts, waitingCount } = useRecordContext();
+  if (waitingCount > 0) {
+    return (
+      <Typography variant="body2">
+        Named in an import for {formatCount(waitingCount, 'product or part', 'products or parts')}
+      </Typography>
+    );
+  }
+  return (
+    <>
+      <ProductsAutocomplete onChange={onChange} />
+      {products.length === 0 &&
+        unconfirmedProducts.map((product) => (
+          <Button
+            key={product.materialNumber}
+            size="small"
+            onClick={() => onChange(id, { products: [product] })}
+            sx={{ textAlign: 'left' }}
+          >
+            Confirm {formatProduct(product)}
+          </Button>
+        ))}
+    </>
+  );
+}
+
 export function DraftKindInput({ onChange }) {
-  const { id, kind } = useRecordContext();
+  const { id, kind, waitingCount } = useRecordContext();
+  if (waitingCount > 0) {
+    return null;
+  }
   return (
     <TextField
       select
@@ -81,8 +116,8 @@ export function DraftKindInput({ onChange }) {
 }
 
 export function DraftTitleInput({ onChange }) {
-  const { id, kind, title } = useRecordContext();
-  if (kind === 'image') {
+  const { id, kind, title, waitingCount } = useRecordContext();
+  if (kind === 'image' || waitingCount > 0) {
     return null;
   }
   const isMissing = !title.trim();

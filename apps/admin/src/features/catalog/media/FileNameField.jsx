@@ -1,6 +1,7 @@
 import { Box, Typography } from '@mui/material';
 import { useRecordContext } from 'react-admin';
 import { formatFileSize } from '../../../formatters';
+import { WebmWarning } from './WebmWarning';
 
 export function FileNameField() {
   const { file } = useRecordContext();
@@ -10,6 +11,7 @@ export function FileNameField() {
       <Typography variant="caption" component="div" color="text.secondary">
         {formatFileSize(file.size)}
       </Typography>
+      <WebmWarning fileName={file.name} />
     </Box>
   );
 }

@@ -38,7 +38,7 @@ export function FileUploadPage() {
     <Stack spacing={2} sx={{ mt: 2 }}>
       <Title title="File upload" />
       <Panel title="Add files to many products at once">
-        <FileSelection hint="Each file goes to the product whose material number is in its name, such as 41010100_dimensions.pdf. You can check the list before anything is uploaded." />
+        <FileSelection hint="Each file goes to the products that an import named it for, or else to the one whose material number is in its name, such as 41010100_dimensions.pdf. You can check the list before anything is uploaded." />
       </Panel>
       <UploadsPanel />
     </Stack>

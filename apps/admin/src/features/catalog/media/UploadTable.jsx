@@ -17,6 +17,9 @@ const STATUS_CHOICES = [
 ];
 
 function renderProductLink({ product, kind }) {
+  if (!product) {
+    return 'As named in the import';
+  }
   return (
     <ProductLink
       materialNumber={product.materialNumber}
@@ -92,7 +95,7 @@ export function UploadTable({ uploads, hasProductColumn }) {
 /** Shows the uploads of `product` that have not completed. */
 export function ProductUploadTable({ product: { materialNumber } }) {
   const uploads = useUploads().filter(
-    ({ product, status }) => product.materialNumber === materialNumber && status !== 'completed',
+    ({ product, status }) => product?.materialNumber === materialNumber && status !== 'completed',
   );
   return uploads.length > 0 && <UploadTable uploads={uploads} />;
 }

@@ -5,19 +5,23 @@ import { useUploadQueue } from './useUploadQueue';
 
 // A draft is a selected file that is not queued yet: `{id, file, candidates, products, kind, title}`.
 // `candidates` are the products that its name matches, and `products` are those that will get it.
+// `unconfirmedProducts` need a click first. With a `waitingCount`, an import has assigned the file.
 
 const MATCH_BATCH_SIZE = 100;
 const NO_DRAFTS = [];
 const fileNameCollator = new Intl.Collator('en', { numeric: true });
 
-export function isDraftComplete({ products, kind, title }) {
-  return products.length > 0 && kind !== null && (kind === 'image' || title.trim() !== '');
+export function isDraftComplete({ waitingCount, products, kind, title }) {
+  const isDescribed = kind === 'image' || (kind !== null && title.trim() !== '');
+  return waitingCount > 0 || (products.length > 0 && isDescribed);
 }
 
-function createDraft(file, { products: candidates, kind, title }, product) {
-  const matchedProducts = candidates.length === 1 ? candidates : [];
+function createDraft(file, { products: candidates, ...match }, product) {
   const id = [file.path, file.size, file.lastModified].join(':');
-  return { id, file, candidates, products: product ? [product] : matchedProducts, kind, title };
+  const draft = { ...match, id, file, candidates };
+  return product
+    ? { ...draft, products: [product], waitingCount: 0 }
+    : { ...draft, products: candidates.length === 1 && !match.waitingCount ? candidates : [] };
 }
 
 function getBaseName({ file }) {
@@ -72,14 +76,7 @@ export function useFileDrafts(product) {
   }
 
   function uploadCompleteDrafts() {
-    enqueueUploads(
-      drafts
-        .filter(isDraftComplete)
-        .sort(compareFileNames)
-        .flatMap(({ file, products, kind, title }) =>
-          products.map((target) => ({ file, product: target, kind, title })),
-        ),
-    );
+    enqueueUploads(drafts.filter(isDraftComplete).sort(compareFileNames));
     setDrafts((current) => current.filter((draft) => !isDraftComplete(draft)));
   }
 

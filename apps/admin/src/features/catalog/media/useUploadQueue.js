@@ -10,25 +10,47 @@ const NO_UPLOADS = [];
 const MAX_IMAGE_MEGABYTES = 15;
 const MAX_MEDIA_MEGABYTES = 1024;
 
-function sendUpload({ file, product, kind, title, signal, onProgress }) {
-  const productPath = getRecordPath('products', product.materialNumber);
-  const options = { signal, onProgress };
+/** A file without `products` goes to those that wait for its name since an import. */
+function sendUpload({ requestId, file, products, kind, title, signal, onProgress }) {
+  const options = {
+    signal,
+    onProgress,
+    maxMegabytes: MAX_MEDIA_MEGABYTES,
+    headers: { 'Idempotency-Key': requestId },
+  };
+  if (products.length === 0) {
+    return uploadFile('/imported-files/uploads', file, options);
+  }
+  const [materialNumber, ...otherNumbers] = products.map((product) => product.materialNumber);
+  const productPath = getRecordPath('products', materialNumber);
+  const sharedWith = otherNumbers.join('\n');
   return kind === 'image'
-    ? uploadFile(`${productPath}/images`, file, { ...options, maxMegabytes: MAX_IMAGE_MEGABYTES })
-    : uploadFile(`${productPath}/media`, file, {
+    ? uploadFile(`${productPath}/images`, file, {
         ...options,
-        maxMegabytes: MAX_MEDIA_MEGABYTES,
-        fields: { kind, title },
-      });
+        maxMegabytes: MAX_IMAGE_MEGABYTES,
+        fields: { sharedWith },
+      })
+    : uploadFile(`${productPath}/media`, file, { ...options, fields: { kind, title, sharedWith } });
+}
+
+function isFileQuery({ queryKey: [name] }) {
+  return /^\/?(products|imported-files)/.test(name);
 }
 
 function confirmUnload(event) {
   event.preventDefault();
 }
 
-/** Returns the uploads, whose `status` is `queued`, `uploading`, `completed` or `failed`. */
+/** Returns a row per file and product. `status` is `queued`, `uploading`, `completed` or `failed`. */
 export function useUploads() {
-  return useStore(STORE_KEY, NO_UPLOADS)[0];
+  const [uploads] = useStore(STORE_KEY, NO_UPLOADS);
+  return uploads.flatMap((upload) =>
+    (upload.products.length > 0 ? upload.products : [null]).map((product, index) => ({
+      ...upload,
+      id: `${upload.requestId}:${index}`,
+      product,
+    })),
+  );
 }
 
 /** Sends one file at a time, because a product lists its files in the order of their arrival. */
@@ -47,10 +69,12 @@ export function useUploadQueue() {
   }
 
   function updateUploads(uploads, changes) {
-    const ids = new Set(uploads.map(({ id }) => id));
+    const ids = new Set(uploads.map(({ requestId }) => requestId));
     store.setItem(
       STORE_KEY,
-      listUploads().map((upload) => (ids.has(upload.id) ? { ...upload, ...changes } : upload)),
+      listUploads().map((upload) =>
+        ids.has(upload.requestId) ? { ...upload, ...changes } : upload,
+      ),
     );
   }
 
@@ -69,7 +93,7 @@ export function useUploadQueue() {
         signal,
         onProgress: (percent) => updateUploads([upload], { percent }),
       });
-      await queryClient.invalidateQueries({ queryKey: ['products'] });
+      await queryClient.invalidateQueries({ predicate: isFileQuery });
       updateUploads([upload], { status: 'completed' });
     } catch (error) {
       if (!signal.aborted) {
@@ -88,11 +112,11 @@ export function useUploadQueue() {
     updateUploads([upload], { status: 'failed', errorMessage: error.message });
   }
 
-  /** Each request is `{file, product, kind, title}`. */
+  /** Each request is `{file, products, kind, title}`. */
   function enqueueUploads(requests) {
     const uploads = requests.map((request) => ({
       ...request,
-      id: crypto.randomUUID(),
+      requestId: crypto.randomUUID(),
       status: 'queued',
     }));
     store.setItem(STORE_KEY, [...listUploads(), ...uploads]);
@@ -106,11 +130,11 @@ export function useUploadQueue() {
 
   /** Also cancels a running upload. */
   function removeUploads(uploads) {
-    const ids = new Set(uploads.map(({ id }) => id));
+    const ids = new Set(uploads.map(({ requestId }) => requestId));
     uploads.forEach(({ controller }) => controller?.abort());
     store.setItem(
       STORE_KEY,
-      listUploads().filter(({ id }) => !ids.has(id)),
+      listUploads().filter(({ requestId }) => !ids.has(requestId)),
     );
   }
 

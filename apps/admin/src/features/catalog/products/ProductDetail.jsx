@@ -6,11 +6,13 @@ import { FieldGrid } from '../../../components/FieldGrid';
 import { Panel } from '../../../components/Panel';
 import { RecordImage } from '../../../components/RecordImage';
 import { formatNumber } from '../../../formatters';
+import { MissingFilesNotice } from '../media/imported-files/MissingFilesNotice';
+import { formatProductName } from './productNames';
 import { PRODUCT_TABS } from './tabs';
 
 function SummaryPanel({ product }) {
   return (
-    <Panel title={product.name} actions={<EditButton variant="outlined" />}>
+    <Panel title={formatProductName(product)} actions={<EditButton variant="outlined" />}>
       <Stack direction="row" sx={{ gap: 3, alignItems: 'center' }}>
         <RecordImage imageUrl={product.imageUrl} height={88} />
         <Box sx={{ flex: 1 }}>
@@ -18,6 +20,9 @@ function SummaryPanel({ product }) {
             <TextField source="materialNumber" />
             <TextField source="ean" label="EAN" emptyText="–" />
             <TextField source="category" emptyText="–" />
+            <TextField source="series" emptyText="–" />
+            <TextField source="finish" emptyText="–" />
+            <TextField source="modelNumber" emptyText="–" />
             <TimestampField source="updatedAt" label="Last changed" />
           </FieldGrid>
         </Box>
@@ -53,6 +58,7 @@ export function ProductDetail() {
       {(product) => (
         <>
           <SummaryPanel product={product} />
+          <MissingFilesNotice materialNumber={product.materialNumber} />
           {/* Until the product has loaded, react-admin supplies its list row, without details. */}
           {product.specs ? <ProductTabs product={product} /> : <LinearProgress />}
         </>

@@ -15,6 +15,11 @@ function ProductInputs() {
         <TextInput source="ean" label="EAN" helperText="The barcode on the package." />
       </Stack>
       <TextInput source="name" validate={required()} />
+      <Stack direction="row" sx={{ width: '100%', gap: 2 }}>
+        <TextInput source="series" />
+        <TextInput source="finish" />
+        <TextInput source="modelNumber" helperText="The same for each finish of a model." />
+      </Stack>
       <CategoryInput source="category" helperText="Choose one, or type a new one." freeSolo />
       <SpecificationsInput />
     </>

@@ -25,6 +25,8 @@ export function ProductList() {
       />
       <DataTable.Col source="materialNumber" />
       <DataTable.Col source="name" />
+      <DataTable.Col source="series" disableSort />
+      <DataTable.Col source="finish" disableSort />
       <DataTable.Col source="category" />
       <DataTable.Col source="ean" label="EAN" disableSort />
       <DataTable.NumberCol source="mediaCount" label="Files" disableSort />

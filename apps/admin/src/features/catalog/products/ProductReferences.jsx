@@ -1,11 +1,12 @@
 import { AutocompleteInput, Link, ReferenceInput } from 'react-admin';
 import { getRecordPath } from '../../../api/dataProvider';
 import { useRoleCheck } from '../../../hooks/useStaffRole';
+import { formatProductName } from './productNames';
 
 export const PRODUCT_SORT = { field: 'materialNumber', order: 'ASC' };
 
-export function formatProduct({ name, materialNumber }) {
-  return `${name} (${materialNumber})`;
+export function formatProduct(product) {
+  return `${formatProductName(product)} (${product.materialNumber})`;
 }
 
 export function ProductLink({ materialNumber, tabPath = '', children }) {

@@ -6,19 +6,26 @@ import { useFieldArray } from 'react-hook-form';
 import { EditorIconButton } from '../../../components/EditorIconButton';
 import { MoveButtons } from '../../../components/MoveButtons';
 
-// The server's `specs` map labels to values. The form holds them as `specRows` of `{label, value}`.
+// The server's `specs` and `specLabels` are the form's `specRows` of `{label, value}`.
 
 export function addSpecRows(product) {
-  const specRows = Object.entries(product.specs ?? {}).map(([label, value]) => ({ label, value }));
+  const specRows = (product.specLabels ?? []).map((label) => ({
+    label,
+    value: product.specs[label],
+  }));
   return { ...product, specRows };
 }
 
 /** Sends `specRows` as `specs`, and moves the server's error for a label to its row. */
 async function saveSpecRows(resource, params, saveRecord) {
   const { specRows, ...fields } = params.data;
+  if (!specRows) {
+    return saveRecord(resource, params);
+  }
+  const specLabels = specRows.map(({ label }) => label);
   const specs = Object.fromEntries(specRows.map(({ label, value }) => [label, value]));
   try {
-    return await saveRecord(resource, { ...params, data: { ...fields, specs } });
+    return await saveRecord(resource, { ...params, data: { ...fields, specs, specLabels } });
   } catch (error) {
     if (error.body?.errors) {
       const entries = Object.entries(error.body.errors).map(([path, message]) => {

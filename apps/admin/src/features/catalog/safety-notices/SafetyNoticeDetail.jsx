@@ -18,12 +18,8 @@ const PARAGRAPH_STYLE = { whiteSpace: 'pre-wrap', overflowWrap: 'anywhere', maxW
 // A background job notifies the companies, so rows keep arriving after the page has loaded.
 const DELIVERY_QUERY_OPTIONS = { refetchInterval: 3000 };
 
-function renderProductLink({ productName, materialNumber }) {
-  return (
-    <ProductLink materialNumber={materialNumber}>
-      {formatProduct({ name: productName, materialNumber })}
-    </ProductLink>
-  );
+function renderProductLink(notice) {
+  return <ProductLink materialNumber={notice.materialNumber}>{formatProduct(notice)}</ProductLink>;
 }
 
 function NoticePanel({ notice }) {

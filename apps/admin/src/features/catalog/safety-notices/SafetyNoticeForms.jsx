@@ -8,7 +8,7 @@ import {
   useRecordContext,
 } from 'react-admin';
 import { CreatePage, EditPage } from '../../../components/FormPages';
-import { ProductInput } from '../products/ProductReferences';
+import { formatProduct, ProductInput } from '../products/ProductReferences';
 import { ImpactSummary } from './ImpactSummary';
 
 // While a year is being typed, the input reports dates such as 0020-03-01.
@@ -20,6 +20,7 @@ function hasValidScope({ materialNumber, producedFrom, producedUntil }) {
 }
 
 function ScopeInputs({ isPublished }) {
+  const notice = useRecordContext();
   return (
     <>
       {isPublished ? (
@@ -27,6 +28,7 @@ function ScopeInputs({ isPublished }) {
           source="productName"
           label="Product"
           helperText="Cannot be changed after publication."
+          format={() => formatProduct(notice)}
           readOnly
         />
       ) : (

@@ -3,6 +3,7 @@ import { CaptionedCell } from '../../../components/CaptionedCell';
 import { TimestampField } from '../../../components/DateFields';
 import { ListPage } from '../../../components/ListPage';
 import { StateField } from '../../../components/StateField';
+import { formatProductName } from '../products/productNames';
 import { formatProductionRange, NOTICE_STATE_CHOICES } from './noticeFormats';
 
 const FILTERS = [
@@ -15,8 +16,8 @@ const FILTERS = [
   />,
 ];
 
-function renderProduct({ productName, materialNumber }) {
-  return <CaptionedCell caption={materialNumber}>{productName}</CaptionedCell>;
+function renderProduct(notice) {
+  return <CaptionedCell caption={notice.materialNumber}>{formatProductName(notice)}</CaptionedCell>;
 }
 
 export function SafetyNoticeList() {

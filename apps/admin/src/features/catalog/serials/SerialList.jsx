@@ -2,6 +2,7 @@ import { DataTable } from 'react-admin';
 import { CalendarDateField } from '../../../components/DateFields';
 import { ListPage } from '../../../components/ListPage';
 import { ImportLink } from '../imports/ImportLink';
+import { formatProductName } from '../products/productNames';
 import { ProductInput, ProductLink } from '../products/ProductReferences';
 
 const FILTERS = [
@@ -14,8 +15,10 @@ const FILTERS = [
   />,
 ];
 
-function renderProductLink({ materialNumber, productName }) {
-  return <ProductLink materialNumber={materialNumber}>{productName}</ProductLink>;
+function renderProductLink(serial) {
+  return (
+    <ProductLink materialNumber={serial.materialNumber}>{formatProductName(serial)}</ProductLink>
+  );
 }
 
 export function SerialList() {

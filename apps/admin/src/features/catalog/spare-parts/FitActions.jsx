@@ -1,22 +1,20 @@
 import AddIcon from '@mui/icons-material/Add';
 import { Stack } from '@mui/material';
-import { required, TextInput, useRecordContext } from 'react-admin';
+import { required, useRecordContext } from 'react-admin';
 import { getRecordPath } from '../../../api/dataProvider';
 import { httpClient } from '../../../api/httpClient';
 import { ActionButton } from '../../../components/ActionButton';
+import { formatProductName } from '../products/productNames';
 import { ProductInput } from '../products/ProductReferences';
+import { PlacementInput, PlacementListInput } from './PlacementInputs';
 import { SparePartInput } from './SparePartReferences';
 
 function getFitPath({ partNumber, materialNumber }) {
   return getRecordPath('spare-parts', partNumber) + getRecordPath('products', materialNumber);
 }
 
-function saveFit(fit) {
-  return httpClient.put(getFitPath(fit), { position: fit.position });
-}
-
-function PositionInput() {
-  return <TextInput source="position" helperText="The part’s number in the exploded drawing." />;
+function addPlacement({ partNumber, materialNumber, ...placement }) {
+  return httpClient.post(`${getFitPath({ partNumber, materialNumber })}/placements`, placement);
 }
 
 /** Takes either `materialNumber` or `partNumber`, and asks for the other. */
@@ -27,16 +25,17 @@ export function AddFitButton({ materialNumber, partNumber }) {
       icon={<AddIcon />}
       title={partNumber ? 'Which product does it fit?' : 'Which spare part fits?'}
       confirmLabel="Add"
-      successMessage="Added"
+      maxWidth="sm"
+      successMessage={({ isChanged }) => (isChanged ? 'Added' : 'It was listed already')}
       defaultValues={{ materialNumber, partNumber }}
-      onSubmit={saveFit}
+      onSubmit={addPlacement}
     >
       {partNumber ? (
         <ProductInput source="materialNumber" label="Product" validate={required()} />
       ) : (
         <SparePartInput source="partNumber" label="Spare part" validate={required()} />
       )}
-      <PositionInput />
+      <PlacementInput />
     </ActionButton>
   );
 }
@@ -48,21 +47,22 @@ export function FitActions() {
       <ActionButton
         label="Change position"
         variant="text"
-        title="Change position"
-        message={`${fit.partName} in ${fit.productName}`}
+        title="Change position and production dates"
+        maxWidth="sm"
+        message={`${fit.partName} in ${formatProductName(fit)}`}
         confirmLabel="Save"
         successMessage="Saved"
-        defaultValues={fit}
-        onSubmit={saveFit}
+        defaultValues={{ placements: fit.placements }}
+        onSubmit={(values) => httpClient.put(getFitPath(fit), values)}
       >
-        <PositionInput />
+        <PlacementListInput />
       </ActionButton>
       <ActionButton
         label="Remove"
         variant="text"
         color="error"
         title="Remove the part from this product?"
-        message={`The app will no longer list ${fit.partName} for ${fit.productName}. Both stay in the catalog.`}
+        message={`The app will no longer list ${fit.partName} for ${formatProductName(fit)}. Both stay in the catalog.`}
         successMessage="Removed"
         onSubmit={() => httpClient.delete(getFitPath(fit))}
       />

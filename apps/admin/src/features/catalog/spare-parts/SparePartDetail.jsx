@@ -4,8 +4,10 @@ import { FieldGrid } from '../../../components/FieldGrid';
 import { Panel } from '../../../components/Panel';
 import { RecordImageEditor } from '../../../components/RecordImage';
 import { RelatedTable } from '../../../components/RelatedTable';
+import { formatProductName } from '../products/productNames';
 import { PRODUCT_SORT, ProductLink } from '../products/ProductReferences';
 import { AddFitButton, FitActions } from './FitActions';
+import { PeriodsField, PositionsField } from './PlacementFields';
 import { AvailabilityField } from './SparePartReferences';
 
 function FitsPanel({ partNumber }) {
@@ -20,13 +22,14 @@ function FitsPanel({ partNumber }) {
         <DataTable.Col source="materialNumber" />
         <DataTable.Col
           label="Product"
-          render={({ materialNumber, productName }) => (
-            <ProductLink materialNumber={materialNumber} tabPath="spare-parts">
-              {productName}
+          render={(fit) => (
+            <ProductLink materialNumber={fit.materialNumber} tabPath="spare-parts">
+              {formatProductName(fit)}
             </ProductLink>
           )}
         />
-        <DataTable.Col source="position" />
+        <DataTable.Col source="position" field={PositionsField} />
+        <DataTable.Col label="Production dates" field={PeriodsField} />
         <DataTable.Col>
           <FitActions />
         </DataTable.Col>

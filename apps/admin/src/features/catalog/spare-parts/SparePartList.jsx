@@ -29,7 +29,7 @@ export function SparePartList() {
       <DataTable.Col
         label="Picture"
         sx={{ width: 80 }}
-        render={({ imageUrl }) => <RecordImage imageUrl={imageUrl} height={44} />}
+        render={({ thumbnailUrl }) => <RecordImage imageUrl={thumbnailUrl} height={44} />}
       />
       <DataTable.Col source="partNumber" />
       <DataTable.Col source="name" />

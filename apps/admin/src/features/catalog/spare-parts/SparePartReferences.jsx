@@ -26,7 +26,10 @@ export function AvailabilityField({ hasSuccessorLink = true }) {
   const { successorPartNumber } = useRecordContext();
   const state = successorPartNumber ? 'discontinued' : 'current';
   return (
-    <Stack direction="row" sx={{ gap: 1, alignItems: 'center', whiteSpace: 'nowrap' }}>
+    <Stack
+      direction="row"
+      sx={{ gap: 1, alignItems: 'center', flexWrap: 'wrap', whiteSpace: 'nowrap' }}
+    >
       <StateField record={{ state }} source="state" choices={AVAILABILITY_CHOICES} />
       {hasSuccessorLink && successorPartNumber && (
         <span>

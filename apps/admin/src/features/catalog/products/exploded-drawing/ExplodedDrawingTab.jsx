@@ -1,23 +1,81 @@
-import { Alert, Stack } from '@mui/material';
-import { Form, required, SaveButton, SelectInput } from 'react-admin';
+import { Alert, Box, FormControlLabel, MenuItem, Stack, Switch, TextField } from '@mui/material';
+import { useState } from 'react';
+import { Form, SaveButton, useInput } from 'react-admin';
 import { getRecordPath } from '../../../../api/dataProvider';
+import { httpClient } from '../../../../api/httpClient';
 import { QueryResult } from '../../../../components/QueryResult';
 import { useSingletonRecord } from '../../../../hooks/useSingletonRecord';
 import { MarkersInput } from './MarkersInput';
 
+// The form holds only the edited drawings, so that no refetch resets it.
+const UNEDITED_RECORD = { edits: [] };
+
 /** Leaves out the markers whose position has lost its spare parts, as the app does. */
-function createFormRecord({ mediaAssetId, markers, drawings, positions }) {
+function createEdit({ id, isExplodedDrawing, markers }, positions) {
   return {
-    mediaAssetId: mediaAssetId ?? drawings[0].id,
+    mediaAssetId: id,
+    isExplodedDrawing,
     markers: markers.filter((marker) =>
       positions.some(({ position }) => position === marker.position),
     ),
   };
 }
 
-function ExplodedDrawingForm({ explodedDrawing, onSubmit }) {
-  const { drawings, positions } = explodedDrawing;
+function DrawingInputs({ drawings, positions, drawing, onSelect }) {
+  const { field, formState } = useInput({ source: 'edits' });
+  const edit =
+    field.value.find(({ mediaAssetId }) => mediaAssetId === drawing.id) ??
+    createEdit(drawing, positions);
 
+  function updateEdit(changes) {
+    field.onChange([...field.value.filter((other) => other !== edit), { ...edit, ...changes }]);
+  }
+
+  return (
+    <Box inert={formState.isSubmitting}>
+      <Stack direction="row" sx={{ mb: 1, gap: 3, alignItems: 'center' }}>
+        <TextField
+          select
+          label="Drawing"
+          value={drawing.id}
+          onChange={({ target }) => onSelect(target.value)}
+          sx={{ maxWidth: 360 }}
+        >
+          {drawings.map(({ id, title }) => (
+            <MenuItem key={id} value={id}>
+              {title}
+            </MenuItem>
+          ))}
+        </TextField>
+        <FormControlLabel
+          label="Show above the spare parts in the app"
+          control={<Switch />}
+          checked={edit.isExplodedDrawing}
+          onChange={(event, isExplodedDrawing) => updateEdit({ isExplodedDrawing })}
+          sx={{ flex: 1 }}
+        />
+        <SaveButton />
+      </Stack>
+      {!edit.isExplodedDrawing && edit.markers.length > 0 && (
+        <Alert severity="warning" sx={{ mb: 2 }}>
+          Saving deletes this drawing’s markers.
+        </Alert>
+      )}
+      <MarkersInput
+        key={drawing.id}
+        drawing={drawing}
+        positions={positions}
+        markers={edit.markers}
+        onChange={(markers) => updateEdit({ markers, isExplodedDrawing: true })}
+      />
+    </Box>
+  );
+}
+
+function DrawingsForm({ data: { mediaAssetId, drawings, positions }, saveCount, onSubmit }) {
+  const [selectedId, setSelectedId] = useState(
+    mediaAssetId ?? drawings.find(({ isExplodedDrawing }) => isExplodedDrawing)?.id,
+  );
   if (drawings.length === 0) {
     return (
       <Alert severity="info">
@@ -25,44 +83,43 @@ function ExplodedDrawingForm({ explodedDrawing, onSubmit }) {
       </Alert>
     );
   }
-  if (positions.length === 0) {
-    return (
-      <Alert severity="info">First give the parts their position numbers under Spare parts.</Alert>
-    );
+
+  /** Returns no field errors: they name no input, and would block the next attempt. */
+  async function submitEdits({ edits }) {
+    await onSubmit(edits.filter((edit) => drawings.some(({ id }) => id === edit.mediaAssetId)));
   }
+
   return (
     <Form
-      record={createFormRecord(explodedDrawing)}
-      onSubmit={onSubmit}
+      key={saveCount}
+      record={UNEDITED_RECORD}
+      onSubmit={submitEdits}
       disableInvalidFormNotification
       warnWhenUnsavedChanges
     >
-      <Stack direction="row" sx={{ mb: 1, alignItems: 'center', justifyContent: 'space-between' }}>
-        <SelectInput
-          source="mediaAssetId"
-          label="Drawing"
-          choices={drawings}
-          optionText="title"
-          translateChoice={false}
-          validate={required()}
-          helperText={false}
-          sx={{ maxWidth: 360 }}
-        />
-        <SaveButton />
-      </Stack>
-      <MarkersInput drawings={drawings} positions={positions} />
+      <DrawingInputs
+        drawings={drawings}
+        positions={positions}
+        drawing={drawings.find(({ id }) => id === selectedId) ?? drawings[0]}
+        onSelect={setSelectedId}
+      />
     </Form>
   );
 }
 
 export function ExplodedDrawingTab({ product }) {
-  const { query, saveValues } = useSingletonRecord(
-    `${getRecordPath('products', product.id)}/exploded-drawing`,
-  );
+  const path = `${getRecordPath('products', product.id)}/exploded-drawing`;
+  const { query, saveCount, saveValues } = useSingletonRecord(path, async (edits) => {
+    for (const edit of edits) {
+      await httpClient.put(path, edit);
+    }
+  });
 
   return (
     <QueryResult query={query}>
-      {(data) => <ExplodedDrawingForm explodedDrawing={data} onSubmit={saveValues} />}
+      {(data) => (
+        <DrawingsForm key={path} data={data} saveCount={saveCount} onSubmit={saveValues} />
+      )}
     </QueryResult>
   );
 }

@@ -1,7 +1,5 @@
 import { Alert, Box, Button, Stack } from '@mui/material';
 import { useState } from 'react';
-import { useInput } from 'react-admin';
-import { useWatch } from 'react-hook-form';
 import { MarkerCanvas } from './MarkerCanvas';
 import { PositionList } from './PositionList';
 
@@ -20,9 +18,7 @@ function getInstruction(selectedMarker, position) {
 }
 
 /** A selection is the `position` that the next click places, or the `markerIndex` that it moves. */
-export function MarkersInput({ drawings, positions }) {
-  const { value: markers, onChange } = useInput({ source: 'markers' }).field;
-  const mediaAssetId = useWatch({ name: 'mediaAssetId' });
+export function MarkersInput({ drawing, positions, markers, onChange }) {
   const [selection, setSelection] = useState({
     position: findUnmarkedPosition(positions, markers),
   });
@@ -54,7 +50,7 @@ export function MarkersInput({ drawings, positions }) {
   return (
     <Box sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr) 320px', gap: 2.5 }}>
       <MarkerCanvas
-        drawing={drawings.find(({ id }) => id === mediaAssetId) ?? drawings[0]}
+        drawing={drawing}
         markers={markers}
         selectedIndex={selection.markerIndex}
         onPointClick={handlePointClick}
@@ -64,7 +60,9 @@ export function MarkersInput({ drawings, positions }) {
       />
       <Stack spacing={1}>
         <Alert severity="info" role="status">
-          {getInstruction(selectedMarker, selection.position)}
+          {positions.length > 0
+            ? getInstruction(selectedMarker, selection.position)
+            : 'First give the parts their position numbers under Spare parts.'}
         </Alert>
         <Button
           variant="outlined"

@@ -9,17 +9,35 @@ import { formatFileSize } from '../../../../formatters';
 import { MEDIA_KIND_CHOICES } from '../../media/fileKinds';
 import { FileSelection } from '../../media/FileSelection';
 import { ProductUploadTable } from '../../media/UploadTable';
+import { WebmWarning } from '../../media/WebmWarning';
 import { useFileOrder } from './useFileOrder';
 
 function renderFileLink({ url, title }) {
   return (
-    <Link href={url} target="_blank" rel="noreferrer" sx={{ overflowWrap: 'anywhere' }}>
-      {title}
-    </Link>
+    <>
+      <Link href={url} target="_blank" rel="noreferrer" sx={{ overflowWrap: 'anywhere' }}>
+        {title}
+      </Link>
+      <WebmWarning fileName={url} />
+    </>
   );
 }
 
-function MediaActions({ asset: { title, kind }, assetPath }) {
+function describeDeletion(markerCount) {
+  return markerCount > 0
+    ? 'It disappears from the app, and its markers are deleted too. This cannot be undone.'
+    : 'It disappears from the app. This cannot be undone.';
+}
+
+function renderKind({ isExplodedDrawing }) {
+  return isExplodedDrawing ? (
+    'Exploded drawing'
+  ) : (
+    <SelectField source="kind" choices={MEDIA_KIND_CHOICES} />
+  );
+}
+
+function MediaActions({ asset: { title, kind, markerCount }, assetPath }) {
   return (
     <>
       <ActionButton
@@ -44,7 +62,7 @@ function MediaActions({ asset: { title, kind }, assetPath }) {
         variant="text"
         color="error"
         title={`Delete “${title}”?`}
-        message="It disappears from the app. This cannot be undone."
+        message={describeDeletion(markerCount)}
         successMessage="File deleted"
         onSubmit={() => httpClient.delete(assetPath)}
       />
@@ -76,9 +94,7 @@ export function FilesTab({ product }) {
       {media.length > 0 && (
         <LocalTable rows={media}>
           <DataTable.Col label="Title" render={renderFileLink} />
-          <DataTable.Col label="Type">
-            <SelectField source="kind" choices={MEDIA_KIND_CHOICES} />
-          </DataTable.Col>
+          <DataTable.Col label="Type" render={renderKind} />
           <DataTable.Col label="Format" render={({ url }) => url.split('.').at(-1).toUpperCase()} />
           <DataTable.Col
             label="Size"

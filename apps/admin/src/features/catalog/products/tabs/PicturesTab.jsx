@@ -30,12 +30,12 @@ export function PicturesTab({ product }) {
         hint="JPEG, PNG or WebP, up to 15 MB each. Lists in the app show the first picture."
         buttonLabel="Choose pictures"
         onSelect={(files) =>
-          enqueueUploads(files.map((file) => ({ file, product, kind: 'image' })))
+          enqueueUploads(files.map((file) => ({ file, products: [product], kind: 'image' })))
         }
       />
       <ProductUploadTable product={product} />
       <Box sx={GRID_STYLE}>
-        {product.images.map(({ id, url }, index) => (
+        {product.images.map(({ id, url, thumbnailUrl }, index) => (
           <Card
             key={id}
             role="group"
@@ -43,7 +43,7 @@ export function PicturesTab({ product }) {
             sx={{ position: 'relative' }}
           >
             <a href={url} target="_blank" rel="noreferrer">
-              <Box component="img" src={url} alt={product.name} sx={IMAGE_STYLE} />
+              <Box component="img" src={thumbnailUrl} alt={product.name} sx={IMAGE_STYLE} />
             </a>
             {index === 0 && <Chip size="small" label="Main picture" sx={BADGE_STYLE} />}
             <Stack

@@ -1,6 +1,7 @@
 import { DataTable } from 'react-admin';
 import { RelatedTable } from '../../../../components/RelatedTable';
 import { AddFitButton, FitActions } from '../../spare-parts/FitActions';
+import { PeriodsField, PositionsField } from '../../spare-parts/PlacementFields';
 import { AvailabilityField, SparePartLink } from '../../spare-parts/SparePartReferences';
 
 export function SparePartsTab({ product }) {
@@ -16,7 +17,8 @@ export function SparePartsTab({ product }) {
         perPage={25}
         emptyMessage="No spare part fits this product yet."
       >
-        <DataTable.Col source="position" sx={{ width: 110 }} />
+        <DataTable.Col source="position" field={PositionsField} />
+        <DataTable.Col label="Production dates" field={PeriodsField} />
         <DataTable.Col source="partNumber" disableSort />
         <DataTable.Col
           label="Name"

@@ -1,8 +1,7 @@
 import { Table, TableBody, TableCell, TableRow, Typography } from '@mui/material';
 
-export function SpecificationsTab({ product }) {
-  const entries = Object.entries(product.specs);
-  if (entries.length === 0) {
+export function SpecificationsTab({ product: { specs, specLabels } }) {
+  if (specLabels.length === 0) {
     return (
       <Typography color="text.secondary">
         No specifications yet. Choose Edit to add some.
@@ -12,12 +11,12 @@ export function SpecificationsTab({ product }) {
   return (
     <Table aria-label="Specifications">
       <TableBody>
-        {entries.map(([label, value]) => (
+        {specLabels.map((label) => (
           <TableRow key={label} sx={{ overflowWrap: 'anywhere' }}>
             <TableCell component="th" scope="row" sx={{ width: '30%', color: 'text.secondary' }}>
               {label}
             </TableCell>
-            <TableCell>{value}</TableCell>
+            <TableCell>{specs[label]}</TableCell>
           </TableRow>
         ))}
       </TableBody>
