@@ -24,8 +24,8 @@ function createDatabaseName(prefix) {
 }
 
 /** Creates an empty database, and returns its name. */
-export async function createDatabase() {
-  const databaseName = createDatabaseName('fitterly_test');
+export async function createDatabase(prefix = 'fitterly_test') {
+  const databaseName = createDatabaseName(prefix);
   await executeOnServer(`CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`);
   return databaseName;
 }

@@ -23,10 +23,14 @@ function recordLogLine(line) {
   }
 }
 
-async function startTestServer(overrides) {
+function cloneTemplateDatabase() {
+  return cloneDatabase(inject('templateName'));
+}
+
+async function startTestServer(overrides, createTestDatabase) {
   const inbox = new SmtpInbox();
   await inbox.startServer();
-  const databaseName = await cloneDatabase(inject('templateName'));
+  const databaseName = await createTestDatabase();
   const environment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     SMTP_URL: inbox.url,
@@ -59,8 +63,8 @@ async function stopTestServer() {
 }
 
 /** Runs a server with its own database, SMTP inbox and storage for the calling test file. */
-export function useTestServer(environment = {}) {
-  beforeAll(() => startTestServer(environment));
+export function useTestServer(environment = {}, createTestDatabase = cloneTemplateDatabase) {
+  beforeAll(() => startTestServer(environment, createTestDatabase));
   afterEach(() => {
     testServer.clock.resetTime();
     testServer.inbox.clearFaults();
