@@ -18,6 +18,18 @@ test('Home and news', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'news-article', { height: 1100 });
 });
 
+for (const accountName of ['goldOwner', 'bronzeOwner']) {
+  test(`tabs of ${accountName}`, async ({ backend, openPhone }) => {
+    const phone = await openPhone(backend.accounts[accountName]);
+    await phone.getHeading('News').waitFor();
+    await captureScreen(phone, `home-${accountName}`, { height: 1300 });
+
+    await phone.getTab('Program').click();
+    await phone.getText(/questions$/).waitFor();
+    await captureScreen(phone, `program-${accountName}`, { height: 2150 });
+  });
+}
+
 test('Home of a new company, online and offline', async ({ backend, openPhone }) => {
   const phone = await openPhone(backend.accounts.bronzeOwner);
   await phone.getHeading('First steps').waitFor();

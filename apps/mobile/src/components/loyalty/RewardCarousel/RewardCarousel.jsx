@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../ui/AppText/AppText';
 import { Card } from '../../ui/Card/Card';
+import { CardStrip } from '../../ui/CardStrip/CardStrip';
 import { Thumbnail } from '../../ui/Thumbnail/Thumbnail';
 import { RewardAvailability } from '../RewardAvailability/RewardAvailability';
 import { useStyles } from './RewardCarousel.styles';
@@ -32,18 +33,11 @@ function RewardTile({ reward, statusSummary }) {
 }
 
 export function RewardCarousel({ rewards, statusSummary }) {
-  const styles = useStyles();
-
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.carousel}
-      contentContainerStyle={styles.carouselContent}
-    >
+    <CardStrip>
       {rewards.map((reward) => (
         <RewardTile key={reward.id} reward={reward} statusSummary={statusSummary} />
       ))}
-    </ScrollView>
+    </CardStrip>
   );
 }
