@@ -1,12 +1,9 @@
-import { applyDecorators, Controller, Dependencies, Get } from '@nestjs/common';
+import { applyDecorators, Controller, Dependencies, Get, StreamableFile } from '@nestjs/common';
 import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
-import { createCsvFile } from '../../infrastructure/spreadsheets/csv-export.js';
 import { FileResponse } from '../../infrastructure/http/route-decorators.js';
-import { ProductImporter } from './importers/product-importer.js';
-import { SerialImporter } from './importers/serial-importer.js';
-import { SparePartImporter } from './importers/spare-part-importer.js';
+import { Importers, listFields } from './importers.js';
 
-const EXAMPLE_SPEC_COLUMNS = ['spec:Finish', 'spec:Flow rate'];
+const EXAMPLE_SPEC_COLUMNS = ['spec:Flow rate', 'spec:Weight'];
 
 function TemplateRoute(kind) {
   return applyDecorators(
@@ -17,32 +14,38 @@ function TemplateRoute(kind) {
 }
 
 /** Holds no example row, which could be imported by mistake. */
-function createTemplate(kind, { columnNames, hasSpecColumns }) {
-  const columns = [...columnNames, ...(hasSpecColumns ? EXAMPLE_SPEC_COLUMNS : [])];
-  return createCsvFile(`${kind}.csv`, columns, []);
+function createTemplate(kind, importers) {
+  const importer = importers.getImporter(kind);
+  const headers = [
+    ...listFields(importer),
+    ...(importer.hasSpecFields ? EXAMPLE_SPEC_COLUMNS : []),
+  ];
+  // The first line makes Excel split at commas, whatever its regional settings are.
+  return new StreamableFile(Buffer.from(`sep=,\r\n${headers.join(',')}\r\n`), {
+    type: 'text/csv; charset=utf-8',
+    disposition: `attachment; filename="${kind}.csv"`,
+  });
 }
 
 @Controller('admin/imports')
-@Dependencies(ProductImporter, SparePartImporter, SerialImporter)
+@Dependencies(Importers)
 export class AdminImportTemplatesController {
-  constructor(productImporter, sparePartImporter, serialImporter) {
-    this.productImporter = productImporter;
-    this.sparePartImporter = sparePartImporter;
-    this.serialImporter = serialImporter;
+  constructor(importers) {
+    this.importers = importers;
   }
 
   @TemplateRoute('products')
   getProductTemplate() {
-    return createTemplate('products', this.productImporter);
+    return createTemplate('products', this.importers);
   }
 
   @TemplateRoute('spare-parts')
   getSparePartTemplate() {
-    return createTemplate('spare-parts', this.sparePartImporter);
+    return createTemplate('spare-parts', this.importers);
   }
 
   @TemplateRoute('serials')
   getSerialTemplate() {
-    return createTemplate('serials', this.serialImporter);
+    return createTemplate('serials', this.importers);
   }
 }

@@ -1,51 +1,57 @@
-import { applyDecorators, Bind, Controller, Dependencies, Post, Query } from '@nestjs/common';
-import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
+import {
+  applyDecorators,
+  Bind,
+  Controller,
+  createParamDecorator,
+  Dependencies,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { RequireEditorOrImportKey } from '../../infrastructure/access/access-policy.js';
 import { Audit } from '../../infrastructure/audit-log/audit.js';
-import { FileUpload, RequiredFile } from '../../infrastructure/files/file-upload.js';
+import { RequiredFile } from '../../infrastructure/files/file-upload.js';
 import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
-import { ProductImporter } from './importers/product-importer.js';
-import { SerialImporter } from './importers/serial-importer.js';
-import { SparePartImporter } from './importers/spare-part-importer.js';
+import { ImportUpload } from './import-upload.js';
 import { importQuerySchema, importResultSchema } from './imports.schemas.js';
 import { ImportsService } from './imports.service.js';
 
-const MAX_CSV_MEGABYTES = 200;
+const Caller = createParamDecorator((data, context) => {
+  const { administrator, importKey } = context.switchToHttp().getRequest();
+  return { administratorId: administrator?.id, importKeyId: importKey?.id };
+});
 
-function ImportRoute(path, auditAction) {
+function ImportRoute(kind, auditAction) {
   return applyDecorators(
-    Post(path),
-    RequireStaffRole('editor'),
+    Post(kind),
+    RequireEditorOrImportKey(),
     Audit(auditAction, { resource: 'imports' }),
-    FileUpload({ fieldName: 'file', maxMegabytes: MAX_CSV_MEGABYTES }),
+    ImportUpload(),
     ResponseSchema(200, importResultSchema),
   );
 }
 
 @Controller('admin/imports')
-@Dependencies(ImportsService, ProductImporter, SparePartImporter, SerialImporter)
+@Dependencies(ImportsService)
 export class AdminImportsController {
-  constructor(importsService, productImporter, sparePartImporter, serialImporter) {
+  constructor(importsService) {
     this.importsService = importsService;
-    this.productImporter = productImporter;
-    this.sparePartImporter = sparePartImporter;
-    this.serialImporter = serialImporter;
   }
 
   @ImportRoute('products', 'importProducts')
-  @Bind(RequiredFile(), Query({ schema: importQuerySchema }))
-  importProducts(upload, options) {
-    return this.importsService.importFile(this.productImporter, upload, options);
+  @Bind(RequiredFile(), Query({ schema: importQuerySchema }), Caller())
+  importProducts(upload, options, caller) {
+    return this.importsService.importFile('products', upload, options, caller);
   }
 
   @ImportRoute('spare-parts', 'importSpareParts')
-  @Bind(RequiredFile(), Query({ schema: importQuerySchema }))
-  importSpareParts(upload, options) {
-    return this.importsService.importFile(this.sparePartImporter, upload, options);
+  @Bind(RequiredFile(), Query({ schema: importQuerySchema }), Caller())
+  importSpareParts(upload, options, caller) {
+    return this.importsService.importFile('spare-parts', upload, options, caller);
   }
 
   @ImportRoute('serials', 'importSerials')
-  @Bind(RequiredFile(), Query({ schema: importQuerySchema }))
-  importSerials(upload, options) {
-    return this.importsService.importFile(this.serialImporter, upload, options);
+  @Bind(RequiredFile(), Query({ schema: importQuerySchema }), Caller())
+  importSerials(upload, options, caller) {
+    return this.importsService.importFile('serials', upload, options, caller);
   }
 }

@@ -1,69 +1,104 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { CatalogChanges } from '../products/catalog-changes.js';
+import { ValidationError } from '../../infrastructure/common/errors.js';
+import { RowErrorList } from '../../infrastructure/spreadsheets/row-errors.js';
 import { createRowReaders } from '../../infrastructure/spreadsheets/row-readers.js';
-import { findTable } from '../../infrastructure/spreadsheets/table.js';
-import { RowError, RowErrorList } from '../../infrastructure/spreadsheets/row-errors.js';
 import { StagingTable } from '../../infrastructure/spreadsheets/staging-table.js';
+import { normalizeHeader } from '../../infrastructure/spreadsheets/table.js';
+import { ImportedFilesService } from '../media/imported-files.service.js';
+import { CatalogChanges } from '../products/catalog-changes.js';
+import { findMappedTable } from './column-mapping.js';
+import { ImportMappingsService } from './import-mappings.service.js';
+import { ImportRunsService } from './import-runs.service.js';
+import { Importers } from './importers.js';
+import { RowParser } from './row-parser.js';
 
-/**
- * @typedef {object} Importer
- * @property {string[]} columnNames The file's columns, of which the first two are required.
- * @property {boolean} [hasSpecColumns] Whether `spec:<label>` columns are read.
- * @property {string} stagingColumns SQL definitions of the values that `parseRecord` returns.
- * @property {(record: object) => any[]} parseRecord Throws a `RowError` for an invalid record.
- * @property {(staging: StagingTable) => Promise<object>} mergeRows Returns the counts.
- */
+function listMissingColumnWarnings(headers, mapping) {
+  const headerKeys = new Set(headers.map(normalizeHeader));
+  return (mapping?.columns ?? [])
+    .filter(({ header, field }) => field && !headerKeys.has(normalizeHeader(header)))
+    .map(({ header }) => `The file lacks the mapped column ${header}`);
+}
 
-/** Yields the staging values of each valid row, and adds each invalid one to `rowErrors`. */
-async function* parseRows(table, importer, rowErrors) {
+/** Yields each valid row, and adds each invalid one to `rowErrors`. */
+async function* parseRows(table, rowParser, { rowErrors, warnings }) {
+  let hasMultilineRow = false;
   for await (const row of table.readDataRows()) {
-    let values;
-    try {
-      values = importer.parseRecord(table.createRecord(row));
-    } catch (error) {
-      if (!(error instanceof RowError)) {
-        throw error;
-      }
-      rowErrors.addFileError({
-        lineNumber: row.lineNumber,
-        column: error.column,
-        message: error.message,
-      });
+    const parsedRow = rowParser.parseRow(row);
+    if (parsedRow.error) {
+      rowErrors.addFileError(parsedRow.error);
       continue;
     }
-    yield [row.lineNumber, ...values];
+    // This is valid CSV, but a stray quote and a later inch mark have the same effect.
+    if (row.lastLineNumber > row.lineNumber && !hasMultilineRow) {
+      hasMultilineRow = true;
+      warnings.push(
+        `Quoted values span several lines, first lines ${row.lineNumber} to ${row.lastLineNumber}, which were read as one row`,
+      );
+    }
+    yield parsedRow;
   }
 }
 
 @Injectable()
-@Dependencies(CatalogChanges)
+@Dependencies(
+  CatalogChanges,
+  ImportedFilesService,
+  Importers,
+  ImportMappingsService,
+  ImportRunsService,
+)
 export class ImportsService {
-  constructor(catalogChanges) {
+  constructor(catalogChanges, importedFilesService, importers, mappingsService, runsService) {
     this.catalogChanges = catalogChanges;
+    this.importedFilesService = importedFilesService;
+    this.importers = importers;
+    this.mappingsService = mappingsService;
+    this.runsService = runsService;
   }
 
-  /** @param {Importer} importer */
-  async importFile(importer, upload, { dryRun, encoding }) {
-    const table = await findTable(await createRowReaders(upload, encoding), importer);
-    const rowErrors = new RowErrorList();
+  /** `caller` is `{administratorId}` or `{importKeyId}`. */
+  async importFile(kind, upload, { dryRun: isDryRun, encoding, mappingId }, caller) {
+    const mapping = mappingId && (await this.mappingsService.findMapping(mappingId));
+    const run = { kind, fileName: upload.originalname, mappingName: mapping?.name, isDryRun };
 
-    return this.catalogChanges.changeCatalog(async (transaction) => {
-      await transaction.sendQuery('SAVEPOINT before_import');
-      const staging = new StagingTable(transaction, rowErrors);
-      await staging.loadRows(importer.stagingColumns, parseRows(table, importer, rowErrors));
-      const { recordCount, createdCount, updatedCount } = await importer.mergeRows(staging);
-      if (dryRun) {
-        await transaction.sendQuery('ROLLBACK TO SAVEPOINT before_import');
+    return this.runsService.recordRun({ ...run, ...caller }, () => {
+      if (mappingId && mapping?.kind !== kind) {
+        throw new ValidationError({ mappingId: `No mapping for ${kind} has the ID ${mappingId}` });
       }
-      return {
-        isDryRun: dryRun,
-        createdCount,
-        updatedCount,
-        unchangedCount: recordCount - createdCount - updatedCount,
-        errorCount: rowErrors.errorCount,
-        errors: rowErrors.firstErrors,
-        ignoredColumns: table.ignoredColumns,
-      };
+      return this.mergeFile(this.importers.getImporter(kind), upload, {
+        isDryRun,
+        encoding,
+        mapping,
+      });
     });
+  }
+
+  async mergeFile(importer, upload, { isDryRun, encoding, mapping }) {
+    const table = await findMappedTable(
+      await createRowReaders(upload, encoding),
+      importer,
+      mapping,
+    );
+    const rowParser = new RowParser(importer, table.headers, mapping);
+    const rowErrors = new RowErrorList();
+    const warnings = listMissingColumnWarnings(table.headers, mapping);
+
+    const { recordCount, ...counts } = await this.catalogChanges.runImport(
+      async (transaction) => {
+        const staging = new StagingTable(transaction, rowErrors);
+        const rows = parseRows(table, rowParser, { rowErrors, warnings });
+        await staging.loadRows(importer.stagingColumns, rows);
+        return importer.mergeRows(staging, this.importedFilesService);
+      },
+      { isDryRun },
+    );
+    return {
+      ...counts,
+      unchangedCount: recordCount - counts.createdCount - counts.updatedCount,
+      errorCount: rowErrors.errorCount,
+      errors: rowErrors.firstErrors,
+      ignoredColumns: rowParser.listIgnoredHeaders(),
+      warnings,
+    };
   }
 }

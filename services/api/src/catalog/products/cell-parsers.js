@@ -1,19 +1,20 @@
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
-import { parseText } from '../../infrastructure/spreadsheets/cells.js';
+import { cleanCell, parseText } from '../../infrastructure/spreadsheets/cells.js';
+import { removeMarkup } from '../../infrastructure/spreadsheets/markup.js';
+import { RowError } from '../../infrastructure/spreadsheets/row-errors.js';
 import { normalizeEan } from './ean.js';
 import { CATALOG_TEXT_LIMITS } from './products.schemas.js';
-import { RowError } from '../../infrastructure/spreadsheets/row-errors.js';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+E[+-]?|E\+)\d+$/i;
+// 410.000 and 0856.500.0 are grouped digits, and do not match.
+const DECIMAL_PLACES_PATTERN = /^(\d+[.,]00?|[1-9]\d{3,}[.,]0+|[\d.]+,00?|[\d,]+\.00?)$/;
+const MISSING_VALUE_PATTERN = /^(null|nan|n\/a|\\N)$/i;
 const SERIAL_KEY_PATTERN = /^[\w/+]+$/;
-// Exports write ="0711" or '0711, so that a spreadsheet keeps the leading zeros.
-const TEXT_MARKER_PATTERN = /^(?:="(.*)"|'(.*))$/;
+// Limits the work of removing markup.
+const MAX_MARKUP_LENGTH = 2000;
 
 function parseNumberText(record, column) {
-  const text = parseText(record, column, CATALOG_TEXT_LIMITS.identifier)?.replace(
-    TEXT_MARKER_PATTERN,
-    '$1$2',
-  );
+  const text = parseText(record, column, CATALOG_TEXT_LIMITS.identifier)?.replace(/^'/, '');
   if (text && SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     throw new RowError(
       column,
@@ -23,17 +24,51 @@ function parseNumberText(record, column) {
   return text || null;
 }
 
-/** Returns a serial, material number or part number as `{text, key}`. */
-export function parseIdentifier(record, column) {
-  const text = parseNumberText(record, column);
-  if (record[column] === undefined) {
+/** Returns a serial, material number or part number as `{text, key}`, padded to `minLength`. */
+export function parseIdentifier(record, column, minLength = 0) {
+  if (!record[column]) {
     return null;
   }
-  const key = normalizeIdentifier(text ?? '');
+  const text = parseNumberText(record, column) ?? '';
+  const key = normalizeIdentifier(text);
   if (!key) {
     throw new RowError(column, `${column} ${record[column]} has no letter or digit`);
   }
-  return { text, key };
+  if (DECIMAL_PLACES_PATTERN.test(text)) {
+    throw new RowError(
+      column,
+      `${text} has decimal places, which a spreadsheet adds to numbers. Format the column as text and export again`,
+    );
+  }
+  if (MISSING_VALUE_PATTERN.test(text)) {
+    throw new RowError(column, `${text} is an export's placeholder for a missing value`);
+  }
+  const zeros = '0'.repeat(Math.max(minLength - key.length, 0));
+  return { text: zeros + text, key: zeros + key };
+}
+
+/** As `parseText`, without HTML markup. */
+export function parsePlainText(record, column, maxLength) {
+  const text = record[column];
+  if (!text || text.length > MAX_MARKUP_LENGTH || !/[<&]/.test(text)) {
+    return parseText(record, column, maxLength);
+  }
+  return parseText({ [column]: cleanCell(removeMarkup(text)) }, column, maxLength) || null;
+}
+
+export function parseName(record) {
+  const name = parsePlainText(record, 'name', CATALOG_TEXT_LIMITS.name);
+  if (!name) {
+    throw new RowError('name', 'name is required');
+  }
+  return name;
+}
+
+export function requireCells(record, columns) {
+  const emptyColumn = columns.find((column) => !record[column]);
+  if (emptyColumn) {
+    throw new RowError(emptyColumn, `${emptyColumn} is required`);
+  }
 }
 
 /** Returns the serial's key. */

@@ -30,6 +30,15 @@ export function RequireAdministrator() {
   return RequireStaffRole();
 }
 
+/** As `RequireStaffRole('editor')`. With a key, the request has `importKey`, not `administrator`. */
+export function RequireEditorOrImportKey() {
+  const roles = ['administrator', 'editor'];
+  return applyDecorators(
+    AccessPolicy({ audience: 'administrator', roles, acceptsImportKey: true }),
+    ApiBearerAuth(),
+  );
+}
+
 export function RequireWebsiteKey() {
   return applyDecorators(AccessPolicy({ audience: 'website' }), ApiBearerAuth());
 }

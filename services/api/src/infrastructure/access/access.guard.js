@@ -3,15 +3,18 @@ import { Reflector } from '@nestjs/core';
 import { ForbiddenError, OwnerOnlyError, UnauthenticatedError } from '../common/errors.js';
 import { areSecretsEqual } from '../common/tokens.js';
 import { CONFIG } from '../config/config.js';
+import { Database } from '../database/database.js';
 import { ACCESS_POLICY, readBearerToken } from './access-policy.js';
+import { findActiveImportKey } from './import-keys.js';
 import { SessionsService } from './sessions.service.js';
 
 /** Enforces the access policy of each route, and denies a route that declares none. */
 @Injectable()
-@Dependencies(CONFIG, Reflector, SessionsService)
+@Dependencies(CONFIG, Database, Reflector, SessionsService)
 export class AccessGuard {
-  constructor(config, reflector, sessionsService) {
+  constructor(config, database, reflector, sessionsService) {
     this.config = config;
+    this.database = database;
     this.reflector = reflector;
     this.sessionsService = sessionsService;
   }
@@ -26,6 +29,13 @@ export class AccessGuard {
     const token = readBearerToken(request);
     if (!token) {
       throw new UnauthenticatedError();
+    }
+
+    if (policy?.acceptsImportKey) {
+      request.importKey = await findActiveImportKey(this.database, token);
+      if (request.importKey) {
+        return true;
+      }
     }
 
     switch (policy?.audience) {

@@ -39,6 +39,10 @@ class AuditInterceptor {
 
   async intercept(context, next) {
     const request = context.switchToHttp().getRequest();
+    // The log is about staff. What an import key does is in the import history.
+    if (request.importKey) {
+      return next.handle();
+    }
     const auditedRequest = {
       ...this.reflector.get(AUDIT_DECLARATION, context.getHandler()),
       administratorId: request.administrator.id,

@@ -12,6 +12,9 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d{2}.*$/;
 const SPREADSHEET_DAY_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;
+// December 31 of the year 2999 or 9999 in any of DATE_FORMATS, or the latter's day number.
+const OPEN_END_PATTERN =
+  /^([29]999\W?12\W?31|(31\W(12|Dec\w*)|(12|Dec\w*)\W31,?)\W[29]999|2958465)(?!\d)/;
 const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
 const MAX_CACHE_SIZE = 20_000;
 
@@ -53,4 +56,9 @@ export function parseDate(record, column) {
     throw new RowError(column, `${text} is ambiguous. Write ${readings.join(' or ')}`);
   }
   return readings[0];
+}
+
+/** As `parseDate`, and null for `9999-12-31`, which exports write for a period without an end. */
+export function parseEndDate(record, column) {
+  return OPEN_END_PATTERN.test(record[column] ?? '') ? null : parseDate(record, column);
 }

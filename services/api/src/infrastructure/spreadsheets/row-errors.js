@@ -1,4 +1,4 @@
-export const MAX_REPORTED_ERROR_COUNT = 1000;
+export const MAX_REPORTED_ERROR_COUNT = 50_000;
 
 /** Skips one row of an import. `column` is null if the error concerns the whole row. */
 export class RowError extends Error {

@@ -1,7 +1,20 @@
 import path from 'node:path';
-import { BadRequestError, PayloadTooLargeError } from '../common/errors.js';
+import { PayloadTooLargeError } from '../common/errors.js';
 import { createCsvReaders } from './csv-reader.js';
+import { InvalidFileError } from './limits.js';
 import { createXlsxReaders } from './xlsx-reader.js';
+
+/**
+ * @typedef {object} Row
+ * @property {number} lineNumber
+ * @property {string[]} cells
+ * @property {number} [lastLineNumber] Exceeds `lineNumber` if a CSV cell has a line break.
+ * @property {boolean} [isDelimited] Whether a surplus cell can come from an unquoted delimiter.
+ * @property {number[]} [decimalIndexes] The cells that hold a number with a decimal point.
+ * @property {string} [errorMessage] Why the row could not be split into cells.
+ *
+ * @typedef {() => AsyncIterable<Row>} RowReader
+ */
 
 const MAX_XLSX_MEGABYTES = 20;
 const XLSX_EXTENSIONS = ['.xlsx', '.xlsm'];
@@ -11,7 +24,7 @@ const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.ods', '.numbers', '.zip'];
 export async function createRowReaders(upload, encoding) {
   const extension = path.extname(upload.originalname).toLowerCase();
   if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
-    throw new BadRequestError('INVALID_FILE', `Save the ${extension} file as XLSX or CSV`);
+    throw new InvalidFileError(`Save the ${extension} file as XLSX or CSV`);
   }
   if (!XLSX_EXTENSIONS.includes(extension)) {
     return createCsvReaders(upload.path, encoding);

@@ -4,17 +4,24 @@ import { from as copyFrom } from 'pg-copy-streams';
 import { MAX_REPORTED_ERROR_COUNT } from './row-errors.js';
 
 const ROWS_PER_CHUNK = 1000;
+const MIN_ROW_COUNT_FOR_ANALYZE = 1000;
 
-async function* encodeCsvChunks(rows) {
+function getColumnName(propertyName) {
+  return propertyName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+async function* encodeCsvChunks(rows, propertyNames) {
+  // COPY reads only an unquoted empty value as NULL.
+  const options = { quoted_string: true };
   let chunkRows = [];
-  for await (const row of rows) {
-    chunkRows.push(row);
+  for await (const { lineNumber, values } of rows) {
+    chunkRows.push([lineNumber, ...propertyNames.map((name) => values[name])]);
     if (chunkRows.length === ROWS_PER_CHUNK) {
-      yield stringify(chunkRows);
+      yield stringify(chunkRows, options);
       chunkRows = [];
     }
   }
-  yield stringify(chunkRows);
+  yield stringify(chunkRows, options);
 }
 
 /** The temporary table `staged`, which holds a file's valid rows with their `line_number`. */
@@ -34,71 +41,72 @@ export class StagingTable {
     return this.transaction.queryRowsUnprepared(sql, values);
   }
 
-  async loadRows(columnDefinitions, rows) {
+  /** Runs a statement that returns the column `id`, and returns its distinct values. */
+  async queryIds(sql, values) {
+    const [{ ids }] = await this.queryRows(
+      `WITH written AS (${sql}) SELECT array_agg(DISTINCT id) AS ids FROM written`,
+      values,
+    );
+    return ids ?? [];
+  }
+
+  /** `rows` are `{lineNumber, values}`, and `columnTypes` gives the SQL type of each value. */
+  async loadRows(columnTypes, rows) {
+    const definitions = Object.entries(columnTypes).map(
+      ([propertyName, type]) => `${getColumnName(propertyName)} ${type}`,
+    );
     await this.executeStatement("SET LOCAL work_mem = '64MB'");
     await this.executeStatement(
-      `CREATE TEMPORARY TABLE staged (line_number integer, ${columnDefinitions}) ON COMMIT DROP`,
+      `CREATE TEMPORARY TABLE staged (line_number integer, ${definitions}) ON COMMIT DROP`,
     );
     const copyStream = this.transaction.client.query(
       copyFrom('COPY staged FROM STDIN (FORMAT csv)'),
     );
-    await pipeline(encodeCsvChunks(rows), copyStream);
+    await pipeline(encodeCsvChunks(rows, Object.keys(columnTypes)), copyStream);
     this.rowCount = copyStream.rowCount;
     await this.executeStatement('ANALYZE staged');
   }
 
-  /** Deletes and reports the rows whose `line_number` and `message` `sql` selects. */
+  /** Autovacuum cannot see uncommitted rows, so later statements would plan for the old size. */
+  async updateStatistics(tableName) {
+    if (this.rowCount >= MIN_ROW_COUNT_FOR_ANALYZE) {
+      await this.executeStatement(`ANALYZE ${tableName}`);
+    }
+  }
+
+  /** Deletes the rows whose `line_number` `sql` selects, and reports those with a `message`. */
   async rejectRows(column, sql) {
-    const errors = await this.queryRows(
+    const rows = await this.queryRows(
       `WITH rejected AS (
          DELETE FROM staged USING (${sql}) AS invalid WHERE staged.line_number = invalid.line_number
          RETURNING invalid.line_number, invalid.message
        )
-       SELECT *, $1::text AS column, count(*) OVER () AS rejected_count
-       FROM rejected ORDER BY line_number LIMIT $2`,
-      [column, MAX_REPORTED_ERROR_COUNT],
+       SELECT *, count(*) OVER () AS deleted_count, count(message) OVER () AS error_count
+       FROM rejected ORDER BY message IS NULL, line_number LIMIT $1`,
+      [MAX_REPORTED_ERROR_COUNT],
     );
-    const rejectedCount = errors[0]?.rejectedCount ?? 0;
-    this.rowErrors.mergeErrors(errors, rejectedCount);
-    this.rowCount -= rejectedCount;
+    const [{ deletedCount = 0, errorCount = 0 } = {}] = rows;
+    const errors = rows
+      .slice(0, errorCount)
+      .map(({ lineNumber, message }) => ({ lineNumber, column, message }));
+    this.rowErrors.mergeErrors(errors, errorCount);
+    this.rowCount -= deletedCount;
   }
 
-  /** Keeps the first of the rows that have the same `keyColumns`. */
-  rejectDuplicates(column, keyColumns) {
+  /** Keeps the first of the rows that have the same `keyColumn`. An exact repeat is no error. */
+  rejectDuplicates(column, keyColumn) {
     return this.rejectRows(
       column,
-      `SELECT line_number, 'Duplicate of line ' || first_line_number AS message
+      `SELECT line_number,
+         CASE WHEN content <> first_content THEN 'Duplicate of line ' || first_line_number END AS message
        FROM (
-         SELECT line_number, min(line_number) OVER (PARTITION BY ${keyColumns}) AS first_line_number
-         FROM staged
-       ) AS numbered
+         SELECT line_number, content, first_value(content) OVER key_rows AS first_content,
+           first_value(line_number) OVER key_rows AS first_line_number
+         FROM staged, LATERAL (SELECT to_jsonb(staged) - 'line_number') AS row_values (content)
+         WHERE ${keyColumn} IN (SELECT ${keyColumn} FROM staged GROUP BY 1 HAVING count(*) > 1)
+         WINDOW key_rows AS (PARTITION BY ${keyColumn} ORDER BY line_number)
+       ) AS repeated
        WHERE line_number > first_line_number`,
-    );
-  }
-
-  rejectUnknownMaterialNumbers() {
-    return this.rejectRows(
-      'materialNumber',
-      `SELECT line_number, 'Unknown material number ' || staged.material_number || coalesce(
-         '. ' || padded.material_number || ' exists: a spreadsheet may have removed leading zeros', ''
-       ) AS message
-       FROM staged
-       LEFT JOIN products padded ON ltrim(padded.material_key, '0') = ltrim(staged.material_key, '0')
-       WHERE staged.material_key IS NOT NULL
-         AND NOT EXISTS (SELECT FROM products WHERE material_key = staged.material_key)`,
-    );
-  }
-
-  /** Rejects a new record that differs from a stored one only by missing leading zeros. */
-  rejectTruncatedCopies(column, { tableName, keyColumn, numberColumn }) {
-    return this.rejectRows(
-      column,
-      `SELECT line_number, stored.${numberColumn} || ' exists with the same name: a spreadsheet may '
-         || 'have removed leading zeros from ' || staged.${numberColumn} AS message
-       FROM staged
-       JOIN ${tableName} stored
-         ON ltrim(stored.${keyColumn}, '0') = staged.${keyColumn} AND stored.name = staged.name
-       WHERE NOT EXISTS (SELECT FROM ${tableName} WHERE ${keyColumn} = staged.${keyColumn})`,
     );
   }
 }

@@ -1,54 +1,20 @@
-import { BadRequestError } from '../common/errors.js';
-import { cleanCell } from './cells.js';
-import { RowError } from './row-errors.js';
+import { decodeCell } from './cells.js';
+import { InvalidFileError } from './limits.js';
 
-/**
- * @typedef {{lineNumber: number, cells: string[], isDelimited?: boolean, errorMessage?: string}} Row
- * @typedef {() => AsyncIterable<Row>} RowReader
- */
-
-const REQUIRED_COLUMN_COUNT = 2;
 const MAX_HEADER_LINE_NUMBER = 100;
-const SPEC_HEADER_PATTERN = /^spec[\s_]*:[\s_]*(.+)$/i;
+const MIN_COLUMN_COUNT = 2;
 
-function normalizeHeader(header) {
+/** Returns the key by which headers are compared. */
+export function normalizeHeader(header) {
   return header.replace(/[\s_\-\p{Cf}]/gu, '').toLowerCase();
-}
-
-/** Returns `{header}`, with `name` for a known column or `specLabel` for a specification. */
-function describeColumn(cell, { columnNames, hasSpecColumns }) {
-  const header = cleanCell(cell);
-  return {
-    header,
-    name: columnNames.find((name) => normalizeHeader(name) === normalizeHeader(header)),
-    specLabel: hasSpecColumns ? SPEC_HEADER_PATTERN.exec(header)?.[1] : undefined,
-  };
-}
-
-function isImportedColumn({ name, specLabel }) {
-  return Boolean(name ?? specLabel);
-}
-
-function checkUniqueHeaders(columns) {
-  const headerKeys = new Set();
-  for (const { header } of columns.filter(isImportedColumn)) {
-    if (headerKeys.has(normalizeHeader(header))) {
-      throw new BadRequestError('INVALID_FILE', `The header has column ${header} twice`);
-    }
-    headerKeys.add(normalizeHeader(header));
-  }
 }
 
 /** The rows of a file below its header. */
 class Table {
-  constructor(readRows, headerRow, columns, requiredNames) {
+  constructor(readRows, headerRow) {
     this.readRows = readRows;
     this.headerRow = headerRow;
-    this.columns = columns;
-    this.requiredNames = requiredNames;
-    this.ignoredColumns = columns
-      .filter((column) => column.header && !isImportedColumn(column))
-      .map(({ header }) => header);
+    this.headers = headerRow.cells.map(decodeCell);
   }
 
   /** Skips empty rows, and the header that paged exports repeat. */
@@ -62,77 +28,80 @@ class Table {
       }
     }
   }
+}
 
-  /** Returns the non-empty cells of `row` by column name, and its `specs` by label. */
-  createRecord({ cells, isDelimited, errorMessage }) {
-    if (errorMessage) {
-      throw new RowError(null, errorMessage);
-    }
-    if (isDelimited && cells.findLastIndex((cell) => cell.trim()) >= this.columns.length) {
-      throw new RowError(
-        null,
-        'The row has more cells than the header. Put quotes around a value that contains the delimiter',
-      );
-    }
-
-    const record = { specs: {} };
-    this.columns.forEach(({ name, specLabel }, index) => {
-      const text = cleanCell(cells[index] ?? '');
-      if (text && name) {
-        record[name] = text;
-      } else if (text && specLabel) {
-        record.specs[specLabel] = text;
+/** Returns an `error` instead of throwing it, since another sheet or delimiter can still fit. */
+async function readFirstRows(readRows) {
+  const rows = [];
+  try {
+    for await (const row of readRows()) {
+      if (row.lineNumber > MAX_HEADER_LINE_NUMBER || rows.length === MAX_HEADER_LINE_NUMBER) {
+        break;
       }
-    });
-
-    const missingName = this.requiredNames.find((name) => !record[name]);
-    if (missingName) {
-      throw new RowError(missingName, `${missingName} is required`);
+      rows.push(row);
     }
-    return record;
+    return { rows };
+  } catch (error) {
+    return { rows, error };
   }
 }
 
-async function findReaderTable(readRows, importer, requiredNames) {
-  for await (const row of readRows()) {
-    if (row.lineNumber > MAX_HEADER_LINE_NUMBER) {
-      break;
-    }
-    const columns = row.cells.map((cell) => describeColumn(cell, importer));
-    if (requiredNames.every((name) => columns.some((column) => column.name === name))) {
-      checkUniqueHeaders(columns);
-      return new Table(readRows, row, columns, requiredNames);
-    }
-  }
-  return null;
+function countValues({ cells }) {
+  return cells.filter((cell) => cell.trim()).length;
+}
+
+/** Takes the first row that has as many values as most rows, which skips a title. */
+function guessHeaderRow(rows) {
+  const valueCounts = rows
+    .map(countValues)
+    .filter(Boolean)
+    .sort((first, second) => first - second);
+  const medianCount = valueCounts[Math.floor(valueCounts.length / 2)];
+  return medianCount >= MIN_COLUMN_COUNT
+    ? rows.find((row) => countValues(row) >= medianCount)
+    : null;
+}
+
+/** Prefers the delimiter or sheet that gives more rows with several values, then more columns. */
+function compareGuesses(first, second) {
+  const countRows = ({ rows }) => rows.filter((row) => countValues(row) >= MIN_COLUMN_COUNT).length;
+  return (
+    countRows(second) - countRows(first) ||
+    countValues(second.headerRow) - countValues(first.headerRow)
+  );
 }
 
 /**
- * Returns the table of the one reader that has a row with the importer's required columns.
- * @param {RowReader[]} rowReaders
+ * Returns the table whose header satisfies `isKnownHeader(headers)`, or else the most likely one.
+ * @param {import('./row-readers.js').RowReader[]} rowReaders
  */
-export async function findTable(rowReaders, importer) {
-  const requiredNames = importer.columnNames.slice(0, REQUIRED_COLUMN_COUNT);
-  const tables = [];
+export async function findTable(rowReaders, isKnownHeader) {
+  const knownTables = [];
+  const guessedTables = [];
+  let firstError;
   for (const readRows of rowReaders) {
-    const table = await findReaderTable(readRows, importer, requiredNames);
-    if (table) {
-      tables.push(table);
+    const { rows, error } = await readFirstRows(readRows);
+    const knownRow = rows.find((row) => isKnownHeader(row.cells.map(decodeCell)));
+    const headerRow = knownRow ?? guessHeaderRow(rows);
+    if (headerRow) {
+      (knownRow ? knownTables : guessedTables).push({ readRows, headerRow, rows });
     }
+    firstError ??= error;
   }
 
-  const headerDescription = `header row with the columns ${requiredNames.join(' and ')}`;
-  if (tables.length === 0) {
-    throw new BadRequestError(
-      'INVALID_FILE',
-      `The file has no ${headerDescription}. In CSV, separate them by comma, semicolon or tab`,
+  if (knownTables.length > 1) {
+    throw new InvalidFileError(
+      `${knownTables.length} sheets have a header row with the required columns. Hide all but the one to import`,
     );
   }
-  if (tables.length > 1) {
-    throw new BadRequestError(
-      'INVALID_FILE',
-      `${tables.length} sheets have a ${headerDescription}. Hide all but the one to import`,
+  const table = knownTables[0] ?? guessedTables.sort(compareGuesses)[0];
+  if (!table) {
+    throw (
+      firstError ??
+      new InvalidFileError(
+        'The file has no header row with at least two columns. In CSV, separate them by comma, semicolon or tab',
+      )
     );
   }
-  return tables[0];
+  return new Table(table.readRows, table.headerRow);
 }

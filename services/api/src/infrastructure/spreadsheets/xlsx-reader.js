@@ -1,95 +1,114 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import path from 'node:path/posix';
 import { getFormatFromId } from 'numfmt';
-import { ApiError, BadRequestError, PayloadTooLargeError } from '../common/errors.js';
-import { createNumberFormatter, getCellText, getStringText } from './xlsx-cells.js';
+import { ApiError } from '../common/errors.js';
+import { InvalidFileError } from './limits.js';
+import { getStringText } from './xlsx-cells.js';
+import { createNumberFormat } from './xlsx-numbers.js';
+import { readSheetRows } from './xlsx-sheet.js';
 import { openXmlArchive } from './xml-archive.js';
 
-const WORKBOOK_PATH = '/xl/workbook.xml';
-const RELATIONSHIPS_PATH = '/xl/_rels/workbook.xml.rels';
-// The shared strings are the only part of a workbook that is decompressed into memory.
-const MAX_SHARED_STRINGS_MEGABYTES = 200;
-const COLUMN_LETTERS_PATTERN = /^[A-Z]{1,3}/;
+// No library fits. read-excel-file 9 and SheetJS hold a whole sheet in memory. The former also
+// drops number formats (leading zeros) and merged cells, and assumes part names, as does the
+// streaming reader of ExcelJS 4.
+
+const DEFAULT_WORKBOOK_PATH = '/xl/workbook.xml';
+// The shared strings are the only large part that is held in memory.
+const SHARED_STRING_LIMITS = { maxCount: 3_000_000, maxMegabytes: 100 };
+// Excel admits about 65,000 cell styles.
+const MAX_DEFINITION_COUNT = 100_000;
 
 function translateReadError(error) {
   return error instanceof ApiError
     ? error
-    : new BadRequestError('INVALID_FILE', `The file is not a valid XLSX file: ${error.message}`);
+    : new InvalidFileError(`The file is not a valid XLSX file: ${error.message}`);
 }
 
-/** Returns 0 for `A1` and 26 for `AA1`. */
-function getColumnIndex(cellReference) {
-  const [letters] = COLUMN_LETTERS_PATTERN.exec(cellReference);
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0) - 1;
-}
-
-function readRelationships(archive) {
-  return archive.listElements(RELATIONSHIPS_PATH, 'Relationship', ({ attributes }) => ({
-    id: attributes.Id,
-    type: path.posix.basename(attributes.Type),
-    entryPath: path.posix.resolve('/xl', attributes.Target),
-  }));
-}
-
-function readSharedStrings(archive, entryPath) {
-  if (archive.getUncompressedSize(entryPath) > MAX_SHARED_STRINGS_MEGABYTES * 1024 * 1024) {
-    throw new PayloadTooLargeError(
-      `The workbook's text exceeds the limit of ${MAX_SHARED_STRINGS_MEGABYTES} MB`,
-    );
-  }
-  return archive.listElements(entryPath, 'si', getStringText);
-}
-
-/** Returns one formatter per cell style. */
-async function readNumberFormatters(archive, entryPath) {
-  const [properties] = await archive.listElements(WORKBOOK_PATH, 'workbookPr');
-  const [customFormats] = await archive.listElements(entryPath, 'numFmts');
-  const [cellStyles] = await archive.listElements(entryPath, 'cellXfs');
-  const uses1904Dates = ['1', 'true'].includes(properties?.attributes.date1904);
-  const formatCodesById = new Map(
-    customFormats?.children.map(({ attributes }) => [attributes.numFmtId, attributes.formatCode]),
-  );
-
-  return (cellStyles?.children ?? []).map(({ attributes: { numFmtId = '0' } }) => {
-    const formatCode = formatCodesById.get(numFmtId) ?? getFormatFromId(Number(numFmtId));
-    return createNumberFormatter(formatCode || 'General', uses1904Dates);
+function listAttributes(archive, entryPath, selector) {
+  return archive.listElements(entryPath, selector, {
+    mapElement: ({ attributes }) => attributes,
+    maxCount: MAX_DEFINITION_COUNT,
   });
 }
 
-async function* readSheetRows(archive, entryPath, workbook) {
-  let lineNumber = 0;
-  try {
-    for await (const row of archive.readElements(entryPath, ['row'])) {
-      const cells = [];
-      for (const cell of row.children) {
-        const { r: reference } = cell.attributes;
-        cells[reference ? getColumnIndex(reference) : cells.length] = getCellText(cell, workbook);
-      }
-      lineNumber = Number(row.attributes.r) || lineNumber + 1;
-      yield { lineNumber, cells: Array.from(cells, (cell) => cell ?? '') };
-    }
-  } catch (error) {
-    throw translateReadError(error);
+/** Returns the paths of the parts to which `sourcePath` refers. The package's own path is `/`. */
+async function readRelationships(archive, sourcePath) {
+  const { dir, base } = path.parse(sourcePath);
+  const entryPath = path.join(dir, '_rels', `${base}.rels`);
+  const relationships = archive.hasEntry(entryPath)
+    ? await listAttributes(archive, entryPath, 'Relationships/Relationship')
+    : [];
+
+  const pathsById = new Map();
+  const pathsByType = new Map();
+  for (const { Id: id, Type: type, Target: target } of relationships) {
+    pathsById.set(id, path.resolve(dir, target));
+    // The strict and the transitional format differ in all but the last segment of a type.
+    pathsByType.set(path.basename(type), pathsById.get(id));
   }
+  return { pathsById, pathsByType };
+}
+
+function readSharedStrings(archive, entryPath) {
+  return entryPath && archive.hasEntry(entryPath)
+    ? archive.listElements(entryPath, 'sst/si', {
+        mapElement: getStringText,
+        ...SHARED_STRING_LIMITS,
+      })
+    : [];
+}
+
+/** Returns one number format per cell style, and at least one. */
+async function readNumberFormats(archive, entryPath, uses1904Dates) {
+  const hasStyles = entryPath && archive.hasEntry(entryPath);
+  const cellStyles = hasStyles ? await listAttributes(archive, entryPath, 'cellXfs/xf') : [];
+  if (cellStyles.length === 0) {
+    return [createNumberFormat('General')];
+  }
+  const customFormats = await listAttributes(archive, entryPath, 'numFmts/numFmt');
+  const codesById = new Map(customFormats.map((format) => [format.numFmtId, format.formatCode]));
+  return cellStyles.map(({ numFmtId = '0' }) =>
+    createNumberFormat(codesById.get(numFmtId) ?? getFormatFromId(Number(numFmtId)), uses1904Dates),
+  );
+}
+
+/** The prefix of `r:id` is the writer's choice. */
+function getSheetPath(sheet, pathsById) {
+  const [, id] =
+    Object.entries(sheet).find(([name, value]) => name.endsWith(':id') && pathsById.has(value)) ??
+    [];
+  if (!id) {
+    throw new Error(`sheet ${sheet.name} has no part`);
+  }
+  return pathsById.get(id);
 }
 
 async function createSheetReaders(archive) {
-  const sheets = await archive.listElements(WORKBOOK_PATH, 'sheet');
+  const packageParts = await readRelationships(archive, '/');
+  const workbookPath = packageParts.pathsByType.get('officeDocument') ?? DEFAULT_WORKBOOK_PATH;
+  const sheets = await listAttributes(archive, workbookPath, 'sheets/sheet');
   if (sheets.length === 0) {
     throw new Error('it has no worksheet. Save it as XLSX or CSV');
   }
-  const relationships = await readRelationships(archive);
-  const pathsById = new Map(relationships.map(({ id, entryPath }) => [id, entryPath]));
-  const pathsByType = new Map(relationships.map(({ type, entryPath }) => [type, entryPath]));
+  const { pathsById, pathsByType } = await readRelationships(archive, workbookPath);
+  const [properties] = await listAttributes(archive, workbookPath, 'workbook/workbookPr');
+  const uses1904Dates = ['1', 'true'].includes(properties?.date1904);
   const workbook = {
     sharedStrings: await readSharedStrings(archive, pathsByType.get('sharedStrings')),
-    numberFormatters: await readNumberFormatters(archive, pathsByType.get('styles')),
+    numberFormats: await readNumberFormats(archive, pathsByType.get('styles'), uses1904Dates),
   };
+
+  async function* readRows(sheet) {
+    try {
+      yield* readSheetRows(archive, getSheetPath(sheet, pathsById), workbook);
+    } catch (error) {
+      throw translateReadError(error);
+    }
+  }
+
   return sheets
-    .filter(({ attributes: { state = 'visible' } }) => state === 'visible')
-    .map(
-      (sheet) => () => readSheetRows(archive, pathsById.get(sheet.attributes['r:id']), workbook),
-    );
+    .filter(({ state = 'visible' }) => state === 'visible')
+    .map((sheet) => () => readRows(sheet));
 }
 
 /** Returns one `RowReader` per visible sheet. */

@@ -1,40 +1,90 @@
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
+import { PayloadTooLargeError } from '../common/errors.js';
 
 /** @typedef {{name: string, attributes: object, children: XmlElement[], text: string}} XmlElement */
+
+const MAX_ENTRY_MEGABYTES = 500;
+// These two bound the memory of one element, and admit a row of 16,384 formatted, empty cells.
+const MAX_NODE_COUNT = 20_000;
+const MAX_ELEMENT_LENGTH = 4_000_000;
+
+export class ElementLimitError extends Error {}
 
 function removeNamespacePrefix(name) {
   return name.slice(name.indexOf(':') + 1);
 }
 
-/** Returns a parser that passes each complete element named in `elementNames` to `onElement`. */
-function createElementParser(elementNames, onElement) {
-  const parser = new SaxesParser({ position: false });
-  const openElements = [];
+/** Builds the tree of each element that has `elementName` and a parent with `parentName`. */
+class ElementCollector {
+  parser = new SaxesParser({ position: false });
+  ancestorNames = [];
+  openElements = [];
+  completeElements = [];
+  nodeCount = 0;
+  bufferedLength = 0;
 
-  function appendText(text) {
-    if (openElements.length > 0) {
-      openElements.at(-1).text += text;
+  constructor(parentName, elementName) {
+    this.parentName = parentName;
+    this.elementName = elementName;
+    this.parser.on('opentag', (tag) => this.openElement(tag));
+    this.parser.on('text', (text) => this.appendText(text));
+    this.parser.on('cdata', (text) => this.appendText(text));
+    this.parser.on('closetag', () => this.closeElement());
+  }
+
+  /** Returns the elements that `text` completes. */
+  parseChunk(text) {
+    this.bufferedLength += text.length;
+    this.parser.write(text);
+    if (
+      this.bufferedLength > MAX_ELEMENT_LENGTH ||
+      this.nodeCount + this.ancestorNames.length > MAX_NODE_COUNT
+    ) {
+      throw new ElementLimitError(
+        `an XML element exceeds the limit of ${MAX_ELEMENT_LENGTH} characters`,
+      );
+    }
+    return this.completeElements.splice(0);
+  }
+
+  openElement(tag) {
+    const name = removeNamespacePrefix(tag.name);
+    const isSelected = name === this.elementName && this.ancestorNames.at(-1) === this.parentName;
+    if (this.openElements.length === 0 && !isSelected) {
+      this.ancestorNames.push(name);
+      return;
+    }
+    const element = { name, attributes: tag.attributes, children: [], text: '' };
+    this.openElements.at(-1)?.children.push(element);
+    this.openElements.push(element);
+    this.nodeCount += 1;
+  }
+
+  appendText(text) {
+    if (this.openElements.length > 0) {
+      this.openElements.at(-1).text += text;
     }
   }
 
-  parser.on('opentag', (tag) => {
-    const name = removeNamespacePrefix(tag.name);
-    if (openElements.length > 0 || elementNames.includes(name)) {
-      const element = { name, attributes: tag.attributes, children: [], text: '' };
-      openElements.at(-1)?.children.push(element);
-      openElements.push(element);
+  closeElement() {
+    const element = this.openElements.pop();
+    if (this.openElements.length > 0) {
+      return;
     }
-  });
-  parser.on('text', appendText);
-  parser.on('cdata', appendText);
-  parser.on('closetag', () => {
-    const element = openElements.pop();
-    if (element && openElements.length === 0) {
-      onElement(element);
+    if (element) {
+      this.completeElements.push(element);
+    } else {
+      this.ancestorNames.pop();
     }
-  });
-  return parser;
+    this.nodeCount = 0;
+    this.bufferedLength = 0;
+  }
+}
+
+/** Part names are URIs, and compare without case. */
+function normalizeEntryPath(entryPath) {
+  return new URL(entryPath, 'file:///').pathname.toLowerCase();
 }
 
 /** A ZIP archive of XML files, which are parsed while they are decompressed. */
@@ -44,33 +94,56 @@ class XmlArchive {
     this.entriesByPath = entriesByPath;
   }
 
-  getUncompressedSize(entryPath) {
-    return this.entriesByPath.get(entryPath)?.uncompressedSize ?? 0;
+  hasEntry(entryPath) {
+    return this.entriesByPath.has(normalizeEntryPath(entryPath));
+  }
+
+  async *readText(entryPath, maxMegabytes = MAX_ENTRY_MEGABYTES) {
+    const entry = this.entriesByPath.get(normalizeEntryPath(entryPath));
+    if (!entry) {
+      throw new Error(`its part ${entryPath} is missing`);
+    }
+    if (entry.uncompressedSize > maxMegabytes * 1024 * 1024) {
+      throw new PayloadTooLargeError(
+        `The workbook's part ${entryPath} exceeds the limit of ${maxMegabytes} MB. Save it as CSV`,
+      );
+    }
+    const decoder = new TextDecoder('utf-8', { fatal: true });
+    for await (const chunk of await this.zipFile.openReadStreamPromise(entry)) {
+      yield decoder.decode(chunk, { stream: true });
+    }
+  }
+
+  /** Much faster than parsing the entry. */
+  async containsText(entryPath, searchText) {
+    let previousEnd = '';
+    for await (const text of this.readText(entryPath)) {
+      if ((previousEnd + text).includes(searchText)) {
+        return true;
+      }
+      previousEnd = text.slice(-searchText.length);
+    }
+    return false;
   }
 
   /**
-   * Yields nothing if the archive has no `entryPath`.
+   * `selector` is `parent/element`, and matches any namespace prefix.
    * @returns {AsyncIterable<XmlElement>}
    */
-  async *readElements(entryPath, elementNames) {
-    const entry = this.entriesByPath.get(entryPath);
-    if (!entry) {
-      return;
+  async *readElements(entryPath, selector, maxMegabytes) {
+    const collector = new ElementCollector(...selector.split('/'));
+    for await (const text of this.readText(entryPath, maxMegabytes)) {
+      yield* collector.parseChunk(text);
     }
-    const elements = [];
-    const parser = createElementParser(elementNames, (element) => elements.push(element));
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    for await (const chunk of await this.zipFile.openReadStreamPromise(entry)) {
-      parser.write(decoder.decode(chunk, { stream: true }));
-      yield* elements.splice(0);
-    }
-    parser.close();
+    collector.parser.close();
   }
 
-  async listElements(entryPath, elementName, mapElement = (element) => element) {
+  async listElements(entryPath, selector, { mapElement, maxCount, maxMegabytes }) {
     const results = [];
-    for await (const element of this.readElements(entryPath, [elementName])) {
-      results.push(mapElement(element));
+    for await (const element of this.readElements(entryPath, selector, maxMegabytes)) {
+      if (results.push(mapElement(element)) > maxCount) {
+        throw new Error(`its part ${entryPath} exceeds the limit of ${maxCount} elements`);
+      }
     }
     return results;
   }
@@ -80,7 +153,7 @@ export async function openXmlArchive(buffer) {
   const zipFile = await yauzl.fromBufferPromise(buffer);
   const entriesByPath = new Map();
   for await (const entry of zipFile.eachEntry()) {
-    entriesByPath.set(`/${entry.fileName}`, entry);
+    entriesByPath.set(normalizeEntryPath(entry.fileName), entry);
   }
   return new XmlArchive(zipFile, entriesByPath);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FileStorage, Visibility } from '../../../src/infrastructure/files/file-storage.js';
+import { importFile } from '../../catalog/imports/import-requests.js';
 import { createAdministrator, createEmailAddress, createUser } from '../../factories/accounts.js';
 import { createProduct, createSerial, createSparePart } from '../../factories/catalog.js';
 import { submitApplication } from '../../factories/certifications.js';
@@ -16,6 +17,15 @@ import { buildScan, sendScans } from '../../factories/scans.js';
 import { createPhoto, createTicket } from '../../factories/tickets.js';
 import { createWarranty } from '../../factories/warranties.js';
 import { createClient, testServer } from '../../support/test-server.js';
+
+const IMPORT_MAPPING = {
+  name: 'PIM',
+  kind: 'products',
+  columns: [
+    { header: 'sku', field: 'materialNumber' },
+    { header: 'title', field: 'name' },
+  ],
+};
 
 async function selectId(recordPromise) {
   return { id: (await recordPromise).id };
@@ -66,6 +76,10 @@ async function changeThresholds({ administrator }) {
   return selectId((await client.get('/admin/status-thresholds/changes')).body.items[0]);
 }
 
+async function postRecord(account, path, fields) {
+  return (await createClient(account).post(path).send(fields)).body;
+}
+
 function createCsvFile(text) {
   return { file: { fileName: 'import.csv', content: Buffer.from(text) } };
 }
@@ -105,6 +119,14 @@ const ROUTE_FIXTURES = {
   }),
   '/failed-mails/{id}': async () => ({ id: await createFailedMail(createEmailAddress()) }),
   '/files': () => storeFile(Visibility.PUBLIC),
+  '/import-file-previews': () => createCsvFile('sku,title\n100,Mixer'),
+  '/import-keys/{id}': ({ administrator }) =>
+    selectId(postRecord(administrator, '/admin/import-keys', { name: 'PIM' })),
+  '/import-mappings': () => IMPORT_MAPPING,
+  '/import-mappings/{id}': ({ administrator }) =>
+    selectId(postRecord(administrator, '/admin/import-mappings', IMPORT_MAPPING)),
+  '/import-row-previews': () => ({ ...IMPORT_MAPPING, headers: ['sku', 'title'] }),
+  '/import-runs/{id}': () => selectId(importFile('products', 'materialNumber,name\n100,')),
   '/imports/products': () => createCsvFile('materialNumber,name\n100,Mixer'),
   '/imports/serials': () => createCsvFile('serial,materialNumber\nAB123456,100'),
   '/imports/spare-parts': () => createCsvFile('partNumber,name\n200,Cartridge'),

@@ -11,12 +11,16 @@ export function useEmptyCatalog() {
 }
 
 /** `content` is a Buffer, a string or an array of lines. Returns the response body. */
-export async function importFile(kind, content, query = {}, fileName = `${kind}.csv`) {
+export async function uploadFile(path, content, query = {}, fileName = 'file.csv') {
   const response = await createClient(await createAdministrator())
-    .post(`/admin/imports/${kind}`)
+    .post(`/admin/${path}`)
     .query(query)
     .attach('file', Buffer.from(Array.isArray(content) ? content.join('\n') : content), fileName);
   return response.body;
+}
+
+export function importFile(kind, ...uploadArguments) {
+  return uploadFile(`imports/${kind}`, ...uploadArguments);
 }
 
 export async function lookUpCode(code) {

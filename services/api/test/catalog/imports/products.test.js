@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createUser } from '../../factories/accounts.js';
 import { createProduct } from '../../factories/catalog.js';
-import { useTestServer } from '../../support/test-server.js';
+import { createClient, useTestServer } from '../../support/test-server.js';
 import { getProduct, importFile, useEmptyCatalog } from './import-requests.js';
 
 useTestServer();
@@ -20,7 +21,12 @@ it('creates a product with its specifications', async () => {
 });
 
 it('keeps stored values for an absent column or an empty cell', async () => {
-  const storedValues = { ean: '9521234500018', category: 'Taps', specs: { Finish: 'chrome' } };
+  const storedValues = {
+    ean: '9521234500018',
+    category: 'Taps',
+    series: 'Nova',
+    specs: { Finish: 'chrome' },
+  };
   await createProduct({ materialNumber: '410.1', ...storedValues });
 
   await importFile('products', ['materialNumber,name,ean,spec:Finish', '4101,Renamed,,']);
@@ -69,37 +75,107 @@ it('keeps the first of two rows with one material number', async () => {
   expect((await getProduct('1A')).name).toBe('First');
 });
 
-it('does not copy a product whose number lost its leading zero', async () => {
-  await createProduct({ materialNumber: '0815', name: 'Mixer' });
+it('accepts an exact repeat of a row', async () => {
+  const result = await importFile('products', ['materialNumber,name', '1,Mixer', '1,Mixer']);
 
-  const result = await importFile('products', ['materialNumber,name', '815,Mixer']);
+  expect(result).toMatchObject({ createdCount: 1, unchangedCount: 0, errorCount: 0 });
+});
 
-  expect(result).toMatchObject({
+it.each([
+  ['the same name', '815,Mixer,9520000000011'],
+  ['the same EAN', '815,Tap,9521234500018'],
+  ['no EAN', '815,Tap,'],
+])('reports a number without its leading zero and with %s', async (description, row) => {
+  await createProduct({ materialNumber: '0815', name: 'Mixer', ean: '9521234500018' });
+
+  expect(await importFile('products', ['materialNumber,name,ean', row])).toMatchObject({
     createdCount: 0,
-    errors: [{ message: expect.stringContaining('0815 exists') }],
+    errors: [{ message: expect.stringMatching(/0815 exists.*leading zeros/) }],
   });
 });
 
-it.each([
-  ['036000291452', '0036000291452'],
-  ['09521234500018', '9521234500018'],
-  ['9 521234 500018', '9521234500018'],
-  ['9521234500018.0', '9521234500018'],
-])('stores EAN %s as %s', async (text, expectedEan) => {
-  await importFile('products', ['materialNumber,name,ean', `1,Mixer,${text}`]);
+it('accepts 815 beside 0815 if name and EAN differ', async () => {
+  const rows = ['0815,Mixer,9521234500018', '815,Tap,9520000000011'];
 
-  expect((await getProduct('1')).ean).toBe(expectedEan);
+  expect((await importFile('products', ['materialNumber,name,ean', ...rows])).createdCount).toBe(2);
+});
+
+it('answers once the products are searchable', async () => {
+  await importFile('products', ['materialNumber,name', '1,Thermostat']);
+
+  const { body } = await createClient(await createUser()).get('/products?q=thermostat');
+
+  expect(body.items).toMatchObject([{ materialNumber: '1' }]);
+});
+
+it('advances the updatedAt of a finish whose model loses a product', async () => {
+  const header = 'materialNumber,name,modelNumber';
+  await importFile('products', [header, '1,Mixer,M', '2,Mixer,M']);
+  const { updatedAt } = await getProduct('1');
+
+  await importFile('products', [header, '2,Mixer,N']);
+
+  expect(Date.parse((await getProduct('1')).updatedAt)).toBeGreaterThan(Date.parse(updatedAt));
 });
 
 it.each([
-  ['9.52123E+12', 'scientific notation'],
-  ['9521234500019', 'check digit'],
-  ['95212', 'digits'],
-  ['#N/A', 'error value'],
-])('reports EAN %s with its cause', async (text, expectedCause) => {
-  const { errors } = await importFile('products', ['materialNumber,name,ean', `1,Mixer,${text}`]);
+  ['a.pdf', 0],
+  ['a.pdf;b.pdf', 1],
+])('counts the files %s after a.pdf as %i updated', async (files, updatedCount) => {
+  await importFile('products', ['materialNumber,name,pdf', '1,Mixer,a.pdf']);
 
-  expect(errors).toEqual([
-    { lineNumber: 2, column: 'ean', message: expect.stringContaining(expectedCause) },
-  ]);
+  const result = await importFile('products', ['materialNumber,name,pdf,pdf', `1,Mixer,,${files}`]);
+
+  expect(result).toMatchObject({ updatedCount, errorCount: 0 });
+});
+
+it('warns that a quoted value has joined several lines', async () => {
+  const result = await importFile('products', ['materialNumber,name', '1,"Mixer', '2,Valve 1/2"']);
+
+  expect(result.warnings).toEqual([expect.stringContaining('lines 2 to 3')]);
+});
+
+it('imports nothing if an invalid byte follows many valid rows', async () => {
+  const rows = Array.from({ length: 30_000 }, (value, index) => `M${index},Basin mixer\n`);
+
+  const result = await importFile(
+    'products',
+    Buffer.from(`materialNumber,name\n${rows.join('')}X,\xF6`, 'latin1'),
+  );
+
+  expect(result.code).toBe('INVALID_FILE');
+  expect(await getProduct('M1')).toBeUndefined();
+});
+
+describe('specifications', () => {
+  const VALUE = 'Größe \\ 1/2';
+  const STORED_SPECS = { Weight: VALUE, 'Flow rate': VALUE, DN: VALUE };
+
+  function importLabels(labels) {
+    return importFile('products', [
+      ['materialNumber', 'name', ...labels.map((label) => `spec:${label}`)],
+      ['1', 'Basin mixer', ...labels.map(() => VALUE)],
+    ]);
+  }
+
+  it("orders a new product's specifications as the columns", async () => {
+    await importLabels(['Weight', '2024', 'DN']);
+
+    expect((await getProduct('1')).specLabels).toEqual(['Weight', '2024', 'DN']);
+  });
+
+  it.each([
+    ['Weight,Flow rate,DN', 'Weight,Flow rate,DN', 0],
+    ['FLOW_RATE', 'Weight,Flow rate,DN', 0],
+    ['DN,Weight', 'DN,Flow rate,Weight', 1],
+    ['Finish', 'Weight,Flow rate,DN,Finish', 1],
+    ['Weight,Finish,Flow rate,DN', 'Weight,Finish,Flow rate,DN', 1],
+  ])('merges the columns %s to %s', async (columns, expectedLabels, expectedUpdatedCount) => {
+    await createProduct({ materialNumber: '1', specs: STORED_SPECS });
+
+    const { updatedCount } = await importLabels(columns.split(','));
+
+    expect((await getProduct('1')).specLabels.join()).toBe(expectedLabels);
+    expect(updatedCount).toBe(expectedUpdatedCount);
+  });
 });

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createProduct } from '../../factories/catalog.js';
 import { useTestServer } from '../../support/test-server.js';
 import { getProduct, importFile, useEmptyCatalog } from './import-requests.js';
@@ -88,4 +88,70 @@ it('reports a second, different successor', async () => {
   expect(errors).toMatchObject([
     { lineNumber: 3, message: 'Line 2 gives this part another successor' },
   ]);
+});
+
+it.each([
+  ['partNumber', '815,Gasket,,,'],
+  ['successorPartNumber', 'P1,Seal,,,815'],
+])('names lost leading zeros in %s', async (column, row) => {
+  const { errors } = await importParts('0815,Seal,,,', row);
+
+  expect(errors).toMatchObject([{ column, message: expect.stringContaining('leading zeros') }]);
+});
+
+describe('positions and periods', () => {
+  const ROWS = ['P1,Plug,M1,3.1,2005-01-01,2009-06-01', 'P1,Plug,M1,4.1,2009-06-01,9999-12-31'];
+
+  function importFits(...rows) {
+    return importFile('spare-parts', [
+      'partNumber,name,materialNumber,position,validFrom,validTo',
+      ...rows,
+    ]);
+  }
+
+  async function listFits(materialNumber) {
+    const { spareParts } = await getProduct(materialNumber);
+    return spareParts
+      .map((fit) => [fit.partNumber, fit.position, fit.validFrom, fit.validTo])
+      .sort();
+  }
+
+  it('are stored once for each distinct row', async () => {
+    const { errorCount } = await importFits(...ROWS, ROWS[0]);
+
+    expect(errorCount).toBe(0);
+    expect(await listFits('M1')).toEqual([
+      ['P1', '3.1', '2005-01-01', '2009-06-01'],
+      ['P1', '4.1', '2009-06-01', null],
+    ]);
+  });
+
+  it('are unchanged by a repeated import', async () => {
+    await importFits(...ROWS);
+
+    expect(await importFits(...ROWS)).toMatchObject({ updatedCount: 0, unchangedCount: 1 });
+  });
+
+  it('are replaced only for the pairs of the file', async () => {
+    await importFits(...ROWS, 'P2,Seal,M1,1,,', 'P1,Plug,M2,2,,');
+
+    await importFits('P1,Plug,M1,5,2010-01-01,');
+
+    expect([...(await listFits('M1')), ...(await listFits('M2'))]).toEqual([
+      ['P1', '5', '2010-01-01', null],
+      ['P2', '1', null, null],
+      ['P1', '2', null, null],
+    ]);
+  });
+});
+
+it('accepts a row that holds only an exploded drawing', async () => {
+  const result = await importFile('spare-parts', [
+    'materialNumber,position,partNumber,name,explodedDrawing,image',
+    'M1,0,,,first.jpg,',
+    'M1,0,,,second.jpg,',
+    'M1,1,P1,Seal,,seal.jpg',
+  ]);
+
+  expect(result).toMatchObject({ createdCount: 1, drawingProductCount: 1, errorCount: 0 });
 });

@@ -1,149 +1,166 @@
-import { randomBytes } from 'node:crypto';
 import ExcelJS from 'exceljs';
+import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { testServer, useTestServer } from '../../support/test-server.js';
-import { getProduct, importFile, lookUpCode, useEmptyCatalog } from './import-requests.js';
+import { parseFile } from './parse-file.js';
 
-useTestServer();
-useEmptyCatalog();
-
-const PRODUCT_HEADER = ['materialNumber', 'name', 'ean'];
-const SERIAL_HEADER = ['serial', 'materialNumber', 'productionDate'];
+const PRODUCT_HEADER = ['materialNumber', 'name', 'ean', 'spec:Value'];
 
 /** `editWorkbook` receives the first sheet and the workbook before it is saved. */
-async function importWorkbook(kind, rows, editWorkbook = () => {}) {
+async function parseWorkbook(rows, editWorkbook = () => {}, kind = 'products') {
   const workbook = new ExcelJS.Workbook();
   const sheet = workbook.addWorksheet('Data');
   sheet.addRows(rows);
   editWorkbook(sheet, workbook);
-  return importFile(kind, await workbook.xlsx.writeBuffer(), {}, 'Export.XLSX');
+  return parseFile(await workbook.xlsx.writeBuffer(), { kind, fileName: 'Export.XLSX' });
 }
 
-describe('XLSX cells', () => {
+/** Returns the record of a product that has `value` with the format `numFmt` at `address`. */
+async function parseFormattedCell(address, numFmt, value) {
+  const { records } = await parseWorkbook([PRODUCT_HEADER, ['A100', 'Mixer']], (sheet) =>
+    Object.assign(sheet.getCell(address), { value, numFmt }),
+  );
+  return records[0];
+}
+
+describe('XLSX numbers', () => {
   it.each([
     ['00000000', 8565000, '08565000'],
     ['000\\.000\\.00\\.0', 512204001, '512.204.00.1'],
+    ['0.000', 410.12, '410.120'],
     ['#,##0', 8565000, '8565000'],
     ['@', 856500012345, '856500012345'],
   ])('reads a material number in format %s', async (formatCode, value, expected) => {
-    await importWorkbook('products', [PRODUCT_HEADER, [value, 'Mixer']], (sheet) => {
-      sheet.getCell('A2').numFmt = formatCode;
-    });
-
-    expect((await getProduct(expected)).materialNumber).toBe(expected);
+    expect((await parseFormattedCell('A2', formatCode, value)).materialNumber).toBe(expected);
   });
 
-  it.each(['General', '0.00E+00'])(
+  it.each(['General', '0.00E+00', '[$-407]General', '[Red]General;-General'])(
     'reads every digit of an EAN in format %s',
     async (formatCode) => {
-      await importWorkbook(
-        'products',
-        [PRODUCT_HEADER, ['A100', 'Mixer', 9520000000011]],
-        (sheet) => {
-          sheet.getCell('C2').numFmt = formatCode;
-        },
-      );
-
-      expect((await getProduct('A100')).ean).toBe('9520000000011');
+      expect((await parseFormattedCell('C2', formatCode, 9520000000011)).ean).toBe('9520000000011');
     },
   );
 
-  it('reports a number with more digits than a spreadsheet stores', async () => {
-    const result = await importWorkbook('products', [PRODUCT_HEADER, [1.23456789012345e17, 'Tap']]);
-
-    expect(result.errors).toMatchObject([{ message: expect.stringContaining('scientific') }]);
+  it.each([
+    ['0.000 "kg"', 1.25, '1.25 kg'],
+    ['[$-407]0.000', 2, '2'],
+    ['General', 1.125, '1.1250'],
+    ['0.000', 0.125, '0.125'],
+    ['0.00', 1.5, '1.50'],
+    ['#,##0 "kg"', 1250, '1250 kg'],
+    ['mm:ss', 45 / 86_400, '00:45'],
+    ['[h]:mm', 2, '48:00'],
+    ['h:mm', 0.0625, '1:30'],
+  ])('reads a specification in format %s with value %d as %s', async (code, value, expected) => {
+    expect((await parseFormattedCell('D2', code, value)).specs[0].value).toBe(expected);
   });
 
-  it.each([
-    ['formatted runs', { richText: [{ text: 'Füll', font: { bold: true } }, { text: 'ventil' }] }],
-    ['a formula', { formula: 'C1&D1', result: 'Füllventil' }],
-    ['a hyperlink', { text: 'Füllventil', hyperlink: 'https://example.com' }],
-  ])('reads the text of %s', async (description, value) => {
-    await importWorkbook('products', [PRODUCT_HEADER, ['A100', value]]);
+  it('reports a number with more digits than a spreadsheet stores', async () => {
+    const { errors } = await parseWorkbook([PRODUCT_HEADER, [1.23456789012345e17, 'Tap']]);
 
-    expect((await getProduct('A100')).name).toBe('Füllventil');
+    expect(errors).toMatchObject([{ message: expect.stringContaining('scientific') }]);
+  });
+
+  it.each([false, true])('reads date cells when date1904 is %s', async (date1904) => {
+    const rows = [
+      ['partNumber', 'name', 'validFrom', 'validTo'],
+      ['P1', 'Seal', new Date('2026-03-04'), new Date('9999-12-31')],
+    ];
+
+    const { records } = await parseWorkbook(
+      rows,
+      (sheet, workbook) => Object.assign(workbook.properties, { date1904 }),
+      'spare-parts',
+    );
+
+    expect(records).toMatchObject([{ validFrom: '2026-03-04', validTo: null }]);
+  });
+});
+
+describe('XLSX text', () => {
+  it.each([
+    [
+      'formatted runs',
+      { richText: [{ text: 'Füll', font: { bold: true } }, { text: 'ventil A' }] },
+    ],
+    ['a formula with an escape', { formula: 'C1&D1', result: 'Füllventil_x000D_\nA' }],
+    ['a hyperlink', { text: 'Füllventil A', hyperlink: 'https://example.com' }],
+  ])('reads the text of %s', async (description, value) => {
+    const { records } = await parseWorkbook([PRODUCT_HEADER, ['A100', value]]);
+
+    expect(records[0].name).toBe('Füllventil A');
   });
 
   it('keeps text that looks like an XML entity', async () => {
-    await importWorkbook('products', [PRODUCT_HEADER, ['A100', 'A &lt; <b>']]);
-
-    expect((await getProduct('A100')).name).toBe('A &lt; <b>');
+    expect((await parseFormattedCell('D2', '@', 'A &lt; <b>')).specs[0].value).toBe('A &lt; <b>');
   });
 
   it.each([
     ['an error value', { error: '#N/A' }],
     ['a formula without a result', { formula: 'C1' }],
   ])('reports %s', async (description, value) => {
-    const result = await importWorkbook('products', [PRODUCT_HEADER, ['A100', 'Mixer', value]]);
+    const { errors } = await parseWorkbook([PRODUCT_HEADER, ['A100', 'Mixer', value]]);
 
-    expect(result.errors).toMatchObject([{ lineNumber: 2, column: 'ean' }]);
-  });
-
-  it.each([false, true])('reads a date cell when date1904 is %s', async (date1904) => {
-    await importFile('products', ['materialNumber,name', 'A100,Mixer']);
-    const rows = [SERIAL_HEADER, ['SN000001', 'A100', new Date('2026-03-04T00:00:00Z')]];
-
-    await importWorkbook('serials', rows, (sheet, workbook) => {
-      workbook.properties.date1904 = date1904;
-    });
-
-    expect((await lookUpCode('SN000001')).serialRecord.productionDate).toBe('2026-03-04');
+    expect(errors).toMatchObject([{ lineNumber: 2, column: 'ean' }]);
   });
 
   it('keeps multi-byte characters across decompressed chunks', async () => {
-    const rows = Array.from({ length: 2000 }, (value, index) => [
-      `A${index}`,
-      `${'€'.repeat(40)}${index}`,
-    ]);
+    const names = Array.from({ length: 1000 }, (value, index) => `${'€'.repeat(40)}${index}`);
 
-    await importWorkbook('products', [PRODUCT_HEADER, ...rows]);
+    const { records } = await parseWorkbook([PRODUCT_HEADER, ...names.map((name) => ['A1', name])]);
 
-    const products = await testServer.database.queryRows('SELECT name FROM products');
-    expect(products.map(({ name }) => name).sort()).toEqual(rows.map(([, name]) => name).sort());
+    expect(records.map(({ name }) => name)).toEqual(names);
   });
 });
 
 describe('XLSX sheets', () => {
   it('reports the row number below title rows and empty rows', async () => {
-    const result = await importWorkbook('products', [['Export'], [], PRODUCT_HEADER, [], ['A100']]);
+    const { errors } = await parseWorkbook([['Export'], [], PRODUCT_HEADER, [], ['A100']]);
 
-    expect(result.errors).toMatchObject([{ lineNumber: 5, column: 'name' }]);
+    expect(errors).toMatchObject([{ lineNumber: 5, column: 'name' }]);
   });
 
-  it('ignores a note beside the table', async () => {
+  it.each([
+    ['a note beside the table', 'H2', { value: 'Check this' }],
+    ['an empty cell in the last column', 'XFD2', { numFmt: '0.00' }],
+  ])('ignores %s', async (description, address, cell) => {
+    const result = await parseWorkbook([PRODUCT_HEADER, ['A100', 'Mixer']], (sheet) =>
+      Object.assign(sheet.getCell(address), cell),
+    );
+
+    expect(result).toMatchObject({ records: [{ name: 'Mixer' }], errors: [] });
+  });
+
+  it('gives the value of a merged cell to each of its rows', async () => {
     const rows = [
-      [null, ...PRODUCT_HEADER],
-      [null, 'A100', 'Mixer', null, null, 'Check this'],
+      ['materialNumber', 'name', 'series'],
+      [1, 'Mixer', 'Nova'],
+      [2, 'Tap'],
+      [3, 'Hose'],
     ];
 
-    expect(await importWorkbook('products', rows)).toMatchObject({
-      createdCount: 1,
-      errorCount: 0,
-    });
+    const { records } = await parseWorkbook(rows, (sheet) => sheet.mergeCells('C2:C3'));
+
+    expect(records.map(({ series }) => series)).toEqual(['Nova', 'Nova', null]);
   });
 
   it('finds the table on a later sheet', async () => {
-    const result = await importWorkbook('products', [['Cover']], (sheet, workbook) =>
+    const { records } = await parseWorkbook([['Cover']], (sheet, workbook) =>
       workbook.addWorksheet('Products').addRows([PRODUCT_HEADER, ['A100', 'Mixer']]),
     );
 
-    expect(result.createdCount).toBe(1);
+    expect(records).toHaveLength(1);
   });
 
   it('refuses a workbook with the table on two sheets', async () => {
-    const result = await importWorkbook('products', [PRODUCT_HEADER], (sheet, workbook) =>
+    const result = parseWorkbook([PRODUCT_HEADER], (sheet, workbook) =>
       workbook.addWorksheet('More').addRow(PRODUCT_HEADER),
     );
 
-    expect(result).toMatchObject({
-      code: 'INVALID_FILE',
-      message: expect.stringContaining('2 sheets'),
-    });
+    await expect(result).rejects.toThrow('2 sheets');
   });
 
   it('ignores a hidden sheet', async () => {
-    const result = await importWorkbook(
-      'products',
+    const { records } = await parseWorkbook(
       [PRODUCT_HEADER, ['A100', 'Mixer']],
       (sheet, workbook) =>
         workbook
@@ -151,32 +168,59 @@ describe('XLSX sheets', () => {
           .addRows([PRODUCT_HEADER, ['B200', 'Tap']]),
     );
 
-    expect(result.createdCount).toBe(1);
+    expect(records).toMatchObject([{ name: 'Mixer' }]);
   });
 });
 
-describe('XLSX files', () => {
-  it('refuses a file that is not a workbook', async () => {
-    const result = await importFile('products', 'materialNumber,name', {}, 'products.xlsx');
+describe('XLSX packages', () => {
+  function createRelationships(targetsByType) {
+    const elements = Object.entries(targetsByType).map(
+      ([type, target]) => `<Relationship Id="${type}" Type="urn:x/${type}" Target="${target}"/>`,
+    );
+    return `<Relationships>${elements.join('')}</Relationships>`;
+  }
 
-    expect(result).toMatchObject({
-      code: 'INVALID_FILE',
-      message: expect.stringContaining('XLSX'),
-    });
+  /** Uses other part names, letter cases and namespace prefixes than Excel does. */
+  function parsePackage(rowXml) {
+    const headerXml = '<x:c t="s"><x:v>0</x:v></x:c><x:c t="s"><x:v>1</x:v></x:c>';
+    const parts = {
+      '_rels/.rels': createRelationships({ officeDocument: '/book/main.xml' }),
+      'book/_rels/main.xml.rels': createRelationships({
+        worksheet: '../data/sheet%201.xml',
+        sharedStrings: 'strings.xml',
+      }),
+      'book/main.xml':
+        '<workbook xmlns:rel="urn:x"><sheets><sheet name="A" rel:id="worksheet"/></sheets></workbook>',
+      'book/Strings.XML': '<sst><si><t>materialNumber</t></si><si><t>name</t></si></sst>',
+      'data/sheet 1.xml': `<x:worksheet xmlns:x="urn:x"><x:sheetData>
+        <x:row>${headerXml}</x:row><x:row>${rowXml}</x:row>
+      </x:sheetData></x:worksheet>`,
+    };
+    const entries = Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]);
+    return parseFile(zipSync(Object.fromEntries(entries)), { fileName: 'products.xlsx' });
+  }
+
+  it('finds the parts through their relationships', async () => {
+    const { records } = await parsePackage(
+      '<x:c><x:v>100</x:v></x:c><x:c t="inlineStr"><x:is><x:t>Tap</x:t></x:is></x:c>',
+    );
+
+    expect(records).toMatchObject([{ materialNumber: '100', name: 'Tap' }]);
   });
 
-  it('asks to save an XLS file in a supported format', async () => {
-    const result = await importFile('products', randomBytes(64), {}, 'products.xls');
-
-    expect(result.message).toBe('Save the .xls file as XLSX or CSV');
+  it.each([
+    ['200,000 cells', '<x:c/>'.repeat(200_000)],
+    ['a value in column 1,001', '<x:c r="ALM2"><x:v>1</x:v></x:c>'],
+    ['a cell of 5 MB', `<x:c t="str"><x:v>${'x'.repeat(5e6)}</x:v></x:c>`],
+  ])('refuses a row with %s, and names the limits', async (description, rowXml) => {
+    await expect(parsePackage(rowXml)).rejects.toThrow('Line 2 exceeds the limit of 1,000 columns');
   });
 
-  it('names the limit of 20 MB', async () => {
-    const result = await importFile('products', Buffer.alloc(21 * 1024 * 1024), {}, 'large.xlsx');
-
-    expect(result).toMatchObject({
-      code: 'PAYLOAD_TOO_LARGE',
-      message: expect.stringContaining('20 MB'),
-    });
+  it.each([
+    ['products.xlsx', 64, 'not a valid XLSX file'],
+    ['products.xls', 64, 'Save the .xls file as XLSX or CSV'],
+    ['large.xlsx', 21 * 1024 * 1024, '20 MB'],
+  ])('refuses %s with %i zero bytes', async (fileName, sizeBytes, expectedMessage) => {
+    await expect(parseFile(Buffer.alloc(sizeBytes), { fileName })).rejects.toThrow(expectedMessage);
   });
 });

@@ -1,7 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DomainEvent, DomainEvents } from '../../../infrastructure/common/domain-events.js';
-import { parseIdentifier, parseSerial } from '../../products/cell-parsers.js';
-import { parseDate } from '../../../infrastructure/spreadsheets/dates.js';
+import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
+import { parseDate } from '../../infrastructure/spreadsheets/dates.js';
+import { parseIdentifier, parseSerial, requireCells } from '../products/cell-parsers.js';
+import {
+  rejectLeadingZeroVariants,
+  rejectUnknownMaterialNumbers,
+} from '../products/staged-identifiers.js';
 
 const MERGED_VALUES = 'products.id, coalesce(staged.production_date, serials.production_date)';
 
@@ -17,26 +21,44 @@ const INSERT_NEW_SERIALS = `
   WHERE NOT EXISTS (SELECT FROM serials WHERE serial = staged.serial)
   ORDER BY serial`;
 
+/** An `Importer`, as the imports feature defines it. */
 @Injectable()
 @Dependencies(DomainEvents)
 export class SerialImporter {
-  columnNames = ['serial', 'materialNumber', 'productionDate'];
-  stagingColumns =
-    'serial text COLLATE "C", material_number text, material_key text COLLATE "C", production_date date';
+  requiredFields = ['serial', 'materialNumber'];
+  optionalFields = ['productionDate'];
+  fileFields = [];
+  stagingColumns = {
+    serial: 'text COLLATE "C"',
+    materialNumber: 'text',
+    materialKey: 'text COLLATE "C"',
+    productionDate: 'date',
+  };
 
   constructor(domainEvents) {
     this.domainEvents = domainEvents;
   }
 
-  parseRecord(record) {
+  parseRecord(record, identifierLength) {
+    requireCells(record, this.requiredFields);
     const serial = parseSerial(record, 'serial');
-    const materialNumber = parseIdentifier(record, 'materialNumber');
-    return [serial, materialNumber.text, materialNumber.key, parseDate(record, 'productionDate')];
+    const materialNumber = parseIdentifier(record, 'materialNumber', identifierLength);
+    return {
+      serial,
+      materialNumber: materialNumber.text,
+      materialKey: materialNumber.key,
+      productionDate: parseDate(record, 'productionDate'),
+    };
   }
 
   async mergeRows(staging) {
-    await staging.rejectUnknownMaterialNumbers();
+    await rejectUnknownMaterialNumbers(staging);
     await staging.rejectDuplicates('serial', 'serial');
+    await rejectLeadingZeroVariants(staging, 'serial', {
+      tableName: 'serials',
+      keyColumn: 'serial',
+      numberColumn: 'serial',
+    });
 
     const updatedCount = await staging.executeStatement(UPDATE_CHANGED_SERIALS);
     const createdCount = await staging.executeStatement(INSERT_NEW_SERIALS);
