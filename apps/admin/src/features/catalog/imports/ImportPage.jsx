@@ -1,90 +1,123 @@
-import { Alert, Box, Button, Stack, Tab, Tabs } from '@mui/material';
-import { useState } from 'react';
+import { Box, Button, Stack, Typography } from '@mui/material';
 import { LinkBase, Title, useLocation } from 'react-admin';
-import { FileDropzone } from '../../../components/FileDropzone';
 import { Panel } from '../../../components/Panel';
-import { UploadProgress } from '../../../components/UploadProgress';
-import { formatFileSize } from '../../../formatters';
+import { formatCount } from '../../../formatters';
 import { ColumnsPanel } from './ColumnsPanel';
-import { DEFAULT_ENCODING, EncodingSelect } from './EncodingSelect';
 import { IMPORT_KINDS } from './importKinds';
-import { ImportResultPanel } from './ImportResultPanel';
-import { isWorkbook, MAX_CSV_MEGABYTES, MAX_XLSX_MEGABYTES, useImport } from './useImport';
+import { ImportResult } from './ImportResult';
+import { ImportTabs } from './ImportTabs';
+import { MappingPanel } from './mapping/MappingPanel';
+import { SpreadsheetPicker } from './SpreadsheetPicker';
+import { UploadState } from './UploadState';
+import { useImport } from './useImport';
+import { MAX_CSV_MEGABYTES, MAX_XLSX_MEGABYTES } from './useSpreadsheetUpload';
 
 const FILE_HINT = `CSV up to ${MAX_CSV_MEGABYTES} MB, or XLSX up to ${MAX_XLSX_MEGABYTES} MB. You see a preview first.`;
-const LAYOUT_STYLE = {
-  display: 'grid',
-  gridTemplateColumns: { lg: 'minmax(0, 1fr) 340px' },
-  alignItems: 'start',
-  gap: 2,
-};
 
-/** Runs a dry run after each change of file or encoding, and imports what it previewed. */
-function ImportForm({ kind }) {
-  const [encoding, setEncoding] = useState(DEFAULT_ENCODING);
-  const {
-    mutate: runImport,
-    variables: request,
-    data: result,
-    error,
-    isPending,
-    percent,
-  } = useImport(kind.id);
-  const file = request?.file;
-  const isRetryable = error?.status === 0 || error?.status >= 500;
+function scrollIntoView(element) {
+  element?.scrollIntoView({ block: 'nearest' });
+}
 
-  function changeEncoding(newEncoding) {
-    setEncoding(newEncoding);
-    if (file) {
-      runImport({ file, encoding: newEncoding, dryRun: true });
-    }
+function DryRunPanel({ kind, result, onConfirm }) {
+  const changeCount = result.createdCount + result.updatedCount;
+  const hasChanges = changeCount > 0 || result.drawingProductCount > 0;
+  const importButton = hasChanges && (
+    <Button variant="contained" onClick={onConfirm}>
+      Import {changeCount > 0 ? formatCount(changeCount, kind.noun) : 'drawings'}
+    </Button>
+  );
+  return (
+    <Panel title="Preview" actions={importButton}>
+      <Typography color="text.secondary" sx={{ mb: 2 }}>
+        {hasChanges ? 'No row has been saved yet.' : 'This file would change nothing.'}
+      </Typography>
+      <ImportResult result={result} />
+    </Panel>
+  );
+}
+
+function RunPanel({ kind, importing, onConfirm }) {
+  const { data: result, variables: request } = importing;
+  if (!result) {
+    return (
+      <Panel title={request.dryRun ? 'Check of all rows' : 'Import'}>
+        <UploadState
+          upload={importing}
+          processingLabel={request.dryRun ? 'Checking the rows…' : 'Importing…'}
+          onRetry={() => importing.mutate(request)}
+        />
+      </Panel>
+    );
   }
+  if (result.isDryRun) {
+    return <DryRunPanel kind={kind} result={result} onConfirm={onConfirm} />;
+  }
+  const listButtons = (
+    <>
+      {kind.fields.some(({ isFile }) => isFile) && (
+        <Button component={LinkBase} to="/imported-files">
+          Show files
+        </Button>
+      )}
+      <Button variant="outlined" component={LinkBase} to={`/${kind.id}`}>
+        Show {kind.name.toLowerCase()}
+      </Button>
+    </>
+  );
+  return (
+    <Panel title="Import finished" actions={listButtons}>
+      <Typography color="text.secondary" sx={{ mb: 2 }}>
+        The changes are saved, and the app shows them now.
+      </Typography>
+      <ImportResult result={result} />
+    </Panel>
+  );
+}
+
+function ImportForm({ kind }) {
+  const steps = useImport(kind);
+  const { draft, sampling, importing } = steps;
 
   return (
-    <Stack spacing={2}>
-      <Panel title={`Import ${kind.name.toLowerCase()}`}>
-        <Stack spacing={2.5}>
-          <FileDropzone
-            title={file?.name ?? 'Drop a CSV or XLSX file here'}
-            hint={file ? formatFileSize(file.size) : FILE_HINT}
-            buttonLabel={file ? 'Choose another file' : 'Choose file'}
-            multiple={false}
-            disabled={isPending}
-            onSelect={([newFile]) => runImport({ file: newFile, encoding, dryRun: true })}
+    <Box
+      sx={{
+        display: 'grid',
+        gridTemplateColumns: { xs: 'minmax(0, 1fr)', lg: draft ? null : 'minmax(0, 1fr) 340px' },
+        alignItems: 'start',
+        gap: 2,
+        // Keeps a wide table from widening the page.
+        contain: 'inline-size',
+      }}
+    >
+      <Stack spacing={2}>
+        <Panel title={`Import ${kind.name.toLowerCase()}`}>
+          <SpreadsheetPicker
+            title="Drop a CSV or XLSX file here"
+            hint={FILE_HINT}
+            upload={sampling}
+            disabled={steps.isPending}
+            onChange={steps.readFile}
           />
-          {!(file && isWorkbook(file)) && (
-            <EncodingSelect value={encoding} disabled={isPending} onChange={changeEncoding} />
-          )}
-          {isPending && (
-            <UploadProgress
-              percent={percent}
-              processingLabel={request.dryRun ? 'Checking the rows…' : 'Importing…'}
-            />
-          )}
-          {error && (
-            <Alert
-              severity="error"
-              action={
-                isRetryable && (
-                  <Button size="small" onClick={() => runImport(request)}>
-                    Retry
-                  </Button>
-                )
-              }
-            >
-              {error.message}
-            </Alert>
-          )}
-        </Stack>
-      </Panel>
-      {result && (
-        <ImportResultPanel
-          kind={kind}
-          result={result}
-          onConfirm={() => runImport({ ...request, dryRun: false })}
-        />
-      )}
-    </Stack>
+        </Panel>
+        {draft && sampling.data && (
+          <MappingPanel
+            kind={kind}
+            sample={sampling.data}
+            draft={draft}
+            saving={steps.saving}
+            disabled={steps.isPending}
+            onChange={steps.changeDraft}
+            onSave={steps.saveAndCheck}
+          />
+        )}
+        {!importing.isIdle && (
+          <div key={importing.status} ref={scrollIntoView}>
+            <RunPanel kind={kind} importing={importing} onConfirm={steps.confirmImport} />
+          </div>
+        )}
+      </Stack>
+      {!draft && <ColumnsPanel kind={kind} />}
+    </Box>
   );
 }
 
@@ -95,15 +128,8 @@ export function ImportPage() {
   return (
     <>
       <Title title="Import" />
-      <Tabs value={kind.id} aria-label="What to import" sx={{ mb: 2 }}>
-        {IMPORT_KINDS.map(({ id, name }) => (
-          <Tab key={id} value={id} label={name} component={LinkBase} to={`/imports?kind=${id}`} />
-        ))}
-      </Tabs>
-      <Box sx={LAYOUT_STYLE}>
-        <ImportForm key={kind.id} kind={kind} />
-        <ColumnsPanel kind={kind} />
-      </Box>
+      <ImportTabs value={kind.id} />
+      <ImportForm key={kind.id} kind={kind} />
     </>
   );
 }

@@ -1,29 +1,18 @@
 import { useState } from 'react';
 import { useNotify, useRefresh } from 'react-admin';
-import { uploadFile } from '../../../api/uploadFile';
 import { formatCount } from '../../../formatters';
 import { useApiMutation } from '../../../hooks/useApi';
+import { createDraft, saveDraft } from './mapping/mappingDrafts';
+import { useSpreadsheetUpload } from './useSpreadsheetUpload';
 
-export const MAX_CSV_MEGABYTES = 200;
-export const MAX_XLSX_MEGABYTES = 20;
-
-export function isWorkbook(file) {
-  return /\.xls[xm]$/i.test(file.name);
-}
-
-/** A mutation of `{file, encoding, dryRun}`, with the `percent` of the file that is sent. */
-export function useImport(kindId) {
+/** The steps of one import: read a sample, edit and save the mapping, run it dry, run it. */
+export function useImport(kind) {
   const showNotification = useNotify();
   const refreshPage = useRefresh();
-  const [percent, setPercent] = useState(0);
-
-  function sendFile({ file, ...params }) {
-    return uploadFile(`/imports/${kindId}`, file, {
-      params,
-      maxMegabytes: isWorkbook(file) ? MAX_XLSX_MEGABYTES : MAX_CSV_MEGABYTES,
-      onProgress: setPercent,
-    });
-  }
+  const [draft, setDraft] = useState(null);
+  const saving = useApiMutation(saveDraft, { onSuccess: setDraft });
+  const sampling = useSpreadsheetUpload('/import-file-previews');
+  const importing = useSpreadsheetUpload(`/imports/${kind.id}`, { onSettled: reportOutcome });
 
   /** The administrator may have opened another page during a long import. */
   function reportOutcome(result, error, { file, dryRun }) {
@@ -40,9 +29,44 @@ export function useImport(kindId) {
     }
   }
 
-  const mutation = useApiMutation(sendFile, {
-    onMutate: () => setPercent(0),
-    onSettled: reportOutcome,
-  });
-  return { ...mutation, percent };
+  function startDryRun({ file, encoding }, { savedMapping }) {
+    importing.mutate({ file, encoding, mappingId: savedMapping?.id, dryRun: true });
+  }
+
+  function replaceDraft(newDraft) {
+    setDraft(newDraft);
+    saving.reset();
+    importing.reset();
+  }
+
+  function handleSample(sample, source) {
+    const newDraft = createDraft(kind, source.file, sample);
+    setDraft(newDraft);
+    if (!newDraft.needsSaving) {
+      startDryRun(source, newDraft);
+    }
+  }
+
+  return {
+    draft,
+    sampling,
+    saving,
+    importing,
+    isPending: sampling.isPending || saving.isPending || importing.isPending,
+    readFile(source) {
+      replaceDraft(null);
+      sampling.mutate({ ...source, kind: kind.id }, { onSuccess: handleSample });
+    },
+    changeDraft(changes) {
+      replaceDraft({ ...draft, ...changes, needsSaving: true });
+    },
+    saveAndCheck() {
+      saving.mutate(draft, {
+        onSuccess: (savedDraft) => startDryRun(sampling.variables, savedDraft),
+      });
+    },
+    confirmImport() {
+      importing.mutate({ ...importing.variables, dryRun: false });
+    },
+  };
 }

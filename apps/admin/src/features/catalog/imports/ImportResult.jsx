@@ -1,7 +1,7 @@
-import { Alert, Box, Button, Stack, Typography } from '@mui/material';
-import { DataTable, LinkBase } from 'react-admin';
+import { Alert, Box, Stack, Typography } from '@mui/material';
+import { DataTable } from 'react-admin';
+import { DownloadButton } from '../../../components/DownloadButton';
 import { LocalTable } from '../../../components/LocalTable';
-import { Panel } from '../../../components/Panel';
 import { formatCount, formatNumber } from '../../../formatters';
 import { tones } from '../../../theme';
 
@@ -29,10 +29,17 @@ function CountTile({ label, tone, count }) {
   );
 }
 
-function RowErrors({ result: { isDryRun, errorCount, errors } }) {
+function RowErrors({ result: { id, isDryRun, errorCount, errors } }) {
+  const downloadButton = (
+    <DownloadButton
+      label="Download errors"
+      path={`/import-runs/${id}/errors`}
+      fileName="import-errors"
+    />
+  );
   return (
     <>
-      <Alert severity="warning">
+      <Alert severity="warning" action={downloadButton}>
         {isDryRun
           ? 'The import will skip the rows below. Correct the file and choose it again, or import the other rows now.'
           : 'The import skipped the rows below. Correct them and import the file again.'}
@@ -52,42 +59,30 @@ function RowErrors({ result: { isDryRun, errorCount, errors } }) {
   );
 }
 
-function describeResult(isDryRun, changeCount) {
-  if (!isDryRun) {
-    return 'The changes are saved, and the app shows them now.';
-  }
-  return changeCount > 0 ? 'Nothing has been saved yet.' : 'This file would change nothing.';
-}
-
-export function ImportResultPanel({ kind, result, onConfirm }) {
-  const { isDryRun, ignoredColumns } = result;
-  const changeCount = result.createdCount + result.updatedCount;
-  const action = isDryRun ? (
-    changeCount > 0 && (
-      <Button variant="contained" onClick={onConfirm}>
-        Import {formatCount(changeCount, kind.noun)}
-      </Button>
-    )
-  ) : (
-    <Button variant="outlined" component={LinkBase} to={`/${kind.id}`}>
-      Show {kind.name.toLowerCase()}
-    </Button>
-  );
-
+/** The counts, notes and row errors of an import or its dry run. */
+export function ImportResult({ result }) {
+  const { drawingProductCount, ignoredColumns, warnings } = result;
   return (
-    <Panel title={isDryRun ? 'Preview' : 'Import finished'} actions={action}>
-      <Stack spacing={2}>
-        <Typography color="text.secondary">{describeResult(isDryRun, changeCount)}</Typography>
-        <Stack direction="row" spacing={1.5}>
-          {COUNTS.map(({ field, ...tileProps }) => (
-            <CountTile key={field} count={result[field]} {...tileProps} />
-          ))}
-        </Stack>
-        {ignoredColumns.length > 0 && (
-          <Alert severity="info">Unknown columns are ignored: {ignoredColumns.join(', ')}</Alert>
-        )}
-        {result.errorCount > 0 && <RowErrors result={result} />}
+    <Stack spacing={2}>
+      <Stack direction="row" spacing={1.5}>
+        {COUNTS.map(({ field, ...tileProps }) => (
+          <CountTile key={field} count={result[field]} {...tileProps} />
+        ))}
       </Stack>
-    </Panel>
+      {drawingProductCount > 0 && (
+        <Alert severity="info">
+          New exploded drawings for {formatCount(drawingProductCount, 'product')}
+        </Alert>
+      )}
+      {ignoredColumns.length > 0 && (
+        <Alert severity="info">Unknown columns are ignored: {ignoredColumns.join(', ')}</Alert>
+      )}
+      {warnings.map((warning) => (
+        <Alert key={warning} severity="warning">
+          {warning}
+        </Alert>
+      ))}
+      {result.errorCount > 0 && <RowErrors result={result} />}
+    </Stack>
   );
 }

@@ -1,0 +1,3 @@
+export function formatCaller({ administratorName, keyName }) {
+  return administratorName ?? `Key: ${keyName}`;
+}
