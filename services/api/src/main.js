@@ -5,6 +5,9 @@ import { createLogger } from './infrastructure/common/logger.js';
 import { loadConfig } from './infrastructure/config/config.js';
 import { JobQueue } from './infrastructure/jobs/job-queue.js';
 
+// With Node's default of 511, one client's burst makes the kernel drop other clients' connections.
+const LISTEN_BACKLOG = 4096;
+
 await runCommand(async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
@@ -20,5 +23,5 @@ await runCommand(async () => {
   application.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await application.init();
   await application.get(JobQueue).startWorker();
-  await application.listen(config.port, config.host);
+  await application.listen(config.port, config.host, LISTEN_BACKLOG);
 });

@@ -16,6 +16,10 @@ export async function findFreePort() {
   return port;
 }
 
+export function getResidentMiB(processId) {
+  return Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', String(processId)])) / 1024);
+}
+
 /** Runs a script that listens on `PORT`, and resolves once it answers. */
 export async function startServerProcess(scriptPath, environment, { onLogLine } = {}) {
   const port = await findFreePort();
@@ -38,8 +42,8 @@ export async function startServerProcess(scriptPath, environment, { onLogLine } 
 
   return {
     url,
-    getMemoryMiB: () =>
-      Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) / 1024),
+    processId: child.pid,
+    getMemoryMiB: () => getResidentMiB(child.pid),
     sendSignal: (signal) => child.kill(signal),
     /** Returns the exit code. */
     async stopServer(signal = 'SIGTERM') {

@@ -5,6 +5,7 @@ import { ACCESS_POLICY } from './access-policy.js';
 
 // The app gives up on a request after this time.
 const MAX_WAIT_MS = 15_000;
+const CONTENTION_WINDOW_MS = 1000;
 const READ_METHODS = ['GET', 'HEAD'];
 const PUBLIC_AUDIENCES = ['anonymous', 'website'];
 
@@ -12,9 +13,11 @@ const PUBLIC_AUDIENCES = ['anonymous', 'website'];
 @Injectable()
 @Dependencies(Reflector)
 export class ConcurrencyGuard {
-  readQueues = new RequestQueues({ concurrency: 3, maxWaitMs: MAX_WAIT_MS });
+  lastUserId = null;
+  lastUserChangeTime = -Infinity;
+  readQueues = this.createUserQueues(4);
   // A user's writes wait for the same company lock, each on a connection of its own.
-  writeQueues = new RequestQueues({ concurrency: 2, maxWaitMs: MAX_WAIT_MS });
+  writeQueues = this.createUserQueues(2);
   uploadQueues = new RequestQueues({ concurrency: 1, maxWaitMs: 5000 });
   publicWriteQueues = new RequestQueues({ concurrency: 6, maxWaitMs: MAX_WAIT_MS });
 
@@ -25,11 +28,27 @@ export class ConcurrencyGuard {
   async canActivate(context) {
     const request = context.switchToHttp().getRequest();
     if (request.user) {
+      this.recordUser(request.user.id);
       await this.selectUserQueues(request).acquireSlot(request, request.user.id);
     } else if (!READ_METHODS.includes(request.method) && this.isPublicRoute(context)) {
       await this.publicWriteQueues.acquireSlot(request, request.ip);
     }
     return true;
+  }
+
+  createUserQueues(concurrency) {
+    return new RequestQueues({
+      concurrency,
+      maxWaitMs: MAX_WAIT_MS,
+      hasOtherCallers: () => performance.now() - this.lastUserChangeTime < CONTENTION_WINDOW_MS,
+    });
+  }
+
+  recordUser(userId) {
+    if (this.lastUserId && userId !== this.lastUserId) {
+      this.lastUserChangeTime = performance.now();
+    }
+    this.lastUserId = userId;
   }
 
   selectUserQueues(request) {

@@ -4,7 +4,9 @@ import { BadRequestError } from '../common/errors.js';
 
 export const MAX_IMAGE_MEGABYTES = 15;
 const MAX_BASELINE_JPEG_MEGAPIXELS = 110;
-const MAX_FULLY_DECODED_MEGAPIXELS = 25;
+const MAX_BUFFERED_MEGABYTES = 75;
+const MAX_STREAMED_MEGABYTES = 150;
+const MIN_BYTES_PER_PIXEL = 3;
 const MAX_INPUT_EDGE_PIXELS = 30_000;
 const ENCODING_TIMEOUT_SECONDS = 10;
 const JPEG_QUALITY = 85;
@@ -14,12 +16,19 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 sharp.cache(false);
 
-/** A baseline JPEG is shrunk while it is read. Any other image costs time and memory per sample. */
-function getMaxMegapixels({ format, isProgressive, depth }) {
+/**
+ * A baseline JPEG is shrunk while it is read, and a PNG without interlacing is read row by row.
+ * Any other image is held in memory whole.
+ */
+function getMaxMegapixels({ format, isProgressive, channels, depth, chromaSubsampling }) {
   if (format === 'jpeg' && !isProgressive) {
     return MAX_BASELINE_JPEG_MEGAPIXELS;
   }
-  return depth === 'uchar' ? MAX_FULLY_DECODED_MEGAPIXELS : MAX_FULLY_DECODED_MEGAPIXELS / 2;
+  // A JPEG coefficient has 2 bytes, and 4:2:0 subsampling halves their number.
+  const hasWideSamples = format === 'jpeg' ? chromaSubsampling !== '4:2:0' : depth !== 'uchar';
+  const bytesPerPixel = Math.max(MIN_BYTES_PER_PIXEL, hasWideSamples ? 2 * channels : channels);
+  const isStreamed = format === 'png' && !isProgressive;
+  return (isStreamed ? MAX_STREAMED_MEGABYTES : MAX_BUFFERED_MEGABYTES) / bytesPerPixel;
 }
 
 function throwInvalidImage({ originalname }) {
@@ -56,7 +65,7 @@ function convertToJpeg({ upload, maxEdgePixels }) {
     .catch(() => throwInvalidImage(upload));
 }
 
-// One image at a time, since a single one can take 200 MB.
+// One image at a time, since a single one can take over 100 MB.
 const uploadQueue = createQueue.promise(convertToJpeg, 1);
 const storedImageQueue = createQueue.promise(convertToJpeg, 1);
 

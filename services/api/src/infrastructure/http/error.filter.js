@@ -39,6 +39,10 @@ export function sendError(error, reply) {
   if (details.retryAfter) {
     reply.header('Retry-After', details.retryAfter);
   }
+  if (status === 413) {
+    // Fastify would close the connection during the body, which a proxy reports as 502.
+    reply.removeHeader('Connection');
+  }
   reply
     .status(status)
     .type('application/json')

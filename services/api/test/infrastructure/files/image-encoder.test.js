@@ -46,8 +46,8 @@ it.each([
   ],
   [
     'a 16-bit PNG',
-    '12.5 megapixels',
-    () => declarePngSize(createImage().toColourspace('rgb16').png(), 5000, 3000),
+    '25 megapixels',
+    () => declarePngSize(createImage().toColourspace('rgb16').png(), 6000, 5000),
   ],
   ['a progressive JPEG', '25 megapixels', () => declareJpegSize(true, 6000, 5000)],
   ['a baseline JPEG', '110 megapixels', () => declareJpegSize(false, 12_000, 10_000)],

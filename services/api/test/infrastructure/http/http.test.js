@@ -40,6 +40,15 @@ it('names the limit when a JSON body exceeds 1 MB', async () => {
   });
 });
 
+it('keeps the connection open after a body above the limit', async () => {
+  const response = await createClient()
+    .post('/auth/code')
+    .set('Connection', 'keep-alive')
+    .send({ email: 'x'.repeat(1024 * 1024) });
+
+  expect(response.headers.connection).not.toBe('close');
+});
+
 it('names a field that contains a NUL character', async () => {
   const response = await createClient(await createUser()).get('/products/lookup?code=a%00b');
 

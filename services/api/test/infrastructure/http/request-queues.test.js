@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { RequestQueues } from '../../../src/infrastructure/http/request-queues.js';
 
@@ -8,16 +9,16 @@ function createRequest() {
 }
 
 /** Returns queues whose only slot for `caller` is taken, and the function that releases it. */
-async function createOccupiedQueues(maxWaitMs) {
-  const queues = new RequestQueues({ concurrency: 1, maxWaitMs });
+async function createOccupiedQueues(options) {
+  const queues = new RequestQueues({ concurrency: 1, maxWaitMs: 1000, ...options });
   const request = createRequest();
   await queues.acquireSlot(request, 'caller');
   return { queues, releaseSlot: request.slotReleases[0] };
 }
 
-describe.concurrent('a waiting request', () => {
+describe('a waiting request', () => {
   it('is refused after maxWaitMs, and takes no slot later', async () => {
-    const { queues, releaseSlot } = await createOccupiedQueues(1);
+    const { queues, releaseSlot } = await createOccupiedQueues({ maxWaitMs: 1 });
 
     const error = await queues.acquireSlot(createRequest(), 'caller').catch((reason) => reason);
     releaseSlot();
@@ -27,7 +28,7 @@ describe.concurrent('a waiting request', () => {
   });
 
   it('takes no slot after its client has disconnected', async () => {
-    const { queues, releaseSlot } = await createOccupiedQueues(60_000);
+    const { queues, releaseSlot } = await createOccupiedQueues();
     const request = createRequest();
     const result = queues.acquireSlot(request, 'caller');
     request.socket.destroyed = true;
@@ -38,3 +39,26 @@ describe.concurrent('a waiting request', () => {
     expect(queues.queuesByCaller.size).toBe(0);
   });
 });
+
+it.each([
+  [true, 'throttled'],
+  [false, 'started'],
+])(
+  'with other callers: %s, leaves the first request of a long queue %s',
+  async (hasOtherCallers, expectedState) => {
+    const { queues, releaseSlot } = await createOccupiedQueues({
+      maxWaitMs: 50,
+      hasOtherCallers: () => hasOtherCallers,
+    });
+    const results = Array.from({ length: 30 }, () =>
+      queues.acquireSlot(createRequest(), 'caller').then(
+        () => 'started',
+        () => 'refused',
+      ),
+    );
+
+    releaseSlot();
+
+    expect(await Promise.race([results[0], setTimeout(1, 'throttled')])).toBe(expectedState);
+  },
+);
