@@ -1,3 +1,5 @@
+import createCache from '@emotion/cache';
+import { CacheProvider } from '@emotion/react';
 import { render, screen, waitFor } from '@testing-library/react';
 import { userEvent } from '@testing-library/user-event';
 import { Admin, memoryStore, Resource, TestMemoryRouter } from 'react-admin';
@@ -11,6 +13,9 @@ import { LatestNotification } from '../src/layout/LatestNotification';
 const DEFAULT_RESPONSES = {
   'GET /administrators/me': { id: 'current', name: 'Ada Admin', role: 'administrator' },
 };
+
+// jsdom takes seconds to match MUI's :has() selectors, so the styles stay outside the document.
+const styleCache = createCache({ key: 'css', container: document.createElement('div') });
 
 /** As a value of `responses`, makes that route answer with an error. */
 export class ErrorResponse {
@@ -60,6 +65,7 @@ export function renderPage(resources, path, responses = {}) {
         ))}
       </Admin>
     </TestMemoryRouter>,
+    { wrapper: ({ children }) => <CacheProvider value={styleCache}>{children}</CacheProvider> },
   );
 
   return {

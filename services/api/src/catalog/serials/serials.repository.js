@@ -10,7 +10,8 @@ const SORT_COLUMNS = {
 };
 
 const SELECT_SERIALS = `
-  SELECT serial AS id, serial, production_date, product_id, material_number, name AS product_name
+  SELECT serial AS id, serial, production_date, product_id, material_number,
+    name AS product_name, series, finish
   FROM serials JOIN products ON products.id = product_id`;
 
 @Injectable()

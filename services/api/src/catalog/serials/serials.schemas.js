@@ -6,7 +6,11 @@ import {
 import { parseIdentifier, parseSerial } from '../products/cell-parsers.js';
 import { parseDate } from '../../infrastructure/spreadsheets/dates.js';
 import { createOptionalCellSchema, createRequiredCellSchema } from '../products/catalog-inputs.js';
-import { identifierKeySchema, serialRecordSchema } from '../products/products.schemas.js';
+import {
+  identifierKeySchema,
+  productNameFields,
+  serialRecordSchema,
+} from '../products/products.schemas.js';
 
 export const serialInputSchema = z.object({
   serial: createRequiredCellSchema('serial', parseSerial),
@@ -24,7 +28,7 @@ export const serialListQuerySchema = createAdminListQuerySchema([
 });
 
 export const adminSerialSchema = serialRecordSchema
-  .extend({ id: z.string().meta({ description: 'The serial' }), productName: z.string() })
+  .extend({ id: z.string().meta({ description: 'The serial' }), ...productNameFields })
   .meta({ id: 'AdminSerial' });
 
 export const adminSerialListSchema = createAdminListSchema(adminSerialSchema).meta({

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { FileStorage, Visibility } from '../../../src/infrastructure/files/file-storage.js';
 import { importFile } from '../../catalog/imports/import-requests.js';
 import { createAdministrator, createEmailAddress, createUser } from '../../factories/accounts.js';
-import { createProduct, createSerial, createSparePart } from '../../factories/catalog.js';
+import {
+  createAwaitedFile,
+  createProduct,
+  createSerial,
+  createSparePart,
+} from '../../factories/catalog.js';
 import { submitApplication } from '../../factories/certifications.js';
 import { acceptOffer, createCustomerRequest } from '../../factories/customer-requests.js';
 import { createBooking, createEvent } from '../../factories/events.js';
@@ -55,7 +60,7 @@ async function uploadProductFile({ administrator, materialNumber }, collection) 
     .field({ kind: 'drawing', title: 'Dimensions' })
     .attach('file', await createPhoto().toBuffer(), 'front.jpg');
   const { id, url } = body[collection]?.[0] ?? body;
-  return { id, ids: [id], kind: 'drawing', fileName: url.split('/').at(-1) };
+  return { id, ids: [id], kind: 'drawing', sharedWith: '', fileName: url.split('/').at(-1) };
 }
 
 async function createStartedEvent({ owner }) {
@@ -127,6 +132,10 @@ const ROUTE_FIXTURES = {
     selectId(postRecord(administrator, '/admin/import-mappings', IMPORT_MAPPING)),
   '/import-row-previews': () => ({ ...IMPORT_MAPPING, headers: ['sku', 'title'] }),
   '/import-runs/{id}': () => selectId(importFile('products', 'materialNumber,name\n100,')),
+  '/imported-files': () => createAwaitedFile(`${randomUUID()}.jpg`),
+  '/imported-files/uploads': async ({ source }) => ({
+    file: { fileName: source, content: await createPhoto().toBuffer() },
+  }),
   '/imports/products': () => createCsvFile('materialNumber,name\n100,Mixer'),
   '/imports/serials': () => createCsvFile('serial,materialNumber\nAB123456,100'),
   '/imports/spare-parts': () => createCsvFile('partNumber,name\n200,Cartridge'),
@@ -190,7 +199,7 @@ const ROUTE_FIXTURES = {
   '/spare-parts/{partNumber}': async () => {
     const product = await createProduct();
     const { partNumber } = await createSparePart({ products: [product] });
-    return { partNumber, materialNumber: product.materialNumber };
+    return { partNumber, materialNumber: product.materialNumber, validFrom: '2020-01-01' };
   },
   '/status-thresholds/changes/{id}': changeThresholds,
   '/survey-text-answers': async () => ({

@@ -12,21 +12,25 @@ function UploadsPanel() {
   if (uploads.length === 0) {
     return null;
   }
-  const { queued, uploading, completed, failed } = Object.groupBy(uploads, ({ status }) => status);
+  const [queued, uploading, completed, failed] = ['queued', 'uploading', 'completed', 'failed'].map(
+    (status) => uploads.filter((upload) => upload.status === status),
+  );
 
   const actions = (
     <>
-      {failed && <Button onClick={() => retryUploads(failed)}>Retry failed</Button>}
-      {queued && <Button onClick={() => removeUploads(queued)}>Cancel waiting</Button>}
-      {completed && <Button onClick={() => removeUploads(completed)}>Hide uploaded</Button>}
+      {failed.length > 0 && <Button onClick={() => retryUploads(failed)}>Retry failed</Button>}
+      {queued.length > 0 && <Button onClick={() => removeUploads(queued)}>Cancel waiting</Button>}
+      {completed.length > 0 && (
+        <Button onClick={() => removeUploads(completed)}>Hide uploaded</Button>
+      )}
     </>
   );
   return (
     <Panel title="Uploads" actions={actions}>
       <Typography role="status" sx={{ mb: 1 }}>
-        {formatNumber(completed?.length ?? 0)} of {formatNumber(uploads.length)} uploaded
-        {failed && `, ${formatNumber(failed.length)} failed`}.
-        {uploading && ' You can work on other pages, but keep this browser tab open.'}
+        {formatNumber(completed.length)} of {formatNumber(uploads.length)} uploaded
+        {failed.length > 0 && `, ${formatNumber(failed.length)} failed`}.
+        {uploading.length > 0 && ' You can work on other pages, but keep this browser tab open.'}
       </Typography>
       <UploadTable uploads={uploads} hasProductColumn />
     </Panel>
