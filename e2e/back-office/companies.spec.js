@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { registerOwner } from '../../dev/stack/accounts.js';
+import { readWorkbookRows } from '../../services/api/test/support/workbooks.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('the export holds the companies of the chosen status', async ({ backend, openBackOffice }) => {
@@ -16,9 +17,10 @@ test('the export holds the companies of the chosen status', async ({ backend, op
   await filteredResponse;
 
   const download = backOffice.page.waitForEvent('download');
-  await backOffice.getButton('Export CSV').click();
+  await backOffice.getButton('Export to Excel').click();
 
-  const csvText = await readFile(await (await download).path(), 'utf8');
-  expect(csvText).toContain('Thiele Wärme');
-  expect(csvText).not.toContain('Kessler Bäder');
+  const rows = await readWorkbookRows(await readFile(await (await download).path()));
+  const companyNames = rows.map((row) => row.Company);
+  expect(companyNames).toContain('Thiele Wärme');
+  expect(companyNames).not.toContain('Kessler Bäder');
 });

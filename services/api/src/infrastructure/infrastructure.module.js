@@ -22,6 +22,7 @@ import { NotificationsModule } from './notifications/notifications.module.js';
 import { DailyQuotas } from './quotas/daily-quotas.js';
 import { DailyQuotasRepository } from './quotas/daily-quotas.repository.js';
 import { ProgramSettingsModule } from './settings/program-settings.module.js';
+import { XlsxWriter } from './spreadsheets/xlsx-writer.js';
 
 /** The providers that every feature can inject without importing a module. */
 @Global()
@@ -45,6 +46,7 @@ export class InfrastructureModule {
       IdempotencyService,
       JobQueue,
       MailService,
+      XlsxWriter,
     ];
     return {
       module: InfrastructureModule,

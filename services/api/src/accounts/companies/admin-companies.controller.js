@@ -3,6 +3,7 @@ import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { XLSX_CONTENT_TYPE } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import {
   adminCompanyListQuerySchema,
   adminCompanyListSchema,
@@ -34,7 +35,7 @@ export class AdminCompaniesController {
 
   @Get('export')
   @RequireStaffRole('service')
-  @FileResponse('text/csv')
+  @FileResponse(XLSX_CONTENT_TYPE)
   @Bind(Query({ schema: companyFilterSchema }))
   exportCompanies(filter) {
     return this.adminCompaniesService.exportCompanies(filter);

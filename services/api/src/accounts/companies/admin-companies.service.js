@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
-import { createCsvFile } from '../../infrastructure/spreadsheets/csv-export.js';
+import { XlsxWriter } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { requireFound } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { AdminCompaniesRepository } from './admin-companies.repository.js';
@@ -14,18 +14,28 @@ const EXPORT_COLUMNS = {
   country: 'Country',
   phone: 'Phone',
   status: 'Status',
+  verificationState: {
+    header: 'Verification',
+    labels: {
+      verified: 'Verified',
+      pending: 'Waiting',
+      unverified: 'Not verified',
+      suspended: 'Suspended',
+    },
+  },
   points: 'Points',
   userCount: 'Users',
-  createdAt: 'Registered',
-  closedAt: 'Closed',
+  createdAt: { header: 'Registered', type: 'timestamp' },
+  closedAt: { header: 'Closed', type: 'timestamp' },
 };
 
 @Injectable()
-@Dependencies(Clock, Database, AdminCompaniesRepository)
+@Dependencies(Clock, Database, XlsxWriter, AdminCompaniesRepository)
 export class AdminCompaniesService {
-  constructor(clock, database, adminCompaniesRepository) {
+  constructor(clock, database, xlsxWriter, adminCompaniesRepository) {
     this.clock = clock;
     this.database = database;
+    this.xlsxWriter = xlsxWriter;
     this.adminCompaniesRepository = adminCompaniesRepository;
   }
 
@@ -51,7 +61,7 @@ export class AdminCompaniesService {
       filter,
       this.clock.getCurrentYear(),
     );
-    return createCsvFile('companies.csv', EXPORT_COLUMNS, companies);
+    return this.xlsxWriter.createFile('companies', EXPORT_COLUMNS, companies);
   }
 
   async getCompany(companyId) {

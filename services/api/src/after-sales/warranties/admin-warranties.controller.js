@@ -2,13 +2,15 @@ import { Bind, Body, Controller, Dependencies, Get, Param, Post, Query } from '@
 import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
-import { ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { FileResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { XLSX_CONTENT_TYPE } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { AdminWarrantiesService } from './admin-warranties.service.js';
 import {
   adminWarrantyListQuerySchema,
   adminWarrantyListSchema,
   adminWarrantySchema,
   voidInputSchema,
+  warrantyFilterSchema,
 } from './warranties.schemas.js';
 
 const WARRANTY_SUBJECT = {
@@ -31,6 +33,14 @@ export class AdminWarrantiesController {
   @Bind(Query({ schema: adminWarrantyListQuerySchema }))
   listWarranties(query) {
     return this.warrantiesService.listWarranties(query);
+  }
+
+  @Get('export')
+  @RequireStaffRole('service')
+  @FileResponse(XLSX_CONTENT_TYPE)
+  @Bind(Query({ schema: warrantyFilterSchema }))
+  exportWarranties(filter) {
+    return this.warrantiesService.exportWarranties(filter);
   }
 
   @Get(':id')

@@ -4,13 +4,31 @@ import { requireFound } from '../../infrastructure/common/errors.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { NotificationsService } from '../../infrastructure/notifications/notifications.service.js';
+import { formatProductName } from '../../catalog/products/product-name.js';
+import { XlsxWriter } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { WarrantiesRepository } from './warranties.repository.js';
 import { WarrantyCertificatesService } from './warranty-certificates.service.js';
+
+const EXPORT_COLUMNS = {
+  grantedAt: { header: 'Granted', type: 'timestamp' },
+  serial: 'Serial number',
+  materialNumber: 'Material number',
+  productName: 'Product',
+  installDate: { header: 'Installed', type: 'date' },
+  extraYears: 'Extra years',
+  consumerName: 'Consumer',
+  consumerEmail: 'E-mail address',
+  companyName: 'Company',
+  state: { header: 'State', labels: { granted: 'Granted', voided: 'Voided' } },
+  voidedAt: { header: 'Voided', type: 'timestamp' },
+  voidReason: 'Reason',
+};
 
 @Injectable()
 @Dependencies(
   Clock,
   Database,
+  XlsxWriter,
   CompaniesService,
   NotificationsService,
   WarrantyCertificatesService,
@@ -20,6 +38,7 @@ export class AdminWarrantiesService {
   constructor(
     clock,
     database,
+    xlsxWriter,
     companiesService,
     notificationsService,
     certificatesService,
@@ -27,6 +46,7 @@ export class AdminWarrantiesService {
   ) {
     this.clock = clock;
     this.database = database;
+    this.xlsxWriter = xlsxWriter;
     this.companiesService = companiesService;
     this.notificationsService = notificationsService;
     this.certificatesService = certificatesService;
@@ -39,6 +59,16 @@ export class AdminWarrantiesService {
       ...page,
       items: page.items.map((row) => this.certificatesService.addCertificateAccess(row)),
     };
+  }
+
+  async exportWarranties(filter) {
+    const warranties = await this.warrantiesRepository.listAllWarranties(this.database, filter);
+    const rows = warranties.map(({ product, ...warranty }) => ({
+      ...warranty,
+      materialNumber: product.materialNumber,
+      productName: formatProductName(product),
+    }));
+    return this.xlsxWriter.createFile('warranty-extensions', EXPORT_COLUMNS, rows);
   }
 
   async getWarranty(warrantyId) {

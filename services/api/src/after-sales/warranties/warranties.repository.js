@@ -33,6 +33,22 @@ const SORT_COLUMNS = {
   installDate: 'install_date',
 };
 
+function createFilteredSelect({ q, state, companyId }) {
+  return {
+    sql: `${SELECT_WARRANTIES}
+      WHERE ($1::text IS NULL OR consumer_name ~* $1 OR consumer_email ~* $1
+          OR warranty.serial LIKE $2)
+        AND ($3::text IS NULL OR ${STATE} = $3)
+        AND ($4::uuid IS NULL OR company_id = $4)`,
+    values: [
+      createSearchPattern(q),
+      createContainsPattern(q && normalizeIdentifier(q)),
+      state,
+      companyId,
+    ],
+  };
+}
+
 @Injectable()
 export class WarrantiesRepository {
   findSerial(executor, serial) {
@@ -121,22 +137,16 @@ export class WarrantiesRepository {
   }
 
   listWarranties(executor, query) {
-    const { q, state, companyId } = query;
     return queryAdminList(executor, {
-      sql: `${SELECT_WARRANTIES}
-            WHERE ($1::text IS NULL OR consumer_name ~* $1 OR consumer_email ~* $1
-                OR warranty.serial LIKE $2)
-              AND ($3::text IS NULL OR ${STATE} = $3)
-              AND ($4::uuid IS NULL OR company_id = $4)`,
-      values: [
-        createSearchPattern(q),
-        createContainsPattern(q && normalizeIdentifier(q)),
-        state,
-        companyId,
-      ],
+      ...createFilteredSelect(query),
       orderColumns: [SORT_COLUMNS[query.sort], 'warranty.id'],
       query,
     });
+  }
+
+  listAllWarranties(executor, filter) {
+    const { sql, values } = createFilteredSelect(filter);
+    return executor.queryRowsUnprepared(`${sql} ORDER BY granted_at DESC, warranty.id`, values);
   }
 
   setCertificateUrl(transaction, warrantyId, certificateUrl) {

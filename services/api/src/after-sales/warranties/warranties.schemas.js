@@ -38,6 +38,12 @@ export const adminWarrantyListQuerySchema = createAdminListQuerySchema(
   'DESC',
 ).extend({ state: warrantyStateSchema.optional(), companyId: idSchema.optional() });
 
+export const warrantyFilterSchema = adminWarrantyListQuerySchema.pick({
+  q: true,
+  state: true,
+  companyId: true,
+});
+
 const unitSchema = z.object({
   serial: z.string(),
   productionDate: dateSchema.nullable(),

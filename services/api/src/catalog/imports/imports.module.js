@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { XlsxWriter } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { MediaModule } from '../media/media.module.js';
 import { ProductImporter } from '../products/product-importer.js';
 import { ProductsModule } from '../products/products.module.js';
@@ -44,7 +43,6 @@ import { ImportsService } from './imports.service.js';
     ProductImporter,
     SerialImporter,
     SparePartImporter,
-    XlsxWriter,
   ],
 })
 export class ImportsModule {}

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { createCsvFile } from '../../infrastructure/spreadsheets/csv-export.js';
+import { XlsxWriter } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { NotificationsService } from '../../infrastructure/notifications/notifications.service.js';
@@ -13,14 +13,18 @@ const EXPORT_COLUMNS = {
   userName: 'Name',
   userEmail: 'E-mail',
   companyName: 'Company',
-  state: 'State',
+  state: {
+    header: 'State',
+    labels: { booked: 'Booked', attended: 'Attended', noShow: 'No-show', cancelled: 'Cancelled' },
+  },
   pointsAwarded: 'Points awarded',
-  bookedAt: 'Booked at',
+  bookedAt: { header: 'Booked at', type: 'timestamp' },
 };
 
 @Injectable()
 @Dependencies(
   Database,
+  XlsxWriter,
   NotificationsService,
   PointsLedgerService,
   BookingMessagesService,
@@ -30,6 +34,7 @@ const EXPORT_COLUMNS = {
 export class AttendanceService {
   constructor(
     database,
+    xlsxWriter,
     notificationsService,
     pointsLedgerService,
     messagesService,
@@ -37,6 +42,7 @@ export class AttendanceService {
     bookingsRepository,
   ) {
     this.database = database;
+    this.xlsxWriter = xlsxWriter;
     this.notificationsService = notificationsService;
     this.pointsLedgerService = pointsLedgerService;
     this.messagesService = messagesService;
@@ -55,7 +61,7 @@ export class AttendanceService {
 
   async exportParticipants(eventId) {
     const bookings = await this.bookingsRepository.listParticipants(this.database, eventId);
-    return createCsvFile('attendance.csv', EXPORT_COLUMNS, bookings);
+    return this.xlsxWriter.createFile('attendance', EXPORT_COLUMNS, bookings);
   }
 
   /** Also works before the start, since participants are checked in as they arrive. */

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { createCsvFile } from '../../infrastructure/spreadsheets/csv-export.js';
+import { XlsxWriter } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { formatAnswer, listChoices } from './answers.js';
 import { AttemptsRepository } from './attempts.repository.js';
 import { AuthoringService } from './authoring.service.js';
 
 const COMMON_COLUMNS = {
-  at: 'Time',
+  at: { header: 'Time', type: 'timestamp' },
   userName: 'Name',
   companyName: 'Company',
   pointsAwarded: 'Points',
@@ -24,10 +24,11 @@ function mapQuestionsToCells(questions, getValue) {
 }
 
 @Injectable()
-@Dependencies(Database, AuthoringService, AttemptsRepository)
+@Dependencies(Database, XlsxWriter, AuthoringService, AttemptsRepository)
 export class ResultsService {
-  constructor(database, authoringService, attemptsRepository) {
+  constructor(database, xlsxWriter, authoringService, attemptsRepository) {
     this.database = database;
+    this.xlsxWriter = xlsxWriter;
     this.authoringService = authoringService;
     this.attemptsRepository = attemptsRepository;
   }
@@ -68,6 +69,6 @@ export class ResultsService {
         formatAnswer(question, attempt.answers[index]),
       ),
     }));
-    return createCsvFile(`${kind}-answers.csv`, columns, rows);
+    return this.xlsxWriter.createFile(`${kind}-answers`, columns, rows);
   }
 }

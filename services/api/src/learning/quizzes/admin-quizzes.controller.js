@@ -21,6 +21,7 @@ import {
   FileResponse,
   ResponseSchema,
 } from '../../infrastructure/http/route-decorators.js';
+import { XLSX_CONTENT_TYPE } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { IdempotencyKey } from '../../infrastructure/idempotency/idempotency-key.js';
 import { AuthoringService } from '../questionnaires/authoring.service.js';
 import { ResultsService } from '../questionnaires/results.service.js';
@@ -69,7 +70,7 @@ export class AdminQuizzesController {
 
   @Get(':id/export')
   @RequireAdministrator()
-  @FileResponse('text/csv')
+  @FileResponse(XLSX_CONTENT_TYPE)
   @Bind(Param('id', { schema: idSchema }))
   exportAttempts(quizId) {
     return this.resultsService.exportAttempts('quiz', quizId);

@@ -3,6 +3,7 @@ import { RequireStaffRole } from '../../infrastructure/access/access-policy.js';
 import { Audit } from '../../infrastructure/audit-log/audit.js';
 import { idSchema } from '../../infrastructure/common/schemas.js';
 import { FileResponse, ResponseSchema } from '../../infrastructure/http/route-decorators.js';
+import { XLSX_CONTENT_TYPE } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { FulfillmentService } from './fulfillment.service.js';
 import {
   adminRedemptionListQuerySchema,
@@ -36,7 +37,7 @@ export class AdminRedemptionsController {
 
   @Get('export')
   @RequireStaffRole('service')
-  @FileResponse('text/csv')
+  @FileResponse(XLSX_CONTENT_TYPE)
   @Bind(Query({ schema: redemptionExportQuerySchema }))
   exportRedemptions(filters) {
     return this.fulfillmentService.exportRedemptions(filters);

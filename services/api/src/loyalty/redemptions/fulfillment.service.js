@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../../infrastructure/common/clock.js';
-import { createCsvFile } from '../../infrastructure/spreadsheets/csv-export.js';
+import { XlsxWriter } from '../../infrastructure/spreadsheets/xlsx-writer.js';
 import { ConflictError, requireFound } from '../../infrastructure/common/errors.js';
 import { CompaniesService } from '../../accounts/companies/companies.service.js';
 import { Database } from '../../infrastructure/database/database.js';
@@ -10,11 +10,16 @@ import { RedemptionsRepository } from './redemptions.repository.js';
 
 const NOTIFICATION_TYPES = { fulfilled: 'redemptionFulfilled', cancelled: 'redemptionCancelled' };
 const EXPORT_COLUMNS = {
-  requestedAt: 'Requested',
+  requestedAt: { header: 'Requested', type: 'timestamp' },
   rewardTitle: 'Reward',
   costPoints: 'Points',
-  state: 'State',
+  state: {
+    header: 'State',
+    labels: { requested: 'Requested', fulfilled: 'Fulfilled', cancelled: 'Cancelled' },
+  },
   companyName: 'Company',
+  isCompanyVerified: 'Verified',
+  isCompanySuspended: 'Suspended',
   street: 'Street',
   postcode: 'Postcode',
   city: 'City',
@@ -22,7 +27,7 @@ const EXPORT_COLUMNS = {
   phone: 'Phone',
   userName: 'Requested by',
   userEmail: 'E-mail address',
-  resolvedAt: 'Resolved',
+  resolvedAt: { header: 'Resolved', type: 'timestamp' },
   note: 'Note',
 };
 
@@ -31,6 +36,7 @@ const EXPORT_COLUMNS = {
 @Dependencies(
   Clock,
   Database,
+  XlsxWriter,
   CompaniesService,
   NotificationsService,
   PointsLedgerService,
@@ -40,6 +46,7 @@ export class FulfillmentService {
   constructor(
     clock,
     database,
+    xlsxWriter,
     companiesService,
     notificationsService,
     pointsLedgerService,
@@ -47,6 +54,7 @@ export class FulfillmentService {
   ) {
     this.clock = clock;
     this.database = database;
+    this.xlsxWriter = xlsxWriter;
     this.companiesService = companiesService;
     this.notificationsService = notificationsService;
     this.pointsLedgerService = pointsLedgerService;
@@ -59,7 +67,7 @@ export class FulfillmentService {
 
   async exportRedemptions(filters) {
     const redemptions = await this.redemptionsRepository.listAllRedemptions(this.database, filters);
-    return createCsvFile('redemptions.csv', EXPORT_COLUMNS, redemptions);
+    return this.xlsxWriter.createFile('redemptions', EXPORT_COLUMNS, redemptions);
   }
 
   async getRedemption(redemptionId, executor = this.database) {

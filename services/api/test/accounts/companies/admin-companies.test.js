@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { createAdministrator, createCompany } from '../../factories/accounts.js';
 import { createTeam } from '../../factories/memberships.js';
 import { createClient, useTestServer } from '../../support/test-server.js';
+import { downloadRows } from '../../support/workbooks.js';
 
 useTestServer();
 
@@ -51,16 +52,12 @@ it('returns one company with its user count', async () => {
 it('exports the filtered companies with formulas as text', async () => {
   await createCompany({ name: '=Export GmbH', points: 1000 });
   await createCompany({ name: 'Export KG' });
+  const client = createClient(await createAdministrator());
 
-  const { text } = await getAsAdministrator('/admin/companies/export', {
-    q: 'export',
-    status: 'Silver',
-  });
+  const rows = await downloadRows(client.get('/admin/companies/export?q=export&status=Silver'));
 
-  expect(text.trim().split('\r\n').slice(1)).toEqual([
-    expect.stringContaining(
-      "'=Export GmbH,,Werkstr. 1,10115,Berlin,DE,'+49301234567,Silver,1000,0,",
-    ),
+  expect(rows).toMatchObject([
+    { Company: '=Export GmbH', Phone: '+49301234567', Points: 1000, Verification: 'Verified' },
   ]);
 });
 

@@ -16,6 +16,7 @@ import {
   testServer,
   useTestServer,
 } from '../../support/test-server.js';
+import { downloadRows } from '../../support/workbooks.js';
 
 useTestServer();
 
@@ -144,4 +145,21 @@ describe('voiding', () => {
   it('returns 404 for an unknown extension', async () => {
     expect((await voidWarranty({ id: randomUUID() })).status).toBe(404);
   });
+});
+
+it('exports the filtered warranty extensions', async () => {
+  const warranty = await createWarranty(await createSilverOwner(), { consumerName: '=Jana Öhl' });
+  const client = createClient(await createAdministrator());
+
+  const rows = await downloadRows(client.get('/admin/warranty-extensions/export?q=jana'));
+
+  expect(rows).toMatchObject([
+    {
+      'Serial number': warranty.serial,
+      Product: warranty.product.name,
+      Consumer: '=Jana Öhl',
+      Installed: new Date(warranty.installDate),
+      State: 'Granted',
+    },
+  ]);
 });

@@ -1,4 +1,3 @@
-import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, it } from 'vitest';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
 import {
@@ -14,6 +13,7 @@ import {
   testServer,
   useTestServer,
 } from '../../support/test-server.js';
+import { downloadRows } from '../../support/workbooks.js';
 
 useTestServer();
 
@@ -123,10 +123,12 @@ it('lists a past event as missing attendance until all of it is recorded', async
 it('exports the participants with formulas as text', async () => {
   await changeState(bookings[0], 'attended');
 
-  const response = await adminClient.get('/admin/bookings/export').query({ eventId: event.id });
+  const rows = await downloadRows(
+    adminClient.get('/admin/bookings/export').query({ eventId: event.id }),
+  );
 
-  expect(parse(response.text, { bom: true, columns: true })).toMatchObject([
-    { Name: "'=Anna", 'E-mail': users[0].email, State: 'attended', 'Points awarded': '50' },
-    { Name: 'Ben', State: 'booked', 'Points awarded': '' },
+  expect(rows).toMatchObject([
+    { Name: '=Anna', 'E-mail': users[0].email, State: 'Attended', 'Points awarded': 50 },
+    { Name: 'Ben', State: 'Booked', 'Points awarded': null },
   ]);
 });

@@ -1,4 +1,3 @@
-import { parse } from 'csv-parse/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
 import {
@@ -9,6 +8,7 @@ import {
   submitQuiz,
 } from '../../factories/questionnaires.js';
 import { createClient, testServer, useTestServer } from '../../support/test-server.js';
+import { downloadRows } from '../../support/workbooks.js';
 
 useTestServer();
 
@@ -110,10 +110,16 @@ describe('a quiz with attempts', () => {
   });
 
   it('exports each attempt with the texts of its answers', async () => {
-    const { text } = await client.get(`${path}/export`);
+    const rows = await downloadRows(client.get(`${path}/export`));
 
-    expect(parse(text, { bom: true, columns: true })).toMatchObject([
-      { Name: user.name, 'Score (%)': '80', '1. Question 1': 'Right', '5. Question 5': 'Wrong' },
+    expect(rows).toMatchObject([
+      {
+        Name: user.name,
+        'Score (%)': 80,
+        Passed: 'Yes',
+        '1. Question 1': 'Right',
+        '5. Question 5': 'Wrong',
+      },
     ]);
   });
 });

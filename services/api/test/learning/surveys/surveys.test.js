@@ -1,4 +1,3 @@
-import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, it } from 'vitest';
 import { DomainEvent } from '../../../src/infrastructure/common/domain-events.js';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
@@ -11,6 +10,7 @@ import {
   testServer,
   useTestServer,
 } from '../../support/test-server.js';
+import { downloadRows } from '../../support/workbooks.js';
 
 useTestServer();
 
@@ -22,8 +22,8 @@ beforeEach(async () => {
 
 /** Returns the rows of the export, without the header and the time column. */
 async function exportAnswers() {
-  const { text } = await adminClient.get(`/admin/surveys/${survey.id}/export`);
-  return parse(text, { from: 2, bom: true }).map((cells) => cells.slice(1));
+  const rows = await downloadRows(adminClient.get(`/admin/surveys/${survey.id}/export`));
+  return rows.map((row) => Object.values(row).slice(1));
 }
 
 it('awards the points and marks the survey as completed', async () => {
@@ -103,7 +103,7 @@ it('exports a text answer that starts with = as text', async () => {
   await submitSurvey(user, survey, [1, 4, '=1+1']);
 
   expect(await exportAnswers()).toEqual([
-    [user.name, 'Berger Haustechnik', '10', 'Online', '4', "'=1+1"],
+    [user.name, 'Berger Haustechnik', 10, 'Online', 4, '=1+1'],
   ]);
 });
 
@@ -115,7 +115,7 @@ it("erases a user's free text, and keeps the other answers without a name", asyn
   await testServer.database.executeStatement('DELETE FROM users WHERE id = $1', [user.id]);
 
   expect(await exportAnswers()).toEqual([
-    ['', '', '10', 'Online', '4', ''],
-    ['Tim Roth', 'Berger Haustechnik', '10', 'Wholesaler', '4', 'More videos'],
+    [null, null, 10, 'Online', 4, null],
+    ['Tim Roth', 'Berger Haustechnik', 10, 'Wholesaler', 4, 'More videos'],
   ]);
 });

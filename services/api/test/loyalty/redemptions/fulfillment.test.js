@@ -1,4 +1,3 @@
-import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, it } from 'vitest';
 import { createAdministrator, createUser } from '../../factories/accounts.js';
 import { listNotifications } from '../../factories/notifications.js';
@@ -11,6 +10,7 @@ import {
   testServer,
   useTestServer,
 } from '../../support/test-server.js';
+import { downloadRows } from '../../support/workbooks.js';
 
 useTestServer();
 
@@ -101,9 +101,16 @@ it('keeps a redemption without its erased user', async () => {
 it('exports the filtered redemptions, with a formula as text', async () => {
   await createRedemption('=Export GmbH');
 
-  const response = await adminClient.get('/admin/redemptions/export?q=export');
+  const rows = await downloadRows(adminClient.get('/admin/redemptions/export?q=export'));
 
-  expect(parse(response.text, { bom: true, columns: true })).toMatchObject([
-    { Company: "'=Export GmbH", Reward: 'Jacket', Points: '100', Postcode: '10115' },
+  expect(rows).toMatchObject([
+    {
+      Company: '=Export GmbH',
+      Reward: 'Jacket',
+      Points: 100,
+      State: 'Requested',
+      Verified: 'Yes',
+      Postcode: '10115',
+    },
   ]);
 });

@@ -1,6 +1,7 @@
 import { DataTable, SelectInput } from 'react-admin';
 import { CompanyLinkField } from '../../../components/CompanyLinkField';
 import { CalendarDateField, TimestampField } from '../../../components/DateFields';
+import { DownloadButton } from '../../../components/DownloadButton';
 import { ListPage } from '../../../components/ListPage';
 import { WARRANTY_STATE_CHOICES } from './choices';
 import { ConsumerField, ExtraYearsField, SerialField, WarrantyStateField } from './WarrantyFields';
@@ -21,6 +22,7 @@ export function WarrantyList() {
       sort={{ field: 'grantedAt', order: 'DESC' }}
       searchLabel="Serial, consumer or e-mail"
       filters={FILTERS}
+      actions={<DownloadButton path="/warranty-extensions/export" fileName="warranty-extensions" />}
       emptyMessage="No company has extended a warranty yet."
       // Keeps the name of a consumer out of the browser's history.
       disableSyncWithLocation

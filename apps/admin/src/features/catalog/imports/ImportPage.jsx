@@ -111,9 +111,9 @@ function ImportForm({ kind }) {
           />
         )}
         {!importing.isIdle && (
-          <div key={importing.status} ref={scrollIntoView}>
+          <Box key={importing.status} ref={scrollIntoView} sx={{ scrollMarginTop: 64 }}>
             <RunPanel kind={kind} importing={importing} onConfirm={steps.confirmImport} />
-          </div>
+          </Box>
         )}
       </Stack>
       {!draft && <ColumnsPanel kind={kind} />}
