@@ -1,7 +1,12 @@
+import { canPlayVideo } from './canPlayVideo';
 import { formatProductName } from './productNames';
 
 export function listVideos(product) {
   return product.media.filter((asset) => asset.kind === 'video');
+}
+
+export function listPlayableVideos(product) {
+  return listVideos(product).filter((video) => canPlayVideo(video.url));
 }
 
 /** Returns the drawings, PDFs and BIM files. */

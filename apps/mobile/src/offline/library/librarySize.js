@@ -1,4 +1,4 @@
-import { listDocuments } from '../../utils/productMedia';
+import { listDocuments, listPlayableVideos } from '../../utils/productMedia';
 import { findEntry } from './libraryStore';
 
 export const MAX_LIBRARY_BYTES = 2e9;
@@ -8,7 +8,7 @@ export function sumSizeBytes(items) {
 }
 
 export function selectMedia(product, includesVideos) {
-  return includesVideos ? product.media : listDocuments(product);
+  return [...listDocuments(product), ...(includesVideos ? listPlayableVideos(product) : [])];
 }
 
 export function calculateProductSize(product, includesVideos) {

@@ -157,6 +157,13 @@ describe('saving', () => {
     expect(listErrorCodes()).toEqual(['STORAGE_FULL']);
   });
 
+  it('omits a WebM video on iOS', async () => {
+    await addSavedProduct({ media: [createMediaAsset('video', 'Fitting', '.webm')] });
+
+    expect(getSavedEntries()).toHaveLength(1);
+    expect(listDevicePaths('library/files')).toEqual([]);
+  });
+
   it('deletes the videos that the user deselects', async () => {
     const product = await addSavedProduct({
       media: [createMediaAsset('video', 'Fitting', '.mp4')],

@@ -11,7 +11,7 @@ import { SaveProgress } from '../../../components/catalog/SaveProgress/SaveProgr
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLibraryActions, useSavedEntry, useSaveJob } from '../../../hooks/useLibrary';
 import { calculateProductSize, sumSizeBytes } from '../../../offline/library/librarySize';
-import { listVideos } from '../../../utils/productMedia';
+import { listPlayableVideos } from '../../../utils/productMedia';
 import { SaveActions } from './SaveActions';
 import { useStyles } from './SaveOfflinePanel.styles';
 
@@ -27,7 +27,7 @@ export function SaveOfflinePanel({ product }) {
   );
   const [entryToDelete, setEntryToDelete] = useState(null);
 
-  const videos = listVideos(product);
+  const videos = listPlayableVideos(product);
   const isSaving = Boolean(job) && !job.error;
   const isSelectionSaved = !job && savedEntry?.includesVideos === includesVideos;
   const summary = savedEntry
