@@ -9,12 +9,14 @@ const NUMBER_PATTERN = /\p{N}((?![.!?]\s)[^\p{L}\p{N},;\n]*\p{N})*/gu;
 
 const DAY = '(0?[1-9]|[12]\\d|3[01])';
 const MONTH = '(0?[1-9]|1[0-2])';
+const MONTH_NAME = '\\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\\.?';
 const YEAR = '(19|20)\\d\\d';
 const TIME = '([01]?\\d|2[0-4]):[0-5]\\d';
 const LONG_DATE_PATTERN = createDatePattern([
   `${DAY}\\. ?${MONTH}\\. ?${YEAR}`,
   `(${DAY}[/-]${MONTH}|${MONTH}[/-]${DAY})[/-]${YEAR}`,
   `${YEAR}[/-]${MONTH}[/-]${DAY}`,
+  `${MONTH_NAME} ${DAY},? ${YEAR}`,
 ]);
 const SHORT_DATE_PATTERN = createDatePattern([
   `${DAY}\\.${MONTH}\\.(\\d\\d)?`,

@@ -3,11 +3,13 @@ import { findPrivateNumbers } from './number-redaction.js';
 const PLACEHOLDER = '[…]';
 const EMAIL_PATTERN = /[\p{L}\p{N}._%+-]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+/gu;
 const WORD_PATTERN = /\p{L}{2,}/gu;
-const HOUSE_NUMBER = '\\d+\\p{L}?';
-// Includes combining marks, so that accents are ignored in decomposed text.
-const STREET_SEPARATOR = '[\\s\\p{P}\\p{M}\\p{Cf}]*';
+// Each street gets its own pattern, which would compile ten times slower with Unicode properties.
+// Both classes include the combining accents of decomposed text.
+const LETTER = '[a-z\\u00df-\\u036f]';
+const STREET_SEPARATOR = '[\\s!-/:-@_\\u00ad\\u0300-\\u036f\\u2000-\\u206f]*';
+const HOUSE_NUMBER = '\\d+[a-z]?';
 // The units of a street name that have several spellings, and any other letter or digit.
-const STREET_TOKEN_PATTERN = /(?<=s)tr(asse|eet)?(?!\p{L})|s([ -]*s)*|[aou]e?|[\p{L}\d]/gu;
+const STREET_TOKEN_PATTERN = /(?<=s)tr(asse|eet)?(?!\p{L})|s([ -]*s)*|[aou]e?|[\p{L}\p{M}\d]/gu;
 // These identify nobody, and most are also ordinary words of a description.
 const TITLE_OR_PARTICLE_PATTERN =
   /^(herr|frau|familie|mr|mrs|ms|dr|und|and|von|vom|van|zu|zum|zur|de|den|der)$/i;
@@ -36,13 +38,16 @@ function createStreetTokenPattern(token) {
  * and abbreviation of "Straße".
  */
 function redactStreetPhrase(text, phrase) {
-  const foldedPhrase = phrase.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  const foldedPhrase = phrase
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
   const tokens = foldedPhrase.replaceAll('ß', 'ss').match(STREET_TOKEN_PATTERN);
   if (!tokens) {
     return text;
   }
   const phrasePattern = tokens.map(createStreetTokenPattern).join(STREET_SEPARATOR);
-  const pattern = `(?<![\\p{L}\\p{M}\\d])(${HOUSE_NUMBER} +)?${phrasePattern}\\p{M}*(\\.? *${HOUSE_NUMBER})?(?![\\p{L}\\p{M}])`;
+  const pattern = `(?<!${LETTER}|\\d)(${HOUSE_NUMBER} +)?${phrasePattern}[\\u0300-\\u036f]*(\\.? *(Nr\\.? *)?${HOUSE_NUMBER})?(?!${LETTER})`;
   return text.normalize('NFD').replace(new RegExp(pattern, 'giu'), PLACEHOLDER).normalize();
 }
 

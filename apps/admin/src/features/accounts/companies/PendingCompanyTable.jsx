@@ -1,4 +1,4 @@
-import { DataTable, Link, TextField } from 'react-admin';
+import { DataTable, Link, ResourceContextProvider, TextField } from 'react-admin';
 import { CaptionedCell } from '../../../components/CaptionedCell';
 import { LocalTable } from '../../../components/LocalTable';
 import { formatAddress } from './formatAddress';
@@ -15,15 +15,17 @@ function renderCompany(company) {
 /** Lists Gold companies that wait for verification. `children` are further `DataTable.Col`s. */
 export function PendingCompanyTable({ companies, children }) {
   return (
-    <LocalTable rows={companies}>
-      <DataTable.Col label="Company" render={renderCompany} />
-      <DataTable.Col label="VAT ID">
-        <TextField source="vatId" emptyText="–" />
-      </DataTable.Col>
-      {children}
-      <DataTable.Col align="right">
-        <VerifyCompanyButton />
-      </DataTable.Col>
-    </LocalTable>
+    <ResourceContextProvider value="companies">
+      <LocalTable rows={companies}>
+        <DataTable.Col label="Company" render={renderCompany} />
+        <DataTable.Col label="VAT ID">
+          <TextField source="vatId" emptyText="–" />
+        </DataTable.Col>
+        {children}
+        <DataTable.Col align="right">
+          <VerifyCompanyButton />
+        </DataTable.Col>
+      </LocalTable>
+    </ResourceContextProvider>
   );
 }
