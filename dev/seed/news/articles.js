@@ -14,6 +14,11 @@ export const ARTICLES = [
         <li><p><strong>Connections:</strong> G 3/4, hot on the left</p></li>
         <li><p><strong>Safety stop:</strong> preset to 38 °C</p></li>
       </ul>
+      <table><tbody>
+        <tr><th><p>Pressure</p></th><th><p>Shower</p></th><th><p>Bath</p></th></tr>
+        <tr><td><p>1 bar</p></td><td><p>14 l/min</p></td><td><p>17 l/min</p></td></tr>
+        <tr><td><p>3 bar</p></td><td><p>25 l/min</p></td><td><p>30 l/min</p></td></tr>
+      </tbody></table>
       <blockquote><p>Leave the protective film on until the tiler has finished. Acidic grout cleaners stain brushed surfaces.</p></blockquote>
       <p>Search the app for <strong>44110300</strong> to find the drawing and the BIM model, or see the <a href="https://www.aquellia.example/calvia">whole Calvia series</a>.</p>`,
   },
