@@ -22,6 +22,10 @@ export const HERMES_RESTRICTIONS = {
       properties.map((property) => ({ object, property, message })),
     ),
     ...MISSING_METHODS.map((property) => ({ property, message })),
+    {
+      property: 'localeCompare',
+      message: 'On Hermes, each call creates a collator. Reuse an Intl.Collator.',
+    },
     { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
   ],
   syntax: [

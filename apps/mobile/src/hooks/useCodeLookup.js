@@ -1,35 +1,19 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { findOfflineSparePart } from '../offline/catalog/offlineLookup';
 import { findOfflineMatch } from '../offline/scans/findOfflineMatch';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
+import { useDevice } from '../providers/DeviceProvider';
 import * as catalogService from '../services/catalog.service';
 import * as productsService from '../services/products.service';
 import { normalizeIdentifier } from '../utils/normalizeIdentifier';
+import { selectLookupResult } from '../utils/selectLookupResult';
 import { productKeys } from './useProducts';
 
 // A product that is on the phone is still looked up, because only the server knows its serials.
 const OFFLINE_MATCH_TIMEOUT_MS = 1500;
 const UNKNOWN_CODE_ERRORS = ['PRODUCT_NOT_FOUND', 'VALIDATION_FAILED'];
+// Excludes web addresses and long texts.
 const PART_KEY_PATTERN = /^[\p{L}\p{N}][^:]{0,59}$/u;
-const OUTCOMES_BY_PRECEDENCE = ['found', 'sparePart', 'unreachable', 'unknown'];
-
-/** `results` are in the order of their candidates. */
-function selectBestResult(results) {
-  const getRank = ({ outcome, serialRecord }) =>
-    serialRecord ? -1 : OUTCOMES_BY_PRECEDENCE.indexOf(outcome);
-  return results.reduce((best, result) => (getRank(result) < getRank(best) ? result : best));
-}
-
-/** A plain code beside an EAN counts as its serial, unless it is the product's material number. */
-function dropFalseSerial(result) {
-  const { serial, product, alternativeProducts } = result;
-  const isMaterialNumber =
-    serial &&
-    product &&
-    [product, ...alternativeProducts].some(
-      ({ materialNumber }) => normalizeIdentifier(materialNumber) === normalizeIdentifier(serial),
-    );
-  return isMaterialNumber ? { ...result, serial: null } : result;
-}
 
 async function requestSparePart(code) {
   const partKey = normalizeIdentifier(code);
@@ -46,17 +30,21 @@ async function requestSparePart(code) {
 /**
  * Returns `lookUpCode(scan)`, which takes a result of `parseScanCode` or of `BarcodeCamera`. It
  * resolves to the best of its candidates, with one `outcome`: `found` (with the fields of
- * `LookupResult`), `sparePart` (with `sparePart`), `unknown` or `unreachable`.
+ * `LookupResult`), `sparePart` (with `sparePart`), `unknown` or `unreachable`. A product that
+ * only the phone has matched has `isOfflineResult`.
  */
 export function useCodeLookup(requestOptions) {
   const queryClient = useQueryClient();
+  const { fileSystem } = useDevice();
   const userId = useCurrentUser().id;
 
   async function lookUpOffline(candidate) {
-    const match = findOfflineMatch(userId, candidate);
-    return match
-      ? { outcome: 'found', isOfflineResult: true, ...match }
-      : { outcome: 'unreachable' };
+    const match = await findOfflineMatch(fileSystem, userId, candidate);
+    if (match) {
+      return { outcome: 'found', isOfflineResult: true, ...match };
+    }
+    const sparePart = await findOfflineSparePart(fileSystem, userId, candidate.code);
+    return sparePart ? { outcome: 'sparePart', sparePart } : { outcome: 'unreachable' };
   }
 
   async function lookUpCandidate({ code, gtin, serial }) {
@@ -88,6 +76,6 @@ export function useCodeLookup(requestOptions) {
         ...(await lookUpCandidate(candidate)),
       })),
     );
-    return { id, ...dropFalseSerial(selectBestResult(results)) };
+    return { id, ...selectLookupResult(results) };
   };
 }

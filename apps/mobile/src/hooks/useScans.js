@@ -12,6 +12,7 @@ import { enqueueScan, scanDeletionQueue, scanQueue } from '../offline/scans/scan
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { loyaltyKeys } from './useLoyalty';
 import { useQueueItems, useQueueSynchronization } from './useOfflineQueue';
+import { useSnapshotVersion } from './useSnapshot';
 
 export function useScanActions() {
   const userId = useCurrentUser().id;
@@ -76,21 +77,33 @@ export function useStoredScans() {
   }, [confirmedScans, queuedScans, deletions]);
 }
 
+/** A new snapshot can hold the product of a scan that found nothing, so it causes a refresh. */
+function useHistoryRefresh({ isEnabled }) {
+  const userId = useCurrentUser().id;
+
+  return useQuery({
+    queryKey: ['scans', useSnapshotVersion()],
+    queryFn: () => refreshConfirmedScans(userId).then(() => null),
+    enabled: isEnabled,
+  });
+}
+
 /** A query whose `data` is `useStoredScans()`, which it refreshes from the server. */
 export function useScanHistory() {
-  const userId = useCurrentUser().id;
   const storedScans = useStoredScans();
-  const { error, isFetching, refetch } = useQuery({
-    queryKey: ['scans'],
-    queryFn: () => refreshConfirmedScans(userId).then(() => null),
-  });
+  const { error, isFetching, refetch } = useHistoryRefresh({ isEnabled: true });
 
-  return { data: storedScans.isAvailable ? storedScans : undefined, error, isFetching, refetch };
+  const data = storedScans.isAvailable ? storedScans : undefined;
+  return { data, error, isRefetchError: Boolean(data && error), isFetching, refetch };
 }
 
 export function useScanSynchronization() {
   const queryClient = useQueryClient();
+  const hasUnmatchedScan = useStoredScans().items.some(
+    (scan) => !scan.product && !scan.pendingSync,
+  );
 
+  useHistoryRefresh({ isEnabled: hasUnmatchedScan });
   useQueueSynchronization(scanQueue, () =>
     queryClient.invalidateQueries({ queryKey: loyaltyKeys.all }),
   );

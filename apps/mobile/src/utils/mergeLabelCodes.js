@@ -11,7 +11,7 @@ function hasLongGtin(parsedCode) {
   return Boolean(parsedCode.gtin) && !hasShortGtin(parsedCode);
 }
 
-function canBeSerial(parsedCode) {
+export function canBeSerial(parsedCode) {
   return !hasLongGtin(parsedCode) && SERIAL_PATTERN.test(normalizeIdentifier(parsedCode.code));
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../../components/after-sales/DuplicateSerialDialog/DuplicateSerialDialog';
 import { RecordRow } from '../../components/after-sales/RecordRow/RecordRow';
 import { BarcodeCamera } from '../../components/catalog/BarcodeCamera/BarcodeCamera';
+import { CodeEntry } from '../../components/catalog/CodeEntry/CodeEntry';
 import { PartsListConfirmation } from '../../components/catalog/PartsListConfirmation/PartsListConfirmation';
 import { ProductChoiceSheet } from '../../components/catalog/ProductChoiceSheet/ProductChoiceSheet';
 import { UnitSafetyNotices } from '../../components/catalog/UnitSafetyNotices/UnitSafetyNotices';
@@ -21,12 +22,11 @@ import { ListRow } from '../../components/ui/ListRow/ListRow';
 import { Notice } from '../../components/ui/Notice/Notice';
 import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
 import { Screen } from '../../components/ui/Screen/Screen';
+import { useCodeEntry } from '../../hooks/useCodeEntry';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useProject } from '../../hooks/useProjects';
 import { listProductChoices } from '../../utils/listProductChoices';
 import { formatProductName } from '../../utils/productNames';
-import { CodeEntry } from '../Scan/components/CodeEntry';
-import { useCodeEntry } from '../Scan/useCodeEntry';
 import { useStyles } from './ProjectScanScreen.styles';
 import { useProjectScan } from './useProjectScan';
 
@@ -75,7 +75,7 @@ function ProjectScanner({ project }) {
     <Screen footer={footer}>
       <View style={styles.camera}>
         <BarcodeCamera
-          onLabelScanned={scanning.handleScan}
+          onLabelScanned={codeEntry.handleLabel}
           isPaused={Boolean(ambiguousScan ?? duplicateRecord)}
         />
       </View>

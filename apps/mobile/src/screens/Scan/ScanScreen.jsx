@@ -1,27 +1,22 @@
 import { BarcodeCamera } from '../../components/catalog/BarcodeCamera/BarcodeCamera';
+import { CodeEntry } from '../../components/catalog/CodeEntry/CodeEntry';
 import { ProductChoiceSheet } from '../../components/catalog/ProductChoiceSheet/ProductChoiceSheet';
 import { Screen } from '../../components/ui/Screen/Screen';
+import { useCodeEntry } from '../../hooks/useCodeEntry';
 import { formatScanCode } from '../../utils/formatScanCode';
 import { listProductChoices } from '../../utils/listProductChoices';
-import { CodeEntry } from './components/CodeEntry';
 import { ScanHeader } from './components/ScanHeader';
 import { ScanStatus } from './components/ScanStatus';
-import { useCodeEntry } from './useCodeEntry';
 import { useScanHandler } from './useScanHandler';
 
 export function ScanScreen({ navigation }) {
   const { scan, ambiguousScan, ...actions } = useScanHandler();
   const codeEntry = useCodeEntry(actions.handleScan);
 
-  function handleLabel(labelScan) {
-    codeEntry.clearError();
-    actions.handleScan(labelScan);
-  }
-
   return (
     <Screen>
       <ScanHeader onOpenHistory={() => navigation.navigate('ScanHistory')} />
-      <BarcodeCamera onLabelScanned={handleLabel} isPaused={Boolean(ambiguousScan)} />
+      <BarcodeCamera onLabelScanned={codeEntry.handleLabel} isPaused={Boolean(ambiguousScan)} />
       {scan && (
         <ScanStatus
           key={scan.id}

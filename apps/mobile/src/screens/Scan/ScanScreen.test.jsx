@@ -11,8 +11,8 @@ import {
   setAirplaneMode,
   typeText,
 } from '../../../test/interactions';
-import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
-import { listOfflineProducts } from '../../offline/library/offlineProducts';
+import { renderApp, testDevice } from '../../../test/renderApp';
+import { waitForSnapshot } from '../../../test/snapshots';
 import { scanQueue } from '../../offline/scans/scanQueues';
 
 const EAN = '9521000000018';
@@ -28,6 +28,7 @@ function findHeadingBeforeRequestTimeout(name) {
 
 async function openScanScreen() {
   const user = await renderApp();
+  await waitForSnapshot();
   await pressTab('Scan');
   return user;
 }
@@ -84,6 +85,19 @@ describe('a shared EAN', () => {
     );
   });
 
+  it('offers the choice offline for a serial that the phone does not know, and queues it', async () => {
+    const user = await openScanScreen();
+    await setAirplaneMode(true);
+    await scanCode(GS1_CODE);
+
+    await pressButton(/Basin set/);
+    await setAirplaneMode(false);
+
+    await waitFor(() =>
+      expect(listScans(user)).toMatchObject([{ serial: SERIAL, product: { name: 'Basin set' } }]),
+    );
+  });
+
   it('offers a dismissed choice again in the history', async () => {
     await openScanScreen();
     await scanCode(EAN);
@@ -97,15 +111,19 @@ describe('a shared EAN', () => {
   });
 });
 
-it('opens a typed part number that is shorter than a serial, and records no scan', async () => {
-  addProduct({ spareParts: [createSparePart({ partNumber: '4711', name: 'Cartridge' })] });
-  const user = await openScanScreen();
+it.each([false, true])(
+  'opens a short typed part number without a scan, with airplane mode %s',
+  async (isOffline) => {
+    addProduct({ spareParts: [createSparePart({ partNumber: '4711', name: 'Cartridge' })] });
+    const user = await openScanScreen();
+    await setAirplaneMode(isOffline);
 
-  await typeCode('4711');
+    await typeCode('4711');
 
-  expect(await screen.findByRole('heading', { name: 'Cartridge' })).toBeOnTheScreen();
-  expect([...scanQueue.getItems(user.id), ...listScans(user)]).toEqual([]);
-});
+    expect(await screen.findByRole('heading', { name: 'Cartridge' })).toBeOnTheScreen();
+    expect([...scanQueue.getItems(user.id), ...listScans(user)]).toEqual([]);
+  },
+);
 
 it('rejects a typed serial with fewer than 6 characters, until the next scan', async () => {
   addSerial(addProduct(), 'AB123');
@@ -140,11 +158,11 @@ it('clears the field for the next serial while one is pending', async () => {
 });
 
 it('offers Retry after a server error, and records the scan once', async () => {
-  addProduct({ ean: EAN, name: 'Basin mixer' });
+  addSerial(addProduct(), SERIAL);
   const user = await openScanScreen();
   fakeApi.refuseNextRequest(LOOKUP_ROUTE, 503, { code: 'SERVICE_UNAVAILABLE' });
   fakeApi.refuseNextRequest('POST /scans', 503, { code: 'SERVICE_UNAVAILABLE' });
-  await scanCode(EAN);
+  await scanCode(SERIAL);
 
   await pressButton('Retry');
 
@@ -165,11 +183,7 @@ it('opens the product without waiting for the synchronization', async () => {
 
 it('opens a product that is on the phone while requests hang', async () => {
   addProduct({ ean: EAN, name: 'Basin mixer' });
-  const user = await openScanScreen();
-  await scanCode(EAN);
-  await waitFor(() => expect(listOfflineProducts(user.id)).toHaveLength(1));
-  await restartApp();
-  await pressTab('Scan');
+  await openScanScreen();
   [LOOKUP_ROUTE, PRODUCT_ROUTE, 'POST /scans'].forEach((route) => fakeApi.delayNextResponse(route));
 
   await scanCode(EAN);
@@ -191,10 +205,10 @@ it('offers Contact service for a wrong check digit, and announces that it looks 
 });
 
 it('replaces the pending notice with the product on reconnect', async () => {
-  addProduct({ ean: EAN, name: 'Basin mixer' });
+  addSerial(addProduct(), SERIAL);
   await openScanScreen();
   await setAirplaneMode(true);
-  await scanCode(EAN);
+  await scanCode(SERIAL);
   await screen.findByText('Will look up when online');
 
   await setAirplaneMode(false);

@@ -2,10 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
-import { addProduct } from '../../../test/fake-api/routes/products';
+import { addProduct, summarizeProduct } from '../../../test/fake-api/routes/products';
 import { addScan, listScans } from '../../../test/fake-api/routes/scans';
 import { pressButton, pressTab, scanCode, setAirplaneMode } from '../../../test/interactions';
 import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
+import { getHistory } from '../../offline/scans/scanHistoryStore';
 
 const MATERIAL_NUMBER = '410.101.00.1';
 
@@ -50,6 +51,20 @@ it('offers Contact service for an unknown code', async () => {
   expect(screen.getByRole('button', { name: /Contact service/ })).toHaveTextContent(
     /Product not found.*UNKNOWN1/,
   );
+});
+
+it('replaces an unknown code with its product once the server has matched it', async () => {
+  const user = await openHistoryWithScan('NEW100');
+  listScans(user)[0].product = summarizeProduct(
+    addProduct({ materialNumber: 'NEW100', name: 'Fill valve' }),
+  );
+
+  await restartApp();
+  await waitFor(() => expect(getHistory(user.id).scans[0].product).not.toBeNull());
+  await setAirplaneMode(true);
+  await openHistory();
+
+  expect(await screen.findByText('Fill valve')).toBeOnTheScreen();
 });
 
 it('opens offline after a restart', async () => {

@@ -9,14 +9,12 @@ import { useStyles } from './CompanyFields.styles';
 export function CompanyFields({ form, namePrefix = '' }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  // Each `localeCompare` creates a native collator on Hermes, which is too slow for every keystroke.
-  const countryOptions = useMemo(
-    () =>
-      Object.entries(t('countries', { returnObjects: true }))
-        .map(([value, label]) => ({ value, label }))
-        .sort((first, second) => first.label.localeCompare(second.label, i18n.language)),
-    [t, i18n.language],
-  );
+  const countryOptions = useMemo(() => {
+    const collator = new Intl.Collator(i18n.language);
+    return Object.entries(t('countries', { returnObjects: true }))
+      .map(([value, label]) => ({ value, label }))
+      .sort((first, second) => collator.compare(first.label, second.label));
+  }, [t, i18n.language]);
 
   function getFieldProps(fieldName) {
     return { form, name: `${namePrefix}${fieldName}`, label: t(`companyFields.${fieldName}`) };

@@ -1,8 +1,8 @@
 import { Keyboard } from 'react-native';
-import { useCodeLookup } from '../../hooks/useCodeLookup';
-import { useForm } from '../../hooks/useForm';
-import { parseScanCode } from '../../utils/parseScanCode';
-import { codeEntrySchema } from '../../validation/scan.schemas';
+import { useCodeLookup } from './useCodeLookup';
+import { useForm } from './useForm';
+import { parseScanCode } from '../utils/parseScanCode';
+import { codeEntrySchema } from '../validation/scan.schemas';
 
 /** `handleScan(scan)` resolves to the lookup's outcome. An unknown code returns for correction. */
 export function useCodeEntry(handleScan) {
@@ -42,5 +42,11 @@ export function useCodeEntry(handleScan) {
     return form.submitForm();
   }
 
-  return { form, submitCode, clearError: () => form.setTouched({}, false) };
+  /** Passes a scan of the camera on, and hides the field's error. */
+  function handleLabel(scan) {
+    form.setTouched({}, false);
+    handleScan(scan);
+  }
+
+  return { form, submitCode, handleLabel };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { CODE_INPUT_PROPS, TextField } from '../../../components/ui/Field/TextField';
-import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { CODE_INPUT_PROPS, TextField } from '../../ui/Field/TextField';
+import { IconButton } from '../../ui/IconButton/IconButton';
 
 export function CodeEntry({ form, onSubmit }) {
   const { t } = useTranslation();
