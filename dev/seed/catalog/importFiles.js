@@ -9,9 +9,18 @@ function formatCsv(rows) {
     .join('\n');
 }
 
-function createProductRow({ materialNumber, name, ean, category, specs }) {
+function createProductRow({ materialNumber, name, ean, category, specs, design, finishName }) {
   const specCells = Object.entries(specs).map(([label, value]) => [`spec:${label}`, value]);
-  return { materialNumber, name, ean, category, ...Object.fromEntries(specCells) };
+  return {
+    materialNumber,
+    name,
+    series: design.series,
+    finish: finishName,
+    modelNumber: String(design.modelNumber),
+    ean,
+    category,
+    ...Object.fromEntries(specCells),
+  };
 }
 
 function createSparePartRows({ partNumber, name, fits, successorPartNumber }) {

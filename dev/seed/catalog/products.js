@@ -30,14 +30,13 @@ function createProduct(design, finish) {
       : createEan(materialNumber),
     category: design.category,
     specs: {
-      Series: design.series,
-      ...(finish && { Finish: finish[0].toUpperCase() + finish.slice(1) }),
       'Size (W × H × D)': `${width} × ${height} × ${depth} mm`,
       ...design.specs,
       ...CATEGORIES[design.category].specs,
     },
     design,
     finish,
+    finishName: finish && finish[0].toUpperCase() + finish.slice(1),
   };
 }
 

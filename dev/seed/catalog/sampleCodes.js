@@ -29,6 +29,11 @@ export const SAMPLE_BARCODES = [
     code: createSerial('43110100', UNIT_NUMBER),
   },
   { description: 'Two cisterns (shared EAN)', symbology: 'ean13', code: createEan('45010000') },
+  {
+    description: 'Older unit with earlier parts',
+    symbology: 'code128',
+    code: createSerial('41110200', 1),
+  },
   { description: 'Unknown EAN', symbology: 'ean13', code: createEan('99999999') },
 ];
 

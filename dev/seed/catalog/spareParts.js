@@ -1,3 +1,4 @@
+import { formatISO, startOfMonth, subYears } from 'date-fns';
 import { FINISH } from './geometry/solids.js';
 import { listParts } from './models/components.js';
 import { PRODUCTS } from './products.js';
@@ -12,6 +13,27 @@ const DISCONTINUED_PARTS = [
   ['Fill valve G 3/8, type A', 'Fill valve G 3/8'],
 ];
 
+/** This model got a larger aerator, which does not fit the units made before `date`. */
+const PART_CHANGE = {
+  modelNumber: 41110,
+  earlierName: 'Aerator M22',
+  currentName: 'Aerator M24',
+  date: formatISO(startOfMonth(subYears(new Date(), 1)), { representation: 'date' }),
+};
+
+/** Returns the parts of `design`, a changed one with its `validFrom` or `validTo`. */
+function listPartVersions(design) {
+  const { modelNumber, earlierName, currentName, date } = PART_CHANGE;
+  return listParts(design.model).flatMap((part) =>
+    design.modelNumber === modelNumber && part.name === currentName
+      ? [
+          { ...part, validFrom: date },
+          { ...part, name: earlierName, validTo: date },
+        ]
+      : [part],
+  );
+}
+
 function collectSpareParts() {
   const partsByName = new Map();
   function addPart(name, fields) {
@@ -19,20 +41,36 @@ function collectSpareParts() {
     partsByName.set(name, { partNumber, name, ...fields });
   }
 
-  for (const { materialNumber, design, finish } of PRODUCTS) {
-    for (const { name: baseName, solids, position } of listParts(design.model)) {
-      const hasFinish = solids.some(({ material }) => material === FINISH);
-      const name = hasFinish ? `${baseName}, ${finish}` : baseName;
-      if (!partsByName.has(name)) {
-        addPart(name, { fits: [], scene: { solids, finish, camera: design.model.camera } });
-      }
-      partsByName.get(name).fits.push({ materialNumber, position });
+  function addFit({
+    product: { materialNumber, design, finish },
+    solids,
+    position,
+    validFrom,
+    validTo,
+    ...part
+  }) {
+    const hasFinish = solids.some(({ material }) => material === FINISH);
+    const name = hasFinish ? `${part.name}, ${finish}` : part.name;
+    if (!partsByName.has(name)) {
+      addPart(name, { fits: [], scene: { solids, finish, camera: design.model.camera } });
     }
+    partsByName.get(name).fits.push({ materialNumber, position, validFrom, validTo });
   }
+
+  const fits = PRODUCTS.flatMap((product) =>
+    listPartVersions(product.design).map((part) => ({ ...part, product })),
+  );
+  // The current parts get the lowest numbers.
+  fits.filter(({ validTo }) => !validTo).forEach(addFit);
   for (const [name, successorName] of DISCONTINUED_PARTS) {
-    const { partNumber, fits, scene } = partsByName.get(successorName);
-    addPart(name, { fits: fits.slice(0, 1), scene, successorPartNumber: partNumber });
+    const successor = partsByName.get(successorName);
+    addPart(name, {
+      fits: successor.fits.slice(0, 1),
+      scene: successor.scene,
+      successorPartNumber: successor.partNumber,
+    });
   }
+  fits.filter(({ validTo }) => validTo).forEach(addFit);
   return [...partsByName.values()];
 }
 

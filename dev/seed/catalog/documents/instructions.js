@@ -31,7 +31,9 @@ function listPartRows(product) {
   return SPARE_PARTS.filter(({ successorPartNumber }) => !successorPartNumber)
     .flatMap(({ partNumber, name, fits }) =>
       fits
-        .filter(({ materialNumber }) => materialNumber === product.materialNumber)
+        .filter(
+          ({ materialNumber, validTo }) => materialNumber === product.materialNumber && !validTo,
+        )
         .map(({ position }) => [position, name, partNumber]),
     )
     .sort(([firstPosition], [secondPosition]) => firstPosition - secondPosition);
