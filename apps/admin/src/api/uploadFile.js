@@ -1,3 +1,4 @@
+import { toFormData } from 'axios';
 import { httpClient } from './httpClient';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -19,9 +20,8 @@ export async function uploadFile(path, file, { fields, maxMegabytes, onProgress,
     throw new Error(`The file is larger than the limit of ${maxMegabytes} MB.`);
   }
   await checkFileIsReadable(file);
-  return httpClient.postForm(
-    path,
-    { ...fields, file },
-    { ...config, onUploadProgress: ({ progress }) => onProgress(Math.floor(progress * 100)) },
-  );
+  return httpClient.postForm(path, toFormData({ ...fields, file }, new FormData()), {
+    ...config,
+    onUploadProgress: ({ progress }) => onProgress(Math.floor(progress * 100)),
+  });
 }
