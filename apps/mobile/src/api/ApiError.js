@@ -19,8 +19,9 @@ export class ApiError extends Error {
     return this.status === 403 || this.status === 404;
   }
 
+  /** The server answers too many concurrent requests with a `retryAfter` of one second. */
   get isRetryable() {
-    return this.isUnreachable || this.status >= 500;
+    return this.isUnreachable || this.status >= 500 || this.details.retryAfter === 1;
   }
 }
 

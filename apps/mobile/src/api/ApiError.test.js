@@ -10,3 +10,12 @@ it.each([
 
   expect(i18n.t(`errors.${code}`)).toMatch(expectedText);
 });
+
+it.each([
+  [1, true],
+  [900, false],
+])('treats a 429 with retryAfter %i as retryable: %s', (retryAfter, isRetryable) => {
+  const response = { status: 429, data: { code: 'RATE_LIMITED', retryAfter } };
+
+  expect(convertAxiosError({ response }).isRetryable).toBe(isRetryable);
+});

@@ -137,6 +137,15 @@ describe('sending scans', () => {
     ]);
   });
 
+  it('keeps a scan pending after a 429', async () => {
+    const scan = enqueueScan(user.id, { code: 'CODE01' });
+    fakeApi.refuseNextRequest(BATCH_ROUTE, 429, { code: 'RATE_LIMITED', retryAfter: 1 });
+
+    await scanQueue.synchronizeItems();
+
+    expect(scanQueue.getItems(user.id)).toEqual([scan]);
+  });
+
   it('also sends a scan that is made during a synchronization', async () => {
     enqueueScan(user.id, { code: 'CODE01' });
     const releaseResponse = fakeApi.delayNextResponse(BATCH_ROUTE);

@@ -168,6 +168,16 @@ describe('the draft', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  it('stays in the form with a message when the daily quota is used up', async () => {
+    await writeDraft();
+    fakeApi.refuseNextRequest(CREATE_ROUTE, 429, { code: 'DAILY_LIMIT_REACHED', retryAfter: 3600 });
+
+    await pressButton('Send');
+
+    expect(await screen.findByText(/^You have reached today’s limit/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(TEXT)).toBeOnTheScreen();
+  });
+
   it('returns with its text, product and photo after an expired session', async () => {
     const user = await writeDraft();
     await chooseProduct();
