@@ -3,6 +3,7 @@ import { InvalidFileError } from '../../infrastructure/spreadsheets/limits.js';
 import { findTable, normalizeHeader } from '../../infrastructure/spreadsheets/table.js';
 import { listFields } from './importers.js';
 
+const MAX_SPEC_LABEL_LENGTH = 200;
 const SPEC_FIELD_PATTERN = /^spec[\s_]*:[\s_]*([^\s_].*)$/i;
 
 /** Returns the label of a `spec:<label>` field or header, or undefined. */
@@ -88,6 +89,11 @@ export function resolveColumns(importer, headers, mapping) {
   const repeatedColumn = findRepeatedColumn(importer, columns);
   if (repeatedColumn) {
     throw new InvalidFileError(`The header has column ${headers[repeatedColumn.index]} twice`);
+  }
+  if (columns.some(({ field }) => getSpecLabel(field)?.length > MAX_SPEC_LABEL_LENGTH)) {
+    throw new InvalidFileError(
+      `A specification's label exceeds the limit of ${MAX_SPEC_LABEL_LENGTH} characters`,
+    );
   }
   return columns;
 }

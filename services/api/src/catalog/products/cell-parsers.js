@@ -8,8 +8,10 @@ import { CATALOG_TEXT_LIMITS } from './products.schemas.js';
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+E[+-]?|E\+)\d+$/i;
 // 410.000 and 0856.500.0 are grouped digits, and do not match.
 const DECIMAL_PLACES_PATTERN = /^(\d+[.,]00?|[1-9]\d{3,}[.,]0+|[\d.]+,00?|[\d,]+\.00?)$/;
+const THOUSANDS_COMMAS_PATTERN = /^\d{1,3}(,\d{3})+$/;
 const MISSING_VALUE_PATTERN = /^(null|nan|n\/a|\\N)$/i;
 const SERIAL_KEY_PATTERN = /^[\w/+]+$/;
+const TEXT_FORMAT_HINT = 'Format the column as text and export again';
 // Limits the work of removing markup.
 const MAX_MARKUP_LENGTH = 2000;
 
@@ -18,7 +20,7 @@ function parseNumberText(record, column) {
   if (text && SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     throw new RowError(
       column,
-      `${text} is in scientific notation, which a spreadsheet uses for long numbers. Format the column as text and export again`,
+      `${text} is in scientific notation, which a spreadsheet uses for long numbers. ${TEXT_FORMAT_HINT}`,
     );
   }
   return text || null;
@@ -37,8 +39,11 @@ export function parseIdentifier(record, column, minLength = 0) {
   if (DECIMAL_PLACES_PATTERN.test(text)) {
     throw new RowError(
       column,
-      `${text} has decimal places, which a spreadsheet adds to numbers. Format the column as text and export again`,
+      `${text} has decimal places, which a spreadsheet adds to numbers. ${TEXT_FORMAT_HINT}`,
     );
+  }
+  if (THOUSANDS_COMMAS_PATTERN.test(text)) {
+    throw new RowError(column, `${text} has thousands separators. ${TEXT_FORMAT_HINT}`);
   }
   if (MISSING_VALUE_PATTERN.test(text)) {
     throw new RowError(column, `${text} is an export's placeholder for a missing value`);

@@ -92,10 +92,10 @@ export class SparePartImporter {
     const part = hasDrawing && !record.partNumber ? {} : parsePart(record, identifierLength);
     const materialNumber = parseIdentifier(record, 'materialNumber', identifierLength);
     return {
-      ...part,
       materialNumber: materialNumber?.text,
       materialKey: materialNumber?.key,
       files: record.files,
+      ...part,
     };
   }
 

@@ -25,7 +25,7 @@ function parseMergedRange({ attributes }) {
 
 /** A merged range stores its value in its first cell. Each later row gets it in the same column. */
 class MergedCells {
-  openRanges = [];
+  openRangesByColumn = new Map();
 
   constructor(ranges) {
     this.laterRanges = ranges.sort((first, second) => second.lineNumber - first.lineNumber);
@@ -35,13 +35,17 @@ class MergedCells {
   fillRow(lineNumber, cellsByIndex) {
     while (this.laterRanges.at(-1)?.lineNumber <= lineNumber) {
       const range = this.laterRanges.pop();
-      this.openRanges.push({ ...range, cell: cellsByIndex.get(range.columnIndex) });
+      this.openRangesByColumn.set(range.columnIndex, {
+        ...range,
+        cell: cellsByIndex.get(range.columnIndex),
+      });
     }
-    this.openRanges = this.openRanges.filter(
-      (range) => range.cell && range.lastLineNumber >= lineNumber,
-    );
-    if (cellsByIndex.size > 0) {
-      this.openRanges.forEach(({ columnIndex, cell }) => cellsByIndex.set(columnIndex, cell));
+    for (const [columnIndex, { cell, lastLineNumber }] of this.openRangesByColumn) {
+      if (!cell || lastLineNumber < lineNumber) {
+        this.openRangesByColumn.delete(columnIndex);
+      } else if (cellsByIndex.size > 0) {
+        cellsByIndex.set(columnIndex, cell);
+      }
     }
   }
 }

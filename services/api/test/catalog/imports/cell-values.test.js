@@ -37,6 +37,7 @@ describe('identifiers', () => {
     ['4100,00', 'decimal places'],
     ['4100.000000', 'decimal places'],
     ['4,100.00', 'decimal places'],
+    ['4,100,200', 'thousands separators'],
     ['4.1E+11', 'scientific notation'],
     ['NULL', 'missing value'],
     ['**AB123456**', 'characters other than'],

@@ -96,6 +96,7 @@ it('reports a cell above the limit, and reads the next row', async () => {
 
 it.each([
   ['no required column', 'number,name\n1,Mixer', 'materialNumber and name'],
+  ['a long label', `${HEADER},spec:${'x'.repeat(201)}`, 'limit of 200 characters'],
   ['a column twice', 'materialNumber,name,Name\n1,Mixer,Tap', 'Name twice'],
   [
     '5 million commas',
