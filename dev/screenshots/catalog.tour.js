@@ -5,7 +5,7 @@ import { capturePage } from './captureScreen.js';
 test.use({ isSeeded: true });
 
 const PRODUCT_LINES = [
-  'Material number;Name;EAN;List price',
+  'Artikelnummer;Bezeichnung;EAN;Listenpreis',
   '49010100;Eckventil mit Rückflussverhinderer;;24,90',
   '49010200;Geräteventil;;31,50',
   '49010300;Brauseschlauch 1,60 m;4.00518E+12;18,00',
@@ -91,12 +91,21 @@ test('back-office import', async ({ openBackOffice }) => {
   await backOffice
     .getField('Choose file')
     .setInputFiles(createInputFile('ERP export.csv', PRODUCT_LINES.join('\n')));
+  await backOffice.getByRole('table', /^First rows/).waitFor();
+  await capturePage(backOffice, 'import-mapping');
+
+  await backOffice.getButton('Save mapping and check rows').click();
   await backOffice.getButton('Import 2 products').waitFor();
   await capturePage(backOffice, 'import-preview');
 
   await backOffice.getButton('Import 2 products').click();
   await backOffice.getLink('Show products').waitFor();
   await capturePage(backOffice, 'import-result');
+
+  for (const path of ['import-runs', 'import-mappings', 'import-keys']) {
+    await backOffice.openPath(`/${path}`);
+    await capturePage(backOffice, path);
+  }
 });
 
 test('back-office file upload', async ({ openBackOffice }) => {

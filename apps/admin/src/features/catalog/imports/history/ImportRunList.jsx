@@ -42,8 +42,14 @@ export function ImportRunList() {
         searchLabel="File, person or key"
         emptyMessage="Nothing was imported in the last 12 months."
       >
-        <DataTable.Col source="startedAt" label="Started" field={TimestampField} />
-        <DataTable.Col label="File" render={renderFile} sx={{ overflowWrap: 'anywhere' }} />
+        <DataTable.Col source="startedAt" label="Started">
+          <TimestampField source="startedAt" sx={{ whiteSpace: 'normal' }} />
+        </DataTable.Col>
+        <DataTable.Col
+          label="File"
+          render={renderFile}
+          sx={{ minWidth: 170, overflowWrap: 'anywhere' }}
+        />
         <DataTable.Col label="By" render={formatCaller} />
         {Object.entries(COUNT_LABELS).map(([source, label]) => (
           <DataTable.Col

@@ -116,9 +116,10 @@ export function ColumnTable({ kind, rows, columns, disabled, onChange }) {
       <Table stickyHeader aria-label="Columns of the file" sx={{ tableLayout: 'fixed' }}>
         <TableHead>
           <TableRow>
-            {['Column', 'Example', 'Field', 'Options'].map((label) => (
-              <TableCell key={label}>{label}</TableCell>
-            ))}
+            <TableCell>Column</TableCell>
+            <TableCell>Example</TableCell>
+            <TableCell width={230}>Field</TableCell>
+            <TableCell>Options</TableCell>
           </TableRow>
         </TableHead>
         <TableBody>
