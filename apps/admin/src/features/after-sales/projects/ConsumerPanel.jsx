@@ -30,18 +30,26 @@ export function ConsumerPanel({ projectId }) {
   const { consumerName, consumerEmail } = useRecordContext();
 
   return (
-    <Panel title="Consumer" actions={consumerName && <EraseButton projectId={projectId} consumerEmail={consumerEmail} />}>
+    <Panel
+      title="Consumer"
+      actions={consumerName && <EraseButton projectId={projectId} consumerEmail={consumerEmail} />}
+    >
       {consumerName ? (
         <FieldGrid>
           <TextField source="consumerName" label="Name" />
           <EmailField source="consumerEmail" label="E-mail address" emptyText="None" />
           <TextField source="address" label="Address" emptyText="None" />
-          <TextField source="note" label="Installer’s note" emptyText="None" sx={{ whiteSpace: 'pre-line' }} />
+          <TextField
+            source="note"
+            label="Installer’s note"
+            emptyText="None"
+            sx={{ whiteSpace: 'pre-line' }}
+          />
         </FieldGrid>
       ) : (
         <Typography variant="body2" color="text.secondary">
-          The consumer’s details and the installer’s note were erased on request, or when the company
-          lost the customer request that they came from.
+          The consumer’s details and the installer’s note were erased on request, or when the
+          company lost the customer request that they came from.
         </Typography>
       )}
     </Panel>

@@ -36,19 +36,29 @@ it("lists a project's product without a serial as not extendable", async () => {
 it.each([
   [null, { route: 'POST /projects/p1/erase-consumer' }],
   ['eva@home.example', { route: 'POST /consumer-erasures', body: { email: 'eva@home.example' } }],
-])("erases a record's consumer whose e-mail address is %s", async (consumerEmail, expectedWrite) => {
-  const page = renderPage(resources, '/installation-records/r1/show', {
-    'GET /installation-records/r1': { ...RECORD, consumerEmail },
-  });
-  await clickText('Erase this consumer');
+])(
+  "erases a record's consumer whose e-mail address is %s",
+  async (consumerEmail, expectedWrite) => {
+    const page = renderPage(resources, '/installation-records/r1/show', {
+      'GET /installation-records/r1': { ...RECORD, consumerEmail },
+    });
+    await clickText('Erase this consumer');
 
-  expect(await page.submitForm('Erase permanently')).toMatchObject(expectedWrite);
-});
+    expect(await page.submitForm('Erase permanently')).toMatchObject(expectedWrite);
+  },
+);
 
-it("leads from a record to its extension, which shows a discarded mail as not delivered", async () => {
+it('leads from a record to its extension, which shows a discarded mail as not delivered', async () => {
   renderPage([...resources, ...warrantyResources], '/installation-records/r1/show', {
     'GET /installation-records/r1': { ...RECORD, isExtended: true, warrantyId: 'w1' },
-    'GET /warranty-extensions/w1': { ...RECORD, id: 'w1', state: 'granted', consumerEmail: 'eva@home.example', certificateUrl: '/a.pdf', confirmationState: 'discarded' },
+    'GET /warranty-extensions/w1': {
+      ...RECORD,
+      id: 'w1',
+      state: 'granted',
+      consumerEmail: 'eva@home.example',
+      certificateUrl: '/a.pdf',
+      confirmationState: 'discarded',
+    },
   });
 
   await clickText('Open extension');

@@ -1,11 +1,11 @@
 import { useRecordContext } from 'react-admin';
 import { StateField } from '../../../components/StateField';
 
-function getWarrantyState({ isExtended, warrantyId, remainingGrantDays }) {
+function getWarrantyState({ serial, consumerName, isExtended, warrantyId, remainingGrantDays }) {
   if (isExtended) {
     return warrantyId ? 'extended' : 'extendedByOtherCompany';
   }
-  return remainingGrantDays === null ? 'expired' : 'extendable';
+  return serial && consumerName && remainingGrantDays !== null ? 'extendable' : 'unextended';
 }
 
 function formatRemainingDays(dayCount) {
@@ -21,7 +21,7 @@ export function RecordWarrantyField() {
     { id: 'extended', name: 'Extended', tone: 'success' },
     { id: 'extendedByOtherCompany', name: 'Extended by another company', tone: 'success' },
     { id: 'extendable', name: formatRemainingDays(record.remainingGrantDays), tone: 'primary' },
-    { id: 'expired', name: 'Not extended', tone: 'neutral' },
+    { id: 'unextended', name: 'Not extended', tone: 'neutral' },
   ];
 
   return (

@@ -18,7 +18,9 @@ export function RecordsPanel({ title, target, emptyMessage }) {
       >
         <DataTable.Col source="installDate" label="Installed" field={CalendarDateField} />
         <DataTable.Col source="serial" label="Serial number" field={SerialField} />
-        {target !== 'projectId' && <DataTable.Col source="consumerName" label="Consumer" field={ConsumerField} />}
+        {target !== 'projectId' && (
+          <DataTable.Col source="consumerName" label="Consumer" field={ConsumerField} />
+        )}
         <DataTable.Col
           source="isExtended"
           label="Warranty"

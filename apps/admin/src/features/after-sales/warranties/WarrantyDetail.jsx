@@ -9,7 +9,7 @@ import { StateField } from '../../../components/StateField';
 import { EraseConsumerButton } from '../../accounts/erasure/EraseConsumerButton';
 import { CONFIRMATION_STATE_CHOICES } from './choices';
 import { VoidWarrantyButton } from './VoidWarrantyButton';
-import { ExtraYearsField, WarrantyStateField } from './WarrantyFields';
+import { ExtraYearsField, ProductNameField, WarrantyStateField } from './WarrantyFields';
 
 function ExtensionPanel({ warranty }) {
   const actions = (
@@ -22,7 +22,7 @@ function ExtensionPanel({ warranty }) {
   return (
     <Panel title="Extension" actions={actions}>
       <FieldGrid>
-        <TextField source="product.name" label="Product" />
+        <ProductNameField label="Product" />
         <TextField source="product.materialNumber" label="Material number" />
         <TextField source="serial" label="Serial number" />
         <CalendarDateField source="installDate" label="Installed" />

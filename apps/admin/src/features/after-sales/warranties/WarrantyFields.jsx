@@ -2,11 +2,24 @@ import { Typography } from '@mui/material';
 import { useRecordContext } from 'react-admin';
 import { CaptionedCell } from '../../../components/CaptionedCell';
 import { StateField } from '../../../components/StateField';
+import { formatProductName } from '../../catalog/products/productNames';
 import { WARRANTY_STATE_CHOICES } from './choices';
 
 export function SerialField() {
   const { serial, product } = useRecordContext();
-  return <CaptionedCell caption={product.name}>{serial}</CaptionedCell>;
+  return (
+    <CaptionedCell caption={formatProductName(product)}>
+      {serial ?? 'No serial number'}
+    </CaptionedCell>
+  );
+}
+
+export function ProductNameField() {
+  return (
+    <Typography variant="body2" component="span">
+      {formatProductName(useRecordContext().product)}
+    </Typography>
+  );
 }
 
 export function ConsumerField() {
