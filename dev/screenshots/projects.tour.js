@@ -1,5 +1,11 @@
 import { test } from '../../e2e/support/fixtures.js';
-import { addProducts, fetchProjects, openProject, openProjectList, saveProjectForm } from '../../e2e/support/projects.js';
+import {
+  addProducts,
+  fetchProjects,
+  openProject,
+  openProjectList,
+  saveProjectForm,
+} from '../../e2e/support/projects.js';
 import { registerSilverOwner } from '../../e2e/support/warranties.js';
 import { createEan, createSerial } from '../seed/catalog/identifiers.js';
 import { seedProject } from '../seed/seedProject.js';

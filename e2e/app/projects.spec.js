@@ -3,7 +3,14 @@ import { registerEmployee } from '../../dev/stack/accounts.js';
 import { fetchMails } from '../../dev/stack/inboxClient.js';
 import { createProduct } from '../support/catalog.js';
 import { expect, test } from '../support/fixtures.js';
-import { addProducts, createProject, fetchProjects, openProject, openProjectList, saveProjectForm } from '../support/projects.js';
+import {
+  addProducts,
+  createProject,
+  fetchProjects,
+  openProject,
+  openProjectList,
+  saveProjectForm,
+} from '../support/projects.js';
 import { createSerial } from '../support/safetyNotices.js';
 import { registerSilverOwner } from '../support/warranties.js';
 
@@ -40,13 +47,20 @@ function waitForRecordCount(count) {
   return expect.poll(async () => (await fetchProjects(owner))[0].records).toHaveLength(count);
 }
 
-test('eight products for a new customer take at most 12 taps, and their warranties 3 more', async ({ backend, openPhone }) => {
+test('eight products for a new customer take at most 12 taps, and their warranties 3 more', async ({
+  backend,
+  openPhone,
+}) => {
   const serials = await createSerials(backend, 8);
   const consumerEmail = `${randomUUID()}@home.example`;
   const phone = await openPhone(owner);
 
   const recordingTapCount = await phone.countTaps(async () => {
-    await createProject(phone, { 'Customer’s name': 'Jan Müller', 'Customer’s e-mail address': consumerEmail, Address: 'Lindenweg 4' });
+    await createProject(phone, {
+      'Customer’s name': 'Jan Müller',
+      'Customer’s e-mail address': consumerEmail,
+      Address: 'Lindenweg 4',
+    });
     await addProducts(phone, serials);
   });
   const grantingTapCount = await phone.countTaps(async () => {
@@ -55,16 +69,25 @@ test('eight products for a new customer take at most 12 taps, and their warranti
     await phone.getButton('Done').click();
   });
 
-  expect({ recordingTapCount, grantingTapCount }).toEqual({ recordingTapCount: 9, grantingTapCount: 3 });
+  expect({ recordingTapCount, grantingTapCount }).toEqual({
+    recordingTapCount: 9,
+    grantingTapCount: 3,
+  });
   expect(await fetchProjects(owner)).toMatchObject([
-    { consumerName: 'Jan Müller', records: serials.map((serial) => ({ serial, isExtended: true })) },
+    {
+      consumerName: 'Jan Müller',
+      records: serials.map((serial) => ({ serial, isExtended: true })),
+    },
   ]);
   await expect
     .poll(() => fetchMails(backend.inboxUrl, consumerEmail))
     .toMatchObject([{ attachments: serials.map(() => ({ contentType: 'application/pdf' })) }]);
 });
 
-test("a project made offline by two phones' edits arrives once and whole, across restarts and lost responses", async ({ backend, openPhone }) => {
+test("a project made offline by two phones' edits arrives once and whole, across restarts and lost responses", async ({
+  backend,
+  openPhone,
+}) => {
   test.slow();
   const serials = await createSerials(backend, 3);
   const employeePhone = await openPhone(await registerEmployee(backend, owner));
@@ -93,7 +116,12 @@ test("a project made offline by two phones' edits arrives once and whole, across
   await expect(employeePhone.getHeading('3 products')).toBeVisible();
   await expect(employeePhone.getText('Saved on this phone')).toBeHidden();
   expect(await fetchProjects(owner)).toMatchObject([
-    { consumerName: 'Jan Müller', address: 'Lindenweg 4', note: 'Key at the bakery', records: serials.map((serial) => ({ serial })) },
+    {
+      consumerName: 'Jan Müller',
+      address: 'Lindenweg 4',
+      note: 'Key at the bakery',
+      records: serials.map((serial) => ({ serial })),
+    },
   ]);
 });
 

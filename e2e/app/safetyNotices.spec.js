@@ -1,7 +1,7 @@
 import { registerOwner } from '../../dev/stack/accounts.js';
 import { createProduct } from '../support/catalog.js';
 import { expect, test } from '../support/fixtures.js';
-import { openRecordList, saveRecordForm } from '../support/installationRecords.js';
+import { addProducts, createProject } from '../support/projects.js';
 import {
   createSerial,
   NOTICE_FIELDS,
@@ -61,14 +61,8 @@ test('an offline record that arrives after publication is notified, and opens fr
 }) => {
   const serial = await createSerial(backend, materialNumber);
   await phone.setAirplaneMode(true);
-  await openRecordList(phone);
-  await phone.getButton('Record installation').click();
-  await saveRecordForm(phone, {
-    'Serial number': serial,
-    'Customer’s name': 'Eva Lang',
-    'Customer’s e-mail address': 'eva.lang@home.example',
-  });
-  await phone.getText('Saved on this phone').waitFor();
+  await createProject(phone, { 'Customer’s name': 'Eva Lang', Address: 'Lindenweg 4' });
+  await addProducts(phone, [serial]);
   await publishNotice(backend, materialNumber);
 
   await phone.setAirplaneMode(false);
@@ -78,5 +72,5 @@ test('an offline record that arrives after publication is notified, and opens fr
   await openNotifications(phone);
   await phone.getButton(/Safety notice: Risk of water damage/).click();
   await phone.getButton(new RegExp(serial)).click();
-  await expect(phone.getText('eva.lang@home.example')).toBeVisible();
+  await expect(phone.getText('Lindenweg 4')).toBeVisible();
 });

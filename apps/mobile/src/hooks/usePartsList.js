@@ -1,44 +1,63 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { format } from 'date-fns/format';
+import { useFocusEffect, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { exportText } from '../offline/files/exportFile';
 import {
   addPartsListItem,
-  deletePartsList,
+  clearPartsList,
+  GENERAL_LIST_ID,
   removePartsListItem,
   selectPartsList,
-  setPartsListNote,
-  setPartsListQuantity,
+  selectUserLists,
+  updatePartsList,
+  updatePartsListItem,
   usePartsListStore,
 } from '../offline/partsListStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { useDevice } from '../providers/DeviceProvider';
-import { formatPartsListCsv, formatPartsListText } from '../utils/partsListExport';
-import { useDeviceAction } from './useDeviceAction';
 
-/** Returns the signed-in account's `{items, note}`. */
+function selectListId({ routes }) {
+  const listIds = routes.flatMap(({ params }) => params?.partsListId ?? params?.projectId ?? []);
+  return listIds.at(-1) ?? GENERAL_LIST_ID;
+}
+
+/** A screen uses the list of the project or parts list from which it was opened, or the general one. */
+export function usePartsListKey() {
+  return { userId: useCurrentUser().id, listId: useNavigationState(selectListId) };
+}
+
+/** Returns `{items, note}`. */
 export function usePartsList() {
-  const { id: userId } = useCurrentUser();
-  return usePartsListStore((state) => selectPartsList(state, userId));
+  const listKey = usePartsListKey();
+  return usePartsListStore((state) => selectPartsList(state, listKey));
+}
+
+export function useFilledListIds() {
+  const userId = useCurrentUser().id;
+  const lists = usePartsListStore((state) => selectUserLists(state, userId));
+  return Object.keys(lists).filter((listId) => lists[listId].items.length > 0);
 }
 
 export function usePartsListActions() {
-  const { id: userId } = useCurrentUser();
+  const listKey = usePartsListKey();
   return {
-    setQuantity: (partNumber, quantity) => setPartsListQuantity(userId, partNumber, quantity),
-    removeItem: (partNumber) => removePartsListItem(userId, partNumber),
-    setNote: (note) => setPartsListNote(userId, note),
-    clearList: () => deletePartsList(userId),
+    setQuantity: (partNumber, quantity) => updatePartsListItem(listKey, partNumber, { quantity }),
+    removeItem: (partNumber) => removePartsListItem(listKey, partNumber),
+    replaceWithSuccessor(item) {
+      removePartsListItem(listKey, item.partNumber);
+      addPartsListItem(listKey, item, item.quantity);
+    },
+    setNote: (note) => updatePartsList(listKey, { note }),
+    clearList: () => clearPartsList(listKey),
   };
 }
 
-/** `confirmation` is the `{title, message}` of the latest `addPart`, until the screen loses focus. */
+/** `confirmation` holds the props of `PartsListConfirmation`, until the screen loses focus. */
 export function usePartAddition() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { haptics } = useDevice();
-  const { id: userId } = useCurrentUser();
+  const listKey = usePartsListKey();
   const [addition, setAddition] = useState(null);
 
   useFocusEffect(useCallback(() => () => setAddition(null), []));
@@ -52,32 +71,27 @@ export function usePartAddition() {
     };
   }
 
-  function addPart(part) {
-    const item = addPartsListItem(userId, part);
+  function addToList(part, listId) {
+    const item = addPartsListItem({ ...listKey, listId }, part);
     const { title, message } = formatConfirmation({ part, item });
     setAddition({ part, item });
     haptics.signalSuccess();
     AccessibilityInfo.announceForAccessibility(`${title}: ${message}`);
   }
 
-  return { addPart, confirmation: addition && formatConfirmation(addition) };
-}
+  /** Moves the latest part. The screen's further parts follow it. */
+  function moveAddition(partsListId) {
+    removePartsListItem(listKey, addition.item.partNumber, 1);
+    addToList(addition.part, partsListId);
+    navigation.setParams({ partsListId });
+  }
 
-/** `shareList('text' | 'csv')` opens the share sheet. */
-export function usePartsListSharing(partsList) {
-  const { t } = useTranslation();
-  const { fileSystem, sharing } = useDevice();
-
-  const { runAction, error } = useDeviceAction(async (exportFormat) => {
-    if (exportFormat === 'text') {
-      return sharing.shareText(formatPartsListText(partsList, t));
-    }
-    // A directory per export: the receiving app may read an earlier file later.
-    const time = Date.now();
-    const path = `${time}/${t('partsList.title')} ${format(time, 'yyyy-MM-dd')}.csv`;
-    const uri = await exportText(fileSystem, path, formatPartsListCsv(partsList, t));
-    return sharing.shareFile(uri, 'text/csv');
-  });
-
-  return { shareList: runAction, error };
+  return {
+    addPart: (part) => addToList(part, listKey.listId),
+    confirmation: addition && {
+      ...formatConfirmation(addition),
+      listId: listKey.listId,
+      onMove: moveAddition,
+    },
+  };
 }

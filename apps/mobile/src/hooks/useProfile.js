@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 import { updateSessionUser, useSessionStore } from '../auth/sessionStore';
-import { recordQueue } from '../offline/installationRecords/recordQueue';
-import { deletePartsList } from '../offline/partsListStore';
+import { projectQueue } from '../offline/projects/projectQueue';
+import { deletePartsLists } from '../offline/partsListStore';
 import { scanQueue } from '../offline/scans/scanQueues';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import * as profileService from '../services/profile.service';
@@ -60,9 +60,9 @@ export function useDeleteAccount({ closeCompany }) {
     mutationFn: () => profileService.deleteAccount({ closeCompany }),
     onSuccess() {
       endSessionWithReason('accountDeleted');
-      deletePartsList(userId);
+      deletePartsLists(userId);
       // Unsent items are personal data, and no session can send them any more.
-      recordQueue.setItems(userId, []);
+      projectQueue.setItems(userId, []);
       scanQueue.setItems(userId, []);
     },
   });

@@ -104,6 +104,7 @@ export function useProject(projectId) {
       saveListedProject(queryClient, project);
       return project;
     } catch (error) {
+      // Otherwise `initialData` would restore a deleted project.
       if (error.code === 'NOT_FOUND') {
         removeListedProject(queryClient, projectId);
       }

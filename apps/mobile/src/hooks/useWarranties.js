@@ -1,5 +1,9 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { projectKeys } from '../offline/projects/projectCache';
+import { grantProjectWarranties } from '../services/projects.service';
 import * as warrantiesService from '../services/warranties.service';
+import { useIdempotentMutation } from './useIdempotentMutation';
+import { useListedRecordQuery } from './useListedRecordQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 const QUEUED_REFETCH_INTERVAL_MS = 2000;
@@ -24,10 +28,10 @@ export function useWarranties() {
 export function useWarranty(warrantyId) {
   const queryClient = useQueryClient();
 
-  return useQuery({
+  return useListedRecordQuery({
     queryKey: warrantyKeys.getDetail(warrantyId),
     queryFn: () => warrantiesService.getWarranty(warrantyId),
-    initialData: () =>
+    findListedRecord: () =>
       queryClient
         .getQueryData(warrantyKeys.list)
         ?.pages.flatMap((page) => page.items)
@@ -46,24 +50,33 @@ export function getWarrantySerialLookupOptions(serial) {
   };
 }
 
+/** After a refusal or a lost response too, the screens then show what the server holds. */
+function refetchWarranties(queryClient) {
+  queryClient.invalidateQueries({ queryKey: warrantyKeys.all });
+  queryClient.invalidateQueries({ queryKey: projectKeys.all });
+}
+
+/** The mutation takes `{recordIds, consumerEmail?}`. */
+export function useProjectGrant(projectId) {
+  const queryClient = useQueryClient();
+
+  return useIdempotentMutation({
+    mutationFn: (input, idempotencyKey) => grantProjectWarranties(projectId, input, idempotencyKey),
+    onSettled: () => refetchWarranties(queryClient),
+  });
+}
+
 export function useWarrantyActions() {
   const queryClient = useQueryClient();
 
-  function refetchWarranties() {
-    queryClient.invalidateQueries({ queryKey: warrantyKeys.all });
-  }
-
   async function updateCache(request) {
-    const warranty = await request.catch((error) => {
-      // A refusal means that the remaining counts on screen are outdated.
-      if (!error.isRetryable) {
-        refetchWarranties();
-      }
-      throw error;
-    });
-    queryClient.setQueryData(warrantyKeys.getDetail(warranty.id), warranty);
-    refetchWarranties();
-    return warranty;
+    try {
+      const warranty = await request;
+      queryClient.setQueryData(warrantyKeys.getDetail(warranty.id), warranty);
+      return warranty;
+    } finally {
+      refetchWarranties(queryClient);
+    }
   }
 
   return {

@@ -1,13 +1,16 @@
-import { useRecordSynchronization } from '../hooks/useInstallationRecords';
+import { useCompany } from '../hooks/useCompany';
 import { useLibrarySynchronization } from '../hooks/useLibrary';
 import { useAccountSynchronization } from '../hooks/useProfile';
+import { useProjectSynchronization } from '../hooks/useProjects';
 import { useScanSynchronization } from '../hooks/useScans';
 
 /** Mounted while a user is signed in. Each hook called here uses `useSynchronizationTriggers`. */
 export function BackgroundSynchronization() {
   useAccountSynchronization();
   useLibrarySynchronization();
-  useRecordSynchronization();
+  useProjectSynchronization();
   useScanSynchronization();
+  // A parts list that is shared offline names the company.
+  useCompany();
   return null;
 }

@@ -24,15 +24,28 @@ export class OfflineQueue {
   /**
    * @param {object} options
    * @param {string} options.name Storage key.
+   * @param {{version: number, migrate: Function}} [options.storeOptions]
    * @param {number} [options.batchSize]
    * @param {(items: object[], userId: string) => Promise<{id: string, errorCode?: string}[]>}
    *   options.sendItems Must start its request synchronously, while `userId` is signed in.
+   *   A rejection can have `itemChanges`, which are stored with the item.
    * @param {(results: object[], userId: string) => unknown} [options.onAccepted] Awaited before
    *   the accepted items leave the queue.
    * @param {() => void} [options.onSynchronized]
    */
-  constructor({ name, batchSize = MAX_BATCH_SIZE, sendItems, onAccepted, onSynchronized }) {
-    this.store = createPersistentStore(name, { itemsByAccount: {} }, { isInFile: true });
+  constructor({
+    name,
+    storeOptions,
+    batchSize = MAX_BATCH_SIZE,
+    sendItems,
+    onAccepted,
+    onSynchronized,
+  }) {
+    this.store = createPersistentStore(
+      name,
+      { itemsByAccount: {} },
+      { ...storeOptions, isInFile: true },
+    );
     this.batchSize = batchSize;
     this.sendItems = sendItems;
     this.onAccepted = onAccepted;
@@ -147,7 +160,9 @@ export class OfflineQueue {
         if (!result || !sentItems.includes(item)) {
           return [item];
         }
-        return result.errorCode ? [{ ...item, errorCode: result.errorCode }] : [];
+        return result.errorCode
+          ? [{ ...item, ...result.itemChanges, errorCode: result.errorCode }]
+          : [];
       }),
     );
   }

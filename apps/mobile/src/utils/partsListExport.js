@@ -2,6 +2,7 @@
 const BYTE_ORDER_MARK = '\uFEFF';
 const DELIMITER = ';';
 const COLUMN_NAMES = ['partNumber', 'quantity', 'name', 'note'];
+const HEADER_FIELDS = ['manufacturerName', 'companyName', 'projectName'];
 
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
 // From 12 digits on, Excel shows an exponent.
@@ -32,19 +33,37 @@ function formatCell(value) {
   return /[";,]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-export function formatPartsListCsv({ items, note }, t) {
+/** Returns why `item` cannot be ordered, or an empty text. */
+export function formatAvailability({ successor, isDeleted }, t) {
+  if (successor) {
+    return t('partsList.discontinued', { partNumber: successor.partNumber, name: successor.name });
+  }
+  return isDeleted ? t('partsList.deleted') : '';
+}
+
+export function formatPartsListCsv({ items, note, projectName }, t) {
   const rows = [
     COLUMN_NAMES.map((columnName) => t(`partsList.columns.${columnName}`)),
-    ...items.map(({ partNumber, quantity, name }) => [partNumber, quantity, name, note.trim()]),
+    ...items.map((item) => {
+      const notes = [formatAvailability(item, t), projectName, note.trim()];
+      return [item.partNumber, item.quantity, item.name, notes.filter(Boolean).join(' – ')];
+    }),
   ];
   const lines = rows.map((row) => `${row.map(formatCell).join(DELIMITER)}\r\n`);
   return BYTE_ORDER_MARK + lines.join('');
 }
 
-export function formatPartsListText({ items, note }, t) {
-  const lines = items.map(
-    ({ quantity, partNumber, name }) => `${quantity} × ${partNumber} – ${name}`,
+export function formatPartsListText(partsList, t) {
+  const { items, note } = partsList;
+  const headerLines = HEADER_FIELDS.filter((fieldName) => partsList[fieldName]).map(
+    (fieldName) => `${t(`partsList.header.${fieldName}`)}: ${partsList[fieldName]}`,
   );
+  const itemLines = items.map((item) => {
+    const availability = formatAvailability(item, t);
+    return `${item.quantity} × ${item.partNumber} – ${item.name}${availability && ` (${availability})`}`;
+  });
   const noteLine = note.trim() && `${t('partsList.columns.note')}: ${note.trim()}`;
-  return [t('partsList.title'), lines.join('\n'), noteLine].filter(Boolean).join('\n\n');
+  return [[t('partsList.title'), ...headerLines].join('\n'), itemLines.join('\n'), noteLine]
+    .filter(Boolean)
+    .join('\n\n');
 }

@@ -14,3 +14,8 @@ export const warrantySchema = serialFieldSchema.concat(resendSchema).keys({
     )
     .messages({ 'string.empty': 'warrantyForm.missingInstallDate' }),
 });
+
+/** Asks for an e-mail address only if the project has none. */
+export function createProjectGrantSchema({ consumerEmail }) {
+  return consumerEmail ? Joi.object({}) : resendSchema;
+}

@@ -7,7 +7,6 @@ import countries from './countries.json';
 import customerRequests from './customerRequests.json';
 import events from './events.json';
 import home from './home.json';
-import installationRecords from './installationRecords.json';
 import loyalty from './loyalty.json';
 import library from './library.json';
 import news from './news.json';
@@ -16,6 +15,7 @@ import partsList from './partsList.json';
 import products from './products.json';
 import profile from './profile.json';
 import program from './program.json';
+import projects from './projects.json';
 import questionnaires from './questionnaires.json';
 import rewards from './rewards.json';
 import safetyNotices from './safetyNotices.json';
@@ -36,7 +36,6 @@ export const englishBundles = [
   customerRequests,
   events,
   home,
-  installationRecords,
   loyalty,
   library,
   news,
@@ -45,6 +44,7 @@ export const englishBundles = [
   products,
   profile,
   program,
+  projects,
   questionnaires,
   rewards,
   safetyNotices,

@@ -6,7 +6,7 @@ export const installationRecordTargets = {
   },
   warrantyDeadlines: {
     icon: 'hourglass-outline',
-    routeName: 'InstallationRecordList',
+    routeName: 'ProjectList',
     params: { filter: 'extendable' },
   },
 };

@@ -3,7 +3,7 @@ import { catalogRoutes } from './catalogRoutes';
 import { certificationRoutes } from './certificationRoutes';
 import { customerRequestRoutes } from './customerRequestRoutes';
 import { eventRoutes } from './eventRoutes';
-import { installationRecordRoutes } from './installationRecordRoutes';
+import { projectRoutes } from './projectRoutes';
 import { loyaltyRoutes } from './loyaltyRoutes';
 import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
@@ -22,7 +22,7 @@ export const FEATURE_ROUTES = [
   ...certificationRoutes,
   ...customerRequestRoutes,
   ...eventRoutes,
-  ...installationRecordRoutes,
+  ...projectRoutes,
   ...loyaltyRoutes,
   ...newsRoutes,
   ...notificationRoutes,

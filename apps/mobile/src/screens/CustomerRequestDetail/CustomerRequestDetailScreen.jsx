@@ -11,6 +11,7 @@ import { useMarkAllNotificationsRead } from '../../hooks/useNotifications';
 import { ContactSection } from './components/ContactSection';
 import { OfferActions } from './components/OfferActions';
 import { OfferTerms } from './components/OfferTerms';
+import { ProjectButton } from './components/ProjectButton';
 
 export function CustomerRequestDetailScreen({ route, navigation }) {
   const { requestId } = route.params;
@@ -34,11 +35,16 @@ export function CustomerRequestDetailScreen({ route, navigation }) {
     };
   }
 
-  function renderFooter({ state }) {
+  function renderFooter(request) {
+    const { state } = request;
     if (state === 'offered') {
       return <OfferActions requestId={requestId} />;
     }
-    return state !== 'accepted' && <Button variant="secondary" {...showOffersAction} />;
+    return state === 'accepted' ? (
+      <ProjectButton request={request} />
+    ) : (
+      <Button variant="secondary" {...showOffersAction} />
+    );
   }
 
   if (requestQuery.error?.status === 404) {

@@ -1,63 +1,85 @@
 import { useTranslation } from 'react-i18next';
+import { DeletionButton } from '../../components/after-sales/DeletionButton/DeletionButton';
+import { isDuplicateRecord } from '../../components/after-sales/DuplicateSerialDialog/DuplicateSerialDialog';
+import { SyncStateNotice } from '../../components/after-sales/SyncStateNotice/SyncStateNotice';
+import { ProductRow } from '../../components/catalog/ProductRow/ProductRow';
+import { UnitSafetyNotices } from '../../components/catalog/UnitSafetyNotices/UnitSafetyNotices';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
-import { Card } from '../../components/ui/Card/Card';
+import { DetailTable } from '../../components/ui/DetailTable/DetailTable';
 import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
-import { Notice } from '../../components/ui/Notice/Notice';
-import { ProductRow } from '../../components/catalog/ProductRow/ProductRow';
-import { RecordSyncNotice } from '../../components/after-sales/RecordSyncNotice/RecordSyncNotice';
+import { ListRow } from '../../components/ui/ListRow/ListRow';
 import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
-import { WarrantyTable } from '../../components/after-sales/WarrantyTable/WarrantyTable';
-import { useInstallationRecord } from '../../hooks/useInstallationRecords';
-import { DeleteRecordButton } from './components/DeleteRecordButton';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useProjectActions } from '../../hooks/useProjectActions';
+import { useProjectRecord } from '../../hooks/useProjects';
+import { createProductParams } from '../../utils/projects';
 import { RecordWarranty } from './components/RecordWarranty';
 
 export function InstallationRecordDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const recordQuery = useInstallationRecord(route.params.recordId);
+  const { formatDate } = useFormatters();
+  const recordQuery = useProjectRecord(route.params);
+  const { updateRecord, deleteRecord } = useProjectActions();
 
-  function openProduct({ materialNumber }) {
-    navigation.navigate('ProductDetail', { materialNumber });
+  function openForm({ id: recordId, projectId }) {
+    navigation.navigate('InstallationRecordEdit', { projectId, recordId });
   }
 
-  function openForm(record) {
-    navigation.navigate('InstallationRecordEdit', { record });
+  function renderCorrections({ project, record }) {
+    return (
+      record.errorCode && (
+        <>
+          <Button label={t('installationRecord.correct')} onPress={() => openForm(record)} />
+          {isDuplicateRecord(record) && (
+            <Button
+              variant="secondary"
+              label={t('duplicateSerial.confirm')}
+              onPress={() => updateRecord(project, record, { rejectsDuplicate: false })}
+            />
+          )}
+        </>
+      )
+    );
   }
 
   return (
-    <QueryScreen
-      query={recordQuery}
-      renderFooter={(record) =>
-        record.errorCode && (
-          <Button label={t('installationRecord.correct')} onPress={() => openForm(record)} />
-        )
-      }
-    >
-      {(record) => (
+    <QueryScreen query={recordQuery} renderFooter={renderCorrections}>
+      {({ project, record }) => (
         <>
-          {record.pendingSync && <RecordSyncNotice record={record} />}
-          {!record.errorCode && <RecordWarranty record={record} />}
-          {record.product && (
-            <ListGroup>
-              <ProductRow product={record.product} onPress={() => openProduct(record.product)} />
-            </ListGroup>
-          )}
-          <WarrantyTable warranty={record} />
-          {!record.consumerName && (
-            <Notice tone="neutral" message={t('installationRecord.erased')} />
-          )}
-          {Boolean(record.note) && (
-            <Card>
-              <AppText color="muted">{t('installationRecord.note')}</AppText>
-              <AppText selectable>{record.note}</AppText>
-            </Card>
-          )}
+          {record.pendingSync && <SyncStateNotice errorCode={record.errorCode} />}
+          <ListGroup>
+            {record.product && (
+              <ProductRow
+                product={record.product}
+                onPress={() => navigation.navigate('ProductDetail', createProductParams(record))}
+              />
+            )}
+            <ListRow
+              icon="briefcase-outline"
+              title={project.consumerName ?? t('warranties.erasedConsumer')}
+              subtitle={project.address}
+              onPress={() => navigation.popTo('ProjectDetail', { projectId: project.id })}
+            />
+          </ListGroup>
+          <UnitSafetyNotices unit={record} isDetailed />
+          {!record.errorCode && <RecordWarranty project={project} record={record} />}
+          <DetailTable
+            rows={[
+              { label: t('warranties.serial'), value: record.serial },
+              {
+                label: t('installationRecord.productionDate'),
+                value: record.productionDate && formatDate(record.productionDate),
+              },
+              { label: t('warranties.installDate'), value: formatDate(record.installDate) },
+            ]}
+          />
           {record.userName && (
             <AppText variant="metadata" color="muted" align="center">
               {t('installationRecord.author', { name: record.userName })}
             </AppText>
           )}
-          {record.consumerName && !record.errorCode && (
+          {!record.errorCode && (
             <Button
               variant="secondary"
               icon="create-outline"
@@ -65,7 +87,11 @@ export function InstallationRecordDetailScreen({ navigation, route }) {
               onPress={() => openForm(record)}
             />
           )}
-          <DeleteRecordButton record={record} />
+          <DeletionButton
+            kind="installationRecord"
+            subject={record}
+            onDelete={() => deleteRecord(project, record)}
+          />
         </>
       )}
     </QueryScreen>

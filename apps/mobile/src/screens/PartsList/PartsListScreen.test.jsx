@@ -1,7 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { addUser } from '../../../test/fake-api/routes/auth';
+import { getCompany } from '../../../test/fake-api/routes/company';
+import { addProject, addProjectRecord } from '../../../test/fake-api/routes/projects';
 import {
   pressButton,
+  pressElement,
   pressTab,
   setAirplaneMode,
   signInWithCode,
@@ -9,6 +13,7 @@ import {
 } from '../../../test/interactions';
 import { addProductWithDrawing, openPartsList } from '../../../test/partsListInteractions';
 import { openProduct } from '../../../test/productInteractions';
+import { openProject } from '../../../test/projectInteractions';
 import { renderApp, restartApp, testDevice } from '../../../test/renderApp';
 import { endSession } from '../../auth/sessionStore';
 import { usePartsListStore } from '../../offline/partsListStore';
@@ -45,9 +50,81 @@ it('shares quantities and the note as text, after a restart without a network', 
 
   await openPartsList();
 
-  expect(await shareText()).toBe(
-    'Parts list\n\n2 × 0100 – Lever\n1 × 0300 – Cartridge B\n\nNote: Job Müller',
-  );
+  expect((await shareText()).split('\n\n')).toEqual([
+    expect.stringMatching(`^Parts list\nManufacturer: \\w.*\nCompany: ${getCompany().name}$`),
+    '2 × 0100 – Lever\n1 × 0300 – Cartridge B',
+    'Note: Job Müller',
+  ]);
+});
+
+describe("a project's list", () => {
+  it('gets the parts of a product that was opened from the project', async () => {
+    const project = addProject();
+    addProjectRecord(project, { materialNumber: addProductWithDrawing().materialNumber });
+    await renderApp();
+    await openProject(project);
+    await pressButton(/^Parts list/);
+    await pressButton(/^Basin mixer/);
+
+    await pressButton('Add Lever to parts list');
+    await pressButton(/on your parts list/);
+
+    expect(await shareText()).toContain('\nProject: Theo Brandt\n\n1 × 0100 – Lever');
+  });
+
+  it('takes over the latest part from the general list', async () => {
+    const product = addProductWithDrawing();
+    addProject();
+    await renderApp();
+    await openProduct(product);
+    await pressButton('Add Grease to parts list');
+    await pressButton('Add Lever to parts list');
+
+    await pressButton('Move');
+    await pressButton('Theo Brandt');
+
+    await pressButton(/on your parts list/);
+    const projectText = await shareText();
+    await pressElement('radio', 'General list');
+    expect([projectText, await shareText()].map((text) => text.split('\n\n')[1])).toEqual([
+      '1 × 0100 – Lever',
+      '1 × 0400 – Grease',
+    ]);
+  });
+});
+
+describe('a list that version 1.0 has stored', () => {
+  beforeEach(async () => {
+    addProductWithDrawing();
+    const user = addUser();
+    const items = [
+      { partNumber: '0100', name: 'Lever', imageUrl: null, quantity: 1 },
+      { partNumber: '0200', name: 'Cartridge A', imageUrl: null, quantity: 3 },
+      { partNumber: '0900', name: 'Washer', imageUrl: null, quantity: 2 },
+    ];
+    const state = { listsByAccount: { [user.id]: { items, note: 'By Friday' } } };
+    await AsyncStorage.setItem('fitterly.partsLists', JSON.stringify({ version: 1, state }));
+    await renderApp({ user });
+    await openPartsList();
+    await screen.findByText('No longer in the catalog');
+  });
+
+  it('is shared with a mark on each part that was since discontinued or deleted', async () => {
+    expect((await shareText()).split('\n').slice(-5)).toEqual([
+      '1 × 0100 – Lever',
+      '3 × 0200 – Cartridge A (Discontinued. Successor: 0300, Cartridge B)',
+      '2 × 0900 – Washer (No longer in the catalog)',
+      '',
+      'Note: By Friday',
+    ]);
+  });
+
+  it('replaces a discontinued part with the same quantity of its successor', async () => {
+    await pressButton('Use successor');
+
+    expect(screen.getByLabelText('Quantity of Cartridge B')).toHaveDisplayValue('3');
+    expect(screen.queryByText('Cartridge A')).toBeNull();
+  });
 });
 
 it('shares a CSV file', async () => {
@@ -84,15 +161,6 @@ it('adds a part from its detail', async () => {
   expect(screen.getByLabelText('Quantity of Grease')).toHaveDisplayValue('2');
 });
 
-it('counts the items in the shortcut', async () => {
-  await openListWithParts('Lever', 'Lever', 'Grease');
-  await restartApp();
-
-  await pressTab('Products');
-
-  expect(screen.getByRole('button', { name: /^Parts list/ })).toHaveTextContent(/2 items/);
-});
-
 it('keeps a quantity between 1 and 999', async () => {
   await openListWithParts('Lever');
   expect(screen.getByRole('button', { name: 'One less Lever' })).toBeDisabled();
@@ -103,11 +171,18 @@ it('keeps a quantity between 1 and 999', async () => {
   expect(screen.getByRole('button', { name: 'One more Lever' })).toBeDisabled();
 });
 
-it.each(['', '0', '1.5', '-3'])('keeps the quantity when "%s" is typed', async (text) => {
+it.each(['0', '1,5', '1000'])('refuses the quantity %s, typed key by key', async (text) => {
   await openListWithParts('Lever', 'Lever');
+  await typeText('Quantity of Lever', '');
 
-  await typeText('Quantity of Lever', text);
+  for (const character of text) {
+    await typeText(
+      'Quantity of Lever',
+      screen.getByLabelText('Quantity of Lever').props.value + character,
+    );
+  }
 
+  expect(screen.getByText('Enter a whole number from 1 to 999.')).toBeVisible();
   expect(await shareText()).toContain('\n2 × 0100');
 });
 
@@ -117,7 +192,7 @@ it('removes a part after a confirmation', async () => {
   await pressButton('Remove Lever');
   await pressButton('Remove');
 
-  expect(await shareText()).toBe('Parts list\n\n1 × 0400 – Grease');
+  expect(await shareText()).toMatch(/\n\n1 × 0400 – Grease$/);
 });
 
 it('clears the parts and the note after a confirmation', async () => {
@@ -128,7 +203,7 @@ it('clears the parts and the note after a confirmation', async () => {
   await pressButton('Clear');
 
   expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
-  expect(usePartsListStore.getState().listsByAccount).toEqual({});
+  expect(JSON.stringify(usePartsListStore.getState())).not.toContain('Job Müller');
 });
 
 it('keeps the list through a sign-out, and hides it from another account', async () => {

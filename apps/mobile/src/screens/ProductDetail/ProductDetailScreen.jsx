@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PartsListConfirmation } from '../../components/catalog/PartsListConfirmation/PartsListConfirmation';
+import { PartsListConfirmation } from '../../components/after-sales/PartsListConfirmation/PartsListConfirmation';
 import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useTitleOffset } from '../../components/ui/Screen/useTitleOffset';
 import { usePartAddition } from '../../hooks/usePartsList';
@@ -10,7 +10,7 @@ import { FileList } from './components/FileList';
 import { ImageGallery } from './components/ImageGallery';
 import { OtherFinishes } from './components/OtherFinishes';
 import { ProductHeading } from './components/ProductHeading';
-import { RecordInstallationButton } from './components/RecordInstallationButton';
+import { ProjectActions } from './components/ProjectActions';
 import { SafetyNotices } from './components/SafetyNotices';
 import { SaveOfflinePanel } from './components/SaveOfflinePanel';
 import { SparePartsPanel } from './components/SparePartsPanel';
@@ -31,7 +31,7 @@ function ProductOverview({ product, serialRecord, onHeadingLayout }) {
       <SafetyNotices product={product} serialRecord={serialRecord} />
       <ImageGallery product={product} />
       <ProductHeading product={product} serialRecord={serialRecord} onLayout={onHeadingLayout} />
-      <RecordInstallationButton product={product} />
+      <ProjectActions product={product} serialRecord={serialRecord} />
       <OtherFinishes products={product.otherFinishes} />
       <SpecificationTable product={product} />
     </View>

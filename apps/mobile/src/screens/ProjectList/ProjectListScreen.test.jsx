@@ -122,7 +122,7 @@ describe('offline', () => {
     await restartApp();
 
     await setAirplaneMode(false);
-    await pressButton(/1 record needs correcting/);
+    await pressButton(/1 change was not saved/);
 
     expect(await screen.findByText('The project was deleted in the meantime.')).toBeVisible();
     expect(screen.getByText('Key at the bakery')).toBeVisible();

@@ -47,10 +47,13 @@ it('opens the warranty extension of an affected serial', async () => {
   expect(await screen.findByText('Sent by e-mail')).toBeOnTheScreen();
 });
 
-it('says when no recorded installation is affected', async () => {
-  await openNotice();
+it('names the serials that a correction has excluded', async () => {
+  await openNotice({ unaffectedSerials: ['SN100001', 'SN100002'] });
 
   expect(await screen.findByText(/^No recorded installation of yours/)).toBeOnTheScreen();
+  expect(screen.getByRole('alert', { name: /No longer affected/ })).toHaveTextContent(
+    /SN100001, SN100002/,
+  );
 });
 
 it('shows a withdrawn notice with the reason instead of the affected count', async () => {

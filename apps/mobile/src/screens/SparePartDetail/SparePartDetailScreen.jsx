@@ -5,7 +5,7 @@ import { Button } from '../../components/ui/Button/Button';
 import { DetailTable } from '../../components/ui/DetailTable/DetailTable';
 import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { Notice } from '../../components/ui/Notice/Notice';
-import { PartsListConfirmation } from '../../components/catalog/PartsListConfirmation/PartsListConfirmation';
+import { PartsListConfirmation } from '../../components/after-sales/PartsListConfirmation/PartsListConfirmation';
 import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useTitleOffset } from '../../components/ui/Screen/useTitleOffset';
 import { SparePartRow } from '../../components/catalog/SparePartRow/SparePartRow';

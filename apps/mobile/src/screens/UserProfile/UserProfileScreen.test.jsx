@@ -4,7 +4,7 @@ import { addUser } from '../../../test/fake-api/routes/auth';
 import { PROGRAM_SETTINGS } from '../../../test/fake-api/routes/programSettings';
 import { pressButton, pressElement, pressTab, typeText } from '../../../test/interactions';
 import { renderApp, testDevice } from '../../../test/renderApp';
-import { recordQueue } from '../../offline/installationRecords/recordQueue';
+import { projectQueue } from '../../offline/projects/projectQueue';
 import { scanQueue } from '../../offline/scans/scanQueues';
 
 async function openProfile(user = addUser()) {
@@ -79,8 +79,14 @@ describe('deleting the account', () => {
   it('removes unsent installation records and scans from the phone', async () => {
     const user = addUser({ role: 'employee' });
     await openProfile(user);
-    const change = { id: 'change', record: { id: 'record' }, errorCode: 'SERIAL_NOT_FOUND' };
-    await act(async () => recordQueue.addItem(user.id, change));
+    const change = {
+      id: 'change',
+      type: 'createRecord',
+      projectId: 'project',
+      recordId: 'record',
+      errorCode: 'SERIAL_NOT_FOUND',
+    };
+    await act(async () => projectQueue.addItem(user.id, change));
     await act(async () =>
       scanQueue.addItem(user.id, { id: 'scan', errorCode: 'VALIDATION_FAILED' }),
     );
@@ -90,7 +96,7 @@ describe('deleting the account', () => {
     await pressButton('Delete permanently');
 
     await screen.findByText(/^Your account has been deleted/);
-    expect(recordQueue.getItems(user.id)).toEqual([]);
+    expect(projectQueue.getItems(user.id)).toEqual([]);
     expect(scanQueue.getItems(user.id)).toEqual([]);
   });
 

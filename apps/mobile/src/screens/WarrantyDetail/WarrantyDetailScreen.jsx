@@ -4,8 +4,10 @@ import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { Notice } from '../../components/ui/Notice/Notice';
 import { ProductRow } from '../../components/catalog/ProductRow/ProductRow';
 import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
+import { UnitSafetyNotices } from '../../components/catalog/UnitSafetyNotices/UnitSafetyNotices';
 import { WarrantyTable } from '../../components/after-sales/WarrantyTable/WarrantyTable';
 import { useWarranty } from '../../hooks/useWarranties';
+import { createProductParams } from '../../utils/projects';
 import { CertificateSection } from './components/CertificateSection';
 import { WarrantyState } from './components/WarrantyState';
 
@@ -13,12 +15,8 @@ export function WarrantyDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const warrantyQuery = useWarranty(route.params.warrantyId);
 
-  function openProduct({ materialNumber }) {
-    navigation.navigate('ProductDetail', { materialNumber });
-  }
-
   function contactService({ product, serial }) {
-    navigation.navigate('ContactService', { product, scannedCode: serial, topic: 'warranty' });
+    navigation.navigate('ContactService', { product, serial, topic: 'warranty' });
   }
 
   return (
@@ -27,8 +25,12 @@ export function WarrantyDetailScreen({ navigation, route }) {
         <>
           <WarrantyState warranty={warranty} />
           <ListGroup>
-            <ProductRow product={warranty.product} onPress={() => openProduct(warranty.product)} />
+            <ProductRow
+              product={warranty.product}
+              onPress={() => navigation.navigate('ProductDetail', createProductParams(warranty))}
+            />
           </ListGroup>
+          <UnitSafetyNotices unit={warranty} />
           <WarrantyTable warranty={warranty} />
           {!warranty.consumerName && <Notice tone="neutral" message={t('warrantyDetail.erased')} />}
           {warranty.certificateUrl && <CertificateSection warranty={warranty} />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT_PROPS, TextField } from '../../ui/Field/TextField';
 
 /** `consumerName` and `consumerEmail` of `form`. Autofill would offer the installer's own. */
-export function ConsumerFields({ form, nameHint, emailHint, isEmailOptional }) {
+export function ConsumerFields({ form, nameHint, emailHint, isEmailOptional, nextInputRef }) {
   const { t } = useTranslation();
   const emailInputRef = useRef(null);
 
@@ -30,7 +30,8 @@ export function ConsumerFields({ form, nameHint, emailHint, isEmailOptional }) {
         isOptional={isEmailOptional}
         {...EMAIL_INPUT_PROPS}
         autoComplete="off"
-        returnKeyType="done"
+        returnKeyType={nextInputRef ? 'next' : 'done'}
+        onSubmitEditing={() => nextInputRef?.current.focus()}
       />
     </>
   );

@@ -14,11 +14,7 @@ export function GrantDeadlinePill({ installDate }) {
     <Pill
       icon="hourglass-outline"
       tone={count <= URGENT_DAY_COUNT ? 'warning' : 'primary'}
-      label={
-        count === 0
-          ? t('installationRecords.lastDay')
-          : t('installationRecords.remainingDays', { count })
-      }
+      label={count === 0 ? t('projects.lastDay') : t('projects.remainingDays', { count })}
     />
   );
 }

@@ -7,6 +7,7 @@ import { ListGroup } from '../../ui/ListGroup/ListGroup';
 import { ListRow } from '../../ui/ListRow/ListRow';
 import { Notice } from '../../ui/Notice/Notice';
 import { ProductRow } from '../ProductRow/ProductRow';
+import { UnitSafetyNotices } from '../UnitSafetyNotices/UnitSafetyNotices';
 
 const LOOKUP_DELAY_MS = 500;
 
@@ -32,6 +33,7 @@ export function SerialProduct({ serial, getLookupOptions, expectedProduct }) {
         <ListGroup>
           <ProductRow product={product} />
         </ListGroup>
+        {data && <UnitSafetyNotices unit={data} />}
         {data?.isExtended && (
           <Notice tone="warning" message={t('errors.SERIAL_ALREADY_EXTENDED')} />
         )}

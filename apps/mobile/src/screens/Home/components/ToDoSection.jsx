@@ -5,7 +5,7 @@ import { AppText } from '../../../components/ui/AppText/AppText';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { Section } from '../../../components/ui/Section/Section';
-import { useQueuedRecordCounts } from '../../../hooks/useInstallationRecords';
+import { useQueuedChangeCounts } from '../../../hooks/useProjects';
 import { formatProductName } from '../../../utils/productNames';
 
 // Limits requests and projects, so that the other entries stay within reach.
@@ -29,7 +29,7 @@ function ToDoRow({ text, routeName, params, children, ...rowProps }) {
 /** `toDo` is missing until Home has loaded, but rejected changes are known on the phone. */
 export function ToDoSection({ toDo = {} }) {
   const { t } = useTranslation();
-  const { rejectedCount } = useQueuedRecordCounts();
+  const { rejectedCount } = useQueuedChangeCounts();
   const {
     safetyNotices = [],
     customerRequests = [],
@@ -113,7 +113,7 @@ export function ToDoSection({ toDo = {} }) {
             tone="danger"
             title={t('home.toDo.rejectedChanges', { count: rejectedCount })}
             text={t('home.toDo.rejectedChangesHint')}
-            routeName="InstallationRecordList"
+            routeName="ProjectList"
           />
         )}
       </ListGroup>

@@ -1,6 +1,7 @@
-import { createStylesHook, MIN_TOUCH_SIZE, radii, typography } from '../../../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, typography } from '../../../theme';
 
 export const useStyles = createStylesHook((colors) => ({
+  container: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs },
   stepper: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.track },
   input: {
     width: MIN_TOUCH_SIZE,

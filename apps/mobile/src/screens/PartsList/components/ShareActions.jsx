@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button/Button';
 import { ErrorNotice } from '../../../components/ui/ErrorNotice/ErrorNotice';
-import { usePartsListSharing } from '../../../hooks/usePartsList';
+import { usePartsListSharing } from '../../../hooks/usePartsListSharing';
 import { useStyles } from './ShareActions.styles';
 
-export function ShareActions({ partsList }) {
+export function ShareActions({ partsList, projectName }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { shareList, error } = usePartsListSharing(partsList);
+  const { shareList, error } = usePartsListSharing(partsList, projectName);
 
   return (
     <>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { InstallationRecordsShortcut } from '../../../components/after-sales/InstallationRecordsShortcut/InstallationRecordsShortcut';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { PartsListShortcut } from './PartsListShortcut';
 
 const SHORTCUTS = [
+  { routeName: 'ProjectList', icon: 'briefcase-outline', titleKey: 'projects.title' },
   { routeName: 'OfflineLibrary', icon: 'download-outline', titleKey: 'search.offlineLibrary' },
   { routeName: 'ScanHistory', icon: 'time-outline', titleKey: 'search.scanHistory' },
 ];
@@ -25,7 +25,6 @@ export function ProductShortcuts() {
           onPress={() => navigation.navigate(routeName)}
         />
       ))}
-      <InstallationRecordsShortcut />
     </ListGroup>
   );
 }

@@ -8,7 +8,14 @@ import { Section } from '../../../components/ui/Section/Section';
 import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 
 export function NoticeHeader({ page }) {
-  const { notice, product, totalCount, withdrawnAt, withdrawalReason } = page;
+  const {
+    notice,
+    product,
+    totalCount,
+    withdrawnAt,
+    withdrawalReason,
+    unaffectedSerials = [],
+  } = page;
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const isWithdrawn = Boolean(withdrawnAt);
@@ -26,6 +33,13 @@ export function NoticeHeader({ page }) {
         isWithdrawn={isWithdrawn}
         summary={!isWithdrawn && t('safetyNotice.affectedCount', { count: totalCount })}
       />
+      {!isWithdrawn && unaffectedSerials.length > 0 && (
+        <Notice
+          tone="success"
+          title={t('safetyNotice.noLongerAffected')}
+          message={unaffectedSerials.join(', ')}
+        />
+      )}
       <Section title={t('safetyNotice.installations')}>
         <AppText color="muted">{t(`safetyNotice.sources.${role}`)}</AppText>
       </Section>

@@ -14,8 +14,11 @@ import { ResendSheet } from './ResendSheet';
 const ICONS_BY_CONFIRMATION_STATE = {
   queued: { icon: 'paper-plane-outline', tone: 'neutral' },
   delayed: { icon: 'time-outline', tone: 'warning' },
+  discarded: { icon: 'alert-circle-outline', tone: 'danger' },
   sent: { icon: 'checkmark', tone: 'success' },
 };
+
+const HINT_KEYS = { delayed: 'warrantyDetail.delayHint', discarded: 'warrantyDetail.discardHint' };
 
 export function CertificateSection({ warranty }) {
   const { t } = useTranslation();
@@ -24,6 +27,7 @@ export function CertificateSection({ warranty }) {
   const sharing = useFileSharing();
   const [isResending, setIsResending] = useState(false);
   const { certificateUrl, serial, consumerEmail, confirmationState } = warranty;
+  const hintKey = HINT_KEYS[confirmationState];
   const file = { url: certificateUrl, title: t('warrantyDetail.fileTitle', { serial }) };
 
   return (
@@ -48,7 +52,7 @@ export function CertificateSection({ warranty }) {
         <ListRow
           {...ICONS_BY_CONFIRMATION_STATE[confirmationState]}
           title={t(`warrantyDetail.confirmationStates.${confirmationState}`)}
-          subtitle={confirmationState === 'delayed' ? t('warrantyDetail.delayHint') : consumerEmail}
+          subtitle={hintKey ? t(hintKey) : consumerEmail}
         />
       </ListGroup>
       <ErrorNotice error={sharing.error ?? opening.error} />
