@@ -35,6 +35,17 @@ export class Phone {
     return this.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
   }
 
+  /** Resolves to the number of taps that the screen received during `performSteps`. */
+  async countTaps(performSteps) {
+    const counter = await this.page.evaluateHandle(() => {
+      const taps = { count: 0 };
+      window.addEventListener('pointerdown', () => (taps.count += 1), { capture: true });
+      return taps;
+    });
+    await performSteps();
+    return (await counter.jsonValue()).count;
+  }
+
   async submitMailedCode({ email }) {
     await this.page.evaluate(
       (values) => window.phone.signInWithMailedCode(...values),
