@@ -16,7 +16,7 @@ export function SafetyNoticeScreen({ route }) {
       <PagedList
         query={serialsQuery}
         header={page && <NoticeHeader page={page} />}
-        getItemKey={({ serial }) => serial}
+        getItemKey={(item) => item.installationRecordId ?? item.warrantyId}
         renderItem={(affectedSerial) => <AffectedSerialRow affectedSerial={affectedSerial} />}
         emptyState={
           <EmptyState icon="clipboard-outline" message={t('safetyNotice.emptyMessage')} />

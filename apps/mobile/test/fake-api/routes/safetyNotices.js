@@ -34,7 +34,7 @@ export function createAffectedSerial(fields) {
     installDate: '2025-06-02',
     consumerName: 'Eva Lang',
     warrantyId: null,
-    installationRecordId: null,
+    installationRecordId: randomUUID(),
     ...fields,
   };
 }

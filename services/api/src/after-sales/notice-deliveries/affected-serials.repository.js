@@ -6,12 +6,12 @@ import { IS_SERIAL_AFFECTED } from '../../catalog/safety-notices/safety-notices.
 // is left out if a record of its serial has the same consumer.
 const FROM_AFFECTED_INSTALLATIONS = `
   FROM (
-    SELECT record.id, serial, install_date, consumer_name,
+    SELECT record.id, serial, product_id, install_date, consumer_name,
       record.id AS installation_record_id, NULL::uuid AS warranty_id
     FROM installation_records record JOIN projects ON projects.id = project_id
     WHERE record.company_id = $2
     UNION ALL
-    SELECT id, serial, install_date, consumer_name, NULL, id
+    SELECT id, serial, NULL, install_date, consumer_name, NULL, id
     FROM warranty_extensions warranty
     WHERE company_id = $2 AND $3 AND voided_at IS NULL AND NOT EXISTS (
       SELECT FROM installation_records record JOIN projects project ON project.id = record.project_id
@@ -20,8 +20,9 @@ const FROM_AFFECTED_INSTALLATIONS = `
           OR project.consumer_name IS NOT DISTINCT FROM warranty.consumer_name)
     )
   ) AS installation
-  JOIN serials USING (serial)
-  JOIN safety_notices notice ON notice.id = $1 AND ${IS_SERIAL_AFFECTED}`;
+  LEFT JOIN serials USING (serial)
+  JOIN safety_notices notice ON notice.id = $1
+    AND (installation.product_id = notice.product_id OR ${IS_SERIAL_AFFECTED})`;
 
 @Injectable()
 export class AffectedSerialsRepository {
@@ -39,8 +40,8 @@ export class AffectedSerialsRepository {
   listAffectedSerials(executor, noticeId, { companyId, includesWarranties }, { limit, cursor }) {
     return executor.queryRows(
       `SELECT installation.*, production_date ${FROM_AFFECTED_INSTALLATIONS}
-       WHERE $4::text IS NULL OR (serial, installation.id) > ($4, $5)
-       ORDER BY serial, installation.id LIMIT $6`,
+       WHERE $4::text IS NULL OR (coalesce(serial, ''), installation.id) > ($4, $5)
+       ORDER BY serial NULLS FIRST, installation.id LIMIT $6`,
       [noticeId, companyId, includesWarranties, cursor?.serial, cursor?.id, limit + 1],
     );
   }

@@ -21,7 +21,7 @@ export class AffectedSerialsService {
     const rows = await this.repository.listAffectedSerials(this.database, noticeId, scope, query);
     return {
       ...noticeFields,
-      ...createPage(rows, query.limit, ({ serial, id }) => ({ serial, id })),
+      ...createPage(rows, query.limit, ({ serial, id }) => ({ serial: serial ?? '', id })),
       totalCount: await this.repository.countAffectedSerials(this.database, noticeId, scope),
       unaffectedSerials: await this.repository.listUnaffectedSerials(
         this.database,

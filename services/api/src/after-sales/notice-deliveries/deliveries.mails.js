@@ -20,6 +20,7 @@ const TEXTS = {
       safetyNoticeWithdrawn: 'We notified you earlier about these serial numbers',
     },
     unaffectedSerials: 'No longer affected',
+    noSerial: 'A unit without a serial number',
     closing: 'For the current list with your customers, open Fitterly and tap the bell on Home.',
   },
   de: {
@@ -40,6 +41,7 @@ const TEXTS = {
       safetyNoticeWithdrawn: 'Zu diesen Seriennummern hatten wir Sie informiert',
     },
     unaffectedSerials: 'Nicht mehr betroffen',
+    noSerial: 'Ein Produkt ohne Seriennummer',
     closing:
       'Die aktuelle Liste mit Ihren Kunden finden Sie in Fitterly unter „Start“ über die Glocke.',
   },
@@ -72,7 +74,10 @@ function createLocalizedMail(type, notice, { serials, unaffectedSerials }, langu
     paragraphs: [
       formatScope(notice, language),
       ...contentParagraphs,
-      ...formatSerialList(texts.serialHeadings[type], serials),
+      ...formatSerialList(
+        texts.serialHeadings[type],
+        serials.map((serial) => serial ?? texts.noSerial),
+      ),
       ...formatSerialList(texts.unaffectedSerials, unaffectedSerials),
       texts.closing,
     ],

@@ -1,21 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { PRODUCT_SUMMARY_JSON } from '../../catalog/products/products.sql.js';
-import {
-  INSTALLATIONS,
-  IS_SERIAL_AFFECTED,
-} from '../../catalog/safety-notices/safety-notices.sql.js';
+import { AFFECTED_INSTALLATIONS } from '../../catalog/safety-notices/safety-notices.sql.js';
 import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
 
 const SORT_COLUMNS = { companyName: 'companies.name', serial: 'serial', notifiedAt: 'notified_at' };
 
 const FROM_MISSING_DELIVERIES = `
-  FROM safety_notices notice JOIN serials ON ${IS_SERIAL_AFFECTED}
-  JOIN ${INSTALLATIONS} USING (serial)
+  FROM safety_notices notice, ${AFFECTED_INSTALLATIONS}
   WHERE notice.state = 'published' AND NOT EXISTS (
     SELECT FROM safety_notice_deliveries delivery
-    WHERE (delivery.notice_id, delivery.company_id, delivery.serial)
-      = (notice.id, installations.company_id, installations.serial)
+    WHERE (delivery.notice_id, delivery.company_id, delivery.unit_key)
+      = (notice.id, installations.company_id, installations.unit_key)
   )`;
 
 @Injectable()
@@ -44,53 +40,57 @@ export class DeliveriesRepository {
     );
   }
 
-  /** Returns the serials of the inserted rows. */
+  /** Returns the `unit_key` of each inserted row. */
   async insertMissingDeliveries(transaction, notice, companyId, notifiedAt) {
     const rows = await transaction.queryRows(
       `INSERT INTO safety_notice_deliveries
-         (notice_id, company_id, serial, notified_revision, notified_at)
-       SELECT DISTINCT notice.id, company_id, serial, revision, $3::timestamptz
+         (notice_id, company_id, serial, record_id, notified_revision, notified_at)
+       SELECT DISTINCT notice.id, company_id, serial, record_id, revision, $3::timestamptz
        ${FROM_MISSING_DELIVERIES} AND notice.id = $1 AND company_id = $2
-       RETURNING serial`,
+       RETURNING unit_key`,
       [notice.id, companyId, notifiedAt],
     );
-    return rows.map((row) => row.serial);
+    return rows.map((row) => row.unitKey);
   }
 
-  /** Returns the serials of the rows that were behind `notice.revision`. */
+  /** Returns the `unit_key` of each row that was behind `notice.revision`. */
   async updateOutdatedDeliveries(transaction, notice, companyId) {
     const rows = await transaction.queryRows(
       `UPDATE safety_notice_deliveries SET notified_revision = $3
-       WHERE notice_id = $1 AND company_id = $2 AND notified_revision < $3 RETURNING serial`,
+       WHERE notice_id = $1 AND company_id = $2 AND notified_revision < $3 RETURNING unit_key`,
       [notice.id, companyId, notice.revision],
     );
-    return rows.map((row) => row.serial);
+    return rows.map((row) => row.unitKey);
   }
 
-  /** Returns `{userId, serials}`: all of `serials` for an owner, and an employee's own records. */
-  listRecipients(transaction, companyId, serials) {
+  /**
+   * Returns `{userId, serials}`: all of `unitKeys` for an owner, and an employee's own records.
+   * `serials` has a null for each unit without one.
+   */
+  listRecipients(transaction, notice, companyId, unitKeys) {
     return transaction.queryRows(
-      `SELECT users.id AS user_id, array_agg(affected.serial ORDER BY affected.serial) AS serials
-       FROM users CROSS JOIN unnest($2::text[]) AS affected (serial)
-       WHERE users.company_id = $1 AND (role = 'owner' OR EXISTS (
+      `SELECT users.id AS user_id, array_agg(delivery.serial ORDER BY delivery.serial) AS serials
+       FROM safety_notice_deliveries delivery JOIN users USING (company_id)
+       WHERE notice_id = $1 AND company_id = $2 AND unit_key = ANY($3) AND (role = 'owner' OR EXISTS (
          SELECT FROM installation_records record
-         WHERE (record.company_id, record.user_id, record.serial) = ($1, users.id, affected.serial)
+         WHERE (record.company_id, record.user_id) = ($2, users.id)
+           AND (record.serial = delivery.serial OR record.id = delivery.record_id)
        ))
        GROUP BY users.id`,
-      [companyId, serials],
+      [notice.id, companyId, unitKeys],
     );
   }
 
   listDeliveries(executor, query) {
     return queryAdminList(executor, {
-      sql: `SELECT company_id || ':' || serial AS id, company_id, companies.name AS company_name,
+      sql: `SELECT company_id || ':' || unit_key AS id, company_id, companies.name AS company_name,
               serial, production_date, notified_at
             FROM safety_notice_deliveries LEFT JOIN companies ON companies.id = company_id
             LEFT JOIN serials USING (serial)
             WHERE notice_id = $1
               AND ($2::text IS NULL OR companies.name ~* $2 OR serial ~* $2)`,
       values: [query.noticeId, createSearchPattern(query.q)],
-      orderColumns: [SORT_COLUMNS[query.sort], 'company_id', 'serial'],
+      orderColumns: [SORT_COLUMNS[query.sort], 'company_id', 'unit_key'],
       query,
     });
   }

@@ -22,7 +22,7 @@ export const deliveryListQuerySchema = createAdminListQuerySchema([
 
 const affectedSerialSchema = z
   .object({
-    serial: z.string(),
+    serial: z.string().nullable(),
     productionDate: dateSchema.nullable(),
     installDate: dateSchema,
     consumerName: z.string().nullable().meta({ description: 'Null after erasure' }),
@@ -49,7 +49,7 @@ export const deliveryListSchema = createAdminListSchema(
     id: z.string(),
     companyId: idSchema,
     companyName: z.string(),
-    serial: z.string(),
+    serial: z.string().nullable(),
     productionDate: dateSchema.nullable(),
     notifiedAt: timestampSchema,
   }),

@@ -13,7 +13,7 @@ import { createNoticeMail } from './deliveries.mails.js';
 const TASK_NAME = 'deliverSafetyNotices';
 
 /**
- * Notifies each company once per affected serial, and once per announced change of a notice.
+ * Notifies each company once per affected unit, and once per announced change of a notice.
  * This runs as a job after the commit: a notice and a record that are written at the same moment
  * cannot see each other, but the job of the later one sees both.
  */
@@ -86,11 +86,11 @@ export class DeliveriesService {
 
     await this.notifyRecipients(transaction, notice, companyId, {
       type: notice.state === 'withdrawn' ? 'safetyNoticeWithdrawn' : 'safetyNoticeCorrected',
-      serials: await this.repository.updateOutdatedDeliveries(transaction, notice, companyId),
+      unitKeys: await this.repository.updateOutdatedDeliveries(transaction, notice, companyId),
     });
     await this.notifyRecipients(transaction, notice, companyId, {
       type: 'safetyNoticePublished',
-      serials: await this.repository.insertMissingDeliveries(
+      unitKeys: await this.repository.insertMissingDeliveries(
         transaction,
         notice,
         companyId,
@@ -99,8 +99,8 @@ export class DeliveriesService {
     });
   }
 
-  async notifyRecipients(transaction, notice, companyId, { type, serials }) {
-    if (serials.length === 0) {
+  async notifyRecipients(transaction, notice, companyId, { type, unitKeys }) {
+    if (unitKeys.length === 0) {
       return;
     }
     const excludedSerials =
@@ -108,7 +108,13 @@ export class DeliveriesService {
         ? await this.serialsRepository.listUnaffectedSerials(transaction, notice.id, companyId)
         : [];
 
-    for (const recipient of await this.repository.listRecipients(transaction, companyId, serials)) {
+    const recipients = await this.repository.listRecipients(
+      transaction,
+      notice,
+      companyId,
+      unitKeys,
+    );
+    for (const recipient of recipients) {
       const serialLists = {
         serials: recipient.serials.filter((serial) => !excludedSerials.includes(serial)),
         unaffectedSerials: recipient.serials.filter((serial) => excludedSerials.includes(serial)),

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { createContainsPattern, queryAdminList } from '../../infrastructure/common/admin-list.js';
 import { normalizeIdentifier } from '../../infrastructure/common/identifiers.js';
 import { createSearchPattern } from '../../infrastructure/common/search-pattern.js';
-import { INSTALLATIONS, IS_SERIAL_AFFECTED } from './safety-notices.sql.js';
+import { AFFECTED_INSTALLATIONS, IS_SERIAL_AFFECTED } from './safety-notices.sql.js';
 
 const SORT_COLUMNS = {
   createdAt: 'created_at',
@@ -48,20 +48,17 @@ export class AdminSafetyNoticesRepository {
   /** Unprepared, because the best join order depends on the product's number of serials. */
   async calculateImpact(executor, productId, { producedFrom, producedUntil }) {
     const [impact] = await executor.queryRowsUnprepared(
-      `WITH affected_serials AS NOT MATERIALIZED (
-         SELECT serial, production_date
-         FROM (VALUES ($1::integer, $2::date, $3::date))
-           AS notice (product_id, produced_from, produced_until)
-         JOIN serials ON ${IS_SERIAL_AFFECTED}
+      `WITH notice (product_id, produced_from, produced_until) AS NOT MATERIALIZED (
+         VALUES ($1::integer, $2::date, $3::date)
        )
        SELECT * FROM (
          SELECT count(*) AS serial_count,
            count(*) FILTER (WHERE production_date IS NULL) AS undated_serial_count
-         FROM affected_serials
+         FROM notice JOIN serials ON ${IS_SERIAL_AFFECTED}
        ) AS catalog_counts CROSS JOIN (
          SELECT count(DISTINCT serial) AS installed_serial_count,
            count(DISTINCT company_id) AS company_count
-         FROM affected_serials JOIN ${INSTALLATIONS} USING (serial)
+         FROM notice, ${AFFECTED_INSTALLATIONS}
        ) AS installation_counts`,
       [productId, producedFrom, producedUntil],
     );

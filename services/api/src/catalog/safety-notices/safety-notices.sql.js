@@ -15,12 +15,20 @@ export const SERIAL_SAFETY_NOTICES = `(
     AND (${IS_SERIAL_AFFECTED}) IS NOT FALSE
 )`;
 
-/** The serial of each valid warranty extension and installation record of an open company. */
-export const INSTALLATIONS = `(
-  SELECT sources.* FROM (
-    SELECT company_id, serial FROM warranty_extensions WHERE voided_at IS NULL
+/**
+ * Each valid warranty extension and installation record that `notice` covers, in open companies.
+ * A record without a serial has a `record_id`, and counts as a unit of unknown production date.
+ */
+export const AFFECTED_INSTALLATIONS = `LATERAL (
+  SELECT sources.*, coalesce(serial, record_id::text) AS unit_key FROM (
+    SELECT company_id, serial, NULL::uuid AS record_id FROM serials JOIN (
+      SELECT company_id, serial FROM warranty_extensions WHERE voided_at IS NULL
+      UNION ALL
+      SELECT company_id, serial FROM installation_records
+    ) AS installed_serials USING (serial)
+    WHERE ${IS_SERIAL_AFFECTED}
     UNION ALL
-    SELECT company_id, serial FROM installation_records
+    SELECT company_id, serial, id FROM installation_records WHERE product_id = notice.product_id
   ) AS sources
   JOIN companies ON companies.id = company_id AND closed_at IS NULL
 ) AS installations`;

@@ -108,12 +108,15 @@ it.each([
   expect(lookup.body.safetyNotices).toEqual(safetyNotices);
 });
 
-it('returns a record without a serial with the notices of its product', async () => {
+it('counts a record without a serial as affected by each notice of its product', async () => {
   const fields = { serial: null, materialNumber: product.materialNumber };
 
   const record = await createInstallationRecord(owner, fields);
 
   expect(record.safetyNotices).toMatchObject([{ id: notice.id }]);
+  expect((await fetchPage(owner)).items).toMatchObject([
+    { serial: null, installationRecordId: record.id },
+  ]);
 });
 
 it('keeps the serial of an erased consumer, without the name', async () => {

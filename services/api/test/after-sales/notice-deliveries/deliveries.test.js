@@ -117,6 +117,17 @@ describe('publication', () => {
     expect(mail.text).not.toContain(consumerName);
   });
 
+  it('notifies the author of units that were recorded without a serial', async () => {
+    const author = await createUser({ role: 'employee', companyId: owner.companyId });
+    const fields = { serial: null, materialNumber: product.materialNumber };
+    await sendConcurrentRequests(2, () => createInstallationRecord(author, fields));
+
+    await createPublishedNotice(product);
+
+    expect(await receiveNotifications(author)).toMatchObject([{ params: { count: 2 } }]);
+    expect((await receiveMails(author))[0].text).toContain('A unit without a serial number');
+  });
+
   it('queues its mail behind other mail', async () => {
     await installSerial(owner, product);
     await createPublishedNotice(product);

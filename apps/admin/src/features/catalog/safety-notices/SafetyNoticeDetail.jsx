@@ -58,7 +58,11 @@ function DeliveriesPanel({ notice }) {
         emptyMessage="No company has been notified."
       >
         <DataTable.Col source="companyName" label="Company" field={CompanyLinkField} />
-        <DataTable.Col source="serial" label="Serial number" />
+        <DataTable.Col
+          source="serial"
+          label="Serial number"
+          render={({ serial }) => serial ?? 'None'}
+        />
         <DataTable.Col source="productionDate">
           <CalendarDateField source="productionDate" emptyText="Unknown" />
         </DataTable.Col>

@@ -23,7 +23,9 @@ export function AffectedSerialRow({ affectedSerial }) {
   return (
     <ListGroup>
       <ListRow title={consumerName ?? t('warranties.erasedConsumer')} onPress={openInstallation}>
-        <AppText>{t('product.serial', { serial })}</AppText>
+        <AppText>
+          {serial ? t('product.serial', { serial }) : t('installationRecord.noSerial')}
+        </AppText>
         <AppText variant="metadata" color="muted">
           {t('safetyNotice.installDate', { installDate })}
         </AppText>
