@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSnapshotFile } from '../../../hooks/useSnapshot';
 import { useColors } from '../../../theme';
 import { RetryRow } from './RetryRow';
@@ -13,6 +14,7 @@ export function CatalogStatus({ renewalQuery: { error, isFetching, refetch } }) 
   const colors = useColors();
   const { formatFileSize } = useFormatters();
   const snapshotFile = useSnapshotFile();
+  const canRetry = useIsOnline() && Boolean(error) && !isFetching;
 
   const rowProps = snapshotFile
     ? {
@@ -28,7 +30,7 @@ export function CatalogStatus({ renewalQuery: { error, isFetching, refetch } }) 
         icon: 'cloud-download-outline',
         title: t('library.catalog.missingTitle'),
         subtitle:
-          !error && t(isFetching ? 'library.catalog.downloading' : 'library.catalog.waiting'),
+          !canRetry && t(isFetching ? 'library.catalog.downloading' : 'library.catalog.waiting'),
       };
 
   return (
@@ -37,7 +39,7 @@ export function CatalogStatus({ renewalQuery: { error, isFetching, refetch } }) 
         {...rowProps}
         trailing={isFetching && <ActivityIndicator color={colors.primary} />}
       />
-      {error && !isFetching && <RetryRow error={error} onRetry={refetch} />}
+      {canRetry && <RetryRow error={error} onRetry={refetch} />}
     </ListGroup>
   );
 }
