@@ -16,7 +16,7 @@ function scrollToCenter(locator) {
 
 async function openHome(backend, openPhone) {
   const ean = createEan(generateCatalogNumber().slice(1));
-  const materialNumber = await createProductWithDrawing(backend, { ean, markers: MARKERS });
+  await createProductWithDrawing(backend, { ean, markers: MARKERS });
   const phone = await openPhone(await registerOwner(backend));
 
   async function scanPackage() {
@@ -25,26 +25,20 @@ async function openHome(backend, openPhone) {
     await phone.getButton('Position 1').waitFor();
   }
 
-  return { phone, materialNumber, scanPackage };
+  return { phone, scanPackage };
 }
 
 test('five taps at most lead from Home to a part on the list', async ({ backend, openPhone }) => {
   const { phone, scanPackage } = await openHome(backend, openPhone);
-  const taps = await phone.page.evaluateHandle(() => {
-    const counter = { count: 0 };
-    window.addEventListener('pointerdown', () => (counter.count += 1), { capture: true });
-    return counter;
+
+  const tapCount = await phone.countTaps(async () => {
+    await scanPackage();
+    await phone.getButton('Position 1').click();
+    await phone.getButton('Add to parts list').click();
+    await phone.getButton(/on your parts list/).click();
   });
 
-  await scanPackage();
-  await phone.getButton('Position 1').click();
-  await expect(phone.getButton('Add to parts list')).toBeInViewport({ ratio: 1 });
-  await phone.getButton('Add to parts list').click();
-  await phone.getButton(/on your parts list/).click();
-
   await expect(phone.getField('Quantity of Lever')).toHaveValue('1');
-  const { count: tapCount } = await taps.jsonValue();
-  expect(tapCount).toBeGreaterThan(0);
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });
 
@@ -58,6 +52,7 @@ test('a tap beside a marker, within its 48 points, selects it', async ({ backend
   await phone.page.mouse.click(x + width / 2 + 22, y + height / 2 - 22);
 
   await expect(marker).toHaveAttribute('aria-selected', 'true');
+  await expect(phone.getButton('Add to parts list')).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('a zoomed drawing', () => {

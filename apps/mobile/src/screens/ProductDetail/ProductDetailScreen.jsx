@@ -11,6 +11,7 @@ import { ImageGallery } from './components/ImageGallery';
 import { OtherFinishes } from './components/OtherFinishes';
 import { ProductHeading } from './components/ProductHeading';
 import { ProjectActions } from './components/ProjectActions';
+import { RemovalNotice } from './components/RemovalNotice';
 import { SafetyNotices } from './components/SafetyNotices';
 import { SaveOfflinePanel } from './components/SaveOfflinePanel';
 import { SparePartsPanel } from './components/SparePartsPanel';
@@ -29,6 +30,7 @@ function ProductOverview({ product, serialRecord, onHeadingLayout }) {
   return (
     <View style={styles.sections}>
       <SafetyNotices product={product} serialRecord={serialRecord} />
+      <RemovalNotice materialNumber={product.materialNumber} />
       <ImageGallery product={product} />
       <ProductHeading product={product} serialRecord={serialRecord} onLayout={onHeadingLayout} />
       <ProjectActions product={product} serialRecord={serialRecord} />

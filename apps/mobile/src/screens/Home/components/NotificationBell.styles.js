@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii } from '../../../theme';
 
 export const useStyles = createStylesHook((colors) => ({
   button: {
@@ -11,19 +11,5 @@ export const useStyles = createStylesHook((colors) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
     backgroundColor: colors.card,
-  },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.xs,
-    minWidth: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.page,
-    backgroundColor: colors.dangerFill,
   },
 }));
