@@ -1,35 +1,33 @@
 import { test } from '../../e2e/support/fixtures.js';
-import { captureScreen } from './captureScreen.js';
+import { capturePage, captureScreen } from './captureScreen.js';
 
-test('catalog search and spare part detail', async ({ backend, openPhone }) => {
+test('catalog search and synonyms', async ({ backend, openPhone, openBackOffice }) => {
   const phone = await openPhone(backend.accounts.employee);
   const searchField = phone.getField('Search spare parts and products');
   await phone.getTab('Products').click();
-  await phone.getButton(/\d products/).waitFor();
-  await captureScreen(phone, 'products');
 
-  await searchField.fill('cartrige');
+  await searchField.fill('Lumera cartridge');
   await phone.getButton(/Discontinued/).waitFor();
   await captureScreen(phone, 'search-spare-parts');
 
-  await phone.getButton(/Discontinued/).click();
-  await phone.getHeading('Fits these products').waitFor();
-  await captureScreen(phone, 'spare-part-detail', { height: 1000 });
+  await phone.getTab(/^Products \(0\)/).click();
+  await phone.getButton(/^Show \d+ spare parts/).waitFor();
+  await captureScreen(phone, 'search-empty-tab');
 
-  await phone.restartApp();
-  await phone.getTab('Products').click();
+  await searchField.fill('Wasserkran');
+  await phone.getText('Check the number or try fewer words.').waitFor();
+  await phone.getTab(/^Spare parts/).click();
   await phone.setAirplaneMode(true);
-  await searchField.fill('cartridge');
+  await searchField.fill('cartrige Wasserkran');
   await phone.getButton(/Discontinued/).waitFor();
   await captureScreen(phone, 'search-offline');
 
-  await searchField.fill('siphon');
-  await phone.getHeading('No spare parts found').waitFor();
-  await captureScreen(phone, 'search-offline-empty');
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Synonyms');
+  await backOffice.getRow('wasserkran').waitFor();
+  await capturePage(backOffice, 'synonyms');
 
-  await phone.setAirplaneMode(false);
-  await phone.getButton('Clear').click();
-  await phone.getButton(/\d products/).click();
-  await phone.getField('Search these products').waitFor();
-  await captureScreen(phone, 'product-category');
+  await backOffice.getRow('Mischbatterie').click();
+  await backOffice.getButton('Save').waitFor();
+  await capturePage(backOffice, 'synonym-form');
 });

@@ -38,15 +38,23 @@ test('acceptance check 5: one character is rejected, and a material number finds
   await expect(phone.getButton(/Umstellknopf/)).toBeHidden();
 });
 
-test('a misspelled product name leads to the detail of its spare part', async ({
+test('an earlier search with a trade word and a typo finds the same offline after a restart', async ({
   backend,
   openPhone,
 }) => {
   const phone = await openSearch(backend, openPhone);
-  await phone.getField(SEARCH_LABEL).fill('lagira spuelkasten');
+  const resultRow = phone.getButton(/Schwimmerventil.*Fits Spülkasten Lagora/);
+  await phone.getField(SEARCH_LABEL).fill('lagira fill valve');
+  await resultRow.waitFor();
+  await phone.page.waitForFunction(() =>
+    localStorage['fitterly.catalogSnapshot']?.includes('etag'),
+  );
+  await phone.setAirplaneMode(true);
+  await phone.restartApp();
+  await phone.getTab('Products').click();
 
-  await phone.getButton(/Heberglocke/).click();
+  await phone.getField(SEARCH_LABEL).fill('lagira fill valve');
 
-  await expect(phone.getHeading('Heberglocke')).toBeVisible();
-  await expect(phone.getText('551.320.00.1')).toBeVisible();
+  await expect(phone.getText('Searching only what is on this phone.')).toBeVisible();
+  await expect(resultRow).toBeVisible();
 });

@@ -42,17 +42,16 @@ CREATE TABLE spare_part_search_entries (
   all_words tsvector NOT NULL
 );
 
--- With fastupdate, each search would also read the pending list.
-CREATE INDEX ON product_search_entries USING gin (all_words) WITH (fastupdate = off);
-CREATE INDEX ON spare_part_search_entries USING gin (all_words) WITH (fastupdate = off);
+CREATE INDEX product_search_index ON product_search_entries USING gin (all_words);
+CREATE INDEX spare_part_search_index ON spare_part_search_entries USING gin (all_words);
 
 -- Every word and number of the entries.
 CREATE TABLE search_words (word text COLLATE "C" PRIMARY KEY);
 
--- One row. Its values change with the catalog, and with search_words or the synonyms.
+-- One row. catalog_version changes with any catalog row, and index_version with an entry or a synonym.
 CREATE TABLE search_versions (
   catalog_version uuid NOT NULL DEFAULT gen_random_uuid(),
-  dictionary_version uuid NOT NULL DEFAULT gen_random_uuid()
+  index_version uuid NOT NULL DEFAULT gen_random_uuid()
 );
 INSERT INTO search_versions DEFAULT VALUES;
 

@@ -6,15 +6,15 @@ CREATE TABLE search_synonyms (
   words text[] NOT NULL CHECK (cardinality(words) >= 2)
 );
 
-CREATE FUNCTION renew_dictionary_version() RETURNS trigger
+CREATE FUNCTION renew_index_version() RETURNS trigger
 LANGUAGE plpgsql SET search_path FROM CURRENT AS $$
 BEGIN
-  UPDATE search_versions SET dictionary_version = DEFAULT;
+  UPDATE search_versions SET index_version = DEFAULT;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER renew_dictionary_version AFTER INSERT OR UPDATE OR DELETE ON search_synonyms
-  EXECUTE FUNCTION renew_dictionary_version();
+CREATE TRIGGER renew_index_version AFTER INSERT OR UPDATE OR DELETE ON search_synonyms
+  EXECUTE FUNCTION renew_index_version();
 
 -- Holds no user, and only the day, so that no row can be traced to a request.
 CREATE TABLE missed_searches (

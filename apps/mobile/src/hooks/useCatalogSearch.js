@@ -4,6 +4,7 @@ import * as searchService from '../services/search.service';
 import { useOfflineFallback } from './useCatalogQuery';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
+import { useRenewalAfterSearch } from './useSnapshot';
 
 const SCOPES = {
   spareParts: {
@@ -15,7 +16,6 @@ const SCOPES = {
     searchOffline: snapshotSearch.searchProducts,
   },
 };
-const MISSING_CATALOG_RESULTS = { items: [], isCatalogMissing: true };
 
 const searchKeys = { getResults: (search) => ['catalog', 'search', search] };
 
@@ -30,12 +30,15 @@ export function useCatalogSearch({ scope, query, category, series }) {
     enabled: isOnline,
     placeholderData: keepPreviousData,
   });
+  useRenewalAfterSearch(serverQuery.data?.indexVersion);
 
   function readOffline({ catalog }) {
-    if (!catalog) {
-      return isOnline ? null : MISSING_CATALOG_RESULTS;
-    }
-    return searchOffline(catalog.snapshot, { query, category, series });
+    const results = catalog
+      ? searchOffline(catalog.snapshot, { query, category, series })
+      : { items: [] };
+    const isCatalogMissing = !catalog || catalog.isPartial;
+    const shouldAwaitServer = isOnline && isCatalogMissing && results.items.length === 0;
+    return shouldAwaitServer ? null : { ...results, isCatalogMissing };
   }
 
   return useOfflineFallback(serverQuery, {

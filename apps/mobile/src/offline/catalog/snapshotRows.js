@@ -23,7 +23,7 @@ function readPartReference({ spareParts }, index) {
 }
 
 /** Returns the indexes of the part's successors, the current one last. */
-function listSuccessorIndexes({ spareParts }, partIndex) {
+export function listSuccessorIndexes({ spareParts }, partIndex) {
   const indexes = [];
   let index = spareParts.successorIndex[partIndex];
   while (index !== null && !indexes.includes(index)) {

@@ -1,4 +1,4 @@
-import { listFittingProductIndexes } from '../catalog/snapshotRows';
+import { listSuccessorIndexes } from '../catalog/snapshotRows';
 
 const joinedTextsByColumn = new WeakMap();
 
@@ -38,17 +38,16 @@ function findProducts({ products }, patterns) {
 }
 
 function findSpareParts(snapshot, patterns) {
-  const { words } = snapshot.spareParts;
+  const { products, spareParts, fits } = snapshot;
   const matches = new Set();
-  for (const pattern of patterns) {
-    addMatchingRows(matches, words, pattern);
+  for (const productIndex of findProducts(snapshot, patterns)) {
+    products.fitIndexes[productIndex].forEach((index) => matches.add(fits.sparePartIndex[index]));
   }
-  const productMatches = findProducts(snapshot, patterns);
-  const isMatchingProduct = (productIndex) => productMatches.has(productIndex);
-  for (let index = 0; productMatches.size > 0 && index < words.length; index += 1) {
-    if (listFittingProductIndexes(snapshot, index).some(isMatchingProduct)) {
-      matches.add(index);
-    }
+  for (const partIndex of [...matches]) {
+    listSuccessorIndexes(snapshot, partIndex).forEach((index) => matches.add(index));
+  }
+  for (const pattern of patterns) {
+    addMatchingRows(matches, spareParts.words, pattern);
   }
   return matches;
 }
@@ -67,12 +66,12 @@ function matchAlternatives(snapshot, alternatives, findRows) {
   return matches;
 }
 
-/** Returns the set of the indexes of the products that match one of a term's `alternatives`. */
-export function matchProducts(snapshot, alternatives) {
+/** Returns the set of the indexes of the products that match a term. */
+export function matchProducts(snapshot, { alternatives }) {
   return matchAlternatives(snapshot, alternatives, findProducts);
 }
 
 /** As `matchProducts`. A part also has the words of the products that it fits. */
-export function matchSpareParts(snapshot, alternatives) {
+export function matchSpareParts(snapshot, { alternatives }) {
   return matchAlternatives(snapshot, alternatives, findSpareParts);
 }

@@ -7,9 +7,10 @@ import {
 import { hasPattern, matchProducts, matchSpareParts } from './matchRows';
 import {
   createSearch,
-  DETAILS_MARK,
   Dictionary,
   getProductWeight,
+  getTermRank,
+  listProductFilters,
   RANK_WEIGHTS,
   tokenizeQuery,
 } from './searchRules';
@@ -19,7 +20,7 @@ const MAX_LISTED_PRODUCTS = 5;
 const dictionariesBySnapshot = new WeakMap();
 
 /** With these options, Fuse's score is the number of errors per letter of `word`. */
-export function findSimilarWords(word, candidates, maxErrorCount) {
+function findSimilarWords(word, candidates, maxErrorCount) {
   const threshold = maxErrorCount / word.length;
   return new Fuse(candidates, { threshold, includeScore: true, ignoreLocation: true })
     .search(word)
@@ -37,25 +38,13 @@ function parseQuery(snapshot, query) {
   return createSearch(tokenizedQuery, knownPrefixes, dictionariesBySnapshot.get(snapshot));
 }
 
-function getTermRank(words, { patterns, wordEndPatterns, typedPattern }) {
-  if (!patterns.some((pattern) => words.includes(pattern))) {
-    return 0;
-  }
-  const subject = words.slice(0, words.indexOf(DETAILS_MARK));
-  return (
-    RANK_WEIGHTS.pattern +
-    RANK_WEIGHTS.wordEndPattern * wordEndPatterns.some((pattern) => subject.includes(pattern)) +
-    RANK_WEIGHTS.typedPattern * words.includes(typedPattern)
-  );
-}
-
 /**
  * Returns the indexes of the rows that match every term, in the server's order.
  * `describeRow(index)` returns a row's `{id, words, weight}`.
  */
-function rankMatches({ terms, wholeNumberPatterns }, matchRows, describeRow) {
-  const [firstMatches = [], ...otherMatches] = terms.map((term) => matchRows(term.alternatives));
-  const numberMatches = matchRows(wholeNumberPatterns.map((pattern) => [pattern]));
+function rankMatches({ terms, wholeNumberTerm }, matchRows, describeRow) {
+  const [firstMatches = [], ...otherMatches] = terms.map(matchRows);
+  const numberMatches = matchRows(wholeNumberTerm);
   return [...firstMatches]
     .filter((index) => otherMatches.every((matches) => matches.has(index)))
     .map((index) => {
@@ -95,11 +84,11 @@ export function searchProducts(snapshot, { query, category, series }) {
   const search = parseQuery(snapshot, query);
   const items = rankMatches(
     search,
-    (alternatives) => matchProducts(snapshot, alternatives),
+    (term) => matchProducts(snapshot, term),
     (index) => ({
       id: products.id[index],
       words: products.words[index],
-      weight: getProductWeight(products.words[index], products.fitIndexes[index].length > 0),
+      weight: getProductWeight(products.words[index], products.fitIndexes[index].length),
     }),
   )
     .filter(isListed)
@@ -107,31 +96,28 @@ export function searchProducts(snapshot, { query, category, series }) {
   return createResults(items, search);
 }
 
-/** Returns a function that lists a part's products, first those that match what its name lacks. */
-function createProductLister(snapshot, { terms, wholeNumberPatterns }) {
-  const wholeNumberTerm = {
-    alternatives: wholeNumberPatterns.map((pattern) => [pattern]),
-    patterns: [],
-  };
-  const matchedTerms = [...terms, wholeNumberTerm].map(({ alternatives, patterns }) => ({
-    patterns,
-    productMatches: matchProducts(snapshot, alternatives),
-  }));
+/** Returns a function that lists a part's first products, starting with the one that matched. */
+function createProductLister(snapshot, search) {
+  const { products, spareParts } = snapshot;
+  const matchesByTerm = new Map();
+
+  function isMatch(productIndex, term) {
+    if (!matchesByTerm.has(term)) {
+      matchesByTerm.set(term, matchProducts(snapshot, term));
+    }
+    return matchesByTerm.get(term).has(productIndex);
+  }
 
   return function listProducts(partIndex) {
-    const words = snapshot.spareParts.words[partIndex];
-    const missingTerms = matchedTerms.filter(
-      ({ patterns }) => !patterns.some((pattern) => words.includes(pattern)),
+    const indexes = [...listFittingProductIndexes(snapshot, partIndex)].sort(
+      (first, second) => products.id[first] - products.id[second],
     );
-    return listFittingProductIndexes(snapshot, partIndex)
-      .map((index) => ({
-        index,
-        id: snapshot.products.id[index],
-        matchCount: missingTerms.filter((term) => term.productMatches.has(index)).length,
-      }))
-      .sort((first, second) => second.matchCount - first.matchCount || first.id - second.id)
+    const matchedIndexes = listProductFilters(search, spareParts.words[partIndex]).flatMap(
+      (terms) => indexes.find((index) => terms.every((term) => isMatch(index, term))) ?? [],
+    );
+    return [...new Set([...matchedIndexes.slice(0, 1), ...indexes.slice(0, MAX_LISTED_PRODUCTS)])]
       .slice(0, MAX_LISTED_PRODUCTS)
-      .map(({ index }) => readProductSummary(snapshot, index));
+      .map((index) => readProductSummary(snapshot, index));
   };
 }
 
@@ -142,7 +128,7 @@ export function searchSpareParts(snapshot, { query }) {
   const countProducts = (index) => listFittingProductIndexes(snapshot, index).length;
   const items = rankMatches(
     search,
-    (alternatives) => matchSpareParts(snapshot, alternatives),
+    (term) => matchSpareParts(snapshot, term),
     (index) => ({
       id: index,
       words: snapshot.spareParts.words[index],

@@ -10,6 +10,7 @@ function searchByName(records, query) {
     matchCount: query.q ? matches.length : null,
     isSpellingCorrected: false,
     ignoredWords: [],
+    indexVersion: query.q ? String(getCollection('products').length) : null,
   };
 }
 

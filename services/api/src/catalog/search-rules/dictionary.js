@@ -77,7 +77,7 @@ export class Dictionary {
 
   isKnownWord(word) {
     return (
-      this.isSynonym(word) || this.isFillerWord(word) || this.hasPattern(this.createPattern(word))
+      this.isSynonym(word) || this.isFillerWord(word) || this.listAlternatives(word).length > 0
     );
   }
 
@@ -92,8 +92,9 @@ export class Dictionary {
     const synonyms = this.synonymsByPhrase.get(phrase) ?? [];
     const isShortSynonym = synonyms.length > 0 && phrase.length === MIN_PIECE_LENGTH;
     const typedPatterns = phrase.split(' ').map((word) => this.createPattern(word));
-    return (isShortSynonym ? synonyms : [typedPatterns, ...synonyms]).filter((patterns) =>
-      patterns.every((pattern) => this.hasPattern(pattern)),
+    const hyphenatedPatterns = [` ${phrase.replace(/ /g, '').toUpperCase()} `];
+    return (isShortSynonym ? synonyms : [typedPatterns, hyphenatedPatterns, ...synonyms]).filter(
+      (patterns) => patterns.every((pattern) => this.hasPattern(pattern)),
     );
   }
 

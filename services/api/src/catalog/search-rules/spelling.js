@@ -13,18 +13,14 @@ function listCandidates(spellings, word, maxErrorCount) {
   const segments = Array.from({ length: maxErrorCount + 1 }, (value, index) =>
     word.slice(Math.round(index * segmentLength), Math.round((index + 1) * segmentLength)),
   );
-  return [...new Set(segments.flatMap((segment) => findWords(spellings, segment)))].filter(
-    (candidate) => candidate.length >= word.length - maxErrorCount,
-  );
+  return [...new Set(segments.flatMap((segment) => findWords(spellings, segment)))];
 }
 
 /** Two swapped letters count as one error. */
 function findTransposedWords(spellings, word) {
   return Array.from({ length: word.length - 1 }, (value, index) =>
     [word.slice(0, index), word[index + 1], word[index], word.slice(index + 2)].join(''),
-  )
-    .flatMap((transposedWord) => findWords(spellings, transposedWord))
-    .map((match) => ({ word: match, errorCount: 1 }));
+  ).flatMap((transposedWord) => findWords(spellings, transposedWord));
 }
 
 /** Returns the known words nearest to `word`, or else the compounds with the nearest piece. */
@@ -33,9 +29,15 @@ function findNearestWords(word, { spellings, findSimilarWords }) {
     return [];
   }
   const maxErrorCount = word.length < MIN_LENGTH_FOR_TWO_ERRORS ? 1 : 2;
+  const maxLength = word.length < MIN_LENGTH_INSIDE_COMPOUNDS ? word.length + 1 : Infinity;
+  const hasSimilarLength = ({ length }) =>
+    length >= word.length - maxErrorCount && length <= maxLength;
+  const candidates = listCandidates(spellings, word, maxErrorCount).filter(hasSimilarLength);
   const matches = [
-    ...findTransposedWords(spellings, word),
-    ...findSimilarWords(word, listCandidates(spellings, word, maxErrorCount), maxErrorCount),
+    ...findSimilarWords(word, candidates, maxErrorCount),
+    ...findTransposedWords(spellings, word)
+      .filter(hasSimilarLength)
+      .map((match) => ({ word: match, errorCount: 1 })),
   ];
   const errorCount = Math.min(...matches.map((match) => match.errorCount));
   const nearestWords = [
@@ -44,9 +46,7 @@ function findNearestWords(word, { spellings, findSimilarWords }) {
     ),
   ];
   const wholeWords = nearestWords.filter(({ length }) => length <= word.length + errorCount);
-  return wholeWords.length > 0 || word.length < MIN_LENGTH_INSIDE_COMPOUNDS
-    ? wholeWords
-    : nearestWords;
+  return wholeWords.length > 0 ? wholeWords : nearestWords;
 }
 
 /** Returns the possible spellings of each piece of an unknown `word`. A piece can have none. */

@@ -10,9 +10,6 @@ import { createWholeNumber, isNumeric, listNumberGroups, listWords } from './wor
  * @property {string} typedPattern The word as it was typed, at the start of a word.
  */
 
-/** What a row's rank gains, for each term, by the patterns that its own words contain. */
-export const RANK_WEIGHTS = { pattern: 4, wordEndPattern: 4, typedPattern: 1, wholeNumber: 1000 };
-
 // Limits the cost of a query, since each correction compares hundreds of words.
 const MAX_CORRECTION_COUNT = 3;
 export const MAX_PHRASE_LENGTH = 4;
@@ -94,7 +91,7 @@ function removeUnknownNumbers(text, dictionary) {
 }
 
 /**
- * Returns the `terms` that a row must all match, the `wholeNumberPatterns` that rank it first, the
+ * Returns the `terms` that a row must all match, the `wholeNumberTerm` that ranks it first, the
  * `ignoredWords` that match nothing, and `isSpellingCorrected`.
  * @param {object} tokenizedQuery The result of `tokenizeQuery`.
  * @param {string[]} knownPrefixes Those of its `numberPrefixes` with which an indexed number starts.
@@ -105,7 +102,7 @@ export function createSearch(tokenizedQuery, knownPrefixes, dictionary) {
   const terms = numbers.map((number) => createNumberTerm(number, dictionary));
   const search = {
     terms,
-    wholeNumberPatterns: terms.map((term) => term.typedPattern),
+    wholeNumberTerm: createTerm(terms.map((term) => [term.typedPattern])),
     ignoredWords: unknownNumbers,
     isSpellingCorrected: false,
   };

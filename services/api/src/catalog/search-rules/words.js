@@ -85,10 +85,12 @@ function listNumberWords(number) {
     : [];
 }
 
-/** `WC-Sitz` is also indexed as one word. */
+/** `WC-Sitz` is also indexed as `WCSITZ`. In upper case, `sitz` does not match it a second time. */
 function listNameWords(name) {
-  const joinedWords = (name.match(HYPHENATED_WORD_PATTERN) ?? []).join(' ').replace(/-/g, '');
-  return listWords(`${name} ${joinedWords}`);
+  const joinedWords = (name.match(HYPHENATED_WORD_PATTERN) ?? [])
+    .flatMap((word) => listWords(word.replace(/-/g, '')))
+    .map((word) => word.toUpperCase());
+  return [...listWords(name), ...joinedWords];
 }
 
 /** Each word is between spaces, so that a pattern can address its start and its end. */
@@ -117,11 +119,6 @@ export function createProductWords({ name, series, finish, materialNumber, ean, 
     ...[series, finish].filter(Boolean).flatMap(listNameWords),
     ...[materialNumber, ean, hasOwnModelNumber ? modelNumber : null].flatMap(listNumberWords),
   ]);
-}
-
-/** Among equal matches, a unit precedes an accessory without parts, and a short name a long one. */
-export function getProductWeight(ownWords, hasSpareParts) {
-  return (hasSpareParts ? 100_000 : 0) - ownWords.length;
 }
 
 export function createSparePartWords({ name, partNumber }) {

@@ -48,6 +48,10 @@ function createSearchPageSchema(itemSchema, id) {
       ignoredWords: z
         .array(z.string())
         .meta({ description: 'The words of q that match nothing, and were left out' }),
+      indexVersion: z
+        .string()
+        .nullable()
+        .meta({ description: 'Changes when a search can have other results; null without q' }),
     })
     .meta({ id });
 }

@@ -1,10 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { createPage } from '../../infrastructure/common/pagination.js';
 import { CONFIG } from '../../infrastructure/config/config.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { Dictionary } from '../search-rules/dictionary.js';
 import { tokenizeQuery } from '../search-rules/numbers.js';
+import { listProductFilters } from '../search-rules/ranking.js';
 import { createSearch } from '../search-rules/terms.js';
+import { MAX_LISTED_PRODUCTS } from '../spare-parts/spare-parts.sql.js';
 import { MissedSearchesService } from '../synonyms/missed-searches.service.js';
 import { CatalogSearchRepository } from './catalog-search.repository.js';
 import { createTsquery } from './catalog-search.sql.js';
@@ -28,8 +31,15 @@ export class CatalogSearchService {
   }
 
   async searchSpareParts(pageQuery) {
-    const page = await this.searchList('spareParts', pageQuery);
-    for (const part of page.items) {
+    const search = await this.parseQuery(pageQuery.q);
+    const page = await this.searchList('spareParts', search, pageQuery);
+    const matchedProducts = await this.findMatchedProducts(page.items, search);
+    for (const [index, part] of page.items.entries()) {
+      const products = [matchedProducts[index] ?? [], part.fitsProducts].flat();
+      const productsByNumber = new Map(
+        products.map((product) => [product.materialNumber, product]),
+      );
+      part.fitsProducts = [...productsByNumber.values()].slice(0, MAX_LISTED_PRODUCTS);
       part.fitsMaterialNumbers = part.fitsProducts.map((product) => product.materialNumber);
     }
     return page;
@@ -37,12 +47,18 @@ export class CatalogSearchService {
 
   async searchProducts(pageQuery) {
     if (pageQuery.q) {
-      return this.searchList('products', pageQuery);
+      return this.searchList('products', await this.parseQuery(pageQuery.q), pageQuery);
     }
     const rows = await this.searchRepository.listProducts(this.database, pageQuery);
     const getSortKey = ({ sortName, materialKey }) => ({ sortName, materialKey });
     const page = createPage(rows, pageQuery.limit, getSortKey);
-    return { ...page, matchCount: null, isSpellingCorrected: false, ignoredWords: [] };
+    return {
+      ...page,
+      matchCount: null,
+      isSpellingCorrected: false,
+      ignoredWords: [],
+      indexVersion: null,
+    };
   }
 
   async listCategories(pageQuery) {
@@ -55,8 +71,7 @@ export class CatalogSearchService {
     return createPage(rows, pageQuery.limit, ({ name }) => ({ name }));
   }
 
-  async searchList(listName, pageQuery) {
-    const search = await this.parseQuery(pageQuery.q);
+  async searchList(listName, search, pageQuery) {
     const rows = await this.findRows(listName, search, pageQuery);
     if (!pageQuery.cursor && !pageQuery.category && !pageQuery.series) {
       await this.recordMiss(listName, pageQuery.q, search, rows);
@@ -66,18 +81,19 @@ export class CatalogSearchService {
       matchCount: rows[0]?.totalCount ?? 0,
       isSpellingCorrected: search.isSpellingCorrected && rows.length > 0,
       ignoredWords: search.ignoredWords,
+      indexVersion: search.indexVersion,
     };
   }
 
   async parseQuery(query) {
     const tokenizedQuery = tokenizeQuery(query);
     const state = await this.searchIndexService.getCurrentState(tokenizedQuery.numberPrefixes);
-    const dictionary = await this.dictionaryCache.getValue(state.dictionaryVersion);
+    const dictionary = await this.dictionaryCache.getValue(state.indexVersion);
     const search = createSearch(tokenizedQuery, state.knownPrefixes, dictionary);
-    const tsqueries = search.terms.map((term) =>
-      createTsquery(term.alternatives, dictionary.vocabulary),
-    );
-    return { ...search, tsqueries };
+    for (const term of [...search.terms, search.wholeNumberTerm]) {
+      term.tsquery = createTsquery(term.alternatives, dictionary.vocabulary);
+    }
+    return { ...search, indexVersion: state.indexVersion };
   }
 
   async loadDictionary() {
@@ -93,6 +109,30 @@ export class CatalogSearchService {
     return listName === 'products'
       ? this.searchRepository.searchProducts(this.database, search, pageQuery)
       : this.searchRepository.searchSpareParts(this.database, search, pageQuery);
+  }
+
+  /** Resolves to each part's matched product, or to null. Parts with equal filters share a statement. */
+  findMatchedProducts(parts, search) {
+    const loadersByFilter = new Map();
+    const loadProduct = (partId, terms) => {
+      const key = terms.map((term) => search.terms.indexOf(term)).join();
+      if (!loadersByFilter.has(key)) {
+        const loadProducts = (partIds) =>
+          this.searchRepository.findMatchingProducts(this.database, partIds, terms);
+        loadersByFilter.set(key, new DataLoader(loadProducts));
+      }
+      return loadersByFilter.get(key).load(partId);
+    };
+
+    return Promise.all(
+      parts.map(async ({ id, ownWords }) => {
+        let product = null;
+        for (const terms of listProductFilters(search, ownWords)) {
+          product ??= await loadProduct(id, terms);
+        }
+        return product;
+      }),
+    );
   }
 
   /** Records `query` if neither list has a match, and otherwise the words that were left out. */

@@ -10,7 +10,7 @@ export class SearchIndexRepository {
   /** Also returns those of `numberPrefixes` with which an indexed number starts. */
   getIndexState(executor, numberPrefixes = []) {
     return executor.queryRow(
-      `SELECT dictionary_version, EXISTS (SELECT FROM search_index_queue) AS is_outdated, ARRAY(
+      `SELECT index_version, EXISTS (SELECT FROM search_index_queue) AS is_outdated, ARRAY(
          SELECT prefix FROM json_array_elements_text($1) AS prefix WHERE starts_with(
            (SELECT min(word) FROM search_words WHERE word >= prefix), prefix)
        ) AS known_prefixes
@@ -44,7 +44,7 @@ export class SearchIndexRepository {
     return executor.queryRowsUnprepared(
       `SELECT id, name, series, finish, category, material_number, ean, model_number,
          own_words, category_words, weight,
-         (SELECT true FROM product_spare_parts WHERE product_id = id LIMIT 1) AS has_spare_parts
+         (SELECT count(*) FROM product_spare_parts WHERE product_id = id) AS fit_count
        FROM unnest($1::integer[]) AS id
        LEFT JOIN products USING (id) LEFT JOIN product_search_entries USING (id) ORDER BY id`,
       [productIds],
@@ -95,7 +95,10 @@ export class SearchIndexRepository {
     );
   }
 
-  /** As `saveProductEntries`. It leaves out the products' numbers if they overflow a tsvector. */
+  /**
+   * As `saveProductEntries`, and returns a row for each entry that it has written. It leaves out the
+   * products' numbers if they overflow a tsvector.
+   */
   saveSparePartEntries(executor, entries) {
     return executor.queryRowsUnprepared(
       `WITH entries AS (
@@ -121,8 +124,17 @@ export class SearchIndexRepository {
        WHERE "ownWords" IS NOT NULL
        ON CONFLICT (id) DO UPDATE SET weight = excluded.weight, own_words = excluded.own_words,
          product_ids = excluded.product_ids, all_words = excluded.all_words
-       WHERE stored IS DISTINCT FROM excluded`,
+       WHERE stored IS DISTINCT FROM excluded RETURNING id`,
       [JSON.stringify(entries)],
+    );
+  }
+
+  /** A pending list speeds up writing, but each search reads it whole. Only an owner may merge it. */
+  mergePendingLists(executor) {
+    return executor.executeStatement(
+      `SELECT gin_clean_pending_list(oid) FROM pg_class
+       WHERE oid IN ('product_search_index'::regclass, 'spare_part_search_index'::regclass)
+         AND pg_has_role(relowner, 'USAGE')`,
     );
   }
 
@@ -143,11 +155,11 @@ export class SearchIndexRepository {
     );
   }
 
-  renewVersions(executor, hasVocabularyChanged) {
+  renewVersions(executor, hasIndexChanged) {
     return executor.executeStatement(
       `UPDATE search_versions SET catalog_version = gen_random_uuid(),
-         dictionary_version = CASE WHEN $1 THEN gen_random_uuid() ELSE dictionary_version END`,
-      [hasVocabularyChanged],
+         index_version = CASE WHEN $1 THEN gen_random_uuid() ELSE index_version END`,
+      [hasIndexChanged],
     );
   }
 }

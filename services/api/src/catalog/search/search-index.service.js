@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DomainEvent, DomainEvents } from '../../infrastructure/common/domain-events.js';
 import { Database } from '../../infrastructure/database/database.js';
+import { getProductWeight } from '../search-rules/ranking.js';
 import {
   createCategoryWords,
   createProductWords,
   createSparePartWords,
-  getProductWeight,
   splitWords,
 } from '../search-rules/words.js';
 import { SearchIndexRepository } from './search-index.repository.js';
@@ -82,12 +82,15 @@ export class SearchIndexService {
 
     const wordChanges = { addedWords: new Set(), removedWords: new Set() };
     const changedProductIds = await this.indexProducts(transaction, productIds, wordChanges);
-    await this.indexSpareParts(
+    const changedPartCount = await this.indexSpareParts(
       transaction,
       await this.repository.listDependentPartIds(transaction, sparePartIds, changedProductIds),
       wordChanges,
     );
+    await this.repository.mergePendingLists(transaction);
     await this.updateVocabulary(transaction, wordChanges);
+    const changeCount = changedProductIds.length + changedPartCount + wordChanges.removedWords.size;
+    await this.repository.renewVersions(transaction, changeCount > 0);
   }
 
   /** Returns the IDs of the products whose entries have changed. */
@@ -98,7 +101,7 @@ export class SearchIndexService {
       const entries = rows.flatMap((row) => {
         const ownWords = row.name === null ? null : createProductWords(row);
         const categoryWords = createCategoryWords(row);
-        const weight = ownWords && getProductWeight(ownWords, row.hasSpareParts);
+        const weight = ownWords && getProductWeight(ownWords, row.fitCount);
         const fields = { ownWords, categoryWords, weight };
         const isUnchanged = Object.entries(fields).every(([name, value]) => row[name] === value);
         return isUnchanged ? [] : createEntry(row, fields, wordChanges);
@@ -109,15 +112,18 @@ export class SearchIndexService {
     return changedIds;
   }
 
+  /** Returns the number of added and changed entries. */
   async indexSpareParts(transaction, sparePartIds, wordChanges) {
+    let changedCount = 0;
     for (const batchIds of iterateBatches(sparePartIds)) {
       const rows = await this.repository.listSparePartsWithEntries(transaction, batchIds);
       const entries = rows.map((row) => {
         const ownWords = row.name === null ? null : createSparePartWords(row);
         return createEntry(row, { ownWords }, wordChanges);
       });
-      await this.repository.saveSparePartEntries(transaction, entries);
+      changedCount += (await this.repository.saveSparePartEntries(transaction, entries)).length;
     }
+    return changedCount;
   }
 
   async updateVocabulary(transaction, { addedWords, removedWords }) {
@@ -127,6 +133,5 @@ export class SearchIndexService {
     for (const words of iterateBatches([...removedWords])) {
       await this.repository.deleteUnusedWords(transaction, words);
     }
-    await this.repository.renewVersions(transaction, addedWords.size + removedWords.size > 0);
   }
 }

@@ -5,7 +5,7 @@ import { DICTIONARY_COLUMNS } from '../search/search-index.sql.js';
 
 /** Changes with anything that the snapshot holds. Notices change outside the catalog's lock. */
 export const SELECT_SOURCE_KEY = `
-  SELECT md5(concat($1::integer, $2::text, catalog_version, dictionary_version, ARRAY(
+  SELECT md5(concat($1::integer, $2::text, catalog_version, index_version, ARRAY(
     SELECT ${SAFETY_NOTICE_JSON} FROM safety_notices notice WHERE state = 'published' ORDER BY id
   ))) AS source_key
   FROM search_versions`;

@@ -40,6 +40,7 @@ it.each([
   }).toEqual({
     items: expectedNumbers,
     nextCursor: null,
+    indexVersion: expect.any(String),
     matchCount: expectedNumbers.length,
     isSpellingCorrected: false,
     ignoredWords: [],

@@ -31,7 +31,7 @@ const LIST_PROPS_BY_SCOPE = {
 /** Returns the elements that say how the results differ from what was asked for, or null. */
 function useResultNotes({ data, isOfflineResult }) {
   const { t } = useTranslation();
-  if (!data || data.isCatalogMissing) {
+  if (!data || (data.isCatalogMissing && data.items.length === 0)) {
     return null;
   }
 
@@ -41,7 +41,7 @@ function useResultNotes({ data, isOfflineResult }) {
         key="offline"
         tone="neutral"
         icon="phone-portrait-outline"
-        message={t('search.offlineResults')}
+        message={t(data.isCatalogMissing ? 'search.catalogMissing' : 'search.offlineResults')}
       />
     ),
     data.items.length > 0 && data.ignoredWords?.length > 0 && (
