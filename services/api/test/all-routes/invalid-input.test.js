@@ -19,28 +19,45 @@ function isRefusal(status, { location: [part] }) {
   return status === 400 || (part === 'path' && [404, 414].includes(status));
 }
 
+/** A result is not conclusive if an earlier write to the same records can have caused it. */
+async function sendMutation(operation, validRequest, mutation) {
+  const request = applyMutation(validRequest, mutation);
+  const { ok, status } = await sendRequest(operation, request);
+  if (!isAllowedBySchema(operation, request, mutation.location)) {
+    return {
+      ok,
+      status,
+      isCorrect: isRefusal(status, mutation),
+      isConclusive: isRefusal(status, mutation),
+    };
+  }
+  return { ok, status, isCorrect: status < 500, isConclusive: ok || status >= 500 };
+}
+
+async function listFailures(operation) {
+  const failures = [];
+  let request = await createAuthorizedRequest(operation);
+  let hasChangedRecords = false;
+  for (const mutation of listMutations(operation)) {
+    let result = await sendMutation(operation, request, mutation);
+    if (hasChangedRecords && !result.isConclusive) {
+      request = await createAuthorizedRequest(operation);
+      hasChangedRecords = false;
+      result = await sendMutation(operation, request, mutation);
+    }
+    hasChangedRecords ||= result.ok && operation.method !== 'get';
+    if (!result.isCorrect) {
+      failures.push(JSON.stringify({ status: result.status, ...mutation }).slice(0, 200));
+    }
+  }
+  return failures;
+}
+
 describe.each(OPERATIONS.map((operation) => [operation.name, operation]))(
   '%s',
   (name, operation) => {
     it('refuses the input that its schema forbids, and answers no other with 5xx', async () => {
-      const failures = [];
-      let request = await createAuthorizedRequest(operation);
-
-      for (const mutation of listMutations(operation)) {
-        const mutatedRequest = applyMutation(request, mutation);
-        const { ok, status } = await sendRequest(operation, mutatedRequest);
-        const isExpectedStatus =
-          isRefusal(status, mutation) ||
-          (status < 500 && isAllowedBySchema(operation, mutatedRequest, mutation.location));
-        if (!isExpectedStatus) {
-          failures.push(JSON.stringify({ status, ...mutation }).slice(0, 200));
-        }
-        if (ok && operation.method !== 'get') {
-          request = await createAuthorizedRequest(operation);
-        }
-      }
-
-      expect(failures).toEqual([]);
+      expect(await listFailures(operation)).toEqual([]);
     });
 
     if (operation.bodySchema && !operation.isMultipart) {
