@@ -11,6 +11,8 @@ import {
 } from './limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// Other requests wait while the rows of one chunk are parsed.
+const CHUNK_BYTES = 16 * 1024;
 const LINE_BREAK_PATTERN = /\r\n|\n|\r/g;
 // `relax_quotes` admits an inch mark in an unquoted cell.
 const PARSER_OPTIONS = { record_delimiter: ['\r\n', '\n', '\r'], ltrim: true, relax_quotes: true };
@@ -18,7 +20,7 @@ const PARSER_OPTIONS = { record_delimiter: ['\r\n', '\n', '\r'], ltrim: true, re
 async function* decodeFile(filePath, encoding) {
   const decoder = new TextDecoder(encoding, { fatal: true });
   try {
-    for await (const chunk of createReadStream(filePath)) {
+    for await (const chunk of createReadStream(filePath, { highWaterMark: CHUNK_BYTES })) {
       yield decoder.decode(chunk, { stream: true });
     }
     yield decoder.decode();
