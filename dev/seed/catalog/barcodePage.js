@@ -14,7 +14,7 @@ const STYLES = `
   main { display: grid; grid-template-columns: repeat(auto-fit, minmax(480px, 1fr)); gap: 32px; }
   section { display: grid; align-content: start; gap: 12px; padding: 20px 32px;
     border: 1px solid #e2e8f0; border-radius: 16px; background: white; text-align: center; }
-  svg { width: 100%; height: 56px; }
+  svg { width: 100%; height: 104px; }
   svg:only-of-type { height: 140px; }
   code { font-size: 12px; overflow-wrap: anywhere; }
 `;

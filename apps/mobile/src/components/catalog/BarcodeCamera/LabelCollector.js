@@ -8,6 +8,23 @@ const REPEAT_TIMEOUT_MS = 2500;
 const MAX_CANDIDATE_COUNT = 4;
 
 /**
+ * Codes inside the frame exclude those outside, with one exception: a bare GTIN takes its serial
+ * from outside, unless several units of the product are in view.
+ */
+function listPreferredCodes(readings) {
+  const allCodes = readings.map(({ parsedCode }) => parsedCode);
+  const framedCodes = allCodes.filter((parsedCode, index) => readings[index].isInFrame);
+  if (framedCodes.length === 0) {
+    return allCodes;
+  }
+  const completingCodes = allCodes.filter(
+    ({ gtin, serial }) =>
+      serial && framedCodes.every((framed) => framed.gtin === gtin && !framed.serial),
+  );
+  return completingCodes.length === 1 ? [...framedCodes, ...completingCodes] : framedCodes;
+}
+
+/**
  * Turns the camera's stream of codes into one `onLabelScanned(scan)` per label. `scan` has an `id`,
  * the fields of `parseScanCode`, and the label's other candidates as `alternatives`. A serial that
  * is read after its GTIN was reported repeats that scan's `id`.
@@ -56,16 +73,8 @@ export class LabelCollector {
     return Date.now() - (this.lastSeenTimes.get(code) ?? -Infinity) < REPEAT_TIMEOUT_MS;
   }
 
-  listPreferredCodes() {
-    const readings = [...this.readings.values()];
-    const hasReadingInFrame = readings.some(({ isInFrame }) => isInFrame);
-    return readings
-      .filter(({ isInFrame }) => isInFrame || !hasReadingInFrame)
-      .map(({ parsedCode }) => parsedCode);
-  }
-
   finishCollection() {
-    const parsedCodes = this.listPreferredCodes();
+    const parsedCodes = listPreferredCodes([...this.readings.values()]);
     this.cancelCollection();
     const [candidate, ...alternatives] = mergeLabelCodes(parsedCodes)
       .filter(({ sourceCodes }) => !sourceCodes.every((code) => this.isRepeat(code)))

@@ -63,6 +63,15 @@ it('ignores a code outside the frame for as long as another is inside', () => {
   expect(scans).toMatchObject([{ code: OTHER_EAN }]);
 });
 
+it.each([
+  ['the only unit', [GS1_CODE], SERIAL],
+  ['no unit of several', [GS1_CODE, `01${GTIN}21AB654321`], null],
+])('completes an EAN with %s outside the frame', (description, codesOutsideFrame, serial) => {
+  showCodes([EAN], codesOutsideFrame);
+
+  expect(scans).toMatchObject([{ gtin: GTIN, serial }]);
+});
+
 it('reports an ignored code once it is inside the frame', () => {
   showCodes([OTHER_EAN], [EAN]);
   showCodes([EAN], [OTHER_EAN]);
