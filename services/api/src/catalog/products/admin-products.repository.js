@@ -6,7 +6,7 @@ import {
   createSearchConditionValues,
   queryCatalogList,
 } from './catalog-lists.js';
-import { MEDIA_ASSET_JSON, PRODUCT_IMAGE_URL } from './products.sql.js';
+import { PRODUCT_IMAGE_URL } from './products.sql.js';
 
 // Each is the column list of an index.
 const SORT_COLUMNS = {
@@ -78,7 +78,8 @@ export class AdminProductsRepository {
            FROM product_images WHERE product_id = products.id ORDER BY sort_index
          )) AS images,
          array_to_json(ARRAY(
-           SELECT ${MEDIA_ASSET_JSON}::jsonb || jsonb_build_object(
+           SELECT json_build_object(
+             'id', id, 'kind', kind, 'title', title, 'url', url, 'sizeBytes', size_bytes,
              'isExplodedDrawing', is_exploded_drawing,
              'markerCount', coalesce(json_array_length(markers), 0)
            )

@@ -1,10 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import {
-  PRODUCT_DETAIL_COLUMNS,
-  PRODUCT_DETAIL_JOINS,
-  SELECT_BEST_MATCH_WITH_DETAILS,
-  SELECT_BEST_MATCHES,
-} from './products.sql.js';
+import { SELECT_LOOKUP_BODY, SELECT_PRODUCT_BODY } from './product-detail.sql.js';
+import { SELECT_BEST_MATCHES } from './products.sql.js';
 
 @Injectable()
 export class ProductsRepository {
@@ -16,16 +12,12 @@ export class ProductsRepository {
     ]);
   }
 
-  findMatchWithDetails(executor, { gtin, serialKey, codeKey }) {
-    return executor.queryRow(SELECT_BEST_MATCH_WITH_DETAILS, [gtin, serialKey, codeKey]);
+  findLookupBody(executor, { gtin, serialKey, codeKey }) {
+    return executor.queryRow(SELECT_LOOKUP_BODY, [gtin, serialKey, codeKey]);
   }
 
-  findProduct(executor, materialKey) {
-    return executor.queryRow(
-      `SELECT ${PRODUCT_DETAIL_COLUMNS} FROM products ${PRODUCT_DETAIL_JOINS}
-       WHERE material_key = $1`,
-      [materialKey],
-    );
+  findProductBody(executor, materialKey) {
+    return executor.queryRow(SELECT_PRODUCT_BODY, [materialKey]);
   }
 
   findProductId(executor, materialKey) {

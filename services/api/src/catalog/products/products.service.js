@@ -22,12 +22,6 @@ function requireProduct(product, description) {
   return product;
 }
 
-/** Installed apps of version 1.0 read `explodedDrawing`. */
-function addMarkedDrawing(product) {
-  const markedDrawing = product.explodedDrawings.find(({ markers }) => markers.length > 0);
-  return { ...product, explodedDrawing: markedDrawing ?? null };
-}
-
 @Injectable()
 @Dependencies(Database, ProductsRepository)
 export class ProductsService {
@@ -36,20 +30,13 @@ export class ProductsService {
     this.productsRepository = productsRepository;
   }
 
+  /** Returns JSON text. */
   async lookUpProduct(scannedCode) {
-    const match = await this.productsRepository.findMatchWithDetails(
+    const row = await this.productsRepository.findLookupBody(
       this.database,
       createMatchKeys(scannedCode),
     );
-    const { serial, materialNumber, productionDate, alternativeProducts } = requireProduct(
-      match,
-      'this code, gtin and serial',
-    );
-    return {
-      product: addMarkedDrawing(match),
-      serialRecord: serial ? { serial, materialNumber, productionDate } : null,
-      alternativeProducts,
-    };
+    return requireProduct(row, 'this code, gtin and serial').body;
   }
 
   /** Resolves each code as `lookUpProduct` does, to `{productId, serial}` with nulls if unmatched. */
@@ -57,9 +44,10 @@ export class ProductsService {
     return this.productsRepository.findMatches(executor, scannedCodes.map(createMatchKeys));
   }
 
+  /** Returns JSON text. */
   async getProduct(materialKey) {
-    const product = await this.productsRepository.findProduct(this.database, materialKey);
-    return addMarkedDrawing(requireProduct(product, `materialNumber ${materialKey}`));
+    const row = await this.productsRepository.findProductBody(this.database, materialKey);
+    return requireProduct(row, `materialNumber ${materialKey}`).body;
   }
 
   async getProductId(executor, materialKey) {

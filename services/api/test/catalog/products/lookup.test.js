@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { lookupResultSchema } from '../../../src/catalog/products/products.schemas.js';
 import { createUser } from '../../factories/accounts.js';
 import { createProduct, createSerial, createSparePart } from '../../factories/catalog.js';
 import { createClient, useTestServer } from '../../support/test-server.js';
+import { sendRequest, uploadDrawing, uploadPng } from '../catalog-requests.js';
 
 useTestServer();
 
@@ -126,5 +128,46 @@ describe('GET /products/:materialNumber', () => {
     const response = await createClient(await createUser()).get('/products/4400100');
 
     expect(response.body.code).toBe('PRODUCT_NOT_FOUND');
+  });
+});
+
+describe('the JSON text that the database builds', () => {
+  it('has exactly the documented fields for a product without details', async () => {
+    const { body } = await lookUpProduct({ code: (await createProduct()).materialNumber });
+
+    expect(body).toEqual(lookupResultSchema.parse(body));
+  });
+
+  it('has exactly the documented fields for a product with all details', async () => {
+    const product = await createProduct({ modelNumber: '77', specs: { Height: '90 mm' } });
+    const path = `products/${product.materialNumber}`;
+    await createProduct({ modelNumber: '77' });
+    await createSparePart({
+      products: [product],
+      position: '1',
+      validTo: '2020-01-01',
+      successor: await createSparePart(),
+    });
+    await uploadPng('post', `${path}/images`);
+    await sendRequest('put', `${path}/exploded-drawing`, {
+      mediaAssetId: (await uploadDrawing(product)).id,
+      markers: [{ position: '1', x: 0, y: 1 }],
+    });
+
+    const { body } = await lookUpProduct({ code: (await createSerial({ product })).serial });
+
+    expect(body).toEqual(lookupResultSchema.parse(body));
+  });
+
+  it('counts the picture of a part with two positions once', async () => {
+    const [{ materialNumber }, { partNumber }] = [await createProduct(), await createSparePart()];
+    const { imageUrl } = await uploadPng('put', `spare-parts/${partNumber}/image`);
+    await sendRequest('put', `spare-parts/${partNumber}/products/${materialNumber}`, {
+      placements: [{ position: '3.1' }, { position: '4.1' }],
+    });
+
+    const { body } = await lookUpProduct({ code: materialNumber });
+
+    expect(body.product.imagesSizeBytes).toBe((await createClient().get(imageUrl)).body.length);
   });
 });
