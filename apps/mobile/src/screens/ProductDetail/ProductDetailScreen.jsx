@@ -34,7 +34,6 @@ function ProductOverview({ product, serialRecord, onHeadingLayout }) {
       <ImageGallery product={product} />
       <ProductHeading product={product} serialRecord={serialRecord} onLayout={onHeadingLayout} />
       <ProjectActions product={product} serialRecord={serialRecord} />
-      <OtherFinishes products={product.otherFinishes} />
       <SpecificationTable product={product} />
     </View>
   );
@@ -93,6 +92,7 @@ function ProductDetail({ params }) {
           {selectedTab === 'videos' && <VideoList product={product} />}
           {selectedTab === 'saveOffline' && <SaveOfflinePanel product={product} />}
         </View>,
+        <OtherFinishes key="finishes" products={product.otherFinishes} />,
         <ContactServiceButton key="service" product={product} serial={unit.serial} />,
       ]}
     </QueryScreen>

@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ProductLinkRow } from '../../components/catalog/ProductRow/ProductLinkRow';
 import { SearchResults } from '../../components/catalog/SearchResults/SearchResults';
 import { SeriesLink } from '../../components/catalog/SeriesLink/SeriesLink';
@@ -9,13 +10,18 @@ import { ScreenFrame } from '../../components/ui/Screen/ScreenFrame';
 import { SearchBar } from '../../components/ui/SearchBar/SearchBar';
 import { useSearchInput } from '../../hooks/useSearchInput';
 
-// Large enough to identify a product by its picture.
-const IMAGE_SIZE = 88;
+const LARGE_IMAGE_SIZE = 88;
+// In a narrower window, the large picture would truncate most names.
+const MIN_WIDTH_FOR_LARGE_IMAGE = 360;
 
-function renderProduct(product) {
+/** Shows a picture that is large enough to identify the product by. */
+function ProductCard({ product }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isImageLarge = product.imageUrl && width / fontScale >= MIN_WIDTH_FOR_LARGE_IMAGE;
+
   return (
     <ListGroup>
-      <ProductLinkRow product={product} imageSize={product.imageUrl ? IMAGE_SIZE : undefined} />
+      <ProductLinkRow product={product} imageSize={isImageLarge ? LARGE_IMAGE_SIZE : undefined} />
     </ListGroup>
   );
 }
@@ -51,7 +57,7 @@ export function ProductListScreen({ navigation, route }) {
         query={query}
         category={category}
         series={series}
-        renderItem={renderProduct}
+        renderItem={(product) => <ProductCard product={product} />}
       />
     </ScreenFrame>
   );

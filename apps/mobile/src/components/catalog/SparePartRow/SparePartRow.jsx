@@ -5,7 +5,7 @@ import { Pill } from '../../ui/Pill/Pill';
 import { Thumbnail } from '../../ui/Thumbnail/Thumbnail';
 
 /** A `ListRow` that opens the part's detail. */
-export function SparePartRow({ part, children, ...rowProps }) {
+export function SparePartRow({ part, hasThumbnail = true, children, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { partNumber, name, imageUrl, thumbnailUrl, position, successor } = part;
@@ -14,7 +14,11 @@ export function SparePartRow({ part, children, ...rowProps }) {
     <ListRow
       title={name}
       subtitle={position ? `${t('product.position', { position })} · ${partNumber}` : partNumber}
-      leading={<Thumbnail url={thumbnailUrl ?? imageUrl} icon="construct-outline" size={48} />}
+      leading={
+        hasThumbnail && (
+          <Thumbnail url={thumbnailUrl ?? imageUrl} icon="construct-outline" size={48} />
+        )
+      }
       onPress={() => navigation.push('SparePartDetail', { partNumber, imageUrl })}
       {...rowProps}
     >

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { ListGroup } from '../../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -35,10 +36,11 @@ export function CatalogStatus({ renewalQuery: { error, isFetching, refetch } }) 
 
   return (
     <ListGroup>
-      <ListRow
-        {...rowProps}
-        trailing={isFetching && <ActivityIndicator color={colors.primary} />}
-      />
+      <ListRow {...rowProps} trailing={isFetching && <ActivityIndicator color={colors.primary} />}>
+        <AppText variant="metadata" color="muted">
+          {t('library.catalog.contents')}
+        </AppText>
+      </ListRow>
       {canRetry && <RetryRow error={error} onRetry={refetch} />}
     </ListGroup>
   );

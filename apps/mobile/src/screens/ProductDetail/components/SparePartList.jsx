@@ -30,6 +30,7 @@ export function SparePartList({ parts, explodedDrawings, onRevealView, onAddPart
   const [selectedPosition, setSelectedPosition] = useState();
   const drawings = filterMarkers(explodedDrawings, parts);
   const drawing = drawings.find(({ id }) => id === selectedDrawingId) ?? drawings[0];
+  const hasPictures = parts.some((part) => part.imageUrl);
 
   function selectPosition(position) {
     setSelectedPosition(position);
@@ -86,6 +87,7 @@ export function SparePartList({ parts, explodedDrawings, onRevealView, onAddPart
             <SparePartRow
               key={getPartRowKey(part)}
               part={part}
+              hasThumbnail={hasPictures}
               action={<AddPartButton part={part} onAdd={onAddPart} />}
               {...getSelectionProps(part)}
             >

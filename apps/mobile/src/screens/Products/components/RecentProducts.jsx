@@ -25,7 +25,7 @@ function RecentProductCard({ product }) {
     >
       <Thumbnail url={imageUrl} size={IMAGE_HEIGHT} style={styles.image} />
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={3}>
           {formatProductTitle(product)}
         </AppText>
         <AppText variant="metadata" color="muted" numberOfLines={1}>
