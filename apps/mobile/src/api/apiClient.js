@@ -28,7 +28,7 @@ function handleFailure(axiosError) {
   }
   const error = convertAxiosError(axiosError);
   if (error.status === 401) {
-    expireSession(axiosError.config.sessionToken);
+    expireSession(axiosError.config.sessionToken, error.details.reason);
   }
   throw error;
 }

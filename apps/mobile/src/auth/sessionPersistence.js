@@ -10,7 +10,7 @@ export async function restoreSession(secureStore) {
   const credentials = JSON.parse(await secureStore.getItem(TOKEN_KEY).catch(() => null));
   // On iOS a token can outlive a reinstall, so it counts only together with its stored user.
   const token = user && credentials?.userId === user.id ? credentials.token : null;
-  useSessionStore.setState({ token, user });
+  useSessionStore.setState({ token, user, signOutReason: null });
 }
 
 function saveToken(secureStore, { token, user }) {

@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 
-/** A `user` without a `token` is an expired session, whose drafts and navigation are kept. */
-export const useSessionStore = create(() => ({ token: null, user: null }));
+/**
+ * A `user` without a `token` is an expired session, whose drafts and navigation are kept.
+ * `signOutReason` is `accountDeleted`, `companyClosed`, `userRemoved` or null.
+ */
+export const useSessionStore = create(() => ({ token: null, user: null, signOutReason: null }));
 
 export function startSession({ token, user }) {
-  useSessionStore.setState({ token, user });
+  useSessionStore.setState({ token, user, signOutReason: null });
 }
 
 /** Ignores a late response that belongs to another account. */
@@ -14,22 +17,27 @@ export function updateSessionUser(user) {
   }
 }
 
-/** Ignores a late 401 for a token that has already been replaced. */
-export function expireSession(rejectedToken) {
-  if (useSessionStore.getState().token === rejectedToken) {
+export function endSession(signOutReason = null) {
+  useSessionStore.setState({ token: null, user: null, signOutReason });
+}
+
+/** Signs out if the server has revoked the token. Ignores a late 401 for a replaced token. */
+export function expireSession(rejectedToken, revocationReason) {
+  if (useSessionStore.getState().token !== rejectedToken) {
+    return;
+  }
+  if (revocationReason) {
+    endSession(revocationReason);
+  } else {
     useSessionStore.setState({ token: null });
   }
 }
 
-export function endSession() {
-  useSessionStore.setState({ token: null, user: null });
-}
-
-/** Calls `listener(userId)` when that user signs out, but not when a session expires. */
+/** Calls `listener(userId, signOutReason)` when that user signs out, but not when a session expires. */
 export function subscribeToSignOut(listener) {
   return useSessionStore.subscribe((state, previousState) => {
     if (previousState.user && !state.user) {
-      listener(previousState.user.id);
+      listener(previousState.user.id, state.signOutReason);
     }
   });
 }

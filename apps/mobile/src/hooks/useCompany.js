@@ -1,10 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { updateSessionUser } from '../auth/sessionStore';
+import { endSession, updateSessionUser } from '../auth/sessionStore';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as companyService from '../services/company.service';
-import { refreshSessionUser } from './useProfile';
-import { endSessionWithReason } from './useSession';
 
 export const companyKeys = {
   all: ['company'],
@@ -34,15 +32,11 @@ export function useInvites() {
   return useQuery({ queryKey: companyKeys.invites, queryFn: companyService.listInvites });
 }
 
-/** Returns a function that refetches the company, its users and invites, and the user's role. */
+/** Returns a function that refetches the company, its users and its invites. */
 export function useCompanyRefetch() {
   const queryClient = useQueryClient();
   return useCallback(
-    () =>
-      Promise.all([
-        refreshSessionUser(),
-        queryClient.invalidateQueries({ queryKey: companyKeys.all }),
-      ]),
+    () => queryClient.invalidateQueries({ queryKey: companyKeys.all }),
     [queryClient],
   );
 }
@@ -57,7 +51,7 @@ function useCompanyMutation({ mutationFn, queryKey, updateData }) {
     },
     // Also after a failure, since a request whose response was lost has still taken effect.
     onSettled() {
-      queryClient.invalidateQueries({ queryKey });
+      queryClient.invalidateQueries({ queryKey: companyKeys.all });
     },
   });
 }
@@ -105,7 +99,13 @@ export function useCreateInvite() {
 
 export function useRevokeInvite(code) {
   return useCompanyMutation({
-    mutationFn: () => companyService.revokeInvite(code),
+    mutationFn: () =>
+      companyService.revokeInvite(code).catch((error) => {
+        // A 404 means that it is already revoked. A used invite answers 409.
+        if (error.status !== 404) {
+          throw error;
+        }
+      }),
     queryKey: companyKeys.invites,
     updateData: (invites) => omitInvite(invites, code),
   });
@@ -114,6 +114,6 @@ export function useRevokeInvite(code) {
 export function useCloseCompany() {
   return useMutation({
     mutationFn: companyService.closeCompany,
-    onSuccess: () => endSessionWithReason('companyClosed'),
+    onSuccess: () => endSession('companyClosed'),
   });
 }

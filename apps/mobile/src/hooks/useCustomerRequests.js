@@ -1,7 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { useCallback } from 'react';
 import { PERSISTED_QUERY_OPTIONS } from '../providers/QueryCacheProvider';
 import * as customerRequestsService from '../services/customerRequests.service';
+import { useListedRecordQuery } from './useListedRecordQuery';
+import { loyaltyKeys } from './useLoyalty';
 import { usePagedQuery } from './usePagedQuery';
 
 const customerRequestKeys = {
@@ -12,12 +15,34 @@ const customerRequestKeys = {
 };
 
 /** @param {'offered' | 'accepted'} state */
-export function useCustomerRequests(state) {
+export function useCustomerRequests(state, queryOptions) {
   return usePagedQuery({
     queryKey: customerRequestKeys.getList(state),
     fetchPage: (page) => customerRequestsService.listCustomerRequests({ ...page, state }),
     ...PERSISTED_QUERY_OPTIONS,
+    ...queryOptions,
   });
+}
+
+function hasStoredContacts(query) {
+  return query.state.data?.pages[0].items.length > 0;
+}
+
+/**
+ * Observes the accepted requests while the phone stores any, so that a suspension, a reopening or a
+ * demotion removes their contacts without the list being opened. Returns a function that refetches.
+ */
+export function useStoredContactsRefetch() {
+  const queryClient = useQueryClient();
+  useCustomerRequests('accepted', { enabled: hasStoredContacts, notifyOnChangeProps: [] });
+  return useCallback(
+    () =>
+      queryClient.invalidateQueries(
+        { queryKey: customerRequestKeys.getList('accepted') },
+        { cancelRefetch: false },
+      ),
+    [queryClient],
+  );
 }
 
 /** The server decides when an offer has ended, because the phone's clock can be wrong. */
@@ -40,10 +65,10 @@ export function useCustomerRequest(requestId) {
       .find(({ id }) => id === requestId);
   }
 
-  return useQuery({
+  return useListedRecordQuery({
     queryKey: customerRequestKeys.getDetail(requestId),
     queryFn: () => customerRequestsService.getCustomerRequest(requestId),
-    initialData: findListedRequest,
+    findListedRecord: findListedRequest,
     refetchInterval: getRefetchInterval,
     gcTime: 0,
   });
@@ -60,6 +85,7 @@ export function useOfferAnswer(requestId, answer) {
     // After a refusal or a lost response, the reloaded request shows what has happened.
     onSettled: () => {
       queryClient.invalidateQueries({ queryKey: customerRequestKeys.all });
+      queryClient.invalidateQueries({ queryKey: loyaltyKeys.all });
     },
   });
 }

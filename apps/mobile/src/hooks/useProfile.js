@@ -1,16 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { shallow } from 'zustand/shallow';
-import { updateSessionUser, useSessionStore } from '../auth/sessionStore';
-import { projectQueue } from '../offline/projects/projectQueue';
-import { deletePartsLists } from '../offline/partsListStore';
-import { scanQueue } from '../offline/scans/scanQueues';
+import { endSession, updateSessionUser, useSessionStore } from '../auth/sessionStore';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import * as profileService from '../services/profile.service';
-import { refreshProgramSettings } from './useProgramSettings';
-import { endSessionWithReason } from './useSession';
-import { useSynchronizationTriggers } from './useSynchronizationTriggers';
 
 /** Keeps the stored user if the request fails, or if it was changed during the request. */
 export async function refreshSessionUser() {
@@ -19,13 +13,6 @@ export async function refreshSessionUser() {
   if (useSessionStore.getState().user === storedUser && !shallow(user, storedUser)) {
     updateSessionUser(user);
   }
-}
-
-/** Keeps the stored user, whose role an owner can change, and the program settings current. */
-export function useAccountSynchronization() {
-  useSynchronizationTriggers(refreshSessionUser);
-  useSynchronizationTriggers(refreshProgramSettings);
-  useEffect(() => profileService.subscribeToOwnerOnlyErrors(refreshSessionUser), []);
 }
 
 export function useUserRefreshOnFocus() {
@@ -54,16 +41,10 @@ export function useChangeLanguage() {
   });
 }
 
+/** After a lost response, the next request's 401 ends the session with the same reason. */
 export function useDeleteAccount({ closeCompany }) {
-  const { id: userId } = useCurrentUser();
   return useMutation({
     mutationFn: () => profileService.deleteAccount({ closeCompany }),
-    onSuccess() {
-      endSessionWithReason('accountDeleted');
-      deletePartsLists(userId);
-      // Unsent items are personal data, and no session can send them any more.
-      projectQueue.setItems(userId, []);
-      scanQueue.setItems(userId, []);
-    },
+    onSuccess: () => endSession('accountDeleted'),
   });
 }

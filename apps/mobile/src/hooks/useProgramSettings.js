@@ -5,12 +5,15 @@ import { useSynchronizationTriggers } from './useSynchronizationTriggers';
 // Not in the query cache, which exists only for a signed-in account.
 const useProgramSettingsStore = createPersistentStore('programSettings', { settings: {} });
 
+export async function fetchProgramSettings() {
+  const settings = await programSettingsService.getProgramSettings();
+  useProgramSettingsStore.setState({ settings });
+  return settings;
+}
+
 /** Keeps the stored settings if the request fails. */
-export async function refreshProgramSettings() {
-  const settings = await programSettingsService.getProgramSettings().catch(() => null);
-  if (settings) {
-    useProgramSettingsStore.setState({ settings });
-  }
+export function refreshProgramSettings() {
+  return fetchProgramSettings().catch(() => {});
 }
 
 /** Returns the settings that are stored on the phone, and refreshes them. Each can be missing. */

@@ -1,26 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
 import { persistSessionChanges, restoreSession } from '../auth/sessionPersistence';
 import { endSession, startSession, useSessionStore } from '../auth/sessionStore';
-import { clearPersistedQueries } from '../offline/queryCachePersister';
 import { restoreOfflineState } from '../offline/restoreOfflineState';
 import { useDevice } from '../providers/DeviceProvider';
 import * as authService from '../services/auth.service';
 
-const useSignOutReasonStore = create(() => ({ signOutReason: null }));
-
-useSessionStore.subscribe(() => useSignOutReasonStore.setState({ signOutReason: null }));
-
-/** @param {'accountDeleted' | 'companyClosed'} signOutReason Shown on the sign-in screen. */
-export function endSessionWithReason(signOutReason) {
-  endSession();
-  useSignOutReasonStore.setState({ signOutReason });
-}
-
 export function useSession() {
-  const { token, user } = useSessionStore();
-  const { signOutReason } = useSignOutReasonStore();
+  const { token, user, signOutReason } = useSessionStore();
   return {
     user,
     signOutReason,
@@ -58,20 +45,13 @@ export function useSessionActions() {
   return {
     requestCode: (email) => authService.requestCode({ email, language }),
 
-    /** Signs a known user in. For a new user, resolves to the registration token. */
+    /** Signs a known user in. Otherwise the result has `needsRegistration`. */
     async verifyCode(email, code) {
       const result = await authService.verifyCode({ email, code });
       if (!result.needsRegistration) {
         startSession(result);
       }
-      return result.registrationToken ?? null;
-    },
-
-    async registerUser(fields) {
-      const session = await authService.registerUser({ ...fields, language });
-      // A removed user keeps their ID, under which the previous company's data is cached.
-      await clearPersistedQueries();
-      startSession(session);
+      return result;
     },
 
     signOutUser() {

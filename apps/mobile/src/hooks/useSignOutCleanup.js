@@ -5,5 +5,9 @@ import { useDevice } from '../providers/DeviceProvider';
 
 export function useSignOutCleanup() {
   const device = useDevice();
-  useEffect(() => subscribeToSignOut((userId) => clearUserData(device, userId)), [device]);
+  useEffect(
+    () =>
+      subscribeToSignOut((userId, signOutReason) => clearUserData(device, userId, signOutReason)),
+    [device],
+  );
 }

@@ -1,6 +1,6 @@
+import { useAccountSynchronization } from '../hooks/useAccountSynchronization';
 import { useCompany } from '../hooks/useCompany';
 import { useLibrarySynchronization } from '../hooks/useLibrary';
-import { useAccountSynchronization } from '../hooks/useProfile';
 import { useProjectSynchronization } from '../hooks/useProjects';
 import { useScanSynchronization } from '../hooks/useScans';
 

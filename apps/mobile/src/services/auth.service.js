@@ -26,6 +26,14 @@ export function registerUser(body) {
   return apiClient.post('/auth/register', body);
 }
 
+/**
+ * @param {Schemas['AccountDeletionRequest']} body
+ * @returns {Promise<void>}
+ */
+export function deleteInactiveAccount(body) {
+  return apiClient.post('/auth/delete-account', body);
+}
+
 /** @returns {Promise<void>} */
 export function revokeSession() {
   return apiClient.post('/auth/sign-out');

@@ -18,4 +18,5 @@ export const registrationSchema = Joi.object({
     otherwise: Joi.strip(),
   }),
   company: Joi.when('mode', { is: 'create', then: companySchema, otherwise: Joi.strip() }),
+  hasAcceptedTerms: Joi.boolean(),
 });

@@ -4,4 +4,9 @@ export const customerRequestTargets = {
     routeName: 'CustomerRequestDetail',
     subjectParam: 'requestId',
   },
+  customerRequestRevoked: {
+    icon: 'return-up-back-outline',
+    routeName: 'CustomerRequestDetail',
+    subjectParam: 'requestId',
+  },
 };

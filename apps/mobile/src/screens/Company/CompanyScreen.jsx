@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { CloseCompanyButton } from '../../components/accounts/CloseCompanyButton/CloseCompanyButton';
+import { RestrictionNotice } from '../../components/accounts/RestrictionNotice/RestrictionNotice';
 import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
 import { useCompany, useCompanyRefetch } from '../../hooks/useCompany';
-import { useUserRefreshOnFocus } from '../../hooks/useProfile';
+import { useStatusSummary } from '../../hooks/useLoyalty';
 import { useCurrentUser } from '../../providers/CurrentUserProvider';
 import { CompanyDetails } from './components/CompanyDetails';
 import { InviteSection } from './components/InviteSection';
@@ -13,13 +14,14 @@ export function CompanyScreen() {
   const { t } = useTranslation();
   const isOwner = useCurrentUser().role === 'owner';
   const companyQuery = useCompany();
+  const { data: statusSummary } = useStatusSummary();
   const refetch = useCompanyRefetch();
-  useUserRefreshOnFocus();
 
   return (
     <QueryScreen query={{ ...companyQuery, refetch }}>
       {(company) => (
         <>
+          {isOwner && <RestrictionNotice statusSummary={statusSummary} />}
           <CompanyDetails company={company} isEditable={isOwner} />
           <TeamSection isEditable={isOwner} />
           {isOwner ? (

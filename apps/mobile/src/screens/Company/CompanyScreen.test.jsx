@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getCollection } from '../../../test/fake-api/collections';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
 import { addInvite } from '../../../test/fake-api/routes/company';
@@ -73,6 +74,23 @@ describe('an invite', () => {
     expect(await screen.findByText('ACDEFGHJ')).toBeOnTheScreen();
   });
 
+  it('that was just used is reported as not revoked', async () => {
+    const { code } = addInvite();
+    await openCompany();
+    await pressButton(`Revoke invite ${code}`);
+    getCollection('invites').pop();
+    addUser({ name: 'Tim Roth', role: 'employee' });
+    fakeApi.refuseNextRequest('DELETE /company/invites/{code}', 409, {
+      code: 'INVITE_ALREADY_USED',
+    });
+
+    await pressButton('Revoke');
+
+    await screen.findByText('Tim Roth');
+    await waitForRemoval(code);
+    expect(screen.getByText(/could not be revoked: someone has already used it/)).toBeOnTheScreen();
+  });
+
   it('is revoked after a confirmation', async () => {
     const { code } = addInvite();
     await openCompany();
@@ -125,6 +143,16 @@ describe("the owner's actions", () => {
 
     await screen.findByText(/^Employees scan products/);
     expect(screen.queryByRole('button', { name: 'Make owner' })).toBeNull();
+  });
+
+  it('appear on the next tab for a user who was promoted', async () => {
+    const user = await renderApp({ user: addUser({ role: 'employee' }) });
+    await waitFor(() => expect(fakeApi.listRequests('GET /me').length).toBeGreaterThan(1));
+    user.role = 'owner';
+
+    await pressTab('Program');
+
+    expect(await screen.findByRole('button', { name: /^Warranty extensions/ })).toBeOnTheScreen();
   });
 
   it('appear on reconnect for a user who was promoted', async () => {

@@ -67,3 +67,12 @@ it("clears the server's error of only the corrected field", async () => {
   expect(screen.queryByText('Not a postcode of this country.')).toBeNull();
   expect(screen.getByText(/with its area code/)).toBeVisible();
 });
+
+it('warns a verified company before it saves a move to another area', async () => {
+  await renderApp();
+  await openForm();
+
+  await typeText('Postcode', '53111');
+
+  expect(screen.getByText(/must be verified again/)).toBeVisible();
+});

@@ -11,9 +11,11 @@ import { Screen } from '../../components/ui/Screen/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl/SegmentedControl';
 import { FormSubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useSessionActions } from '../../hooks/useSession';
+import { useRegistration } from '../../hooks/useRegistration';
 import { i18n } from '../../i18n/i18n';
 import { registrationSchema } from '../../validation/auth.schemas';
+import { EndedMembership } from './components/EndedMembership';
+import { TermsCheckbox } from './components/TermsCheckbox';
 
 function createInitialValues() {
   const { regionCode } = getLocales()[0];
@@ -24,28 +26,64 @@ function createInitialValues() {
     name: '',
     inviteCode: '',
     company: { name: '', vatId: '', street: '', postcode: '', city: '', country, phone: '' },
+    hasAcceptedTerms: false,
   };
 }
 
 export function RegistrationScreen({ navigation, route }) {
-  const { email, registrationToken } = route.params;
+  const { email, registrationToken, endedMembership } = route.params;
   const { t } = useTranslation();
-  const { registerUser } = useSessionActions();
+  const { registerUser, continueWithEarlierFields } = useRegistration(registrationToken);
   const form = useDraftForm({
     draftKey: `registration:${email.toLowerCase()}`,
     initialValues: createInitialValues(),
     schema: registrationSchema,
-    onSubmit: ({ values: { name, inviteCode, company } }) =>
-      registerUser({ registrationToken, name, inviteCode, company }),
+    onSubmit: ({ values: { name, inviteCode, company, hasAcceptedTerms } }) =>
+      registerUser({ name, inviteCode, company, hasAcceptedTerms }),
   });
   const isJoining = form.values.mode === 'join';
-  const isTokenExpired = form.submitError?.code === 'UNAUTHENTICATED';
+
+  function returnToSignIn() {
+    form.discardDraft();
+    navigation.reset({ routes: [{ name: 'SignIn' }] });
+  }
+
+  function signInWithEarlierFields() {
+    form.discardDraft();
+    return continueWithEarlierFields();
+  }
+
+  function renderSubmission() {
+    if (continueWithEarlierFields) {
+      return (
+        <>
+          <Notice message={t('register.earlierFieldsArrived')} />
+          <Button label={t('register.continue')} onPress={signInWithEarlierFields} />
+        </>
+      );
+    }
+    if (form.submitError?.code === 'UNAUTHENTICATED') {
+      return (
+        <>
+          <Notice tone="warning" message={t('register.expired')} />
+          <Button label={t('register.restart')} onPress={navigation.popToTop} />
+        </>
+      );
+    }
+    return (
+      <FormSubmitButton
+        form={form}
+        label={t(isJoining ? 'register.submitJoin' : 'register.submitCreate')}
+      />
+    );
+  }
 
   return (
     <Screen>
       <DraftNotice form={form} />
+      {endedMembership && <EndedMembership {...route.params} onDeleted={returnToSignIn} />}
       <AppText variant="section" role="heading">
-        {t('register.headline')}
+        {t(endedMembership ? 'register.returningHeadline' : 'register.headline')}
       </AppText>
       <TextField
         form={form}
@@ -74,17 +112,8 @@ export function RegistrationScreen({ navigation, route }) {
       ) : (
         <CompanyFields form={form} namePrefix="company." />
       )}
-      {isTokenExpired ? (
-        <>
-          <Notice tone="warning" message={t('register.expired')} />
-          <Button label={t('register.restart')} onPress={navigation.popToTop} />
-        </>
-      ) : (
-        <FormSubmitButton
-          form={form}
-          label={t(isJoining ? 'register.submitJoin' : 'register.submitCreate')}
-        />
-      )}
+      <TermsCheckbox form={form} />
+      {renderSubmission()}
       <LegalLinks />
     </Screen>
   );

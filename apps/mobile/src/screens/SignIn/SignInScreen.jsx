@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { LegalLinks } from '../../components/accounts/LegalLinks/LegalLinks';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { EMAIL_INPUT_PROPS, TextField } from '../../components/ui/Field/TextField';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/ui/Screen/Screen';
 import { FormSubmitButton } from '../../components/ui/SubmitButton/SubmitButton';
 import { Wordmark } from '../../components/ui/Wordmark/Wordmark';
 import { useForm } from '../../hooks/useForm';
+import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { useSession, useSessionActions } from '../../hooks/useSession';
 import { signInSchema } from '../../validation/auth.schemas';
 import { useStyles } from './SignInScreen.styles';
@@ -18,6 +20,7 @@ export function SignInScreen({ navigation }) {
   const styles = useStyles();
   const { user, isExpired, signOutReason } = useSession();
   const { requestCode } = useSessionActions();
+  const { manufacturerName } = useProgramSettings();
   const form = useForm({
     initialValues: { email: user?.email ?? '' },
     schema: signInSchema,
@@ -36,8 +39,16 @@ export function SignInScreen({ navigation }) {
         <AppText variant="hero" color="onBrand" role="heading">
           {t('signIn.headline')}
         </AppText>
+        {Boolean(manufacturerName) && (
+          <AppText color="onBrand">{t('signIn.manufacturer', { manufacturerName })}</AppText>
+        )}
       </Hero>
-      {signOutReason && <Notice tone="success" message={t(`signIn.${signOutReason}`)} />}
+      {signOutReason && (
+        <Notice
+          tone={signOutReason === 'accountDeleted' ? 'success' : 'primary'}
+          message={t(`signIn.${signOutReason}`)}
+        />
+      )}
       {isResuming ? (
         <Notice message={t('signIn.sessionExpired')} />
       ) : (
@@ -60,6 +71,7 @@ export function SignInScreen({ navigation }) {
           onPress={() => form.resetForm({ values: { email: '' } })}
         />
       )}
+      <LegalLinks />
     </Screen>
   );
 }

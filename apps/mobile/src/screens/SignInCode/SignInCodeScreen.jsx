@@ -19,9 +19,9 @@ export function SignInCodeScreen({ navigation, route }) {
     initialValues: { code: '' },
     schema: signInCodeSchema,
     onSubmit: async ({ code }) => {
-      const registrationToken = await verifyCode(email, code);
+      const { registrationToken, endedMembership } = await verifyCode(email, code);
       if (registrationToken) {
-        navigation.replace('Registration', { email, registrationToken });
+        navigation.replace('Registration', { email, registrationToken, endedMembership });
       }
     },
   });

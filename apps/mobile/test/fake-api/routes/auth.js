@@ -32,9 +32,15 @@ export const handlers = {
   'POST /auth/code': () => ({ expiresInSeconds: 600 }),
   'POST /auth/verify': ({ body }) => {
     const user = findUserByEmail(body.email);
-    return user?.active
-      ? { token: createToken(user), user }
-      : { needsRegistration: true, registrationToken: body.email };
+    if (user?.active) {
+      return { token: createToken(user), user };
+    }
+    const endedMembership = user && {
+      userId: user.id,
+      reason: 'userRemoved',
+      companyName: getCompany().name,
+    };
+    return { needsRegistration: true, registrationToken: body.email, endedMembership };
   },
   'POST /auth/register': ({ body }) => {
     const fields = { name: body.name, role: body.company ? 'owner' : 'employee', active: true };
@@ -44,5 +50,6 @@ export const handlers = {
       : addUser(fields);
     return { token: createToken(user), user };
   },
+  'POST /auth/delete-account': () => undefined,
   'POST /auth/sign-out': () => undefined,
 };

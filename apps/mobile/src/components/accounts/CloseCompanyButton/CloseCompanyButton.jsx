@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog/ConfirmDialog';
 import { ListGroup } from '../../ui/ListGroup/ListGroup';
 import { SubmitButton } from '../../ui/SubmitButton/SubmitButton';
 
-/** Also offers to delete the account, which the owner cannot do once the company is closed. */
+/** Also offers to delete the account in the same request, since the closure ends the session. */
 export function CloseCompanyButton({ isDeletionPreselected = false }) {
   const { t } = useTranslation();
   const [isDeletingAccount, setIsDeletingAccount] = useState(isDeletionPreselected);

@@ -35,6 +35,10 @@ export function CompanyDetails({ company, isEditable }) {
             { label: t('company.address'), value: addressLines.join('\n') },
             { label: t('companyFields.phone'), value: company.formattedPhone },
             { label: t('companyFields.vatId'), value: company.vatId },
+            {
+              label: t('company.verification'),
+              value: company.isVerified ? t('company.verified') : null,
+            },
           ]}
         />
       </Section>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { SubmitButton } from '../../../components/ui/SubmitButton/SubmitButton';
 import { useRemoveUser } from '../../../hooks/useCompany';
 import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 
-export function RemoveMemberButton({ member: { id, name } }) {
+export function RemoveMemberButton({ member: { id, name, role } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openDialog, dialogProps } = useConfirmedMutation(useRemoveUser(id), () => {
@@ -23,7 +24,9 @@ export function RemoveMemberButton({ member: { id, name } }) {
         message={t('teamMember.removeMessage', { name })}
         confirmLabel={t('teamMember.confirmRemoval')}
         isDestructive
-      />
+      >
+        {role === 'owner' && <Notice tone="warning" message={t('teamMember.ownerInvitesHint')} />}
+      </ConfirmDialog>
     </>
   );
 }
