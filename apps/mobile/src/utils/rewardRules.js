@@ -7,8 +7,11 @@ function getStatusForPoints(points, { silverMinPoints, goldMinPoints }) {
   return points >= silverMinPoints ? 'Silver' : 'Bronze';
 }
 
-/** Returns `statusTooLow`, `pointsMissing` or `redeemable`. */
+/** Returns `suspended`, `statusTooLow`, `pointsMissing` or `redeemable`. */
 export function getRewardAvailability(reward, statusSummary) {
+  if (statusSummary.isSuspended) {
+    return 'suspended';
+  }
   if (STATUSES.indexOf(statusSummary.status) < STATUSES.indexOf(reward.minStatus)) {
     return 'statusTooLow';
   }

@@ -30,3 +30,11 @@ it('does not report a fall that is projected without the redemption too', () => 
 
   expect(getLoweredNextYearStatus({ costPoints: 100 }, statusSummary)).toBeNull();
 });
+
+it('rates an affordable reward as suspended for a suspended company', () => {
+  const statusSummary = { status: 'Gold', points: 3000, isSuspended: true };
+
+  expect(getRewardAvailability({ minStatus: 'Bronze', costPoints: 1 }, statusSummary)).toBe(
+    'suspended',
+  );
+});

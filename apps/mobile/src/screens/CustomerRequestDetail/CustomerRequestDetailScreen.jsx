@@ -18,10 +18,13 @@ export function CustomerRequestDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const requestQuery = useCustomerRequest(requestId);
   const { mutate: markNotificationsRead } = useMarkAllNotificationsRead();
+  const isCurrent = requestQuery.isFetchedAfterMount && requestQuery.isSuccess;
 
   useEffect(() => {
-    markNotificationsRead({ subjectId: requestId });
-  }, [markNotificationsRead, requestId]);
+    if (isCurrent) {
+      markNotificationsRead({ subjectId: requestId });
+    }
+  }, [isCurrent, markNotificationsRead, requestId]);
 
   const showOffersAction = {
     label: t('customerRequests.showOffers'),

@@ -1,7 +1,9 @@
+import { RestrictionNotice } from '../../components/accounts/RestrictionNotice/RestrictionNotice';
 import { QueryFallback } from '../../components/ui/QueryFallback/QueryFallback';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useHome } from '../../hooks/useHome';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
+import { useCurrentUser } from '../../providers/CurrentUserProvider';
 import { BookingsSection } from './components/BookingsSection';
 import { FirstStepsSection } from './components/FirstStepsSection';
 import { HomeHeader } from './components/HomeHeader';
@@ -10,6 +12,7 @@ import { ScanHero } from './components/ScanHero';
 import { ToDoSection } from './components/ToDoSection';
 
 export function HomeScreen() {
+  const isOwner = useCurrentUser().role === 'owner';
   const homeQuery = useHome();
   const refreshControl = useQueryRefresh(homeQuery);
   const home = homeQuery.data;
@@ -18,6 +21,7 @@ export function HomeScreen() {
     <Screen query={homeQuery} refreshControl={refreshControl}>
       <HomeHeader unreadCount={home?.unreadNotificationCount ?? 0} />
       <ScanHero statusSummary={home?.level} />
+      {isOwner && <RestrictionNotice statusSummary={home?.level} />}
       <ToDoSection toDo={home?.toDo} />
       {home ? (
         <>

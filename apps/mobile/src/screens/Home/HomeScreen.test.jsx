@@ -100,3 +100,11 @@ it('reports a failed refresh above the stored content', async () => {
   expect(await screen.findByText(/Couldn’t refresh/)).toBeOnTheScreen();
   expect(screen.getByText('No news yet')).toBeOnTheScreen();
 });
+
+it('tells the owner of an unverified Gold company that the check is under way', async () => {
+  Object.assign(getCompany(), { points: 3000, status: 'Gold', isVerified: false });
+
+  await renderApp();
+
+  expect(await screen.findByText('We are checking your company')).toBeOnTheScreen();
+});

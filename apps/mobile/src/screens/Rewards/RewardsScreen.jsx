@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { RestrictionNotice } from '../../components/accounts/RestrictionNotice/RestrictionNotice';
 import { StatusBadge } from '../../components/loyalty/StatusBadge/StatusBadge';
 import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../components/ui/ListRow/ListRow';
@@ -30,6 +31,7 @@ export function RewardsScreen({ navigation }) {
               trailing={<StatusBadge status={statusSummary.status} />}
             />
           </ListGroup>
+          <RestrictionNotice statusSummary={statusSummary} />
           <StatusProjection statusSummary={statusSummary} />
           <RewardSection statusSummary={statusSummary} />
           <ListGroup>
@@ -39,7 +41,7 @@ export function RewardsScreen({ navigation }) {
               onPress={() => navigation.navigate('RedemptionList')}
             />
           </ListGroup>
-          <BenefitSection benefits={statusSummary.benefits} />
+          {!statusSummary.isSuspended && <BenefitSection benefits={statusSummary.benefits} />}
           <RecentPointsSection />
           <EarningSection />
         </>

@@ -17,7 +17,7 @@ export function createOfferMail(postcode, redactedDescription) {
         `Im Postleitzahlgebiet ${postcode} wird ein Fachbetrieb gesucht:`,
         `„${redactedDescription}“`,
         `Das Angebot gilt ${OFFER_VALIDITY_HOURS} Stunden. Der Betrieb, der zuerst annimmt, erhält die Kontaktdaten.`,
-        'Öffnen Sie Fitterly, um anzunehmen oder abzulehnen. Sie finden die Anfrage auf der Startseite.',
+        'Öffnen Sie Fitterly, um anzunehmen oder abzulehnen. Sie finden die Anfrage unter „Start“.',
       ],
     },
   };

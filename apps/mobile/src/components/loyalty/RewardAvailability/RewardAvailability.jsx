@@ -7,6 +7,8 @@ export function RewardAvailability({ reward, statusSummary }) {
   const { minStatus, costPoints } = reward;
 
   switch (getRewardAvailability(reward, statusSummary)) {
+    case 'suspended':
+      return <Pill tone="warning" label={t('company.suspended.label')} />;
     case 'statusTooLow':
       return (
         <Pill

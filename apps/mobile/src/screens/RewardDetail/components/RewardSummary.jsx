@@ -46,6 +46,9 @@ export function RewardSummary({ reward, statusSummary, isOwner }) {
           message={t('rewards.statusRequired', { status: reward.minStatus })}
         />
       )}
+      {availability === 'suspended' && (
+        <Notice tone="warning" message={t('errors.COMPANY_SUSPENDED')} />
+      )}
       {!isOwner && <Notice tone="neutral" message={t('rewards.ownerRedeems')} />}
     </>
   );
