@@ -47,8 +47,8 @@ const NOTICES = [
   },
 ];
 
-function recordInstallation(account, serial, ageDays, consumerName) {
-  return seedProject(account, { consumerName, ageDays, serials: [serial] });
+function recordInstallation(account, serial, ageDays, consumerName, address) {
+  return seedProject(account, { consumerName, address, ageDays, serials: [serial] });
 }
 
 export async function seedStep(backend, { administrator: { api }, employee, goldOwner }) {
@@ -56,9 +56,37 @@ export async function seedStep(backend, { administrator: { api }, employee, gold
     serial: NOTICE_SERIALS.undated,
     materialNumber: MATERIAL_NUMBER,
   });
-  await recordInstallation(employee, NOTICE_SERIALS.first, 140, 'Petra Lorenz');
-  await recordInstallation(goldOwner, NOTICE_SERIALS.last, 95, 'Walter Neumann');
-  await recordInstallation(goldOwner, NOTICE_SERIALS.undated, 145, 'Pension Seeblick');
+  await recordInstallation(
+    employee,
+    NOTICE_SERIALS.first,
+    140,
+    'Petra Lorenz',
+    'Erlenstraße 9, 12167 Berlin',
+  );
+  await recordInstallation(
+    goldOwner,
+    NOTICE_SERIALS.last,
+    95,
+    'Walter Neumann',
+    'Feldweg 21, 13127 Berlin',
+  );
+  await recordInstallation(
+    goldOwner,
+    NOTICE_SERIALS.undated,
+    145,
+    'Pension Seeblick',
+    'Uferweg 2, 12587 Berlin',
+  );
+  // Lists start with the latest change, and these are the last sample projects to be created.
+  await backend.queryRows(`
+    WITH records AS (
+      UPDATE installation_records SET created_at = created_at - (current_date - install_date) * interval '1 day'
+      RETURNING project_id, created_at
+    )
+    UPDATE projects SET (created_at, updated_at) = (
+      SELECT min(created_at), max(created_at) FROM records WHERE project_id = projects.id
+    )
+    WHERE id IN (SELECT project_id FROM records)`);
 
   for (const { isPublished, withdrawalReason, ...fields } of NOTICES) {
     const { id } = await api.post('/admin/safety-notices', fields);

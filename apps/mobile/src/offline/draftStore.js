@@ -1,7 +1,12 @@
 import { omitKey } from '../utils/omitKey';
 import { createPersistentStore } from './persistentStore';
+import { migrateRecordDrafts } from './projects/migrateRecordDrafts';
 
-export const useDraftStore = createPersistentStore('drafts', { draftsByAccount: {} });
+export const useDraftStore = createPersistentStore(
+  'drafts',
+  { draftsByAccount: {} },
+  { version: 2, migrate: migrateRecordDrafts },
+);
 
 function updateUserDrafts(userId, updateDrafts) {
   useDraftStore.setState(({ draftsByAccount }) => ({

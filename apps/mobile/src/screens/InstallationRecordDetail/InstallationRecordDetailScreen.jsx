@@ -7,6 +7,7 @@ import { UnitSafetyNotices } from '../../components/catalog/UnitSafetyNotices/Un
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { DetailTable } from '../../components/ui/DetailTable/DetailTable';
+import { IconTile } from '../../components/ui/IconTile/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../components/ui/ListRow/ListRow';
 import { QueryScreen } from '../../components/ui/Screen/QueryScreen';
@@ -56,7 +57,7 @@ export function InstallationRecordDetailScreen({ navigation, route }) {
               />
             )}
             <ListRow
-              icon="briefcase-outline"
+              leading={<IconTile icon="briefcase-outline" size={56} />}
               title={project.consumerName ?? t('warranties.erasedConsumer')}
               subtitle={project.address}
               onPress={() => navigation.popTo('ProjectDetail', { projectId: project.id })}

@@ -74,7 +74,8 @@ describe("a project's list", () => {
 
   it('takes over the latest part from the general list', async () => {
     const product = addProductWithDrawing();
-    addProject();
+    addProject({ updatedAt: '2026-01-01T00:00:00.000Z' });
+    addProject({ consumerName: 'Eva Lang' });
     await renderApp();
     await openProduct(product);
     await pressButton('Add Grease to parts list');

@@ -7,6 +7,7 @@ import { SyncStateNotice } from '../../components/after-sales/SyncStateNotice/Sy
 import { UnitSafetyNotices } from '../../components/catalog/UnitSafetyNotices/UnitSafetyNotices';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
 import { ListGroup } from '../../components/ui/ListGroup/ListGroup';
 import { ListRow } from '../../components/ui/ListRow/ListRow';
 import { Notice } from '../../components/ui/Notice/Notice';
@@ -30,6 +31,7 @@ function ProjectContent({ project }) {
   const hasPendingChanges = [project, ...records].some(
     (item) => item.pendingSync && !item.errorCode,
   );
+  const productCountText = t('projects.productCount', { count: records.length });
   const openForm = () => navigation.navigate('ProjectEdit', { projectId });
 
   return (
@@ -43,8 +45,8 @@ function ProjectContent({ project }) {
         <UnitSafetyNotices key={record.id} unit={record} />
       ))}
       {isOwner && extendableRecords.length > 0 && <GrantCard records={extendableRecords} />}
-      <Section title={t('projects.productCount', { count: records.length })}>
-        {records.length > 0 ? (
+      {records.length > 0 ? (
+        <Section title={productCountText}>
           <ListGroup>
             {records.map((record) => (
               <RecordRow
@@ -59,10 +61,14 @@ function ProjectContent({ project }) {
               />
             ))}
           </ListGroup>
-        ) : (
-          <AppText color="muted">{t('project.emptyMessage')}</AppText>
-        )}
-      </Section>
+        </Section>
+      ) : (
+        <EmptyState
+          icon="scan-outline"
+          title={productCountText}
+          message={t('project.emptyMessage')}
+        />
+      )}
       <ListGroup>
         <ListRow
           icon="list-outline"

@@ -2,9 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { formatPastDate } from '../../../test/dates';
 import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { addUser } from '../../../test/fake-api/routes/auth';
+import {
+  addCustomerRequest,
+  createAcceptedFields,
+} from '../../../test/fake-api/routes/customerRequests';
 import { addNotification } from '../../../test/fake-api/routes/notifications';
 import { addProject, addProjectRecord, listProjects } from '../../../test/fake-api/routes/projects';
-import { pressButton, setAirplaneMode, typeText } from '../../../test/interactions';
+import { pressButton, pressTab, setAirplaneMode, typeText } from '../../../test/interactions';
 import { openProject, openProjectList, submitForm } from '../../../test/projectInteractions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 
@@ -77,6 +81,27 @@ it('creates a project from a draft that has outlived a restart', async () => {
     expect(listProjects()).toMatchObject([{ consumerName: 'Eva Lang', address: 'Lindenweg 4' }]),
   );
   expect(screen.getByRole('button', { name: 'Add products' })).toBeVisible();
+});
+
+it('starts a project with the contact of an accepted customer request', async () => {
+  const request = addCustomerRequest(createAcceptedFields());
+  await renderApp();
+  await pressTab('Program');
+  await pressButton(/Customer requests/);
+  await pressTab('Accepted');
+  await pressButton('Eva Lindqvist');
+
+  await pressButton('Start project');
+  await pressButton('Save project');
+
+  await waitFor(() => expect(listProjects()).toHaveLength(1));
+  expect(listProjects()[0]).toMatchObject({
+    customerRequestId: request.id,
+    consumerName: 'Eva Lindqvist',
+    consumerEmail: 'eva@home.example',
+    address: 'Kastanienallee 77, 10435',
+    note: '+49 30 23125777\nThe shower mixer drips.',
+  });
 });
 
 it('says so when a colleague has deleted the project', async () => {

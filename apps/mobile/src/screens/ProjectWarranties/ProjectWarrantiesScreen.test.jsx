@@ -40,7 +40,7 @@ it('extends only the selected records', async () => {
   await pressButton('Extend now');
   await pressButton('Done');
 
-  expect(await screen.findByRole('button', { name: /^Thermostat.*Extended/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Extended' })).toHaveTextContent(/Thermostat/);
   expect(fakeApi.listRequests(GRANT_ROUTE).map(({ body }) => body)).toEqual([
     { recordIds: [record.id] },
   ]);

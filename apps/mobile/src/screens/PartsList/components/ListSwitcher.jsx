@@ -5,6 +5,15 @@ import { useFilledListIds } from '../../../hooks/usePartsList';
 import { useStoredProjects } from '../../../hooks/useProjects';
 import { GENERAL_LIST_ID } from '../../../offline/partsListStore';
 
+const MAX_LABEL_LENGTH = 18;
+
+function truncateLabel(label) {
+  const characters = Array.from(label);
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH).join('')}…`
+    : label;
+}
+
 /** Starts with the list that the screen was opened for, so that its chip is in view. */
 export function ListSwitcher({ listId, onChange }) {
   const { t } = useTranslation();
@@ -14,9 +23,10 @@ export function ListSwitcher({ listId, onChange }) {
 
   function createOption(value) {
     const projectName = projects.find(({ id }) => id === value)?.consumerName;
+    const fallbackKey = value === GENERAL_LIST_ID ? 'partsList.general' : 'project.title';
     return {
       value,
-      label: projectName ?? t(value === GENERAL_LIST_ID ? 'partsList.general' : 'project.title'),
+      label: truncateLabel(projectName ?? t(fallbackKey)),
     };
   }
 

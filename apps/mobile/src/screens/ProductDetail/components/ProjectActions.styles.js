@@ -1,10 +1,10 @@
-import { createStylesHook } from '../../../theme';
+import { createStylesHook, spacing } from '../../../theme';
 
 export const useStyles = createStylesHook((colors) => ({
   choiceButton: {
     alignSelf: 'stretch',
     height: 'auto',
-    width: 56,
+    marginLeft: spacing.sm,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { Card } from '../../../components/ui/Card/Card';
+import { ConfirmDialog } from '../../../components/ui/ConfirmDialog/ConfirmDialog';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -13,6 +15,7 @@ export function ObsoleteChangesCard({ changes }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { discardChanges, saveAsNewProject } = useProjectActions();
+  const [isConfirming, setIsConfirming] = useState(false);
   const { consumerName, errorCode } = changes.at(-1);
   const reason = useErrorMessage({ code: errorCode });
   const canSaveAsNew = consumerName && changes.some(({ type }) => type.startsWith('create'));
@@ -56,7 +59,16 @@ export function ObsoleteChangesCard({ changes }) {
       <Button
         variant="dangerText"
         label={t('common.discard')}
-        onPress={() => discardChanges((change) => changes.includes(change))}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={t('projects.discardTitle')}
+        message={t('warrantyForm.discardMessage')}
+        confirmLabel={t('common.discard')}
+        onConfirm={() => discardChanges((change) => changes.includes(change))}
+        onCancel={() => setIsConfirming(false)}
       />
     </Card>
   );

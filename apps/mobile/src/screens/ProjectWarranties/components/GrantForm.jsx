@@ -104,7 +104,7 @@ export function GrantForm({ projectQuery, initialRecordIds, onGrant }) {
                 label={
                   product ? formatProductName(product) : t('installationRecord.unknownProduct')
                 }
-                description={`${serial} · ${t('safetyNotice.installDate', { installDate })}`}
+                description={`${serial}\n${t('safetyNotice.installDate', { installDate })}`}
                 isSelected={selectedIds.includes(id)}
                 isDisabled={form.isSubmitting}
                 onPress={() => toggleRecord(id)}
