@@ -1,4 +1,4 @@
-import { createInputFile } from '../../e2e/support/catalog.js';
+import { createInputFile, importCsv } from '../../e2e/support/catalog.js';
 import { test } from '../../e2e/support/fixtures.js';
 import { capturePage } from './captureScreen.js';
 
@@ -20,6 +20,7 @@ const FILE_NAMES = [
   '42010300_installation.mp4',
   '44010100.rfa',
   '44010100_44020100_data_sheet.pdf',
+  'IMG_41020100.jpg',
   'Price list 2027.pdf',
 ];
 
@@ -29,7 +30,7 @@ test('back-office products', async ({ openBackOffice }) => {
   await backOffice.getRow('41010100').waitFor();
   await capturePage(backOffice, 'products');
 
-  await backOffice.getRow('41010100').click();
+  await backOffice.getRow('41110100').click();
   for (const tabName of ['Specifications', 'Pictures', 'Files', 'Serial numbers', 'Spare parts']) {
     await backOffice.getByRole('tab', new RegExp(`^${tabName}`)).click();
     await capturePage(backOffice, `product-${tabName.toLowerCase().replace(' ', '-')}`);
@@ -39,6 +40,11 @@ test('back-office products', async ({ openBackOffice }) => {
   await backOffice.getByRole('combobox', /^Spare part/).fill('cartridge');
   await capturePage(backOffice, 'product-add-spare-part');
   await backOffice.page.keyboard.press('Escape');
+  await backOffice.getButton('Back').click();
+
+  await backOffice.getRow('Aerator M22').getByRole('button', { name: 'Change position' }).click();
+  await backOffice.getButton('Add position or period').click();
+  await capturePage(backOffice, 'product-part-periods');
   await backOffice.getButton('Back').click();
 
   await backOffice.getLink('Edit').click();
@@ -124,4 +130,25 @@ test('back-office file upload', async ({ openBackOffice }) => {
   await backOffice.getButton('Upload 5 files').click();
   await backOffice.getText('2 of 5 uploaded, 1 failed').waitFor();
   await capturePage(backOffice, 'file-upload-progress');
+});
+
+test('back-office imported files', async ({ backend, openBackOffice }) => {
+  const backOffice = await openBackOffice();
+  await backOffice.openMenuItem('Imported files');
+  await capturePage(backOffice, 'imported-files-empty');
+
+  // No origin is allowed, so the URL fails without a request.
+  await importCsv(backend, 'products', [
+    'materialNumber,name,series,finish,pdf,video',
+    '49020100,Wall-mounted basin mixer with long spout,Lumera,Chrome,care.pdf;data-sheet.pdf,https://cdn.aquellia.example/videos/installation/wall-mounted-mixer.webm',
+    '49020200,Wall-mounted basin mixer with long spout,Lumera,Matte black,care.pdf;data-sheet.pdf,',
+  ]);
+  await backOffice.openMenuItem('File upload');
+  await backOffice.getField('Choose files').setInputFiles(createInputFile('care.pdf'));
+  await capturePage(backOffice, 'file-upload-awaited');
+  await backOffice.getButton('Upload 1 file').click();
+  await backOffice.getText('1 of 1 uploaded').waitFor();
+
+  await backOffice.openMenuItem('Imported files');
+  await capturePage(backOffice, 'imported-files');
 });
