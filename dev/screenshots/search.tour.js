@@ -14,17 +14,17 @@ test('catalog search and synonyms', async ({ backend, openPhone, openBackOffice 
   await phone.getButton(/^Show \d+ spare parts/).waitFor();
   await captureScreen(phone, 'search-empty-tab');
 
-  await searchField.fill('Wasserkran');
+  await searchField.fill('Pömpel');
   await phone.getText('Check the number or try fewer words.').waitFor();
   await phone.getTab(/^Spare parts/).click();
   await phone.setAirplaneMode(true);
-  await searchField.fill('cartrige Wasserkran');
+  await searchField.fill('cartrige Pömpel');
   await phone.getButton(/Discontinued/).waitFor();
   await captureScreen(phone, 'search-offline');
 
   const backOffice = await openBackOffice();
   await backOffice.openMenuItem('Synonyms');
-  await backOffice.getRow('wasserkran').waitFor();
+  await backOffice.getRow('pömpel').waitFor();
   await capturePage(backOffice, 'synonyms');
 
   await backOffice.getRow('Mischbatterie').click();

@@ -15,11 +15,7 @@ const SORT_COLUMNS = {
   category: ['category', 'sort_name', 'material_key'],
 };
 
-const SEARCH_CONDITION = createSearchCondition(
-  'material_key',
-  'product_search_entries',
-  'own_words || category_words',
-);
+const SEARCH_CONDITION = createSearchCondition('material_key', 'own_words || category_words');
 
 const SUMMARY_COLUMNS = `
   material_number AS id, material_number, name, series, finish, model_number, ean, category,
@@ -47,7 +43,7 @@ function serializeSpecs({ specs = [], specLabels = [] }) {
 export class AdminProductsRepository {
   listProducts(executor, query) {
     return queryCatalogList(executor, {
-      sql: `SELECT id FROM products
+      sql: `SELECT id FROM products LEFT JOIN product_search_entries USING (id)
             WHERE ${SEARCH_CONDITION}
               AND ($4::text IS NULL OR category = $4)`,
       values: [...createSearchConditionValues(query.q), query.category],

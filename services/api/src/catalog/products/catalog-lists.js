@@ -22,13 +22,11 @@ export function createSearchConditionValues(searchText) {
 }
 
 /**
- * Matches the start of a number, or every word in the row's entry of `entryTable`. Staff look for
- * one record, so neither synonyms nor similar spellings match.
+ * Matches the start of a number, or every word in the row's joined search entry. Staff look for one
+ * record, so neither synonyms nor similar spellings match.
  */
-export function createSearchCondition(keyColumn, entryTable, wordsSql = 'own_words') {
-  return `($1::text IS NULL OR ${keyColumn} LIKE $1 OR id IN (
-    SELECT id FROM ${entryTable} WHERE own_words LIKE $2 OR ${wordsSql} LIKE ALL ($3)
-  ))`;
+export function createSearchCondition(keyColumn, wordsSql = 'own_words') {
+  return `($1::text IS NULL OR ${keyColumn} LIKE $1 OR own_words LIKE $2 OR ${wordsSql} LIKE ALL ($3))`;
 }
 
 /**

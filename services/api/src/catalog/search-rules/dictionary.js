@@ -121,7 +121,7 @@ export class Dictionary {
     }
     const pieces = this.splitAtSynonym(word)?.flatMap((piece) => this.splitCompound(piece));
     if (pieces && !pieces.includes(null)) {
-      return pieces;
+      return [...new Set(pieces)];
     }
     if (this.isKnownWord(word)) {
       return [word];

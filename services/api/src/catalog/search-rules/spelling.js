@@ -23,7 +23,7 @@ function findTransposedWords(spellings, word) {
   ).flatMap((transposedWord) => findWords(spellings, transposedWord));
 }
 
-/** Returns the known words nearest to `word`, or else the compounds with the nearest piece. */
+/** Returns the known words nearest to `word`, or else the compounds that contain it with one error. */
 function findNearestWords(word, { spellings, findSimilarWords }) {
   if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) {
     return [];
@@ -46,7 +46,7 @@ function findNearestWords(word, { spellings, findSimilarWords }) {
     ),
   ];
   const wholeWords = nearestWords.filter(({ length }) => length <= word.length + errorCount);
-  return wholeWords.length > 0 ? wholeWords : nearestWords;
+  return wholeWords.length > 0 || errorCount > 1 ? wholeWords : nearestWords;
 }
 
 /** Returns the possible spellings of each piece of an unknown `word`. A piece can have none. */

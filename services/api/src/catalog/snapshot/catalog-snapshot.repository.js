@@ -9,10 +9,11 @@ export class CatalogSnapshotRepository {
     return (await executor.queryRow(SELECT_SOURCE_KEY, values)).sourceKey;
   }
 
-  /** Returns the JSON text `document` with its `sourceKey`. */
+  /** Returns the `chunks` of the JSON document, and its `sourceKey`. */
   async buildDocument(executor, manufacturerName) {
     const values = [SNAPSHOT_FORMAT_VERSION, manufacturerName];
-    return (await executor.queryRowsUnprepared(SELECT_SNAPSHOT, values))[0];
+    const rows = await executor.queryRowsUnprepared(SELECT_SNAPSHOT, values);
+    return { chunks: rows.map((row) => row.chunk), sourceKey: rows[0].sourceKey };
   }
 
   findSnapshot(executor, sourceKey) {

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { createGzip } from 'node:zlib';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { CONFIG } from '../../infrastructure/config/config.js';
 import { Database } from '../../infrastructure/database/database.js';
@@ -42,11 +43,11 @@ export class CatalogSnapshotService {
 
   /** PostgreSQL writes the JSON and the thread pool compresses it, so no request has to wait. */
   async buildContent(transaction) {
-    const { document, sourceKey } = await this.repository.buildDocument(
+    const { chunks, sourceKey } = await this.repository.buildDocument(
       transaction,
       this.manufacturerName,
     );
-    const content = await promisify(gzip)(document);
+    const content = await buffer(Readable.from(chunks).pipe(createGzip()));
     await this.repository.replaceSnapshot(transaction, sourceKey, content);
     return content;
   }

@@ -1,6 +1,9 @@
 import { SAFETY_NOTICE_JSON } from '../products/products.sql.js';
 import { DICTIONARY_COLUMNS } from '../search/search-index.sql.js';
 
+// Decoding the whole document as one value would block the event loop.
+const CHUNK_BYTES = 256 * 1024;
+
 // In both statements, $1 is the format version and $2 the manufacturer's name.
 
 /** Changes with anything that the snapshot holds. Notices change outside the catalog's lock. */
@@ -51,7 +54,7 @@ const FIT_TABLE = selectTable('fit_rows', {
   validTo: 'valid_to',
 });
 
-/** One statement, so that `document` and `source_key` describe one state of the database. */
+/** One statement, so that the JSON document and `source_key` describe one state of the database. */
 export const SELECT_SNAPSHOT = `
   WITH numbered_parts AS (
     SELECT spare_parts.*, own_words, row_number() OVER (ORDER BY id) - 1 AS row_index
@@ -91,5 +94,8 @@ export const SELECT_SNAPSHOT = `
         FROM safety_notices notice JOIN product_rows ON product_rows.id = notice.product_id
         WHERE notice.state = 'published' ORDER BY notice.published_at DESC, notice.id
       ) AS "safetyNotices"
+  ), document AS MATERIALIZED (
+    SELECT convert_to(to_json(snapshot)::text, 'UTF8') AS bytes FROM snapshot
   )
-  SELECT to_json(snapshot)::text AS document, (${SELECT_SOURCE_KEY}) FROM snapshot`;
+  SELECT substring(bytes FROM start FOR ${CHUNK_BYTES}) AS chunk, (${SELECT_SOURCE_KEY})
+  FROM document, generate_series(1, length(bytes), ${CHUNK_BYTES}) AS start`;

@@ -20,8 +20,8 @@ const SELECT_SPARE_PARTS = `
 export class AdminSparePartsRepository {
   listSpareParts(executor, query) {
     return queryCatalogList(executor, {
-      sql: `SELECT id FROM spare_parts
-            WHERE ${createSearchCondition('part_key', 'spare_part_search_entries')}
+      sql: `SELECT id FROM spare_parts LEFT JOIN spare_part_search_entries USING (id)
+            WHERE ${createSearchCondition('part_key')}
               AND ($4::text IS NULL OR (successor_id IS NOT NULL) = ($4 = 'discontinued'))`,
       values: [...createSearchConditionValues(query.q), query.state],
       orderColumns: SORT_COLUMNS[query.sort],

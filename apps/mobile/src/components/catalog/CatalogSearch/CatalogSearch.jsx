@@ -2,12 +2,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCatalogSearch } from '../../../hooks/useCatalogSearch';
+import { AppText } from '../../ui/AppText/AppText';
 import { SegmentedControl } from '../../ui/SegmentedControl/SegmentedControl';
 import { QueryLengthGuard } from '../SearchResults/QueryLengthGuard';
 import { ResultList } from '../SearchResults/ResultList';
 import { useStyles } from './CatalogSearch.styles';
 
 const OTHER_SCOPES = { spareParts: 'products', products: 'spareParts' };
+// With more digits, the two tabs would not fit side by side on a small phone.
+const MAX_SHOWN_COUNT = 99;
+
+function TabLabel({ title, matchCount }) {
+  const count = matchCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : matchCount;
+  return (
+    <>
+      {title}
+      {count !== undefined && <AppText variant="pill" color="muted">{` (${count})`}</AppText>}
+    </>
+  );
+}
 
 function ResultTabs({ query, scope, onChangeScope }) {
   const { t } = useTranslation();
@@ -16,11 +29,10 @@ function ResultTabs({ query, scope, onChangeScope }) {
     spareParts: useCatalogSearch({ scope: 'spareParts', query }),
     products: useCatalogSearch({ scope: 'products', query }),
   };
-  const tabs = Object.entries(resultsQueries).map(([value, { data }]) => {
-    const title = t(`search.${value}.title`);
-    const total = data?.matchCount;
-    return { value, label: total === undefined ? title : t('search.tabLabel', { title, total }) };
-  });
+  const tabs = Object.entries(resultsQueries).map(([value, { data }]) => ({
+    value,
+    label: <TabLabel title={t(`search.${value}.title`)} matchCount={data?.matchCount} />,
+  }));
   const otherScope = OTHER_SCOPES[scope];
   const otherQuery = resultsQueries[otherScope];
   const otherCount = otherQuery.isPlaceholderData ? 0 : otherQuery.data?.matchCount;
