@@ -21,8 +21,9 @@ export async function createSerial(backend, materialNumber, productionDate = '20
   return serial;
 }
 
-export function recordInstallation(account, serial) {
-  return seedProject(account, { consumerName: 'Eva Lang', ageDays: 10, serials: [serial] });
+export async function recordInstallation(account, serial) {
+  const fields = { consumerName: 'Eva Lang', ageDays: 10, serials: [serial] };
+  return (await seedProject(account, fields)).records[0];
 }
 
 export function createDraftNotice(backend, materialNumber) {

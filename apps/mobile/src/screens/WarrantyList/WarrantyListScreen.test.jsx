@@ -28,7 +28,7 @@ it('names the limit of the next status once the yearly limit is reached', async 
   await renderWarrantyList();
 
   expect(await screen.findByText('Yearly limit reached')).toBeOnTheScreen();
-  expect(screen.getByText(/With Gold you get 50 a year/)).toBeOnTheScreen();
+  expect(await screen.findByText(/With Gold you get 50 a year/)).toBeOnTheScreen();
 });
 
 it('keeps earlier extensions below the lock of a company that is back at Bronze', async () => {

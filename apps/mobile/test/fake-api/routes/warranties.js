@@ -3,7 +3,7 @@ import { addRecord, createPage, getCollection } from '../collections';
 import { FakeApiError } from '../FakeApiError';
 import { getCompany } from './company';
 import { getStatusSummary } from './status';
-import { addFile } from './library';
+import { addPrivateFile } from './library';
 import { matchProducts, summarizeProduct } from './products';
 
 export function addWarranty(fields) {
@@ -29,7 +29,7 @@ export function addWarranty(fields) {
     state: 'granted',
     voidedAt: null,
     voidReason: null,
-    certificateUrl: `${addFile('.pdf')}?expires=1&signature=abc`,
+    certificateUrl: addPrivateFile('.pdf'),
     confirmationState: 'sent',
     remainingResendCount: 3,
     ...fields,
