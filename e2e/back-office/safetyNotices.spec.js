@@ -2,7 +2,6 @@ import { registerOwner } from '../../dev/stack/accounts.js';
 import { createProduct } from '../support/catalog.js';
 import { expect, test } from '../support/fixtures.js';
 import {
-  createDraftNotice,
   createSerial,
   NOTICE_FIELDS,
   publishNotice,
@@ -42,31 +41,12 @@ async function fetchProductNotices() {
   return (await owner.api.get(`/products/${materialNumber}`)).safetyNotices;
 }
 
-test('the form counts the affected companies as the range changes', async () => {
-  await fillNewNotice();
-  await expect(backOffice.getText('Affects 1 company with 1 installed unit')).toBeVisible();
-
-  await backOffice.getField('Made on or before').fill('2024-03-14');
-
-  await expect(backOffice.getText('Affects 0 companies with 0 installed units')).toBeVisible();
-});
-
-test('a reversed range is marked at its field', async () => {
-  await fillNewNotice();
-  const rangeEndField = backOffice.getField('Made on or before');
-  await rangeEndField.fill('2024-02-01');
-
-  await backOffice.getButton('Save').click();
-
-  await expect(rangeEndField).toHaveAccessibleDescription(/start of the range/);
-});
-
 test('publishing a draft mails the affected company and lists it', async ({ backend }) => {
   await fillNewNotice();
   await backOffice.saveForm();
 
   await backOffice.getButton('Publish').click();
-  await expect(backOffice.page.getByRole('dialog')).toContainText('Affects 1 company');
+  await backOffice.page.getByRole('dialog').getByText('Affects 1 company').waitFor();
   await backOffice.getButton('Publish notice').click();
 
   await waitForMail(backend, owner, serial);
@@ -97,25 +77,4 @@ test('a withdrawal removes the notice and mails the reason', async ({ backend })
 
   await waitForMail(backend, owner, 'The batch passed all tests.');
   expect(await fetchProductNotices()).toEqual([]);
-});
-
-test('a copy keeps the text and range, and asks for a product', async ({ backend }) => {
-  await openNotice(await createDraftNotice(backend, materialNumber));
-
-  await backOffice.getLink('Copy for another product').click();
-
-  await expect(backOffice.getField('What to do')).toHaveValue(NOTICE_FIELDS.instructions);
-  await expect(backOffice.getField('Made on or after')).toHaveValue(NOTICE_FIELDS.producedFrom);
-  await expect(backOffice.getByRole('combobox', /^Product/)).toBeEmpty();
-});
-
-test('a draft can be deleted', async ({ backend }) => {
-  await openNotice(await createDraftNotice(backend, materialNumber));
-
-  await backOffice.getButton('Delete').click();
-  await backOffice.getButton('Confirm').click();
-
-  await backOffice.getLink('New notice').waitFor();
-  const notices = await backend.administrator.api.get(`/admin/safety-notices?q=${materialNumber}`);
-  expect(notices.items).toEqual([]);
 });

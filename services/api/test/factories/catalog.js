@@ -80,8 +80,8 @@ export async function createAwaitedFile(source) {
        INSERT INTO imported_files (source, source_key, format, updated_at)
        VALUES ($1, get_file_source_key($1), 'picture', now()) RETURNING id
      )
-     INSERT INTO file_references (file_id, product_id, field)
-     SELECT id, $2, 'image' FROM file RETURNING file_id AS id, $1 AS source`,
+     INSERT INTO file_references (file_id, product_id, field, sort_index)
+     SELECT id, $2, 'image', 1 FROM file RETURNING file_id AS id, $1 AS source`,
     [source, (await createProduct()).id],
   );
 }

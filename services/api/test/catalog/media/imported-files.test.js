@@ -1,7 +1,11 @@
 import sharp from 'sharp';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { FileReferencesService } from '../../../src/catalog/media/file-references.service.js';
+import { loadConfig } from '../../../src/infrastructure/config/config.js';
+import { JobQueue, WORKER_COUNT } from '../../../src/infrastructure/jobs/job-queue.js';
 import { createAdministrator } from '../../factories/accounts.js';
 import { createProduct } from '../../factories/catalog.js';
+import { enqueueMail } from '../../factories/mails.js';
 import { useFileServer } from '../../support/file-server.js';
 import {
   createClient,
@@ -175,6 +179,42 @@ describe('a URL', () => {
     expect(response.body).toEqual({ queuedCount: 0, refusedCount: 1 });
   });
 
+  it('waits for a running import, without a second download', async () => {
+    const commitFile = vi.spyOn(testServer.application.get(FileReferencesService), 'commitFile');
+    await importProducts('pdf', MANUAL_URL);
+
+    const { jobRun } = await testServer.database.runInTransaction(async (transaction) => {
+      await transaction.acquireAdvisoryLock('catalog-import');
+      const result = { jobRun: runQueuedJobs() };
+      await expect.poll(() => commitFile.mock.settledResults[0]?.type).toBe('rejected');
+      return result;
+    });
+    await jobRun;
+
+    expect(cdn.requestedPaths).toHaveLength(1);
+    expect(await listImportedFiles()).toMatchObject([{ state: 'done' }]);
+  });
+
+  it('delays no mail while every download stalls', async () => {
+    const jobQueue = testServer.application.get(JobQueue);
+    const stalledResponses = [];
+    const paths = Array.from({ length: WORKER_COUNT }, (value, index) => `/${index}.pdf`);
+    for (const path of paths) {
+      cdn.responses[path] = (response) => stalledResponses.push(response);
+    }
+    await importProducts('pdf', ...paths.map((path) => cdn.origin + path));
+    await jobQueue.startWorker();
+    onTestFinished(() => {
+      stalledResponses.forEach((response) => response.end(PDF));
+      return jobQueue.stopWorker();
+    });
+    await expect.poll(() => stalledResponses.length).toBe(WORKER_COUNT);
+
+    await enqueueMail(testServer.database, 'owner@installer.example');
+
+    await expect.poll(() => testServer.inbox.listMails('owner@installer.example')).toHaveLength(1);
+  });
+
   it('is not requested after it was discarded', async () => {
     await importProducts('pdf', MANUAL_URL);
 
@@ -309,4 +349,27 @@ describe('a spare parts file', () => {
     const { media, explodedDrawings } = await getProduct('A1');
     expect(media).toMatchObject([{ id: explodedDrawings[0].id }]);
   });
+});
+
+describe('IMPORT_FILE_ORIGINS', () => {
+  function loadOrigins(value) {
+    return loadConfig({ ...testServer.environment, IMPORT_FILE_ORIGINS: value }).importFileOrigins;
+  }
+
+  it.each([
+    ['', []],
+    [
+      'https://CDN.example:443/, http://media.example',
+      ['https://cdn.example', 'http://media.example'],
+    ],
+  ])('parses "%s" to %j', (value, expectedOrigins) => {
+    expect(loadOrigins(value)).toEqual(expectedOrigins);
+  });
+
+  it.each(['cdn.example', 'https://cdn.example/files', 'https://*.example'])(
+    'refuses %s',
+    (value) => {
+      expect(() => loadOrigins(value)).toThrow('IMPORT_FILE_ORIGINS');
+    },
+  );
 });

@@ -147,6 +147,12 @@ describe('the finishes of a model', () => {
     });
   });
 
+  it('are told apart in the audit log', async () => {
+    await sendRequest('post', 'products', { ...MODEL, materialNumber: '4109', finish: 'Brass' });
+
+    expect((await sendRequest('get', 'audit-entries')).text).toContain('4109 Velora Mixer, Brass');
+  });
+
   it.each([
     ['added', 'post', 'products', { ...MODEL, materialNumber: '4103' }],
     ['moved to another model', 'patch', 'products/4102', { modelNumber: '411' }],
