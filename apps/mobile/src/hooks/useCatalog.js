@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as catalogService from '../services/catalog.service';
-import { useOfflineFallback } from './useCatalogQuery';
+import { useOfflineFallback } from './useOfflineFallback';
 import { usePagedQuery } from './usePagedQuery';
 
 const catalogKeys = {

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import * as snapshotSearch from '../offline/search/searchSnapshot';
 import * as searchService from '../services/search.service';
-import { useOfflineFallback } from './useCatalogQuery';
+import { useOfflineFallback } from './useOfflineFallback';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
 import { useRenewalAfterSearch } from './useSnapshot';

@@ -6,7 +6,7 @@ import { recordRecentProduct } from '../offline/library/recentProducts';
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { useDevice } from '../providers/DeviceProvider';
 import * as productsService from '../services/products.service';
-import { useOfflineFallback } from './useCatalogQuery';
+import { useOfflineFallback } from './useOfflineFallback';
 import { useSavedEntry } from './useLibrary';
 
 // Lets Product detail use the lookup's response instead of sending a second request.

@@ -83,7 +83,7 @@ async function deleteOrphanedFiles(fileSystem) {
   useLibraryStore.setState({ needsCleanup: false });
 }
 
-/** Deletes what cancelled, interrupted and replaced saves have left behind. */
+/** Deletes the orphaned files of cancelled, interrupted and replaced saves. */
 export function cleanUpLibrary(fileSystem) {
   return enqueueWrite(async () => {
     if (useLibraryStore.getState().needsCleanup) {
@@ -92,7 +92,7 @@ export function cleanUpLibrary(fileSystem) {
   });
 }
 
-/** Only a terminated app leaves partial downloads behind. */
+/** Deletes the partial downloads of a terminated process. */
 export function deletePartialDownloads(fileSystem) {
   return enqueueWrite(() => fileSystem.deleteDirectory(PARTIAL_DOWNLOADS_DIRECTORY));
 }

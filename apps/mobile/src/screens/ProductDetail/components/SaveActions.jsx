@@ -13,7 +13,7 @@ import {
 } from '../../../hooks/useLibrary';
 import { calculateExcessBytes, MAX_LIBRARY_BYTES } from '../../../offline/library/librarySize';
 
-/** The save button, or the reason why the product cannot be saved and the ways out. */
+/** Renders the save button, or the exceeded cap with the actions that resolve it. */
 export function SaveActions({ product, includesVideos, onExcludeVideos }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
