@@ -66,7 +66,12 @@ export const theme = createTheme({
       },
     },
     RaList: {
-      styleOverrides: { root: { '& .RaList-content': { marginTop: 8, overflowX: 'auto' } } },
+      styleOverrides: {
+        root: {
+          '& .RaList-main': { minWidth: 0 },
+          '& .RaList-content': { marginTop: 8, overflowX: 'auto' },
+        },
+      },
     },
     RaMenuItemLink: {
       styleOverrides: {

@@ -28,6 +28,18 @@ export function listFittingProducts(partNumber, { cursor, signal }) {
   });
 }
 
+/** axios also passes error responses through this, whose `code` and `reason` must stay readable. */
+function transformSnapshotResponse(text, headers, status) {
+  if (status < 400) {
+    return { isModified: status !== 304, etag: headers.get('etag') ?? null, text };
+  }
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
+
 /**
  * `text` is the JSON of `Schemas['CatalogSnapshot']`, unless the server still has `storedEtag`.
  * @returns {Promise<{isModified: boolean, etag: string | null, text: string}>}
@@ -36,11 +48,7 @@ export function getSnapshotText(storedEtag, signal) {
   return apiClient.get('/catalog-snapshot', {
     headers: { 'If-None-Match': storedEtag },
     responseType: 'text',
-    transformResponse: (text, headers, status) => ({
-      isModified: status !== 304,
-      etag: headers.get('etag') ?? null,
-      text,
-    }),
+    transformResponse: transformSnapshotResponse,
     validateStatus: (status) => status === 200 || status === 304,
     timeout: SNAPSHOT_TIMEOUT_MS,
     signal,

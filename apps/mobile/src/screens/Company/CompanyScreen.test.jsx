@@ -50,6 +50,20 @@ describe('the company', () => {
     expect(fakeApi.listRequests('DELETE /company')).toHaveLength(1);
     expect(fakeApi.listRequests('DELETE /me')).toEqual([]);
   });
+
+  it('is reported as closed although the response was lost', async () => {
+    await openCompany();
+    await pressButton('Close company');
+    fakeApi.dropNextResponse('DELETE /company');
+    fakeApi.refuseNextRequest('GET /home', 401, {
+      code: 'UNAUTHENTICATED',
+      reason: 'companyClosed',
+    });
+
+    await pressButton('Close permanently');
+
+    expect(await screen.findByText('Your company has been closed.')).toBeOnTheScreen();
+  });
 });
 
 describe('an invite', () => {

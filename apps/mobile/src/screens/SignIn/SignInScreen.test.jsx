@@ -177,13 +177,16 @@ describe('registering', () => {
 });
 
 describe('a removed user', () => {
-  it('is signed out with the reason', async () => {
-    fakeApi.refuseNextRequest('GET /me', 401, { code: 'UNAUTHENTICATED', reason: 'userRemoved' });
+  it.each(['GET /me', 'GET /catalog-snapshot'])(
+    'is signed out with the reason from %s',
+    async (route) => {
+      fakeApi.refuseNextRequest(route, 401, { code: 'UNAUTHENTICATED', reason: 'userRemoved' });
 
-    await renderApp();
+      await renderApp();
 
-    expect(await screen.findByText(/^You were removed from your company/)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(/^You were removed from your company/)).toBeOnTheScreen();
+    },
+  );
 
   it('deletes the account and its data on the phone without joining a company', async () => {
     const user = addUser({ active: false });

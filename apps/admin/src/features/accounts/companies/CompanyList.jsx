@@ -1,4 +1,5 @@
 import { DataTable, SelectInput } from 'react-admin';
+import { CaptionedCell } from '../../../components/CaptionedCell';
 import { TimestampField } from '../../../components/DateFields';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { ListPage } from '../../../components/ListPage';
@@ -24,6 +25,10 @@ const FILTERS = [
   />,
 ];
 
+function renderLocation({ country, postcode, city }) {
+  return <CaptionedCell caption={city}>{`${country} ${postcode}`}</CaptionedCell>;
+}
+
 export function CompanyList() {
   return (
     <ListPage
@@ -34,11 +39,7 @@ export function CompanyList() {
       emptyMessage="Companies appear here once their owners have registered in the app."
     >
       <DataTable.Col source="name" />
-      <DataTable.Col
-        source="postcode"
-        render={({ country, postcode }) => `${country} ${postcode}`}
-      />
-      <DataTable.Col source="city" />
+      <DataTable.Col source="postcode" render={renderLocation} />
       <DataTable.Col source="status" field={StatusField} />
       <DataTable.NumberCol source="points" />
       <DataTable.NumberCol source="userCount" label="Users" />
