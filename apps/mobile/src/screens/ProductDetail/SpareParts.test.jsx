@@ -1,8 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fakeApi } from '../../../test/fake-api/fakeApi';
 import { createSparePart } from '../../../test/fake-api/routes/catalog';
 import { createMediaAsset } from '../../../test/fake-api/routes/library';
 import { addProduct, addSerial } from '../../../test/fake-api/routes/products';
-import { pressButton, pressTab, scanCode, setAirplaneMode } from '../../../test/interactions';
+import { parseFormParts } from '../../../test/fake-api/routes/tickets';
+import {
+  pressButton,
+  pressTab,
+  scanCode,
+  setAirplaneMode,
+  typeText,
+} from '../../../test/interactions';
 import { addProductWithDrawing, loadDrawing } from '../../../test/partsListInteractions';
 import { openProduct, saveOpenProduct } from '../../../test/productInteractions';
 import { renderApp, restartApp } from '../../../test/renderApp';
@@ -185,5 +193,32 @@ describe('with a part that changed on 1 March 2015', () => {
     await setAirplaneMode(false);
 
     expect(await screen.findByText('Parts for this unit, made 4 May 2016')).toBeOnTheScreen();
+  });
+});
+
+describe('Contact service', () => {
+  beforeEach(async () => {
+    addSerial(addProductWithDrawing(), 'SN123456');
+    await renderApp();
+    await pressTab('Scan');
+    await scanCode('SN123456');
+  });
+
+  async function sendTicket() {
+    await pressButton('Contact service');
+    await typeText('Message', 'The mixer drips at the spout.');
+    await pressButton('Send');
+    await screen.findByText('Open');
+    return parseFormParts(fakeApi.listRequests('POST /tickets')[0].body);
+  }
+
+  it('attaches the scanned serial', async () => {
+    expect(await sendTicket()).toMatchObject({ serial: 'SN123456' });
+  });
+
+  it('attaches the number of the opened part', async () => {
+    await pressButton(/^Grease/);
+
+    expect(await sendTicket()).toMatchObject({ partNumber: '0400' });
   });
 });

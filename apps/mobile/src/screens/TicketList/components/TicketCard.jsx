@@ -4,6 +4,7 @@ import { Card } from '../../../components/ui/Card/Card';
 import { Pill } from '../../../components/ui/Pill/Pill';
 import { TicketHeading } from '../../../components/after-sales/TicketHeading/TicketHeading';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { formatProductName } from '../../../utils/productNames';
 
 export function TicketCard({ ticket, onPress }) {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function TicketCard({ ticket, onPress }) {
     <Card onPress={onPress}>
       <TicketHeading ticket={ticket} />
       <AppText numberOfLines={2}>{excerpt}</AppText>
-      {product && <Pill icon="cube-outline" label={product.name} />}
+      {product && <Pill icon="cube-outline" label={formatProductName(product)} />}
       <AppText variant="metadata" color="muted">
         {`${t('tickets.number', { number })} · ${formatRelativeTime(updatedAt)}`}
       </AppText>
