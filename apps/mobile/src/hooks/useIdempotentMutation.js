@@ -6,7 +6,7 @@ import { useRef } from 'react';
  * A `useMutation` that calls `mutationFn(variables, idempotencyKey)`. The key belongs to one attempt
  * and its retries: it ends with the server's answer, with `reset`, and when the component unmounts.
  * @template TData, TVariables
- * @param {{mutationFn: (variables: TVariables, idempotencyKey: string) => Promise<TData>}} options
+ * @param {{mutationFn: (variables: TVariables, idempotencyKey: string) => Promise<TData>} & Record<string, unknown>} options
  * @returns {import('@tanstack/react-query').UseMutationResult<TData, Error, TVariables>}
  */
 export function useIdempotentMutation({ mutationFn, ...mutationOptions }) {

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 /**
  * A `useQuery` that starts from `findListedRecord()`, which reads what cached lists hold.
  * @template TData
- * @param {{queryKey: unknown[], queryFn: () => Promise<TData>, findListedRecord: () => TData | undefined}} options
+ * @param {{queryKey: unknown[], queryFn: () => Promise<TData>, findListedRecord: () => unknown} & Record<string, unknown>} options
  * @returns {import('@tanstack/react-query').UseQueryResult<TData>}
  */
 export function useListedRecordQuery({ findListedRecord, ...queryOptions }) {

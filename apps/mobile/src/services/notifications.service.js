@@ -12,7 +12,10 @@ export function markNotificationRead(notificationId) {
   return apiClient.post(`/notifications/${notificationId}/read`);
 }
 
-/** With `subjectId`, marks only the notifications about that record. */
+/**
+ * With `subjectId`, marks only the notifications about that record.
+ * @returns {Promise<void>}
+ */
 export function markAllNotificationsRead({ subjectId } = {}) {
   return apiClient.post('/notifications/read-all', undefined, { params: { subjectId } });
 }

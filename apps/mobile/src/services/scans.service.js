@@ -18,7 +18,7 @@ export function listScans(limit) {
   return apiClient.get('/scans', { params: { limit } });
 }
 
-/** @param {string} scanId */
+/** @returns {Promise<void>} */
 export function deleteScan(scanId) {
   return apiClient.delete(`/scans/${scanId}`);
 }
