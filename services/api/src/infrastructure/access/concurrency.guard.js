@@ -15,9 +15,9 @@ const PUBLIC_AUDIENCES = ['anonymous', 'website'];
 export class ConcurrencyGuard {
   lastUserId = null;
   lastUserChangeTime = -Infinity;
-  readQueues = this.createUserQueues(4);
+  readQueues = this.createUserQueues({ concurrency: 4, uncontendedConcurrency: 16 });
   // A user's writes wait for the same company lock, each on a connection of its own.
-  writeQueues = this.createUserQueues(2);
+  writeQueues = this.createUserQueues({ concurrency: 2 });
   uploadQueues = new RequestQueues({ concurrency: 1, maxWaitMs: 5000 });
   publicWriteQueues = new RequestQueues({ concurrency: 6, maxWaitMs: MAX_WAIT_MS });
 
@@ -25,20 +25,21 @@ export class ConcurrencyGuard {
     this.reflector = reflector;
   }
 
-  async canActivate(context) {
+  canActivate(context) {
     const request = context.switchToHttp().getRequest();
     if (request.user) {
       this.recordUser(request.user.id);
-      await this.selectUserQueues(request).acquireSlot(request, request.user.id);
-    } else if (!READ_METHODS.includes(request.method) && this.isPublicRoute(context)) {
-      await this.publicWriteQueues.acquireSlot(request, request.ip);
+      return this.selectUserQueues(request).acquireSlot(request, request.user.id);
+    }
+    if (!READ_METHODS.includes(request.method) && this.isPublicRoute(context)) {
+      return this.publicWriteQueues.acquireSlot(request, request.ip);
     }
     return true;
   }
 
-  createUserQueues(concurrency) {
+  createUserQueues(options) {
     return new RequestQueues({
-      concurrency,
+      ...options,
       maxWaitMs: MAX_WAIT_MS,
       hasOtherCallers: () => performance.now() - this.lastUserChangeTime < CONTENTION_WINDOW_MS,
     });

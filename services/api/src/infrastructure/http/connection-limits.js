@@ -16,7 +16,7 @@ export function limitLargeBodies(fastify) {
   const queues = new RequestQueues(LARGE_BODY_LIMITS);
   fastify.addHook('preParsing', (request, reply, payload, done) => {
     if (hasLargeBufferedBody(request)) {
-      queues.acquireSlot(request, request.ip).then(() => done(), done);
+      Promise.resolve(queues.acquireSlot(request, request.ip)).then(() => done(), done);
     } else {
       done();
     }

@@ -1,5 +1,4 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import createQueue from 'fastq';
 import { RateLimitError } from '../common/errors.js';
 
 export const MAX_WAITING_COUNT = 128;
@@ -9,51 +8,77 @@ const REFUSAL_INTERVAL_MS = 10;
 const MAX_REFUSAL_DELAY_MS = 9000;
 const RETRY_AFTER_SECONDS = 1;
 
-function assignSlot(request, releaseSlot) {
-  request.slotReleases ??= [];
-  request.slotReleases.push(releaseSlot);
-}
+/**
+ * @typedef {object} QueueOptions
+ * @property {number} concurrency
+ * @property {number} maxWaitMs
+ * @property {() => boolean} [hasOtherCallers] While true, a caller with a long queue is throttled.
+ * @property {number} [uncontendedConcurrency] Applies without other callers, to a queue below half.
+ */
 
 /** The running and waiting requests of one caller. */
 class CallerQueue {
+  runningCount = 0;
+  slotCallbacks = [];
   nextRefusalTime = 0;
 
-  constructor({ concurrency, maxWaitMs, hasOtherCallers = () => false }, onDrain) {
-    this.maxWaitMs = maxWaitMs;
-    this.hasOtherCallers = hasOtherCallers;
-    this.queue = createQueue((takeSlot, releaseSlot) => takeSlot(releaseSlot), concurrency);
-    this.queue.drain = onDrain;
+  constructor(options, onDrain) {
+    this.options = options;
+    this.onDrain = onDrain;
   }
 
-  async acquireSlot(request) {
-    const { queue } = this;
-    if (queue.running() < queue.concurrency) {
-      queue.push((releaseSlot) => assignSlot(request, releaseSlot));
-    } else if (queue.length() >= MAX_WAITING_COUNT || !(await this.waitForSlot(request))) {
+  hasFreeSlot() {
+    const { concurrency, uncontendedConcurrency = 0, hasOtherCallers } = this.options;
+    return (
+      this.runningCount < concurrency ||
+      (this.runningCount < uncontendedConcurrency &&
+        this.slotCallbacks.length < MAX_WAITING_COUNT / 2 &&
+        !hasOtherCallers())
+    );
+  }
+
+  assignSlot(request) {
+    this.runningCount += 1;
+    request.occupiedQueues ??= [];
+    request.occupiedQueues.push(this);
+  }
+
+  releaseSlot() {
+    this.runningCount -= 1;
+    while (this.slotCallbacks.length > 0 && this.hasFreeSlot()) {
+      this.slotCallbacks.shift()();
+    }
+    if (this.runningCount === 0) {
+      this.onDrain();
+    }
+  }
+
+  async enqueueRequest(request) {
+    if (this.slotCallbacks.length >= MAX_WAITING_COUNT || !(await this.waitForSlot(request))) {
       await this.refuseRequest();
-    } else if (queue.length() > THROTTLED_WAITING_COUNT && this.hasOtherCallers()) {
+    }
+    if (this.slotCallbacks.length > THROTTLED_WAITING_COUNT && this.options.hasOtherCallers?.()) {
       await delay(THROTTLE_DELAY_MS);
     }
+    return true;
   }
 
   /** Resolves with false after `maxWaitMs`, and for a client that has disconnected. */
   waitForSlot(request) {
     return new Promise((resolve) => {
-      let hasTimedOut = false;
-      const timer = setTimeout(() => {
-        hasTimedOut = true;
-        resolve(false);
-      }, this.maxWaitMs);
-      this.queue.push((releaseSlot) => {
+      const takeSlot = () => {
         clearTimeout(timer);
-        const isWaiting = !hasTimedOut && !request.socket.destroyed;
-        if (isWaiting) {
-          assignSlot(request, releaseSlot);
-        } else {
-          releaseSlot();
+        const isConnected = !request.socket.destroyed;
+        if (isConnected) {
+          this.assignSlot(request);
         }
-        resolve(isWaiting);
-      });
+        resolve(isConnected);
+      };
+      const timer = setTimeout(() => {
+        this.slotCallbacks.splice(this.slotCallbacks.indexOf(takeSlot), 1);
+        resolve(false);
+      }, this.options.maxWaitMs);
+      this.slotCallbacks.push(takeSlot);
     });
   }
 
@@ -74,29 +99,35 @@ class CallerQueue {
 export class RequestQueues {
   queuesByCaller = new Map();
 
-  /**
-   * @param {{concurrency: number, maxWaitMs: number, hasOtherCallers?: () => boolean}} options
-   * A caller with a long queue is throttled while `hasOtherCallers` returns true.
-   */
+  /** @param {QueueOptions} options */
   constructor(options) {
     this.options = options;
   }
 
-  /** Resolves once `request` has a slot, which it keeps until its response. Rejects with a 429. */
+  /**
+   * Gives `request` a slot until its response. Returns true, or, if none is free, a promise that
+   * resolves with true or rejects with a 429.
+   */
   acquireSlot(request, callerId) {
-    if (!this.queuesByCaller.has(callerId)) {
-      const queue = new CallerQueue(this.options, () => this.queuesByCaller.delete(callerId));
+    let queue = this.queuesByCaller.get(callerId);
+    if (!queue) {
+      queue = new CallerQueue(this.options, () => this.queuesByCaller.delete(callerId));
       this.queuesByCaller.set(callerId, queue);
     }
-    return this.queuesByCaller.get(callerId).acquireSlot(request);
+    if (!queue.hasFreeSlot()) {
+      return queue.enqueueRequest(request);
+    }
+    queue.assignSlot(request);
+    return true;
   }
 }
 
 /** Releases slots when the handler has ended, which a closed connection does not imply. */
 export function registerSlotRelease(fastify) {
-  fastify.decorateRequest('slotReleases', null);
+  fastify.decorateRequest('occupiedQueues', null);
   fastify.addHook('onSend', (request, reply, payload, done) => {
-    request.slotReleases?.splice(0).forEach((releaseSlot) => releaseSlot());
+    request.occupiedQueues?.forEach((queue) => queue.releaseSlot());
+    request.occupiedQueues = null;
     done();
   });
 }

@@ -9,16 +9,16 @@ function createRequest() {
 }
 
 /** Returns queues whose only slot for `caller` is taken, and the function that releases it. */
-async function createOccupiedQueues(options) {
+function createOccupiedQueues(options) {
   const queues = new RequestQueues({ concurrency: 1, maxWaitMs: 1000, ...options });
   const request = createRequest();
-  await queues.acquireSlot(request, 'caller');
-  return { queues, releaseSlot: request.slotReleases[0] };
+  queues.acquireSlot(request, 'caller');
+  return { queues, releaseSlot: () => request.occupiedQueues[0].releaseSlot() };
 }
 
 describe('a waiting request', () => {
   it('is refused after maxWaitMs, and takes no slot later', async () => {
-    const { queues, releaseSlot } = await createOccupiedQueues({ maxWaitMs: 1 });
+    const { queues, releaseSlot } = createOccupiedQueues({ maxWaitMs: 1 });
 
     const error = await queues.acquireSlot(createRequest(), 'caller').catch((reason) => reason);
     releaseSlot();
@@ -28,7 +28,7 @@ describe('a waiting request', () => {
   });
 
   it('takes no slot after its client has disconnected', async () => {
-    const { queues, releaseSlot } = await createOccupiedQueues();
+    const { queues, releaseSlot } = createOccupiedQueues();
     const request = createRequest();
     const result = queues.acquireSlot(request, 'caller');
     request.socket.destroyed = true;
@@ -46,7 +46,7 @@ it.each([
 ])(
   'with other callers: %s, leaves the first request of a long queue %s',
   async (hasOtherCallers, expectedState) => {
-    const { queues, releaseSlot } = await createOccupiedQueues({
+    const { queues, releaseSlot } = createOccupiedQueues({
       maxWaitMs: 50,
       hasOtherCallers: () => hasOtherCallers,
     });
@@ -62,3 +62,18 @@ it.each([
     expect(await Promise.race([results[0], setTimeout(1, 'throttled')])).toBe(expectedState);
   },
 );
+
+it.each([
+  [true, false],
+  [false, true],
+])('with other callers: %s, grants an uncontended slot: %s', (hasOtherCallers, isGranted) => {
+  const { queues, releaseSlot } = createOccupiedQueues({
+    uncontendedConcurrency: 2,
+    hasOtherCallers: () => hasOtherCallers,
+  });
+
+  const result = queues.acquireSlot(createRequest(), 'caller');
+  releaseSlot();
+
+  expect(result === true).toBe(isGranted);
+});
