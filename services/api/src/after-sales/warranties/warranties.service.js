@@ -178,7 +178,9 @@ export class WarrantiesService {
   }
 
   async getAllowance(executor, company) {
-    const { warrantyYearlyLimit, warrantyExtraYears } = STATUS_BENEFITS[company.status];
+    const { warrantyYearlyLimit, warrantyExtraYears } = company.isSuspended
+      ? STATUS_BENEFITS.Bronze
+      : STATUS_BENEFITS[company.status];
     const year = this.clock.getCurrentYear();
     const grantCount = await this.warrantiesRepository.countYearlyGrants(
       executor,
@@ -189,7 +191,7 @@ export class WarrantiesService {
       year,
       yearlyLimit: warrantyYearlyLimit,
       // A corrected status can have a limit below the number of grants already made.
-      remainingCount: company.isSuspended ? 0 : Math.max(warrantyYearlyLimit - grantCount, 0),
+      remainingCount: Math.max(warrantyYearlyLimit - grantCount, 0),
       extraYears: warrantyExtraYears,
     };
   }

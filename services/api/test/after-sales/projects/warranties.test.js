@@ -255,6 +255,7 @@ describe('POST /projects/:id/warranty-extensions', () => {
     );
 
     expect((await postProjectWarranties(owner, records)).body.code).toBe('COMPANY_SUSPENDED');
+    expect(await listWarranties(owner)).toMatchObject({ yearlyLimit: 0, remainingCount: 0 });
   });
 
   it('requires an e-mail address', async () => {
