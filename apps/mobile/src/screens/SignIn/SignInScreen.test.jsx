@@ -36,7 +36,7 @@ describe('signing in', () => {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
-  it('ignores a token that outlived a reinstall', async () => {
+  it('ignores a token that remained in the keystore after a reinstall', async () => {
     await renderApp();
     await AsyncStorage.clear();
 

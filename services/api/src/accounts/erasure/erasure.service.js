@@ -126,7 +126,7 @@ export class ErasureService {
     });
   }
 
-  /** Replaces a job that has used up its retries, so that no erasure misses its legal deadline. */
+  /** Replaces a job that has exhausted its retries, so that no erasure misses its legal deadline. */
   async enqueuePendingErasures() {
     for (const user of await this.erasureRepository.listPendingUsers(this.database)) {
       await this.enqueueErasure(this.database, user.id);

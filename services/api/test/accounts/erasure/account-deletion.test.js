@@ -238,7 +238,7 @@ describe('the erasure job', () => {
     expect((await createClient(owner).get('/company')).body.points).toBe(20);
   });
 
-  it('spares a new account with the same address, and its sign-in code', async () => {
+  it('keeps a new account with the same address, and its sign-in code', async () => {
     const email = await deleteEmployeeAccount();
     const registrationToken = await requestRegistrationToken(email);
     const { body: session } = await registerUser({ registrationToken, company: COMPANY_FIELDS });
@@ -250,7 +250,7 @@ describe('the erasure job', () => {
     expect((await verifyCode(email, code)).body.user).toEqual(session.user);
   });
 
-  it('spares a registration that began after the request', async () => {
+  it('keeps a registration that began after the request', async () => {
     const registrationToken = await requestRegistrationToken(await deleteEmployeeAccount());
 
     await runQueuedJobs();
@@ -267,7 +267,7 @@ describe('the erasure job', () => {
     expect(await findStoredText(email)).toEqual(['public.sign_in_failures.email']);
   });
 
-  it('is enqueued again after it has used up its retries', async () => {
+  it('is enqueued again after it has exhausted its retries', async () => {
     const email = await deleteEmployeeAccount();
     await testServer.database.executeStatement(
       'SELECT graphile_worker.permanently_fail_jobs(array_agg(id)) FROM graphile_worker.jobs',

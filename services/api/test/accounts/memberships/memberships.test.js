@@ -111,7 +111,7 @@ describe('removing a user', () => {
     expect((await registerUser({ inviteCode: invite.code })).body.code).toBe('INVALID_INVITE');
   });
 
-  it('lets them register again under the same ID, without reviving the old token', async () => {
+  it('lets them register again under the same ID, while the old token stays revoked', async () => {
     const { owner, colleague } = await createTeam();
     await removeUser(owner, colleague);
 

@@ -35,7 +35,7 @@ describe('accepting', () => {
     });
   });
 
-  it('gives one winner among 10 concurrent companies', async () => {
+  it('assigns the request to one of 10 concurrent companies', async () => {
     const { request, owners } = await createOfferedRequest({ companyCount: 10 });
 
     const responses = await sendConcurrentRequests(10, (index) =>
@@ -52,7 +52,7 @@ describe('accepting', () => {
     });
   });
 
-  it('succeeds again for the winner, also after 72 hours', async () => {
+  it('succeeds again for the assigned company, also after 72 hours', async () => {
     const { request, owner } = await createOfferedRequest();
     const firstResponse = await acceptOffer(owner, request);
     testServer.clock.advanceTime({ hours: 73 });

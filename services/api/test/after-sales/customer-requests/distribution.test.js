@@ -156,7 +156,7 @@ describe('a late offer', () => {
     expect(await getAdminRequest(request)).toMatchObject({ state: 'offered', offerCount: 2 });
   });
 
-  it('keeps the request offered after the first offer has run out', async () => {
+  it('keeps the request offered after the first offer has expired', async () => {
     const { request } = await createOfferedRequest();
     testServer.clock.advanceTime({ hours: 48 });
     await promoteNewCompany(request);

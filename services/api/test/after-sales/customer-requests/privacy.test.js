@@ -37,7 +37,7 @@ describe('contact details', () => {
     expect(response.text).not.toMatch(CONTACT_PATTERN);
   });
 
-  it('reach only the winner of 10 concurrent accepts', async () => {
+  it('are returned only to the assigned company after 10 concurrent accepts', async () => {
     const { request, owners } = await createOfferedRequest({
       companyCount: 10,
       description: DESCRIPTION,

@@ -52,7 +52,7 @@ it('normalizes the input as people type it', async () => {
   expect(await getAdminRequest(body)).toMatchObject({
     source: 'website',
     country: 'NL',
-    postcode: '2611ET',
+    postcode: '2611 ET',
     consumerContact: {
       name: 'Sanne de Wit',
       email: 'sanne@home.example',

@@ -41,13 +41,13 @@ export function CompanyList() {
       <DataTable.Col source="name" />
       <DataTable.Col source="postcode" render={renderLocation} />
       <DataTable.Col source="status" field={StatusField} />
+      <DataTable.Col label="Verification">
+        <StateField source="verificationState" choices={VERIFICATION_CHOICES} />
+      </DataTable.Col>
       <DataTable.NumberCol source="points" />
       <DataTable.NumberCol source="userCount" label="Users" />
       <DataTable.Col source="isClosed" label="Membership">
         <StateField source="isClosed" choices={MEMBERSHIP_CHOICES} />
-      </DataTable.Col>
-      <DataTable.Col label="Verification">
-        <StateField source="verificationState" choices={VERIFICATION_CHOICES} />
       </DataTable.Col>
       <DataTable.Col source="createdAt" label="Registered" field={TimestampField} />
     </ListPage>
