@@ -19,7 +19,7 @@ test('Home and news', async ({ backend, openPhone }) => {
 });
 
 for (const accountName of ['goldOwner', 'bronzeOwner']) {
-  test(`tabs of ${accountName}`, async ({ backend, openPhone }) => {
+  test(`Home and Program of ${accountName}`, async ({ backend, openPhone }) => {
     const phone = await openPhone(backend.accounts[accountName]);
     await phone.getHeading('News').waitFor();
     await captureScreen(phone, `home-${accountName}`, { height: 1300 });
