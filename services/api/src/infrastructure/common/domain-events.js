@@ -36,8 +36,6 @@ export const DomainEvent = Object.freeze({
   WARRANTY_CONSUMER_ERASED: 'warrantyConsumerErased',
   /** `{mailId}`: SMTP has accepted a queued mail. */
   MAIL_DELIVERED: 'mailDelivered',
-  /** `{mailId}`: staff have discarded a mail whose delivery failed. */
-  MAIL_DISCARDED: 'mailDiscarded',
 });
 
 /** Lets a feature react to another feature's change, in the transaction of that change. */

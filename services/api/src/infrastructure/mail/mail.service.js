@@ -68,7 +68,7 @@ export class MailService {
 
   /**
    * Sends after `transaction` commits, and retries while SMTP is down. Returns the mail's ID, which
-   * `MAIL_DELIVERED` or `MAIL_DISCARDED` names later.
+   * `MAIL_DELIVERED` names later.
    * @param {Mail} mail
    */
   async enqueueMail(transaction, { recipient, userId = null, priority, ...content }) {
