@@ -44,3 +44,7 @@ export function createProducts(prefix, count) {
     [prefix, count, testServer.clock.getCurrentTime()],
   );
 }
+
+export function searchPartNames(q) {
+  return listNames('/spare-parts', { q });
+}
