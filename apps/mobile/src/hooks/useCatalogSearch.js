@@ -19,7 +19,10 @@ const SCOPES = {
 
 const searchKeys = { getResults: (search) => ['catalog', 'search', search] };
 
-/** `scope` is `spareParts` or `products`. Only products have a `category` and a `series`. */
+/**
+ * Only products have a `category` and a `series`.
+ * @param {{scope: keyof typeof SCOPES, query: string, category?: string, series?: string}} search
+ */
 export function useCatalogSearch({ scope, query, category, series }) {
   const isOnline = useIsOnline();
   const { fetchPage, searchOffline } = SCOPES[scope];

@@ -14,7 +14,10 @@ const customerRequestKeys = {
   getDetail: (requestId) => ['customerRequests', 'detail', requestId],
 };
 
-/** @param {'offered' | 'accepted'} state */
+/**
+ * @param {'offered' | 'accepted'} state
+ * @param {object} [queryOptions]
+ */
 export function useCustomerRequests(state, queryOptions) {
   return usePagedQuery({
     queryKey: customerRequestKeys.getList(state),

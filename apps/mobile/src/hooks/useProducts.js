@@ -45,7 +45,10 @@ export function useProduct(materialNumber) {
   });
 }
 
-/** Looks `scannedSerial` up if the scan was resolved on the phone, which holds no serials. */
+/**
+ * Looks `scannedSerial` up if the scan was resolved on the phone, which holds no serials.
+ * @returns {import('../api/schema').components['schemas']['SerialRecord'] | null}
+ */
 export function useSerialRecord({ materialNumber, serialRecord, scannedSerial }) {
   const { data } = useQuery({
     queryKey: productKeys.getSerialRecord(scannedSerial),

@@ -27,6 +27,7 @@ function synchronizeQueue() {
   return projectQueue.synchronizeItems();
 }
 
+/** @param {object} [queryOptions] */
 function useServerProjects(listQuery, queryOptions) {
   const queryClient = useQueryClient();
 

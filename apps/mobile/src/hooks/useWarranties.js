@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { projectKeys } from '../offline/projects/projectCache';
-import { grantProjectWarranties } from '../services/projects.service';
 import * as warrantiesService from '../services/warranties.service';
 import { useIdempotentMutation } from './useIdempotentMutation';
 import { useListedRecordQuery } from './useListedRecordQuery';
@@ -61,7 +60,8 @@ export function useProjectGrant(projectId) {
   const queryClient = useQueryClient();
 
   return useIdempotentMutation({
-    mutationFn: (input, idempotencyKey) => grantProjectWarranties(projectId, input, idempotencyKey),
+    mutationFn: (input, idempotencyKey) =>
+      warrantiesService.grantProjectWarranties(projectId, input, idempotencyKey),
     onSettled: () => refetchWarranties(queryClient),
   });
 }

@@ -31,15 +31,6 @@ export async function deleteProject(projectId) {
   await apiClient.delete(`/projects/${projectId}`);
 }
 
-/** @returns {Promise<Schemas['ProjectWarrantyExtensions']>} */
-export function grantProjectWarranties(projectId, input, idempotencyKey) {
-  return apiClient.post(
-    `/projects/${projectId}/warranty-extensions`,
-    input,
-    createIdempotencyOptions(idempotencyKey),
-  );
-}
-
 /** @returns {Promise<Schemas['InstallationRecord']>} */
 export function getRecord(recordId) {
   return apiClient.get(`/installation-records/${recordId}`);

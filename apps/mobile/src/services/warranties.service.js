@@ -23,6 +23,15 @@ export function grantWarranty(input, idempotencyKey) {
   return apiClient.post('/warranty-extensions', input, createIdempotencyOptions(idempotencyKey));
 }
 
+/** @returns {Promise<Schemas['ProjectWarrantyExtensions']>} */
+export function grantProjectWarranties(projectId, input, idempotencyKey) {
+  return apiClient.post(
+    `/projects/${projectId}/warranty-extensions`,
+    input,
+    createIdempotencyOptions(idempotencyKey),
+  );
+}
+
 /** @returns {Promise<Schemas['WarrantyExtension']>} */
 export function resendConfirmation(warrantyId, input, idempotencyKey) {
   return apiClient.post(

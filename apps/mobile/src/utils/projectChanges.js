@@ -92,6 +92,7 @@ function applyChange(storedProject, change, user) {
  * Returns `projects` as they will be once the `changes` of `user` have arrived. A changed project or
  * record has `pendingSync`, and a rejected one its `errorCode`. A project that is known only from
  * its changes has `isPartial`.
+ * @returns {import('../api/schema').components['schemas']['Project'][]}
  */
 export function applyProjectChanges(projects, changes, user) {
   const projectsById = new Map(projects.map((project) => [project.id, project]));

@@ -49,6 +49,7 @@ export function findProjectWithSerial(projects, { id, serial }) {
   );
 }
 
+/** @returns {import('../api/schema').components['schemas']['Project'][]} */
 function sortNewestFirst(projects, getTime) {
   return [...projects].sort((first, second) => getTime(second) - getTime(first));
 }

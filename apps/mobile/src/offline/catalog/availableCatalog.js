@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listCopyEntries, readPayload } from '../library/productCopies';
-import { createSnapshot } from './createSnapshot';
+import { convertResponsesToSnapshot } from './convertResponsesToSnapshot';
 import { OfflineCatalog } from './OfflineCatalog';
 import { loadOfflineCatalog } from './snapshotFile';
 
@@ -14,7 +14,7 @@ async function createPartialCatalog(fileSystem, entries, earlierResults) {
   const products = [...copies.filter(Boolean), ...(earlierResults?.products ?? [])];
   const spareParts = earlierResults?.spareParts ?? [];
   return products.length + spareParts.length > 0
-    ? new OfflineCatalog(createSnapshot({ products, spareParts }), { isPartial: true })
+    ? new OfflineCatalog(convertResponsesToSnapshot({ products, spareParts }), { isPartial: true })
     : null;
 }
 

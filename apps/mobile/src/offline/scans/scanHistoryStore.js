@@ -36,7 +36,10 @@ function mergeRecords(preferredRecords, otherRecords, keyName) {
   );
 }
 
-/** Returns the newest scans of both lists, up to the length of the history. */
+/**
+ * Returns the newest scans of both lists, up to the length of the history.
+ * @returns {import('../../api/schema').components['schemas']['Scan'][]}
+ */
 export function mergeScans(preferredScans, otherScans) {
   return mergeRecords(preferredScans, otherScans, 'id')
     .sort((first, second) => Date.parse(second.at) - Date.parse(first.at))

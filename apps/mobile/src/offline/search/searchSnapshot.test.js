@@ -1,8 +1,8 @@
 import * as cases from '../../../../../services/api/test/catalog/search/query-cases';
-import { createSnapshot } from '../catalog/createSnapshot';
+import { convertResponsesToSnapshot } from '../catalog/convertResponsesToSnapshot';
 import { searchProducts, searchSpareParts } from './searchSnapshot';
 
-const snapshot = createSnapshot({
+const snapshot = convertResponsesToSnapshot({
   manufacturerName: cases.MANUFACTURER_NAME,
   synonyms: cases.SYNONYMS,
   products: cases.PRODUCTS,

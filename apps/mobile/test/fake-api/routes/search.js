@@ -1,4 +1,4 @@
-import { createSnapshot } from '../../../src/offline/catalog/createSnapshot';
+import { convertResponsesToSnapshot } from '../../../src/offline/catalog/convertResponsesToSnapshot';
 import { createPage, getCollection } from '../collections';
 import { listSpareParts } from './catalog';
 import { summarizeProduct } from './products';
@@ -34,7 +34,8 @@ function listGroups(fieldName, query) {
 }
 
 export const handlers = {
-  'GET /catalog-snapshot': () => createSnapshot({ products: getCollection('products') }),
+  'GET /catalog-snapshot': () =>
+    convertResponsesToSnapshot({ products: getCollection('products') }),
   'GET /product-categories': ({ query }) => listGroups('category', query),
   'GET /product-series': ({ query }) => listGroups('series', query),
   'GET /products': ({ query }) => searchByName(listProducts(query), query),

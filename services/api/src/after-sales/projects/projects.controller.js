@@ -29,9 +29,9 @@ import { ProjectsService } from './projects.service.js';
 @Controller('projects')
 @Dependencies(ProjectsService, ProjectWarrantiesService)
 export class ProjectsController {
-  constructor(projectsService, warrantiesService) {
+  constructor(projectsService, projectWarrantiesService) {
     this.projectsService = projectsService;
-    this.warrantiesService = warrantiesService;
+    this.projectWarrantiesService = projectWarrantiesService;
   }
 
   @Get()
@@ -89,6 +89,6 @@ export class ProjectsController {
     IdempotencyKey(),
   )
   grantProjectWarranties(owner, projectId, input, idempotencyKey) {
-    return this.warrantiesService.grantWarranties(owner, projectId, input, idempotencyKey);
+    return this.projectWarrantiesService.grantWarranties(owner, projectId, input, idempotencyKey);
   }
 }

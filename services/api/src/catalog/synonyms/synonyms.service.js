@@ -5,6 +5,7 @@ import { IdempotencyService } from '../../infrastructure/idempotency/idempotency
 import { MissedSearchesService } from './missed-searches.service.js';
 import { SynonymsRepository } from './synonyms.repository.js';
 
+/** A trigger on `search_synonyms` renews `index_version`, so the next search reloads the groups. */
 @Injectable()
 @Dependencies(Database, IdempotencyService, MissedSearchesService, SynonymsRepository)
 export class SynonymsService {

@@ -55,10 +55,11 @@ function addSpareParts(product, spareParts) {
 }
 
 /**
- * Builds a snapshot from API responses: whole products or their summaries, and parts.
+ * Puts products, product summaries and parts into the format of the server's snapshot, so that saved
+ * copies are searchable before the first download.
  * @returns {import('../../api/schema').components['schemas']['CatalogSnapshot']}
  */
-export function createSnapshot({
+export function convertResponsesToSnapshot({
   products,
   spareParts = [],
   synonyms = [],
