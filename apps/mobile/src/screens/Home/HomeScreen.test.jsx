@@ -84,7 +84,7 @@ it('opens a ticket from its reply under To do', async () => {
   addRecord('ticketReplies', { id, number, replyExcerpt: 'Replace the seal.' });
   await renderApp();
 
-  await pressButton(/^Reply to ticket #1001/);
+  await pressButton(/^Service answered ticket #1001/);
 
   expect(await screen.findByText(excerpt)).toBeOnTheScreen();
 });
