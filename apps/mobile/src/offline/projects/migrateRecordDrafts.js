@@ -1,27 +1,36 @@
-const OBSOLETE_KEY_PATTERN = /^(installationRecord|warranty\.prefilled)\./;
-// Ends in `blank`, a serial or a material number. The key of an edit ends in the record's UUID.
-const NEW_RECORD_KEY_PATTERN = /^installationRecord\.(?![\da-f-]{36}$)/;
+// The subject is a stored record's ID, or for a new record a serial, a material number or `blank`.
+const RECORD_KEY_PATTERN = /^installationRecord\.(.+)$/;
+const UUID_PATTERN = /^[\da-f-]{36}$/;
+const PREFILLED_WARRANTY_PREFIX = 'warranty.prefilled.';
 
-/**
- * The consumer of an unsaved record becomes the draft of a new project. A draft of a stored record
- * is dropped: it is a copy of all fields, and would overwrite later corrections.
- */
-function migrateUserDrafts(drafts) {
-  const entries = Object.entries(drafts);
-  const newRecordDrafts = entries
-    .filter(([key]) => NEW_RECORD_KEY_PATTERN.test(key))
-    .map(([, draft]) => draft);
-  const recordDraft = [drafts['installationRecord.blank'], ...newRecordDrafts.reverse()].find(
-    (draft) => draft?.values?.consumerName,
-  );
-  const otherDrafts = Object.fromEntries(
-    entries.filter(([key]) => !OBSOLETE_KEY_PATTERN.test(key)),
-  );
-  if (!recordDraft) {
-    return otherDrafts;
+/** Returns the `[draftKey, draft]` entries that replace the draft of an installation record. */
+function splitRecordDraft(subject, values) {
+  const { serial, scannedSerial, installDate, ...consumer } = values;
+  if (UUID_PATTERN.test(subject)) {
+    return [
+      [`installationRecord.${subject}`, { values: { serial, scannedSerial, installDate } }],
+      // A migrated project has the ID of its first record.
+      [`project.${subject}`, { values: consumer }],
+    ];
   }
-  const { consumerName, consumerEmail = '', note = '' } = recordDraft.values;
-  return { ...otherDrafts, 'project.new.blank': { values: { consumerName, consumerEmail, note } } };
+  // The form of a new project has no fields for a unit.
+  const note = [consumer.note, serial && `${serial}, ${installDate}`].filter(Boolean).join('\n');
+  return [[`project.new.${subject}`, { values: { ...consumer, note } }]];
+}
+
+function migrateUserDrafts(drafts) {
+  return Object.fromEntries(
+    Object.entries(drafts).flatMap(([draftKey, draft]) => {
+      if (draftKey.startsWith(PREFILLED_WARRANTY_PREFIX)) {
+        // It copies a stored record, so the draft of the empty form takes precedence.
+        return [['warranty', drafts.warranty ?? draft]];
+      }
+      const subject = draftKey.match(RECORD_KEY_PATTERN)?.[1];
+      return subject && draft.values
+        ? splitRecordDraft(subject, draft.values)
+        : [[draftKey, draft]];
+    }),
+  );
 }
 
 /** Migrates the draft store from version 1, in which each record held its own consumer. */

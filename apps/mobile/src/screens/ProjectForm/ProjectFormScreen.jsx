@@ -24,7 +24,8 @@ export function ProjectFormScreen({ navigation, route }) {
   const { request, unit } = route.params ?? {};
   const { haptics } = useDevice();
   const { createProject, addRecord } = useProjectActions();
-  const draftKey = `project.new.${request?.id ?? 'blank'}`;
+  const subject = request?.id ?? unit?.serial ?? unit?.product?.materialNumber ?? 'blank';
+  const draftKey = `project.new.${subject}`;
 
   /** The draft's idempotency key becomes the ID, so that one draft never creates two projects. */
   function saveProject({ values, idempotencyKey }) {
