@@ -1,6 +1,6 @@
 import createCache from '@emotion/cache';
 import { CacheProvider } from '@emotion/react';
-import { render, screen, waitFor } from '@testing-library/react';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react';
 import { userEvent } from '@testing-library/user-event';
 import { Admin, memoryStore, Resource, TestMemoryRouter } from 'react-admin';
 import { expect } from 'vitest';
@@ -24,10 +24,12 @@ export class ErrorResponse {
   }
 }
 
-function stubServer(responses, writes) {
+function stubServer(responses, writes, queriesByPath) {
   httpClient.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
-    if (config.method !== 'get') {
+    if (config.method === 'get') {
+      queriesByPath.set(config.url, config.params);
+    } else {
       const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
       writes.push({ route, body });
     }
@@ -47,8 +49,9 @@ function stubServer(responses, writes) {
  */
 export function renderPage(resources, path, responses = {}) {
   const writes = [];
+  const queriesByPath = new Map();
   const queryClient = createQueryClient();
-  stubServer(responses, writes);
+  stubServer(responses, writes, queriesByPath);
   render(
     <TestMemoryRouter initialEntries={[path]}>
       <Admin
@@ -70,6 +73,8 @@ export function renderPage(resources, path, responses = {}) {
 
   return {
     writes,
+    /** Returns the query parameters of the latest GET request for `apiPath`. */
+    getLatestQuery: (apiPath) => queriesByPath.get(apiPath),
     refetchQueries: () => queryClient.invalidateQueries(),
     /** Presses the button, and resolves to the write that it sends. */
     async submitForm(buttonLabel = 'Save') {
@@ -89,6 +94,11 @@ export function findField(label) {
 export async function fillField(label, text) {
   await userEvent.clear(await findField(label));
   await userEvent.paste(text);
+}
+
+/** `localTime` is `YYYY-MM-DDTHH:mm`. user-event cannot type into a `datetime-local` input. */
+export async function fillTimeField(label, localTime) {
+  fireEvent.change(await findField(label), { target: { value: localTime } });
 }
 
 /** Clicks the last element with `text`, so that a dialog's match wins. */

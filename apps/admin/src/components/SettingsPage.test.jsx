@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react';
 import { expect, it } from 'vitest';
-import { fillField, findField, renderPage } from '../../test/renderPage';
+import { ErrorResponse, fillField, findField, renderPage } from '../../test/renderPage';
 import { resources } from '../features/infrastructure/settings';
 
 it('sends only the edited field after a refetch has changed another', async () => {
@@ -14,4 +14,18 @@ it('sends only the edited field after a refetch has changed another', async () =
   await waitFor(() => expect(imprintField).toHaveValue('https://a.example/imprint'));
 
   expect((await page.submitForm()).body).toEqual({ termsUrl: 'https://a.example/terms' });
+});
+
+it("shows the server's field error at its field", async () => {
+  const message = 'Must be a link that starts with https:// or http://';
+  const page = renderPage(resources, '/program-settings', {
+    'GET /program-settings': { termsUrl: null },
+    'PATCH /program-settings': new ErrorResponse(400, { fieldErrors: { termsUrl: message } }),
+  });
+  await fillField('Terms link', 'a.example/terms');
+  const termsField = await findField('Terms link');
+
+  await page.submitForm();
+
+  await waitFor(() => expect(termsField).toHaveAccessibleDescription(message));
 });

@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react';
+import { screen, waitFor } from '@testing-library/react';
 import { expect, it } from 'vitest';
-import { clickText, renderPage } from '../../../../test/renderPage';
+import {
+  clickText,
+  ErrorResponse,
+  fillField,
+  findField,
+  renderPage,
+} from '../../../../test/renderPage';
 import { resources } from '.';
 
 async function switchOffOwnAccess() {
@@ -31,4 +37,18 @@ it('deactivates the current administrator after confirmation', async () => {
   await clickText('Give up my access');
 
   expect((await page.submitForm()).body).toMatchObject({ active: false });
+});
+
+it("shows the server's refusal of a new administrator's address at its field", async () => {
+  const message = 'An administrator with this address exists';
+  const page = renderPage(resources, '/administrators/create', {
+    'POST /administrators': new ErrorResponse(400, { fieldErrors: { email: message } }),
+  });
+  await fillField('Name', 'Ole Brandt');
+  await fillField('E-mail address', 'ole@manufacturer.example');
+  const emailField = await findField('E-mail address');
+
+  await page.submitForm();
+
+  await waitFor(() => expect(emailField).toHaveAccessibleDescription(message));
 });

@@ -25,6 +25,12 @@ function renderCompany(fields) {
   });
 }
 
+async function selectCorrectedStatus(status) {
+  await clickText('Correct status');
+  await userEvent.click(await findField('New status'));
+  await clickText(status);
+}
+
 async function fillAdjustment(delta) {
   await clickText('Adjust points');
   await fillField('Reason', 'Goodwill');
@@ -53,6 +59,13 @@ it('makes an employee an owner', async () => {
 });
 
 describe('a points adjustment', () => {
+  it('accepts a negative delta', async () => {
+    const page = renderCompany();
+    await fillAdjustment('-1500');
+
+    expect((await page.submitForm('Adjust points')).body).toMatchObject({ delta: -1500 });
+  });
+
   it('of the Gold threshold says that it verifies the company', async () => {
     renderCompany();
 
@@ -89,10 +102,18 @@ it.each([
   ['Silver', { status: 'Gold', isVerified: true }, /ends the company’s verification/],
 ])('says what a correction to %s does to the verification', async (status, fields, warning) => {
   renderCompany(fields);
-  await clickText('Correct status');
 
-  await userEvent.click(await findField('New status'));
-  await clickText(status);
+  await selectCorrectedStatus(status);
 
   expect(await screen.findByText(warning)).toBeInTheDocument();
+});
+
+it('sends a status correction', async () => {
+  const page = renderCompany();
+  await selectCorrectedStatus('Bronze');
+
+  expect(await page.submitForm('Correct status')).toEqual({
+    route: 'POST /companies/1/status-corrections',
+    body: { status: 'Bronze' },
+  });
 });
