@@ -22,6 +22,7 @@ export const tones = {
 };
 
 const BORDER = `1px solid ${colors.border}`;
+const NARROW_VIEWPORT = '@media (max-width: 1199px)';
 const INPUT_PROPS = { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true };
 
 export const theme = createTheme({
@@ -56,9 +57,25 @@ export const theme = createTheme({
     MuiTextField: { defaultProps: INPUT_PROPS },
     MuiTableCell: {
       styleOverrides: {
-        root: { padding: '10px 16px', borderColor: colors.border },
-        head: { color: colors.muted, fontWeight: 600, whiteSpace: 'nowrap' },
+        root: {
+          padding: '10px 16px',
+          borderColor: colors.border,
+          [NARROW_VIEWPORT]: {
+            paddingInline: 8,
+            '& > .MuiStack-root': { flexWrap: 'wrap', rowGap: 4 },
+          },
+        },
+        head: {
+          color: colors.muted,
+          fontWeight: 600,
+          whiteSpace: 'nowrap',
+          [NARROW_VIEWPORT]: { whiteSpace: 'normal' },
+        },
       },
+    },
+    // A table that is wider than its card scrolls inside it, instead of widening the page.
+    RaDataTable: {
+      styleOverrides: { root: { '& .RaDataTable-tableWrapper': { overflowX: 'auto' } } },
     },
     RaLayout: {
       styleOverrides: {
@@ -69,7 +86,7 @@ export const theme = createTheme({
       styleOverrides: {
         root: {
           '& .RaList-main': { minWidth: 0 },
-          '& .RaList-content': { marginTop: 8, overflowX: 'auto' },
+          '& .RaList-content': { marginTop: 8, overflow: 'hidden' },
         },
       },
     },
@@ -86,6 +103,7 @@ export const theme = createTheme({
       },
     },
     RaNumberField: { defaultProps: { locales: 'en-GB' } },
+    RaShow: { styleOverrides: { root: { '& .RaShow-card': { minWidth: 0 } } } },
     RaToolbar: { styleOverrides: { root: { backgroundColor: colors.page, borderTop: BORDER } } },
   },
 });

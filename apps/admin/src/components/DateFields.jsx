@@ -1,6 +1,6 @@
 import { DateField } from 'react-admin';
 
-const COMMON_PROPS = { locales: 'en-GB', emptyText: '–', sx: { whiteSpace: 'nowrap' } };
+const COMMON_PROPS = { locales: 'en-GB', emptyText: '–', sx: { whiteSpace: { lg: 'nowrap' } } };
 
 /** Shows an ISO timestamp in the browser's time zone. */
 export function TimestampField(fieldProps) {

@@ -26,7 +26,12 @@ const FILTERS = [
 
 function SecondaryLine({ source }) {
   return (
-    <Typography component="div" color="text.secondary" noWrap sx={{ maxWidth: 260 }}>
+    <Typography
+      component="div"
+      color="text.secondary"
+      noWrap
+      sx={{ maxWidth: { xs: 180, lg: 260 } }}
+    >
       <TextField source={source} />
     </Typography>
   );
