@@ -56,7 +56,9 @@ export function PictureButton() {
   const editor = useTiptapEditor();
   const showNotification = useNotify();
   const upload = useApiMutation((file) => httpClient.postForm('/news/pictures', { file }), {
-    onSuccess: ({ url }) => editor.chain().focus().setImage({ src: url }).run(),
+    // Without a following paragraph, the picture stays selected and the next keystroke replaces it.
+    onSuccess: ({ url }) =>
+      editor.chain().focus().setImage({ src: url }).createParagraphNear().run(),
     onError: (error) => showNotification(error.message, { type: 'error' }),
   });
   const { getInputProps, open } = useDropzone({

@@ -12,6 +12,7 @@ import { parseArticle } from './parseArticle';
 const PICTURE_HEIGHT = 220;
 const MIN_CELL_WIDTH = 92;
 const EMPTY_CELL = { tag: 'td', blocks: [] };
+const ROLES_BY_TAG = { th: 'columnheader', td: 'cell' };
 const HEADING_PROPS = {
   h2: { variant: 'header', role: 'heading' },
   h3: { variant: 'cardTitle', role: 'heading' },
@@ -109,7 +110,11 @@ function Element({ element, onLinkPress }) {
     return <Element key={index} element={block} onLinkPress={onLinkPress} />;
   }
 
-  return <View style={styles[element.tag]}>{element.blocks.map(renderBlock)}</View>;
+  return (
+    <View role={ROLES_BY_TAG[element.tag]} style={styles[element.tag]}>
+      {element.blocks.map(renderBlock)}
+    </View>
+  );
 }
 
 export function ArticleBody({ html, onLinkPress }) {
