@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures.js';
 import { registerOwnerWithPoints } from '../support/loyalty.js';
 
-test('a signed-in start without a network reaches Home from the cache', async ({
+test('a start without a network opens a cached article from the cached Home', async ({
   backend,
   openPhone,
 }) => {
@@ -18,11 +18,11 @@ test('a signed-in start without a network reaches Home from the cache', async ({
 
   await phone.setAirplaneMode(true);
   await phone.restartApp();
-
-  await expect(phone.getText('You are offline')).toBeVisible();
-  await expect(phone.getText('360 points to Silver')).toBeVisible();
+  await phone.getText('360 points to Silver').waitFor();
   await phone.getButton(/Frost protection/).click();
+
   await expect(phone.getText('Drain the outside taps.')).toBeVisible();
+  await expect(phone.getText('You are offline')).toBeVisible();
 });
 
 test('Home without a cache waits for exactly one request', async ({ backend, openPhone }) => {
