@@ -48,7 +48,7 @@ it('opens the scanner after an offline start without a cache', async () => {
   expect(screen.getByRole('tab', { name: 'Scan', selected: true })).toBeOnTheScreen();
 });
 
-it('opens the notifications from the bell, which counts the unread ones', async () => {
+it('opens the notifications from the button with the unread count', async () => {
   addNotification({ type: 'statusRaised', params: { status: 'Silver' } });
   await renderApp();
 
@@ -101,7 +101,7 @@ it('reports a failed refresh above the stored content', async () => {
   expect(screen.getByText('No news yet')).toBeOnTheScreen();
 });
 
-it('tells the owner of an unverified Gold company that the check is under way', async () => {
+it('shows the pending verification to the owner of an unverified Gold company', async () => {
   Object.assign(getCompany(), { points: 3000, status: 'Gold', isVerified: false });
 
   await renderApp();

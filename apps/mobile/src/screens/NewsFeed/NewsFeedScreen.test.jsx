@@ -25,7 +25,7 @@ it('filters the feed by tag', async () => {
   expect(screen.queryByText('New thermostats')).toBeNull();
 });
 
-it("renders an article in the app's type and colors", async () => {
+it("renders an article with the theme's typography and colors", async () => {
   await openArticle('<h2>Tools &amp; parts</h2><ul><li><p>Citric acid</p></li></ul>');
 
   expect(await screen.findByText('Tools & parts')).toHaveStyle(typography.header);
@@ -47,7 +47,7 @@ it.each([
   await waitFor(() => expect(testDevice.controls.listEvents(eventType)).toMatchObject([{ url }]));
 });
 
-it('explains that an article was withdrawn', async () => {
+it('shows an article as unavailable after a 404', async () => {
   fakeApi.refuseNextRequest('GET /news/{id}', 404, { code: 'NOT_FOUND' });
 
   await openArticle('<p>Outdated</p>');

@@ -82,7 +82,7 @@ describe('answering', () => {
     expect(await screen.findByRole('button', { name: 'Submit answers' })).toBeDisabled();
   });
 
-  it('leads back to a new start when the questions have changed', async () => {
+  it('restarts without answers after QUESTIONS_CHANGED', async () => {
     const { quiz } = await navigateToReview();
     quiz.revision += 1;
     fakeApi.refuseNextRequest(ATTEMPT_ROUTE, 409, { code: 'QUESTIONS_CHANGED' });
@@ -133,7 +133,7 @@ describe('the draft', () => {
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
-  it('does not carry over to the attempt after one whose response was lost', async () => {
+  it('is not reused by the next attempt after a lost response', async () => {
     const { quiz } = await navigateToReview({ result: { scorePct: 50, passed: false } });
     await submitWithLostResponse();
     quiz.retryAt = null;
@@ -147,7 +147,7 @@ describe('the draft', () => {
 });
 
 describe('the result', () => {
-  it('shows the points of a pass, and no promotion while the status stays', async () => {
+  it('shows the points of a pass, and no promotion if the status is unchanged', async () => {
     await navigateToReview();
 
     await pressButton('Submit answers');
@@ -166,7 +166,7 @@ describe('the result', () => {
     expect(screen.queryAllByText(/customer requests/i)).toHaveLength(0);
   });
 
-  it('leads from a pass to the correct answers and their explanations', async () => {
+  it('links to the correct answers and their explanations after a pass', async () => {
     await navigateToReview({ passMark: 50, result: { scorePct: 50 } });
     await pressButton('Submit answers');
 
@@ -177,7 +177,7 @@ describe('the result', () => {
     expect(screen.getByText('Correct answer')).toBeOnTheScreen();
   });
 
-  it('gives the retry time and no solution after a failure', async () => {
+  it('shows the retry time and no solution after a failure', async () => {
     await navigateToReview({ result: { scorePct: 50, passed: false, pointsAwarded: 0 } });
 
     await pressButton('Submit answers');

@@ -57,7 +57,7 @@ it('stops offering a survey that was unpublished after it was loaded', async () 
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
 });
 
-it('says that the questions of a begun survey have changed', async () => {
+it('shows a notice if the draft belongs to an earlier revision', async () => {
   await navigateToTextQuestion();
   getCollection('surveys')[0].revision += 1;
 

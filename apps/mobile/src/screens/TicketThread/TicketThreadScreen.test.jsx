@@ -22,7 +22,7 @@ async function openAnsweredTicket() {
   return ticket;
 }
 
-it('shows a sent reply with its photo, and empties the form', async () => {
+it('shows a sent reply with its photo, and clears the form', async () => {
   await openAnsweredTicket();
   await typeText('Your reply', 'Here');
   await pressButton('Camera');
@@ -45,7 +45,7 @@ it('keeps an unsent reply through a restart', async () => {
   expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('The label says');
 });
 
-it('reopens the reply with the new photo after Android ended the app behind the camera', async () => {
+it('reopens the reply with the new photo after Android killed the process during a capture', async () => {
   await openAnsweredTicket();
   await typeText('Your reply', 'The label says');
 
