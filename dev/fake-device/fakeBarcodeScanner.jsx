@@ -51,7 +51,7 @@ export function createFakeBarcodeScanner(store) {
     [...listeners].forEach((listener) => listener(code, center));
   }
 
-  /** Keeps a label in view for a moment. As on Android, each frame reports one of its `codes`. */
+  /** Emits several frames of a label. As on Android, each frame reports one of its `codes`. */
   async function showLabel(codes) {
     labelStore.setState({ codes });
     for (let frameIndex = 0; frameIndex < FRAME_COUNT; frameIndex += 1) {

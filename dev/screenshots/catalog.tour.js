@@ -125,7 +125,7 @@ test('back-office file upload', async ({ openBackOffice }) => {
   await backOffice.getButton('Upload 5 files').waitFor();
   await capturePage(backOffice, 'file-upload-matches');
 
-  // This request is never sent on, so the page shows every status at once.
+  // This request is never forwarded, so the page shows every status at once.
   await backOffice.page.route('**/admin/products/42010300/media', () => {});
   await backOffice.getButton('Upload 5 files').click();
   await backOffice.getText('2 of 5 uploaded, 1 failed').waitFor();

@@ -80,7 +80,7 @@ export async function startPreview({ apiUrl, inboxUrl }) {
   }
 }
 
-/** On a terminal, Expo takes it over to show its QR code. Resolves when Expo exits. */
+/** Expo inherits a TTY, if there is one, to show its QR code. Resolves when Expo exits. */
 export function runExpoForPhone({ isOnline }) {
   const hasTerminal = Boolean(process.stdin.isTTY && process.stdout.isTTY);
   return startProcess('expo', ['start', '--port', String(ports.expo)], {

@@ -38,7 +38,7 @@ function findLanAddress() {
   return addresses.find((address) => address.startsWith('192.168.')) ?? addresses[0] ?? '127.0.0.1';
 }
 
-/** The address under which a phone reaches this computer. */
+/** Returns this computer's LAN address, to which a phone connects. */
 export const lanAddress = process.env.LAN_ADDRESS ?? findLanAddress();
 
 function canListen(port, host) {

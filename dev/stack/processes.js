@@ -5,7 +5,7 @@ import { SetupError } from './SetupError.js';
 const POLL_INTERVAL_MS = 200;
 const STARTUP_TIMEOUT_MS = 180_000;
 
-/** Keeps Expo off the network. They also hide its QR code. */
+/** These variables disable Expo's network requests, and also hide its QR code. */
 export const EXPO_OFFLINE_VARIABLES = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

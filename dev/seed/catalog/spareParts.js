@@ -13,7 +13,7 @@ const DISCONTINUED_PARTS = [
   ['Fill valve G 3/8, type A', 'Fill valve G 3/8'],
 ];
 
-/** This model got a larger aerator, which does not fit the units made before `date`. */
+/** This model has a larger aerator from `date`, which does not fit units produced earlier. */
 const PART_CHANGE = {
   modelNumber: 41110,
   earlierName: 'Aerator M22',

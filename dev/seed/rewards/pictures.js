@@ -28,7 +28,7 @@ function drawLine(pathData, color, width) {
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round"/>`;
 }
 
-// Each picture is drawn on 200 by 200 units, and stands on y = 176.
+// Each picture is drawn on 200 by 200 units, with its baseline at y = 176.
 const PICTURES = {
   mug: [
     drawLine('M126 72h16q14 0 14 14v28q0 14-14 14h-20', DARK, 9),

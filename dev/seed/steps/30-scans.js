@@ -42,6 +42,6 @@ export async function seedStep(backend, accounts) {
       })),
     });
   }
-  // The server dates a scan by its arrival, which no request can put in the past.
+  // The server sets `received_on` from its clock, so only SQL can backdate it.
   await backend.queryRows('UPDATE scans SET received_on = at::date');
 }

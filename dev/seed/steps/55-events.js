@@ -1,7 +1,7 @@
 import { addDays, addHours, setHours, startOfHour } from 'date-fns';
 import { EVENTS } from '../events/events.js';
 
-function getTimes({ dayOffset, hour, hourOffset, durationHours }) {
+function getEventPeriod({ dayOffset, hour, hourOffset, durationHours }) {
   const currentHour = startOfHour(new Date());
   const startsAt = hourOffset
     ? addHours(currentHour, hourOffset)
@@ -28,14 +28,14 @@ async function seedEvent(
   const isPast = schedule.dayOffset < 0;
   const { id: eventId } = await api.post('/admin/events', {
     ...fields,
-    ...getTimes(isPast ? { ...schedule, dayOffset: 2 } : schedule),
+    ...getEventPeriod(isPast ? { ...schedule, dayOffset: 2 } : schedule),
     mode: fields.location ? 'onsite' : 'online',
     publishedAt: publicationDayOffset === null ? null : addDays(new Date(), publicationDayOffset),
   });
   const createdBookings = await bookSeats(accounts, eventId, bookings);
 
   if (isPast) {
-    await api.patch(`/admin/events/${eventId}`, getTimes(schedule));
+    await api.patch(`/admin/events/${eventId}`, getEventPeriod(schedule));
   }
   for (const { id, state } of createdBookings.filter((booking) => booking.state !== 'booked')) {
     await api.patch(`/admin/bookings/${id}`, { state });

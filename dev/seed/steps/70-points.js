@@ -1,6 +1,6 @@
 import { REWARDS } from '../rewards/rewards.js';
 
-// `points` is the final balance. The carried-over points make up what the other entries leave open.
+// `points` is the final balance. The carry-over is `points` minus the sum of the other entries.
 const HISTORIES = {
   bronzeOwner: { points: 0 },
   nearSilverOwner: { points: 990, bonuses: [{ delta: 250, reason: 'Trade fair visit' }] },

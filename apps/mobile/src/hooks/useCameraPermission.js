@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../providers/DeviceProvider';
 
-/** Asks for the camera once, and checks again when the user returns from the system settings. */
+/** Requests the camera permission once, and rereads it on return from the system settings. */
 export function useCameraPermission() {
   const { barcodeScanner } = useDevice();
   const [permission, setPermission] = useState('undetermined');

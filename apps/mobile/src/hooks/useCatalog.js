@@ -10,7 +10,7 @@ const catalogKeys = {
   getFittingProducts: (partNumber) => ['catalog', 'fittingProducts', partNumber],
 };
 
-/** The phone returns a whole list as one page. */
+/** Wraps a whole offline list as one page. */
 function createOfflinePage(items) {
   return items && { items, nextCursor: null };
 }

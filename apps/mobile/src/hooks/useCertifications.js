@@ -20,7 +20,7 @@ export function useCertifications() {
   });
 }
 
-/** Always starts from the list's item, which is also available offline. */
+/** Uses the cached list item as initial data, which is also available offline. */
 export function useCertification(productLineId) {
   const queryClient = useQueryClient();
 

@@ -4,7 +4,7 @@ import { useForm } from './useForm';
 import { parseScanCode } from '../utils/parseScanCode';
 import { codeEntrySchema } from '../validation/scan.schemas';
 
-/** `handleScan(scan)` resolves to the lookup's outcome. An unknown code returns for correction. */
+/** `handleScan(scan)` resolves to the lookup's outcome. An unknown code refills the field. */
 export function useCodeEntry(handleScan) {
   const lookUpCode = useCodeLookup();
   const form = useForm({
@@ -42,7 +42,7 @@ export function useCodeEntry(handleScan) {
     return form.submitForm();
   }
 
-  /** Passes a scan of the camera on, and hides the field's error. */
+  /** Forwards a camera scan to `handleScan`, and hides the field's error. */
   function handleLabel(scan) {
     form.setTouched({}, false);
     handleScan(scan);

@@ -57,7 +57,7 @@ function getRefetchInterval({ state: { data: request } }) {
   return Math.min(Math.max(remainingMs, millisecondsInMinute), millisecondsInHour);
 }
 
-/** Starts from what a list already holds, so that contact details also open offline. */
+/** Uses a cached list item as initial data, so that contact details also open offline. */
 export function useCustomerRequest(requestId) {
   const queryClient = useQueryClient();
 
@@ -85,7 +85,7 @@ export function useOfferAnswer(requestId, answer) {
     mutationFn: () => customerRequestsService.answerOffer(requestId, answer),
     onSuccess: (request) =>
       queryClient.setQueryData(customerRequestKeys.getDetail(requestId), request),
-    // After a refusal or a lost response, the reloaded request shows what has happened.
+    // After a refusal or a lost response, the refetched request has the server's state.
     onSettled: () => {
       queryClient.invalidateQueries({ queryKey: customerRequestKeys.all });
       queryClient.invalidateQueries({ queryKey: loyaltyKeys.all });

@@ -6,7 +6,7 @@ import { clearPickerOrigin, getPickerOrigin, savePickerOrigin } from '../offline
 import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { useDevice } from '../providers/DeviceProvider';
 
-/** Edits `photoPaths` of a draft `form`, and keeps the files in step with it. */
+/** Edits `photoPaths` of a draft `form`, and stores or deletes the corresponding files. */
 export function useDraftPhotos(form, maxCount) {
   const device = useDevice();
   const route = useRoute();

@@ -19,7 +19,7 @@ export function useIdempotentMutation({ mutationFn, ...mutationOptions }) {
       idempotencyKey.current = null;
       return result;
     } catch (error) {
-      // A 429 says nothing about an earlier request of this attempt.
+      // A 429 leaves the outcome of an earlier request of this attempt unknown.
       if (!error.isRetryable && error.status !== 429) {
         idempotencyKey.current = null;
       }

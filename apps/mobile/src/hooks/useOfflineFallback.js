@@ -9,10 +9,10 @@ import { useSnapshotVersion } from './useSnapshot';
 const FALLBACK_DELAY_MS = 1500;
 
 /**
- * Returns `serverQuery`, or a stand-in for it with `isOfflineResult` whose data is the result of
- * `readOffline({catalog, fileSystem, userId})`. The stand-in applies while the server has not answered:
+ * Returns `serverQuery`, or a fallback query with `isOfflineResult` whose data is the result of
+ * `readOffline({catalog, fileSystem, userId})`. The fallback applies until the server answers:
  * offline, after an error for which `isFallbackError` is true, or after `delayMs`.
- * `catalog` can be null, and `readOffline` returns null for "not on the phone".
+ * `catalog` can be null, and `readOffline` returns null if the data is not stored locally.
  * @template Query
  * @param {Query} serverQuery
  * @returns {Query & {isOfflineResult?: boolean}}

@@ -37,7 +37,7 @@ export function usePartsListCheck() {
         markItem(partNumber, part);
       }
     }
-    // One at a time, since the server limits a user's concurrent requests.
+    // The requests run sequentially, since the server limits a user's concurrent requests.
     for (const partNumber of partNumbers) {
       if (onlineManager.isOnline() && !signal.aborted) {
         markItem(partNumber, await fetchPart(partNumber));

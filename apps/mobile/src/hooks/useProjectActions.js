@@ -11,7 +11,7 @@ import { useCurrentUser } from '../providers/CurrentUserProvider';
 import { findProjectWithSerial } from '../utils/projects';
 import { useStoredProjects } from './useProjects';
 
-// What the phone no longer knows about a record after its serial has changed.
+// The server derives these fields from the serial, so a changed serial resets them.
 const UNCHECKED_SERIAL = { productionDate: null, isExtended: false, warrantyId: null };
 
 /** Each action takes effect on the phone at once, and reaches the server through the queue. */
@@ -23,7 +23,7 @@ export function useProjectActions() {
     return { projectId, consumerName, recordId: record?.id };
   }
 
-  /** A duplicate that the phone knows of is rejected at once, as the server would reject it. */
+  /** A duplicate of a locally stored record is rejected at once, as the server would reject it. */
   function checkSerial(record) {
     return findProjectWithSerial(storedProjects, record) && 'SERIAL_ALREADY_RECORDED';
   }

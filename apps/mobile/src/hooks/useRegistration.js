@@ -8,7 +8,7 @@ import { useDevice } from '../providers/DeviceProvider';
 import * as authService from '../services/auth.service';
 import { fetchProgramSettings } from './useProgramSettings';
 
-/** Asks the server, since the stored settings can be missing or outdated. */
+/** Fetches the settings, since the stored settings can be missing or outdated. */
 async function assertProgramHasNoTerms() {
   const { termsUrl } = await fetchProgramSettings();
   if (termsUrl) {

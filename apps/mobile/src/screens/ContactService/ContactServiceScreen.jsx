@@ -29,7 +29,7 @@ export function ContactServiceScreen({ navigation, route }) {
   const { setValues } = form;
   const hasOtherDraft = form.hasContent && namesOtherSubject(route.params ?? {}, form.values);
 
-  // Params are consumed, or a removed product would come back after an expired session.
+  // Clears `route.params` once applied, or a sign-in after expiry would restore a removed product.
   useEffect(() => {
     if (route.params && !hasOtherDraft) {
       setValues((values) => applyParams(values, route.params));
@@ -37,7 +37,7 @@ export function ContactServiceScreen({ navigation, route }) {
     }
   }, [hasOtherDraft, navigation, route.params, setValues]);
 
-  // A product alone is no draft: it would be attached to the next, unrelated ticket.
+  // A draft without text or photos would attach its product to the next, unrelated ticket.
   const discardEmptyDraft = useEffectEvent(() => {
     if (!form.hasContent) {
       form.discardDraft();

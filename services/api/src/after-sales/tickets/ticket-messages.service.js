@@ -5,7 +5,7 @@ import { FileStorage, Visibility } from '../../infrastructure/files/file-storage
 import { TicketMessagesRepository } from './ticket-messages.repository.js';
 import { TicketsRepository } from './tickets.repository.js';
 
-/** The thread of a ticket and its photo files. The caller checks access to the ticket. */
+/** Stores and reads a ticket's messages and photo files. The caller checks access to the ticket. */
 @Injectable()
 @Dependencies(Clock, DomainEvents, FileStorage, TicketMessagesRepository, TicketsRepository)
 export class TicketMessagesService {

@@ -17,7 +17,7 @@ const MAX_PHOTO_EDGE_PIXELS = 2560;
 const TICKET_QUOTA = { name: 'tickets', limit: 100 };
 const REPLY_QUOTA = { name: 'ticket replies', limit: 200 };
 
-/** Encodes one photo after the other, so that other users' photos wait for at most one. */
+/** Encodes the photos sequentially, so that other users' photos wait for at most one. */
 async function encodePhotos(uploads) {
   const photos = [];
   for (const upload of uploads) {

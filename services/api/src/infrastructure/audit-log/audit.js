@@ -39,7 +39,7 @@ class AuditInterceptor {
 
   async intercept(context, next) {
     const request = context.switchToHttp().getRequest();
-    // The log is about staff. What an import key does is in the import history.
+    // Only staff requests are audited. The import history records those with an import key.
     if (request.importKey) {
       return next.handle();
     }

@@ -29,7 +29,7 @@ export class NotificationInboxService {
         subDays(this.clock.getCurrentTime(), RETENTION_DAYS),
       ),
     );
-    // A removed user keeps their ID in the next company, which must not learn about this one.
+    // A removed user keeps their userId, and must not read these notifications in the next company.
     this.domainEvents.subscribeToEvent(DomainEvent.USERS_DEACTIVATED, (transaction, { userIds }) =>
       this.notificationsRepository.deleteUserNotifications(transaction, userIds),
     );

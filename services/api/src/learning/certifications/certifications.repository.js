@@ -131,7 +131,7 @@ export class CertificationsRepository {
     );
   }
 
-  /** Returns whether this call set the mark. */
+  /** Returns false if the certification was already marked as reminded. */
   async markReminded(transaction, certificationId, remindedAt) {
     const rowCount = await transaction.executeStatement(
       'UPDATE certifications SET reminded_at = $2 WHERE id = $1 AND reminded_at IS NULL',

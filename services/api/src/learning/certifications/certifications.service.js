@@ -8,7 +8,7 @@ import { CertificateFilesService } from './certificate-files.service.js';
 import { assertApplicationAllowed, summarizeCertifications } from './certification-rules.js';
 import { CertificationsRepository } from './certifications.repository.js';
 
-/** The installer's side of certifications. */
+/** Reads a user's certifications, and creates applications. */
 @Injectable()
 @Dependencies(
   Clock,

@@ -9,7 +9,7 @@ import { CertificationsRepository } from './certifications.repository.js';
 import { CertificationsService } from './certifications.service.js';
 import { createApprovalMail, createRejectionMail } from './certifications.texts.js';
 
-/** The back office's side of certifications. */
+/** Lists, approves and rejects applications for the back office. */
 @Injectable()
 @Dependencies(
   Clock,

@@ -35,7 +35,7 @@ export class BookingMessagesService {
     }
   }
 
-  /** Also tells each owner who booked one of `bookings` for a colleague, and has none of them. */
+  /** Also notifies each owner who booked one of `bookings` and is not among their participants. */
   async announceStaffChange(transaction, type, event, bookings) {
     if (this.hasEnded(event)) {
       return;

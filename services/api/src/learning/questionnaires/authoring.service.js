@@ -7,7 +7,7 @@ import { IdempotencyService } from '../../infrastructure/idempotency/idempotency
 import { ProductLinesService } from '../product-lines/product-lines.service.js';
 import { QuestionnairesRepository } from './questionnaires.repository.js';
 
-/** How an administrator writes and publishes a questionnaire. `kind` is `quiz` or `survey`. */
+/** Creates, updates and deletes questionnaires. `kind` is `quiz` or `survey`. */
 @Injectable()
 @Dependencies(Clock, Database, IdempotencyService, ProductLinesService, QuestionnairesRepository)
 export class AuthoringService {

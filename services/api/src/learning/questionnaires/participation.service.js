@@ -11,7 +11,7 @@ import { validateAnswers } from './answers.js';
 import { AttemptsRepository } from './attempts.repository.js';
 import { QuestionnairesRepository } from './questionnaires.repository.js';
 
-/** How a user sees and answers a published questionnaire. `kind` is `quiz` or `survey`. */
+/** Reads published questionnaires, and records attempts. `kind` is `quiz` or `survey`. */
 @Injectable()
 @Dependencies(
   Clock,

@@ -10,7 +10,7 @@ import { ResultsService } from './results.service.js';
 
 const SERVICES = [AuthoringService, ParticipationService, ResultsService];
 
-/** What quizzes and surveys have in common. Their own modules hold their routes and rules. */
+/** Provides the services that the quiz and survey modules share. It has no routes. */
 @Module({
   imports: [CompaniesModule, PointsModule, ProductLinesModule],
   providers: [...SERVICES, QuestionnairesRepository, AttemptsRepository],

@@ -66,7 +66,7 @@ export class QuizzesService {
     });
   }
 
-  /** Returns the end of the wait as an ISO timestamp, or null while an attempt is allowed. */
+  /** Returns `retryAt` as an ISO timestamp, or null while an attempt is allowed. */
   getRetryTime({ lastAttemptAt }) {
     if (!lastAttemptAt) {
       return null;

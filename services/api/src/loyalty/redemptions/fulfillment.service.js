@@ -31,7 +31,7 @@ const EXPORT_COLUMNS = {
   note: 'Note',
 };
 
-/** The back office's side of redemptions. */
+/** Lists, exports and resolves redemptions for the back office. */
 @Injectable()
 @Dependencies(
   Clock,

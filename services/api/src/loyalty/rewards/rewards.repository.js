@@ -28,7 +28,7 @@ export class RewardsRepository {
   }
 
   /** Prefers the rewards that `status` permits, then those whose cost is nearest to `points`. */
-  listRewardsWithinReach(executor, { points, status }, limit, currentTime) {
+  listRewardsNearBalance(executor, { points, status }, limit, currentTime) {
     return executor.queryRows(
       `SELECT * FROM (
          SELECT ${COLUMNS} FROM rewards WHERE published_at <= $1

@@ -27,8 +27,8 @@ export class RewardsService {
     return createPage(rewards, query.limit, ({ costPoints, id }) => ({ costPoints, id }));
   }
 
-  listRewardsWithinReach(statusSummary, limit) {
-    return this.rewardsRepository.listRewardsWithinReach(
+  listRewardsNearBalance(statusSummary, limit) {
+    return this.rewardsRepository.listRewardsNearBalance(
       this.database,
       statusSummary,
       limit,

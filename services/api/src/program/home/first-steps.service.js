@@ -4,7 +4,7 @@ import { Clock } from '../../infrastructure/common/clock.js';
 import { Database } from '../../infrastructure/database/database.js';
 import { FirstStepsRepository } from './first-steps.repository.js';
 
-// A one-person company never invites anybody, so the steps must also end by age.
+// A one-person company never invites anybody, so the steps also expire with the company's age.
 const NEW_COMPANY_DAYS = 30;
 
 @Injectable()

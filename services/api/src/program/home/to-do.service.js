@@ -34,7 +34,7 @@ export class ToDoService {
     return { safetyNotices, customerRequests, lapsingWarranties, ticketReplies };
   }
 
-  /** The offer that expires first comes first. */
+  /** Returns the open offers in ascending order of expiry. */
   async listOpenRequests(companyId) {
     const { items } = await this.offersService.listOffers(companyId, {
       state: 'offered',

@@ -46,7 +46,7 @@ export function hasText(html) {
   return sanitizeHtml(html, { allowedTags: [] }).trim() !== '';
 }
 
-/** A picture from another host would tell that host who reads the article, and can disappear. */
+/** An external `src` would disclose readers' IP addresses to its host, and can become invalid. */
 export function hasOnlyUploadedPictures(html) {
   const pictureUrls = [];
   sanitizeHtml(html, {

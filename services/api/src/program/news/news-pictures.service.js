@@ -9,7 +9,7 @@ import { NewsRepository } from './news.repository.js';
 // A picture is uploaded before its article is saved.
 const UNUSED_PICTURE_RETENTION_DAYS = 7;
 
-/** The pictures in the text of articles. */
+/** Stores the pictures that article bodies embed, and deletes unreferenced ones. */
 @Injectable()
 @Dependencies(Clock, Database, CoverImages, JobQueue, NewsRepository)
 export class NewsPicturesService {

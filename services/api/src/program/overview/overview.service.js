@@ -57,7 +57,7 @@ export class OverviewService {
 
   async getLoyaltyOverview(companyId) {
     const statusSummary = await this.statusService.getStatusSummary(companyId);
-    const rewards = await this.rewardsService.listRewardsWithinReach(statusSummary, REWARD_COUNT);
+    const rewards = await this.rewardsService.listRewardsNearBalance(statusSummary, REWARD_COUNT);
     return { statusSummary, rewards };
   }
 

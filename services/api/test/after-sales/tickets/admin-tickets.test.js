@@ -45,7 +45,7 @@ describe('the queue', () => {
     expect(await listTicketIds()).toEqual([ticket.id, newerTicket.id]);
   });
 
-  it('counts the wait of an answered ticket from the next message of its author', async () => {
+  it('orders an answered ticket by the next message of its author', async () => {
     const newerTicket = await createTicket(user);
     await postStaffReply(administrator, ticket);
     testServer.clock.advanceTime({ minutes: 1 });

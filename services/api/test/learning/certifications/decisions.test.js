@@ -111,7 +111,7 @@ describe('the certificate', () => {
     expect((await createClient().get(certificateUrl.split('?')[0])).status).toBe(404);
   });
 
-  it("is mailed in the user's language once SMTP is back", async () => {
+  it("is mailed in the user's language once the SMTP server has recovered", async () => {
     testServer.clock.setTime('2027-03-01T10:00:00Z');
     testServer.inbox.isAvailable = false;
     const certification = await createCertification({ language: 'de' });

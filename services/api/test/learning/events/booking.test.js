@@ -53,7 +53,7 @@ it('lets an owner book for several people, and notifies the others', async () =>
   ]);
 });
 
-it('books nobody if the seats do not suffice for everyone', async () => {
+it('books nobody if userIds exceeds the free seats', async () => {
   const { owner, employee } = await createOwnerWithEmployee();
   const event = await createEvent({ capacity: 1 });
 

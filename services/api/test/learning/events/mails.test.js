@@ -36,7 +36,7 @@ it.each([
   expect(mail.calendarLines).toContain('DTSTART:20310331T070000Z');
 });
 
-it('keeps the UID and raises the sequence for a move and a cancellation', async () => {
+it('keeps the UID and increments the sequence for a move and a cancellation', async () => {
   const adminClient = createClient(await createAdministrator());
   const user = await createUser();
   const event = await createEvent({ startsAt: '2031-03-31T07:00:00Z' });

@@ -50,7 +50,7 @@ describe.each([
   ['eventChanged', moveEvent],
   ['eventCancelled', cancelEvent],
 ])('%s', (type, changeEvent) => {
-  it('reaches a participant who was checked in early', async () => {
+  it('notifies a participant who was checked in early', async () => {
     const { employee, event, booking } = await createEmployeeBooking({ points: 0 });
     await changeState(booking, 'attended');
 
@@ -59,7 +59,7 @@ describe.each([
     expect(await listNotifications(employee)).toMatchObject([{ type }]);
   });
 
-  it('reaches the owner who booked the seat, in the app and by mail', async () => {
+  it('notifies the owner who booked the seat, in the app and by mail', async () => {
     const { owner, employee } = await createOwnerWithEmployee();
     const event = await createEvent();
     await bookEvent(owner, event, [employee]);

@@ -113,7 +113,7 @@ describe('bookings', () => {
     expect(response.status).toBe(404);
   });
 
-  it("that come next include the team's for an owner", async () => {
+  it("that are upcoming include the team's for an owner", async () => {
     for (const day of [20, 15, 25]) {
       await createBooking(owner, await createMayEvent(day));
     }

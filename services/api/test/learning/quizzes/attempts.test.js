@@ -47,7 +47,7 @@ describe('scoring', () => {
     [[1, 1, 1, 1, 3], 'answers.4'],
     [[-1, 1, 1, 1, 1], 'answers.0'],
     [[1, null, 1, 1, 1], 'answers.1'],
-  ])('refuses %j at %s without starting the wait', async (answers, field) => {
+  ])('refuses %j at %s without starting the retry delay', async (answers, field) => {
     const [user, quiz] = [await createUser(), await createQuiz()];
 
     const { body } = await submitQuiz(user, quiz, answers);
@@ -68,7 +68,7 @@ describe('scoring', () => {
   });
 });
 
-describe('the 24-hour wait', () => {
+describe('the 24-hour retry delay', () => {
   it.each([
     ['passed', PASSING_ANSWERS],
     ['failed', FAILING_ANSWERS],

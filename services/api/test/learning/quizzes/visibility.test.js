@@ -43,7 +43,7 @@ it("sends the solution with the user's answers after a pass", async () => {
   expect(body).toMatchObject({ questions: QUIZ_FIELDS.questions, lastAnswers: PASSING_ANSWERS });
 });
 
-it('lists the retry time until the wait has ended', async () => {
+it('lists retryAt until that time has passed', async () => {
   testServer.clock.setTime('2027-05-03T08:00:00.000Z');
   const [user, quiz] = [await createUser(), await createQuiz()];
   await submitQuiz(user, quiz, FAILING_ANSWERS);

@@ -13,7 +13,7 @@ import { getStatusSummary, resetProgram } from './status-queries.js';
 
 useTestServer();
 
-// Multiples of 250 often land exactly on a threshold.
+// Sums of multiples of 250 often equal a threshold, which tests the boundaries.
 const amountArbitrary = fc.integer({ min: 1, max: 10 }).map((factor) => factor * 250);
 
 /** Each step changes the server and `model`, which holds the expected state. */

@@ -8,7 +8,7 @@ import { getStatusSummary, getStatus } from './status-queries.js';
 
 useTestServer();
 
-it('summarizes the status summary for an employee', async () => {
+it('returns the status summary to an employee', async () => {
   testServer.clock.setTime('2027-06-01T10:00:00Z');
   const employee = await createUser({ role: 'employee', company: { points: 1850 } });
 

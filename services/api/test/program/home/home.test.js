@@ -104,7 +104,7 @@ describe('first steps', () => {
     quiz: async (user) => submitQuiz(user, await createQuiz(), FAILING_ANSWERS).expect(201),
   };
 
-  it.each(Object.keys(stepActions))('tick off only the step %s', async (doneType) => {
+  it.each(Object.keys(stepActions))('set isDone only for the step %s', async (doneType) => {
     const owner = await createUser();
 
     await stepActions[doneType](owner);
@@ -114,7 +114,7 @@ describe('first steps', () => {
     );
   });
 
-  it('do not ask an employee to invite', async () => {
+  it('omit the invite step for an employee', async () => {
     const { firstSteps } = await getHome(await createUser({ role: 'employee' }));
 
     expect(firstSteps.map(({ type }) => type)).toEqual(['scan', 'quiz']);
@@ -128,7 +128,7 @@ describe('first steps', () => {
     expect((await getHome(owner)).firstSteps).toContainEqual({ type: 'quiz', isDone: false });
   });
 
-  it('disappear once all are done', async () => {
+  it('are omitted once all are done', async () => {
     const owner = await createUser();
 
     await Promise.all(Object.values(stepActions).map((completeStep) => completeStep(owner)));
@@ -139,7 +139,7 @@ describe('first steps', () => {
   it.each([
     [29, 3],
     [31, 0],
-  ])('of a company that is %i days old number %i', async (days, expectedCount) => {
+  ])('of a company that is %i days old have the length %i', async (days, expectedCount) => {
     const owner = await createUser();
 
     testServer.clock.advanceTime({ days });

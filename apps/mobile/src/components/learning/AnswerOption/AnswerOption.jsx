@@ -4,7 +4,7 @@ import { AppText } from '../../ui/AppText/AppText';
 import { Icon } from '../../ui/Icon/Icon';
 import { useStyles } from './AnswerOption.styles';
 
-/** One answer to a question. `tone` highlights it, and `caption` says why. */
+/** One answer to a question. `tone` highlights it, and `caption` labels the highlight. */
 export function AnswerOption({ label, caption, icon, tone }) {
   const styles = useStyles();
   const colors = useColors();

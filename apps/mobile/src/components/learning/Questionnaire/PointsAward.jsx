@@ -6,7 +6,7 @@ import { StatusBadge } from '../../loyalty/StatusBadge/StatusBadge';
 
 const STATUS_RANKS = { Bronze: 0, Silver: 1, Gold: 2 };
 
-/** What an attempt has earned, with the promotion if it raised the company's status. */
+/** Shows `pointsAwarded`, and the promotion if the attempt raised the company's status. */
 export function PointsAward({ result: { pointsAwarded, companyPoints, status }, previousStatus }) {
   const { t } = useTranslation();
 

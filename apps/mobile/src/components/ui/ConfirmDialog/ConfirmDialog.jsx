@@ -4,7 +4,7 @@ import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { Button } from '../Button/Button';
 import { ErrorNotice } from '../ErrorNotice/ErrorNotice';
 
-/** Asks before an action, within reach of the thumb. `isPending` and `error` are the action's. */
+/** A bottom sheet that confirms an action. `isPending` and `error` are the action's state. */
 export function ConfirmDialog({
   isVisible,
   title,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button/Button';
 import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
 
-/** Asks with `message`, then deletes the draft of `form` and leaves the screen. */
+/** After a confirmation with `message`, deletes the draft of `form` and navigates back. */
 export function DiscardDraftButton({ form, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../Notice/Notice';
 
-/** Stands at the top of each `useDraftForm`. */
+/** Shows a notice if `form`, a `useDraftForm`, has restored a draft. Render it above the fields. */
 export function DraftNotice({ form }) {
   const { t } = useTranslation();
   return (

@@ -13,7 +13,7 @@ export function useFieldError(form, name) {
     : undefined;
 }
 
-/** The label, hint and error around an input. */
+/** Renders `label`, `hint` and the error around the input in `children`. */
 export function Field({ label, isOptional = false, hint, error, style, children }) {
   const { t } = useTranslation();
   const styles = useStyles();

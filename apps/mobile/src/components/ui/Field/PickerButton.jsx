@@ -5,7 +5,7 @@ import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Field.styles';
 
-/** Looks like an input, and opens a picker. */
+/** A button with the style of a text input, whose `onPress` opens a picker. */
 export function PickerButton({ label, valueText, icon, hasError, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -17,7 +17,7 @@ export function announceMessage(message) {
   pendingMessages.add(message);
 }
 
-/** Has the screen reader speak each new non-empty `message`, unless its screen is not focused. */
+/** Announces each new non-empty `message` to the screen reader, while its screen is focused. */
 export function useAnnouncement(message) {
   const navigation = useContext(NavigationContext);
 

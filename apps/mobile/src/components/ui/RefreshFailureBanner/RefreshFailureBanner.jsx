@@ -5,7 +5,7 @@ import { LiveRegion } from '../LiveRegion/LiveRegion';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './RefreshFailureBanner.styles';
 
-/** Says that `query` shows stored data because its refresh failed. Offline, `OfflineBanner` does. */
+/** Reports a failed refetch of a `query` with cached data. `OfflineBanner` replaces it offline. */
 export function RefreshFailureBanner({ query }) {
   const { t } = useTranslation();
   const styles = useStyles();

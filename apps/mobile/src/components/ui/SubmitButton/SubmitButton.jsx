@@ -3,7 +3,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { Button } from '../Button/Button';
 import { ErrorNotice } from '../ErrorNotice/ErrorNotice';
 
-/** The button of a write: disabled offline, with its error above it, and Retry where that helps. */
+/** Submits a write. It is disabled offline, shows `error`, and reads Retry if that is retryable. */
 export function SubmitButton({ label, error, isDisabled = false, ...buttonProps }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

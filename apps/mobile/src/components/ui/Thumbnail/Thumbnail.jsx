@@ -7,7 +7,7 @@ import { getImageSource } from '../../../utils/getImageSource';
 import { Icon } from '../Icon/Icon';
 import { useStyles } from './Thumbnail.styles';
 
-/** A picture from an API path or a local URI, with `icon` in its place if it does not load. */
+/** A picture from an API path or a local URI, with `icon` as the fallback if it fails to load. */
 export function Thumbnail({
   url,
   label,

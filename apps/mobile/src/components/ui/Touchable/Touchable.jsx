@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Pressable } from 'react-native';
 import { PRESSED_OPACITY } from '../../../theme';
 
-/** A Pressable that shows the press, and ignores taps while the promise of `onPress` is pending. */
+/** A Pressable with a pressed style. It ignores taps while the promise of `onPress` is pending. */
 export function Touchable({ role = 'button', onPress, style, ...pressableProps }) {
   const isHandlingPress = useRef(false);
 

@@ -12,7 +12,7 @@ import { useCurrentUser } from '../../../providers/CurrentUserProvider';
 import { getEventAvailability, isBookingBinding, hasSeat } from '../../../utils/eventRules';
 import { ParticipantPicker } from './ParticipantPicker';
 
-/** Visible while it is mounted. A refusal refetches `event`, which then explains it. */
+/** Visible while it is mounted. A refusal refetches `event`, whose state gives the reason. */
 export function BookingSheet({ event, onBooked, onClose }) {
   const { t } = useTranslation();
   const user = useCurrentUser();

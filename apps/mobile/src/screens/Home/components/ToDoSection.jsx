@@ -8,7 +8,7 @@ import { Section } from '../../../components/ui/Section/Section';
 import { useQueuedChangeCounts } from '../../../hooks/useProjects';
 import { formatProductName } from '../../../utils/productNames';
 
-// Limits requests and projects, so that the other entries stay within reach.
+// Limits the request and project rows, so that the other entries need little scrolling.
 const MAX_ROW_COUNT = 3;
 
 function ToDoRow({ text, routeName, params, children, ...rowProps }) {

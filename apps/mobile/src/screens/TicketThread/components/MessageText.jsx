@@ -8,7 +8,7 @@ import { useStyles } from './MessageBubble.styles';
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
 
-/** A message's text, in which web and e-mail addresses open. */
+/** Renders a message's text, with its URLs and e-mail addresses as links. */
 export function MessageText({ text, color }) {
   const styles = useStyles();
   const { runAction: openUrl, error } = useDeviceAction(useDevice().linking.openUrl);
