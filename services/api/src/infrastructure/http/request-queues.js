@@ -3,8 +3,9 @@ import { RateLimitError } from '../common/errors.js';
 
 export const MAX_WAITING_COUNT = 128;
 const THROTTLED_WAITING_COUNT = 16;
-const THROTTLE_DELAY_MS = 40;
+const THROTTLE_DELAY_MS = 80;
 const REFUSAL_INTERVAL_MS = 10;
+const MIN_REFUSAL_DELAY_MS = 2000;
 const MAX_REFUSAL_DELAY_MS = 9000;
 const RETRY_AFTER_SECONDS = 1;
 
@@ -85,7 +86,9 @@ class CallerQueue {
   /** Spaces refusals out, since a caller that repeats each at once would occupy the event loop. */
   async refuseRequest() {
     const currentTime = performance.now();
-    const delayMs = Math.min(Math.max(this.nextRefusalTime - currentTime, 0), MAX_REFUSAL_DELAY_MS);
+    const backlogMs = this.nextRefusalTime - currentTime;
+    const delayMs =
+      backlogMs > 0 ? Math.min(Math.max(backlogMs, MIN_REFUSAL_DELAY_MS), MAX_REFUSAL_DELAY_MS) : 0;
     this.nextRefusalTime = currentTime + delayMs + REFUSAL_INTERVAL_MS;
     await delay(delayMs);
     throw new RateLimitError('Too many concurrent requests', RETRY_AFTER_SECONDS);
