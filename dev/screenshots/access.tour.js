@@ -39,6 +39,9 @@ test('a company that moves or is suspended', async ({ backend, openBackOffice, o
   await owner.api.post(`/customer-requests/${request.id}/accept`);
   await backend.administrator.api.post(`/admin/companies/${owner.companyId}/suspend`);
   const phone = await openPhone(owner);
+  await phone.getText('Your company is suspended').waitFor();
+  await captureScreen(phone, 'home-suspended', { height: 640 });
+
   await phone.getTab('Account').click();
   await phone.getButton(/^Company/).click();
   await phone.getText('Your company is suspended').waitFor();

@@ -26,7 +26,7 @@ for (const accountName of ['goldOwner', 'bronzeOwner']) {
 
     await phone.getTab('Program').click();
     await phone.getText(/questions$/).waitFor();
-    await captureScreen(phone, `program-${accountName}`, { height: 2150 });
+    await captureScreen(phone, `program-${accountName}`, { height: 1900 });
   });
 }
 

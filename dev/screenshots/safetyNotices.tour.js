@@ -95,3 +95,21 @@ test('withdrawn safety notice', async ({ backend, openPhone }) => {
   await phone.getText(reason).waitFor();
   await captureScreen(phone, 'safety-notice-withdrawn', { height: 940 });
 });
+
+test('corrected safety notice', async ({ backend, openPhone }) => {
+  const owner = await registerOwner(backend);
+  const materialNumber = await createProduct(backend);
+  await recordInstallation(owner, await createSerial(backend, materialNumber, '2024-03-05'));
+  const { serial } = await recordInstallation(owner, await createSerial(backend, materialNumber));
+  const { id } = await publishNotice(backend, materialNumber);
+  await waitForMail(backend, owner, serial);
+  await backend.administrator.api.patch(`/admin/safety-notices/${id}`, {
+    producedFrom: '2024-03-10',
+    announcesCorrection: true,
+  });
+
+  const phone = await openPhone(owner);
+  await phone.getButton(/^Risk of water damage/).click();
+  await phone.getText('No longer affected').waitFor();
+  await captureScreen(phone, 'safety-notice-corrected', { height: 1200 });
+});
