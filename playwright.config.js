@@ -2,6 +2,18 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
+// Each window would spend 2 CPU seconds on rendering its omnibox popups. The switch replaces
+// Playwright's own list, so the entries of that list which affect these tests follow.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     ['chromium', 'chromium-browser', 'google-chrome'].map((fileName) =>
@@ -30,6 +42,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],
     },

@@ -6,8 +6,8 @@ it.each([
   [{ name: 'Basin mixer' }, 'Basin mixer'],
   [{ name: 'Lumera mixer, chrome', series: 'Lumera', finish: 'Chrome' }, 'Lumera mixer, chrome'],
   [
-    { name: 'Rainshower, whitened', series: 'Rain', finish: 'White' },
-    'Rain Rainshower, whitened, White',
+    { name: 'Rainspout, whitened', series: 'Rain', finish: 'White' },
+    'Rain Rainspout, whitened, White',
   ],
 ])('formats %j as "%s"', (product, expectedName) => {
   expect(formatProductName(product)).toBe(expectedName);
