@@ -101,9 +101,12 @@ it('publishes a reward and redeems it without a body', async () => {
   expect(redemption).toMatchObject({ state: 'requested', companyPoints: 2900, status: 'Gold' });
 });
 
-it.each(['online', 'onsite'])('publishes an %s event and books it', async (mode) => {
+it.each([
+  ['online', undefined],
+  ['onsite', 'Hamburg'],
+])('publishes an %s event and books it', async (mode, location) => {
   const startsAt = addDays(testServer.clock.getCurrentTime(), 7);
-  const schedule = { mode, startsAt, endsAt: addDays(startsAt, 1) };
+  const schedule = { mode, location, startsAt, endsAt: addDays(startsAt, 1) };
   const { id } = await publishContent('events', { ...schedule, capacity: 1, points: 50 });
 
   const { items } = await createRecord(ownerClient, `/events/${id}/bookings`, {

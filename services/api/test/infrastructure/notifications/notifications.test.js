@@ -106,7 +106,11 @@ it('deletes the notifications of a removed user only', async () => {
   const { companyId } = owner;
   const employee = await createNotifiedUser(['first'], { companyId, role: 'employee' });
 
-  await publishDomainEvent(DomainEvent.USERS_DEACTIVATED, { companyId, userIds: [employee.id] });
+  await publishDomainEvent(DomainEvent.USERS_DEACTIVATED, {
+    companyId,
+    userIds: [employee.id],
+    reason: 'userRemoved',
+  });
 
   expect(await listNotifications(employee)).toEqual([]);
   expect(await listNotifications(owner)).toHaveLength(1);

@@ -125,7 +125,7 @@ it('awards the points once after a reset, a cancellation and a new booking', asy
 it('refuses an on-site training without a location', async () => {
   const response = await adminClient
     .post('/admin/events')
-    .send(createEventInput({ mode: 'onsite' }));
+    .send(createEventInput({ mode: 'onsite', location: null }));
 
   expect(response.body.fieldErrors).toEqual({ location: 'Required for an on-site training' });
 });
