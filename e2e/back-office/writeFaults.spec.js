@@ -99,6 +99,7 @@ for (const { name, buttonLabels, successMessage, countSql, fillForm } of WRITES)
       backOffice = await openBackOffice(administrator);
       text = randomUUID();
       await fillForm(backOffice, backend, text);
+      await backOffice.getButton(buttonLabels[0]).waitFor();
     });
 
     test('is applied once if it is repeated after a lost response', async () => {
@@ -113,9 +114,12 @@ for (const { name, buttonLabels, successMessage, countSql, fillForm } of WRITES)
     });
 
     test('keeps its input through an expired session', async ({ backend }) => {
-      await backend.queryRows('DELETE FROM administrator_sessions WHERE administrator_id = $1', [
-        administrator.id,
-      ]);
+      await backOffice.interceptNextWrite(async (route) => {
+        await backend.queryRows('DELETE FROM administrator_sessions WHERE administrator_id = $1', [
+          administrator.id,
+        ]);
+        await route.continue();
+      });
       await submitForm();
       await backOffice.getText('Your session has ended').waitFor();
       await backOffice.submitMailedCode(administrator);

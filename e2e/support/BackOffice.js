@@ -56,16 +56,23 @@ export class BackOffice {
     await this.page.getByRole('menu').waitFor();
   }
 
-  /** Lets the next write reach the server, and aborts its response. */
-  async dropNextWriteResponse() {
-    let hasDropped = false;
-    await this.page.route('**/admin/**', async (route) => {
-      if (hasDropped || route.request().method() === 'GET') {
+  /** Passes Playwright's route of the next write to `handleRoute`. */
+  interceptNextWrite(handleRoute) {
+    let hasIntercepted = false;
+    return this.page.route('**/admin/**', (route) => {
+      if (hasIntercepted || route.request().method() === 'GET') {
         return route.continue();
       }
-      hasDropped = true;
+      hasIntercepted = true;
+      return handleRoute(route);
+    });
+  }
+
+  /** Lets the next write reach the server, and aborts its response. */
+  dropNextWriteResponse() {
+    return this.interceptNextWrite(async (route) => {
       await route.fetch();
-      return route.abort('connectionaborted');
+      await route.abort('connectionaborted');
     });
   }
 
