@@ -30,14 +30,12 @@ export function listSpareParts() {
   return [...partsByNumber.values()].map(
     ({ partNumber, name, imageUrl, thumbnailUrl, successor }) => {
       const products = listFittingProducts(partNumber);
-      const fitsProducts = products
-        .slice(0, 5)
-        .map(({ materialNumber, name, series, finish }) => ({
-          materialNumber,
-          name,
-          series,
-          finish,
-        }));
+      const fitsProducts = products.slice(0, 5).map(({ materialNumber, name, series, finish }) => ({
+        materialNumber,
+        name,
+        series,
+        finish,
+      }));
       return {
         partNumber,
         name,

@@ -31,13 +31,9 @@ export const placementInputSchema = z.object(placementFields).refine(hasValidPer
 
 export const fitInputSchema = z.object({
   ...placementFields,
-  placements: z
-    .array(placementInputSchema)
-    .max(MAX_PLACEMENT_COUNT)
-    .optional()
-    .meta({
-      description: 'Replaces all placements. Without it, the other fields change each one.',
-    }),
+  placements: z.array(placementInputSchema).max(MAX_PLACEMENT_COUNT).optional().meta({
+    description: 'Replaces all placements. Without it, the other fields change each one.',
+  }),
 });
 
 export const fitListQuerySchema = createAdminListQuerySchema(['position', 'materialNumber'])

@@ -39,12 +39,10 @@ const scanSchema = z
     pointsAwarded: z.int(),
     product: productSummarySchema.nullable(),
     serialRecord: serialRecordSchema.nullable(),
-    alternativeProducts: z
-      .array(productSummarySchema)
-      .meta({
-        description:
-          'The other products with the GTIN, until a serial or a repeat with materialNumber decides',
-      }),
+    alternativeProducts: z.array(productSummarySchema).meta({
+      description:
+        'The other products with the GTIN, until a serial or a repeat with materialNumber decides',
+    }),
   })
   .meta({ id: 'Scan' });
 
