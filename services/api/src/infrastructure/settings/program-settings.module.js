@@ -8,6 +8,5 @@ import { ProgramSettingsService } from './program-settings.service.js';
   controllers: [ProgramSettingsController, AdminProgramSettingsController],
   providers: [ProgramSettingsService, ProgramSettingsRepository],
   exports: [ProgramSettingsService],
-  exports: [ProgramSettingsService],
 })
 export class ProgramSettingsModule {}
