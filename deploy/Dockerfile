@@ -17,6 +17,8 @@ RUN npm run build && npm prune --omit=dev
 FROM node:24-slim
 WORKDIR /app
 ENV NODE_ENV=production HOST=0.0.0.0 STORAGE_DIRECTORY=/data BACK_OFFICE_DIRECTORY=/app/back-office
+# glibc would otherwise retain the memory of decoded photos in one arena per thread.
+ENV MALLOC_ARENA_MAX=2
 COPY --from=server /build/package.json ./
 COPY --from=server /build/node_modules node_modules
 COPY --from=server /build/dist dist

@@ -3,7 +3,8 @@ import { RateLimitError } from '../common/errors.js';
 
 export const MAX_WAITING_COUNT = 128;
 const THROTTLED_WAITING_COUNT = 16;
-const THROTTLE_DELAY_MS = 80;
+const CONTENDED_DELAY_MS = 80;
+const OVERFLOWED_DELAY_MS = 400;
 const REFUSAL_INTERVAL_MS = 10;
 const MIN_REFUSAL_DELAY_MS = 2000;
 const MAX_REFUSAL_DELAY_MS = 9000;
@@ -58,10 +59,19 @@ class CallerQueue {
     if (this.slotCallbacks.length >= MAX_WAITING_COUNT || !(await this.waitForSlot(request))) {
       await this.refuseRequest();
     }
-    if (this.slotCallbacks.length > THROTTLED_WAITING_COUNT && this.options.hasOtherCallers?.()) {
-      await delay(THROTTLE_DELAY_MS);
+    if (this.slotCallbacks.length > THROTTLED_WAITING_COUNT) {
+      await this.throttleRequest();
     }
     return true;
+  }
+
+  /** Holds a slot idle, since even a few running requests of a long queue can occupy every core. */
+  async throttleRequest() {
+    if (this.nextRefusalTime > performance.now()) {
+      await delay(OVERFLOWED_DELAY_MS);
+    } else if (this.options.hasOtherCallers?.()) {
+      await delay(CONTENDED_DELAY_MS);
+    }
   }
 
   /** Resolves with false after `maxWaitMs`, and for a client that has disconnected. */
