@@ -12,7 +12,7 @@ export class SessionsRepository {
 
   /** Returns the user, or null, for each of the hexadecimal `tokenHashes`. */
   async findSessionUsers(executor, tokenHashes) {
-    const users = await executor.queryRows(`${SELECT_SESSION_USERS} WHERE token_hash = ANY($1)`, [
+    const users = await executor.queryRows(SELECT_SESSION_USERS, [
       tokenHashes.map((tokenHash) => Buffer.from(tokenHash, 'hex')),
     ]);
     const usersByTokenHash = new Map(users.map((user) => [user.tokenHash, user]));
