@@ -66,8 +66,9 @@ test('a removed user', async ({ backend, openPhone }) => {
   const owner = await registerOwner(backend, { company: { name: LONG_NAME } });
   const employee = await registerEmployee(backend, owner);
   const phone = await openPhone(employee);
+  await phone.setAirplaneMode(true);
   await owner.api.delete(`/company/users/${employee.id}`);
-  await phone.restartApp();
+  await phone.setAirplaneMode(false);
   await phone.getText('You were removed').waitFor();
   await captureScreen(phone, 'sign-in-removed');
 

@@ -1,6 +1,5 @@
 import { createProduct, importCsv } from '../../e2e/support/catalog.js';
 import { test } from '../../e2e/support/fixtures.js';
-import { scanProduct } from '../../e2e/support/safetyNotices.js';
 import { registerOwner } from '../stack/accounts.js';
 import { capturePage, captureScreen } from './captureScreen.js';
 
@@ -40,7 +39,10 @@ test('a product and parts that left the catalog', async ({ backend, openPhone })
     ),
   ]);
   const phone = await openPhone(await registerOwner(backend));
-  await scanProduct(phone, materialNumber);
+  await phone.getTab('Products').click();
+  await phone.getField('Search spare parts and products').fill(materialNumber);
+  await phone.getTab(/^Products \(1\)/).click();
+  await phone.getButton(/^Angle valve/).click();
   await phone.getButton(/^Add Headwork/).click();
   await phone.getButton(/^Add Handle/).click();
   await phone.getTab('Save offline').click();
