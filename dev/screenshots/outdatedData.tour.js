@@ -70,7 +70,12 @@ test('an expired back-office session', async ({ openBackOffice }) => {
   const backOffice = await openBackOffice();
   await backOffice.openMenuItem('Program settings');
   await backOffice.getField('Warranty terms').fill('Wear parts are excluded.');
-  await backOffice.page.route('**/admin/**', (route) => route.fulfill({ status: 401, json: {} }));
+  await backOffice.page.route('**/admin/**', (route) =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'UNAUTHENTICATED', message: 'Bearer token is expired' },
+    }),
+  );
   await backOffice.getButton('Save').click();
   await backOffice.getText('Your session has ended').waitFor();
   await capturePage(backOffice, 'session-expired');

@@ -7,5 +7,8 @@ export async function seedStep(backend, { administrator }) {
     privacyNoticeUrl: `${WEBSITE_URL}/fitterly/privacy`,
     termsUrl: `${WEBSITE_URL}/fitterly/terms`,
     imprintUrl: `${WEBSITE_URL}/imprint`,
+    guarantorAddress: 'Quellenweg 1, 10115 Berlin',
+    warrantyTerms:
+      'Covers defects in material and workmanship. Wear parts and limescale are excluded.',
   });
 }
