@@ -52,6 +52,7 @@ SELECT project_id, company_id, (array_agg(user_id ORDER BY created_at, id))[1],
 FROM installation_records GROUP BY project_id, company_id, consumer_name, consumer_email;
 
 CREATE INDEX ON projects (company_id, updated_at, id);
+CREATE INDEX ON projects (updated_at, id);
 CREATE INDEX ON projects (user_id);
 CREATE INDEX ON projects (consumer_email);
 CREATE INDEX ON projects (customer_request_id) WHERE customer_request_id IS NOT NULL;
