@@ -56,6 +56,15 @@ export class CertificationsRepository {
     );
   }
 
+  listProductLinesAppliedFirst(executor, userId, currentTime, limit) {
+    return executor.queryRows(
+      `${SELECT_PRODUCT_LINES}
+       ORDER BY id IN (SELECT product_line_id FROM certifications WHERE user_id = $1) DESC, lower(name)
+       LIMIT $3`,
+      [userId, currentTime, limit],
+    );
+  }
+
   findProductLine(executor, userId, currentTime, productLineId) {
     return executor.queryRow(`${SELECT_PRODUCT_LINES} WHERE id = $3`, [
       userId,

@@ -43,6 +43,16 @@ export class CertificationsService {
     return { ...page, items: await this.addUserState(this.database, userId, page.items) };
   }
 
+  async listProductLinesAppliedFirst(userId, limit) {
+    const productLines = await this.certificationsRepository.listProductLinesAppliedFirst(
+      this.database,
+      userId,
+      this.clock.getCurrentTime(),
+      limit,
+    );
+    return this.addUserState(this.database, userId, productLines);
+  }
+
   async getProductLine(userId, productLineId, executor = this.database) {
     const productLine = await this.certificationsRepository.findProductLine(
       executor,

@@ -19,6 +19,11 @@ const COLUMNS = `id, title, description, mode, starts_at, ends_at, location, joi
   cancellation_reason, starts_at <= $1 AS has_started, ${STATE} AS state,
   ${selectPublicationColumns('$1')}`;
 
+// $2 is the user's ID.
+const IS_BOOKED = `EXISTS (
+  SELECT FROM bookings WHERE event_id = events.id AND user_id = $2 AND state <> 'cancelled'
+)`;
+
 const SORT_COLUMNS = {
   startsAt: 'starts_at',
   title: 'lower(title)',
@@ -69,16 +74,23 @@ export class EventsRepository {
   listUpcomingEvents(executor, userId, query, currentTime) {
     const { mode, endsAfter, startsBefore, cursor, limit } = query;
     return executor.queryRowsUnprepared(
-      `SELECT ${COLUMNS}, EXISTS (
-         SELECT FROM bookings WHERE event_id = events.id AND user_id = $2 AND state <> 'cancelled'
-       ) AS is_booked
-       FROM events
+      `SELECT ${COLUMNS}, ${IS_BOOKED} AS is_booked FROM events
        WHERE published_at <= $1 AND cancelled_at IS NULL AND ends_at > greatest($1, $4::timestamptz)
          AND ($3::text IS NULL OR mode = $3)
          AND ($5::timestamptz IS NULL OR starts_at < $5)
          AND ($6::timestamptz IS NULL OR (starts_at, id) > ($6, $7))
        ORDER BY starts_at, id LIMIT $8`,
       [currentTime, userId, mode, endsAfter, startsBefore, cursor?.at, cursor?.id, limit + 1],
+    );
+  }
+
+  findNextBookableEvent(executor, userId, currentTime) {
+    return executor.queryRow(
+      `SELECT ${COLUMNS}, false AS is_booked FROM events
+       WHERE published_at <= $1 AND cancelled_at IS NULL AND starts_at > $1
+         AND seats_taken < capacity AND NOT ${IS_BOOKED}
+       ORDER BY starts_at, id LIMIT 1`,
+      [currentTime, userId],
     );
   }
 

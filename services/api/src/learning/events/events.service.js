@@ -26,6 +26,11 @@ export class EventsService {
     return createPage(events, query.limit, ({ startsAt, id }) => ({ at: startsAt, id }));
   }
 
+  findNextBookableEvent(user) {
+    const currentTime = this.clock.getCurrentTime();
+    return this.eventsRepository.findNextBookableEvent(this.database, user.id, currentTime);
+  }
+
   async getEvent(user, eventId) {
     const [event, companyBookings] = await Promise.all([
       this.eventsRepository.findEvent(this.database, eventId, this.clock.getCurrentTime()),

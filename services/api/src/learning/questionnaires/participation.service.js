@@ -61,6 +61,17 @@ export class ParticipationService {
     return createPage(rows, query.limit, ({ publishedAt, id }) => ({ at: publishedAt, id }));
   }
 
+  /** Skips a questionnaire that has an attempt, unless that was made by `maxAttemptTime`. */
+  findNewestUnpassed(kind, user, maxAttemptTime = null) {
+    return this.questionnairesRepository.findNewestUnpassed(
+      this.database,
+      kind,
+      this.clock.getCurrentTime(),
+      user.id,
+      maxAttemptTime,
+    );
+  }
+
   async getQuestionnaire(kind, user, questionnaireId) {
     const questionnaire = await this.getPublishedQuestionnaire(
       this.database,

@@ -67,6 +67,15 @@ export class QuestionnairesRepository {
     );
   }
 
+  findNewestUnpassed(executor, kind, currentTime, userId, maxAttemptTime) {
+    return executor.queryRow(
+      `SELECT * FROM (${SELECT_FOR_USER}) AS questionnaire
+       WHERE NOT passed AND (last_attempt_at IS NULL OR last_attempt_at <= $4)
+       ORDER BY published_at DESC, id DESC LIMIT 1`,
+      [kind, currentTime, userId, maxAttemptTime],
+    );
+  }
+
   findForUser(executor, kind, currentTime, userId, questionnaireId) {
     return executor.queryRow(`${SELECT_FOR_USER} AND id = $4`, [
       kind,

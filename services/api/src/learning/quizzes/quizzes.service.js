@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { addHours, isBefore } from 'date-fns';
+import { addHours, isBefore, subHours } from 'date-fns';
 import { Clock } from '../../infrastructure/common/clock.js';
 import { ApiError, ConflictError } from '../../infrastructure/common/errors.js';
 import { ParticipationService } from '../questionnaires/participation.service.js';
@@ -28,6 +28,11 @@ export class QuizzesService {
       ...page,
       items: page.items.map((quiz) => ({ ...quiz, retryAt: this.getRetryTime(quiz) })),
     };
+  }
+
+  findNextQuiz(user) {
+    const maxAttemptTime = subHours(this.clock.getCurrentTime(), RETRY_DELAY_HOURS);
+    return this.participationService.findNewestUnpassed('quiz', user, maxAttemptTime);
   }
 
   async getQuiz(user, quizId) {

@@ -28,6 +28,10 @@ export class SurveysService {
     return { ...page, items: page.items.map(addCompletion) };
   }
 
+  findNextSurvey(user) {
+    return this.participationService.findNewestUnpassed('survey', user);
+  }
+
   async getSurvey(user, surveyId) {
     return addCompletion(
       await this.participationService.getQuestionnaire('survey', user, surveyId),

@@ -11,7 +11,6 @@ import { StatusService } from '../../loyalty/status/status.service.js';
 
 const REWARD_COUNT = 6;
 const CERTIFICATION_COUNT = 3;
-const FIRST_PAGE = { limit: MAX_PAGE_SIZE };
 
 /** Collects what the app's Program tab shows, so that the tab waits for one request. */
 @Injectable()
@@ -62,29 +61,19 @@ export class OverviewService {
   }
 
   async getLearningOverview(user) {
-    const [quizzes, surveys, events, productLines] = await Promise.all([
-      this.quizzesService.listQuizzes(user, FIRST_PAGE),
-      this.surveysService.listSurveys(user, FIRST_PAGE),
-      this.eventsService.listEvents(user, FIRST_PAGE),
-      this.certificationsService.listProductLines(user.id, FIRST_PAGE),
+    const [nextQuiz, nextSurvey, nextEvent, certifications] = await Promise.all([
+      this.quizzesService.findNextQuiz(user),
+      this.surveysService.findNextSurvey(user),
+      this.eventsService.findNextBookableEvent(user),
+      this.certificationsService.listProductLinesAppliedFirst(user.id, CERTIFICATION_COUNT),
     ]);
-    const appliedLines = productLines.items.filter(({ state }) => state);
-    const otherLines = productLines.items.filter(({ state }) => !state);
-    return {
-      nextQuiz: quizzes.items.find(({ passed, retryAt }) => !passed && !retryAt) ?? null,
-      nextSurvey: surveys.items.find(({ completed }) => !completed) ?? null,
-      nextEvent:
-        events.items.find(
-          ({ isBooked, hasStarted, seatsLeft }) => !isBooked && !hasStarted && seatsLeft > 0,
-        ) ?? null,
-      certifications: [...appliedLines, ...otherLines].slice(0, CERTIFICATION_COUNT),
-    };
+    return { nextQuiz, nextSurvey, nextEvent, certifications };
   }
 
   async countBenefits(companyId) {
     const [warranties, offers] = await Promise.all([
       this.warrantiesService.listWarranties(companyId, { limit: 1 }),
-      this.offersService.listOffers(companyId, { ...FIRST_PAGE, state: 'offered' }),
+      this.offersService.listOffers(companyId, { limit: MAX_PAGE_SIZE, state: 'offered' }),
     ]);
     return {
       warrantyYearlyLimit: warranties.yearlyLimit,

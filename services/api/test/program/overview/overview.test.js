@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
-import { expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { createUser } from '../../factories/accounts.js';
+import { createApplication } from '../../factories/certifications.js';
 import {
   createCustomerRequest,
   createGoldOwner,
@@ -8,6 +9,7 @@ import {
 } from '../../factories/customer-requests.js';
 import { createBooking, createEvent } from '../../factories/events.js';
 import {
+  createProductLine,
   createQuiz,
   createSurvey,
   FAILING_ANSWERS,
@@ -19,6 +21,10 @@ import { createWarranty } from '../../factories/warranties.js';
 import { createClient, testServer, useTestServer } from '../../support/test-server.js';
 
 useTestServer();
+
+beforeEach(async () => {
+  await testServer.database.executeStatement('UPDATE questionnaires SET published_at = NULL');
+});
 
 async function getOverview(user) {
   return (await createClient(user).get('/program').expect(200)).body;
@@ -43,11 +49,40 @@ it('skips a passed quiz and one that cannot be repeated yet', async () => {
   expect((await getOverview(user)).nextQuiz.id).toBe(openQuiz.id);
 });
 
+it('offers a failed quiz again after 24 hours', async () => {
+  const user = await createUser();
+  const quiz = await createQuiz();
+  await submitQuiz(user, quiz, FAILING_ANSWERS);
+
+  testServer.clock.advanceTime({ hours: 24 });
+
+  expect((await getOverview(user)).nextQuiz.id).toBe(quiz.id);
+});
+
+it("starts the three product lines with the user's application", async () => {
+  await Promise.all(['Basins', 'Cisterns', 'Drains'].map((name) => createProductLine(name)));
+  const { user } = await createApplication();
+
+  const { certifications } = await getOverview(user);
+
+  expect(certifications).toMatchObject([
+    { state: 'applied' },
+    { productLine: 'Basins' },
+    { productLine: 'Cisterns' },
+  ]);
+});
+
 it('has no next survey once all are completed', async () => {
   const user = await createUser();
   await submitSurvey(user, await createSurvey());
 
   expect((await getOverview(user)).nextSurvey).toBeNull();
+});
+
+it('offers a survey that the user has not completed', async () => {
+  const survey = await createSurvey();
+
+  expect((await getOverview(await createUser())).nextSurvey.id).toBe(survey.id);
 });
 
 it('skips a booked training and a full one', async () => {
