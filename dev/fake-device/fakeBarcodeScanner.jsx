@@ -22,9 +22,9 @@ export function createFakeBarcodeScanner(store) {
 
     useEffect(() => {
       const viewCenter = layout && { x: layout.width / 2, y: layout.height / 2 };
-      const listener = (code, center = viewCenter) => onCodeScanned(code, center);
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      const reportCode = (code, center = viewCenter) => onCodeScanned(code, center);
+      listeners.add(reportCode);
+      return () => listeners.delete(reportCode);
     }, [layout, onCodeScanned]);
 
     return (
